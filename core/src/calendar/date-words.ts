@@ -1,0 +1,56 @@
+import { dayNumber, daysBetween, weekdayOf, type LocalDate } from './local-date';
+
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+] as const;
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+] as const;
+
+export function weekdayName(date: LocalDate): string {
+  return WEEKDAY_NAMES[weekdayOf(dayNumber(date))]!;
+}
+
+export function monthName(date: LocalDate): string {
+  return MONTH_NAMES[Number(date.slice(5, 7)) - 1]!;
+}
+
+/** `4 Mar` */
+export function shortDate(date: LocalDate): string {
+  return `${Number(date.slice(8))} ${monthName(date).slice(0, 3)}`;
+}
+
+/** `4 March 2026` */
+export function fullDate(date: LocalDate): string {
+  return `${Number(date.slice(8))} ${monthName(date)} ${date.slice(0, 4)}`;
+}
+
+/** `Wednesday 4 March`, with the year when that is not today's. */
+export function longDate(date: LocalDate, today: LocalDate): string {
+  const full = `${weekdayName(date)} ${fullDate(date)}`;
+  return date.slice(0, 4) === today.slice(0, 4) ? full.slice(0, -5) : full;
+}
+
+/** `today`, `yesterday` or `12 days ago`. */
+export function daysAgo(date: LocalDate, today: LocalDate): string {
+  const age = daysBetween(date, today);
+  if (age <= 0) return 'today';
+  return age === 1 ? 'yesterday' : `${age} days ago`;
+}

@@ -1,0 +1,4 @@
+export * from './date-words';
+export * from './local-date';
+export * from './slots';
+export * from './wall-clock';

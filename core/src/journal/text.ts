@@ -1,0 +1,29 @@
+/** Length in Unicode code points, which is how the server counts. */
+export function characterCount(text: string): number {
+  return Array.from(text).length;
+}
+
+export function shorten(text: string, limit: number): string {
+  return text.length <= limit ? text : Array.from(text).slice(0, limit).join('');
+}
+
+/** Trims, and drops what Postgres cannot store: NUL and halves of surrogate pairs. */
+export function cleanText(text: string): string {
+  return text.replace(/[\0\ud800-\udfff]/gu, '').trim();
+}
+
+/** Two names are the same name when these are equal. */
+export function foldName(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
+/** `1 day`, `3 days` */
+export function counted(count: number, noun: string, plural = `${noun}s`): string {
+  return `${count} ${count === 1 ? noun : plural}`;
+}
+
+/** `+8`, `−4` or `0`, with a true minus sign. */
+export function signed(points: number): string {
+  if (points === 0) return '0';
+  return points > 0 ? `+${points}` : `−${-points}`;
+}
