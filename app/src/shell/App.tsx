@@ -1,0 +1,5 @@
+import { Today } from '../features/today/Today';
+
+export function App() {
+  return <Today />;
+}

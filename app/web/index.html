@@ -1,0 +1,25 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FAF6EC" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1B1C16" media="(prefers-color-scheme: dark)" />
+    <meta
+      name="description"
+      content="Two twenty-second check-ins a day show whether strain is outpacing recovery."
+    />
+    <title>Burnout Score Tracker</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <noscript>Burnout Score Tracker needs JavaScript: your score is worked out on your device.</noscript>
+    <div id="root"></div>
+    <script type="module" src="./main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,33 @@
+@import '@fontsource/source-serif-4/latin-500.css';
+
+/* The page behind the app, in the theme's paper and accent, so that nothing flashes while it loads. */
+:root {
+  --paper: #faf6ec;
+  --focus: #4a5a1e;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --paper: #1b1c16;
+    --focus: #c3d18a;
+  }
+}
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  margin: 0;
+  overflow: hidden;
+  background: var(--paper);
+}
+#root {
+  display: flex;
+}
+#root :focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: 2px;
+}
+#root h1:focus-visible {
+  outline: none;
+}
