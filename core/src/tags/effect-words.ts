@@ -1,0 +1,50 @@
+import { counted } from '../journal';
+import type { Evidence, TagEffect } from './effects';
+import { EFFECT_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE, MIN_DAYS_TO_CONFIRM } from './limits';
+
+export const EVIDENCE_NAMES: Record<Evidence, string> = { early: 'Early sign', confirmed: 'Confirmed' };
+
+/** `6 days with, 12 without` */
+export function dayCountWords({ loggedDays, unloggedDays }: TagEffect): string {
+  return `${counted(loggedDays, 'day')} with, ${unloggedDays} without`;
+}
+
+/** `Needs 3 more days with it`, or null when the tag has enough. */
+export function progressWords({ loggedDays, unloggedDays }: TagEffect): string | null {
+  const withIt = MIN_DAYS_EACH_SIDE - loggedDays;
+  const without = MIN_DAYS_EACH_SIDE - unloggedDays;
+  if (withIt <= 0) return without > 0 ? `Needs ${counted(without, 'more day')} without it` : null;
+  return `Needs ${counted(withIt, 'more day')} with it${without > 0 ? ` and ${without} without` : ''}`;
+}
+
+/** What the days show, in one sentence that claims no cause. */
+export function effectSentence(found: TagEffect): string {
+  const { tag, effect, loggedDays, unloggedDays } = found;
+  if (effect === null) return `${progressWords(found)} before the two can be compared.`;
+  const size = found.matters
+    ? `${Math.abs(effect)} points ${effect > 0 ? 'higher' : 'lower'}`
+    : `less than ${MATTERS_POINTS} points different`;
+  return (
+    `In the last ${EFFECT_WINDOW_DAYS} days, your next-day strain averaged ${size} after ` +
+    `${loggedDays} days with “${tag.name}” than after ${unloggedDays} days without.`
+  );
+}
+
+/** How far a tag that matters can be believed. Null for the others. */
+export function evidenceSentence({ evidence, test }: TagEffect): string | null {
+  if (!evidence) return null;
+  if (!test) return `This may be chance: it takes ${MIN_DAYS_TO_CONFIRM} days to check, and there are fewer.`;
+  if (test.effect === null) {
+    return 'This may be down to when it happens: it cannot yet be told apart from the weekday or from how that day already was.';
+  }
+  const allowing = 'allowing for the weekday, how that day already was and how many things you track';
+  return evidence === 'confirmed'
+    ? `The link holds over ${test.loggedDays + test.unloggedDays} days, ${allowing}.`
+    : `This may be chance: it does not yet stand out after ${allowing}.`;
+}
+
+/** Null unless the effect runs against the tag's kind. */
+export function againstKindSentence({ tag, againstKind }: TagEffect): string | null {
+  if (!againstKind) return null;
+  return `You listed it as a ${tag.kind}, yet the days after it were ${tag.kind === 'booster' ? 'harder' : 'easier'}.`;
+}

@@ -1,0 +1,10 @@
+/** An effect is measured on today and the 59 days before. */
+export const EFFECT_WINDOW_DAYS = 60;
+/** Needed both with and without the tag. */
+export const MIN_DAYS_EACH_SIDE = 5;
+export const MATTERS_POINTS = 5;
+
+export const EVIDENCE_WINDOW_DAYS = 180;
+/** With fewer than four of each weekday, allowing for the weekday leaves little to test on. */
+export const MIN_DAYS_TO_CONFIRM = 28;
+export const FALSE_DISCOVERY_RATE = 0.1;
