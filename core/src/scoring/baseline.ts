@@ -1,9 +1,9 @@
-import { RATING_KEYS, type Day, type HealthDay, type RatingKey } from '../journal';
+import { RATING_KEYS, type Day, type HealthDay, type Rating, type RatingKey } from '../journal';
 
 export const BASELINE_DAYS = 28;
 export const MIN_HRV_DAYS = 7;
 
-export function ratingOn(day: Day, key: RatingKey): number | null {
+export function ratingOn(day: Day, key: RatingKey): Rating | null {
   return day.morning?.[key] ?? day.evening?.[key] ?? null;
 }
 

@@ -1,0 +1,81 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text, type Tone } from './Text';
+import { RADIUS, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** One `main` a screen. `quiet` is a text link; `final` is for what cannot be undone. */
+  kind?: 'main' | 'plain' | 'quiet' | 'final';
+  icon?: Glyph;
+  /** Working: it keeps its focus and ignores presses. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** A fuller name for a screen reader. It should contain the label. */
+  spoken?: string;
+}
+
+const TONES = { main: 'onAccent', plain: 'accent', quiet: 'accent', final: 'error' } as const;
+
+export function Button({ label, onPress, kind = 'plain', icon, busy, disabled, spoken }: Props) {
+  const theme = useTheme();
+  const tone = TONES[kind];
+  return (
+    <Touchable
+      onPress={() => busy || onPress()}
+      disabled={disabled}
+      aria-busy={busy}
+      aria-label={spoken}
+      style={[
+        styles.button,
+        kind === 'quiet'
+          ? styles.quiet
+          : [styles.boxed, { borderColor: kind === 'final' ? theme.error : theme.accent }],
+        kind === 'main' && { backgroundColor: theme.accent, minHeight: 52 },
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={theme[tone]} />
+      ) : (
+        icon && <Icon glyph={icon} tone={tone} />
+      )}
+      <Text
+        variant="strong"
+        tone={tone}
+        center={kind !== 'quiet'}
+        style={kind === 'quiet' && !icon && styles.link}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
+  icon: Glyph;
+  tone?: Tone;
+}
+
+export function IconButton({ label, icon, tone = 'accent', ...rest }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} {...rest} style={styles.button}>
+      <Icon glyph={icon} tone={tone} size={24} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    borderRadius: RADIUS,
+    maxWidth: '100%',
+  },
+  boxed: { borderWidth: 1, paddingHorizontal: space.l, paddingVertical: space.s },
+  quiet: { alignSelf: 'flex-start' },
+  link: { textDecorationLine: 'underline' },
+});

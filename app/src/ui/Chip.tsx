@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { RADIUS, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: Glyph;
+  /** Given, the chip is a checkbox. */
+  checked?: boolean;
+  spoken?: string;
+}
+
+export function Chip({ label, onPress, icon, checked, spoken }: Props) {
+  const theme = useTheme();
+  const glyph = checked ? Check : icon;
+  return (
+    <Touchable
+      onPress={onPress}
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={spoken}
+      style={[
+        styles.chip,
+        checked
+          ? { borderColor: theme.accent, backgroundColor: theme.accentWash }
+          : { borderColor: theme.edge },
+      ]}
+    >
+      {glyph && <Icon glyph={glyph} size={16} tone={checked ? 'accent' : 'soft'} />}
+      <Text variant="small">{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+});

@@ -1,0 +1,72 @@
+import { BANDS } from '@burnout/core/journal';
+import { BAND_DETAILS, bandOf } from '@burnout/core/scoring';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { serif, useTheme } from './theme';
+
+const WIDTH = 240;
+const HEIGHT = 164;
+const CENTRE = { x: WIDTH / 2, y: 116 };
+const RADIUS = 104;
+const SWEEP = (220 * Math.PI) / 180;
+
+function pointAt(value: number, radius: number) {
+  const angle = (value / 100 - 0.5) * SWEEP;
+  return { x: CENTRE.x + radius * Math.sin(angle), y: CENTRE.y - radius * Math.cos(angle) };
+}
+
+function arc(from: number, to: number): string {
+  const [start, end] = [pointAt(from, RADIUS), pointAt(to, RADIUS)];
+  return `M${start.x} ${start.y}A${RADIUS} ${RADIUS} 0 0 1 ${end.x} ${end.y}`;
+}
+
+const TICKS = Array.from({ length: 21 }, (_, index) => {
+  const [outer, inner] = [
+    pointAt(index * 5, RADIUS - 12),
+    pointAt(index * 5, RADIUS - (index % 2 ? 16 : 20)),
+  ];
+  return `M${outer.x} ${outer.y}L${inner.x} ${inner.y}`;
+}).join('');
+
+/** The score on its scale of four bands. Without a value, the scale alone. */
+export function Dial({ value }: { value: number | null }) {
+  const theme = useTheme();
+  const marker = value === null ? null : { ...pointAt(value, RADIUS), band: bandOf(value) };
+  const label = marker
+    ? `Burnout score ${value} out of 100, ${BAND_DETAILS[marker.band].name} band`
+    : 'No score yet';
+  return (
+    <View accessible role="img" aria-label={label} style={styles.dial}>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Path d={TICKS} stroke={theme.rule} strokeWidth={1.25} />
+        {BANDS.map((band) => (
+          <Path
+            key={band}
+            d={arc(BAND_DETAILS[band].from + 0.5, BAND_DETAILS[band].to + (band === 'high' ? -0.5 : 0.5))}
+            fill="none"
+            stroke={marker ? theme.band[band] : theme.rule}
+            strokeWidth={band === marker?.band ? 7 : 2.5}
+          />
+        ))}
+        {marker && (
+          <Circle cx={marker.x} cy={marker.y} r={9} fill={theme.paper} stroke={theme.ink} strokeWidth={3} />
+        )}
+      </Svg>
+      <View style={styles.centre}>
+        <Text allowFontScaling={false} style={[styles.figure, { color: marker ? theme.ink : theme.edge }]}>
+          {value ?? '–'}
+        </Text>
+        <Text allowFontScaling={false} style={[styles.scale, { color: theme.soft }]}>
+          out of 100
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { width: WIDTH, height: HEIGHT, alignSelf: 'center' },
+  centre: { position: 'absolute', left: 0, right: 0, top: 62, alignItems: 'center' },
+  figure: { ...serif, fontSize: 64, lineHeight: 72 },
+  scale: { fontSize: 13 },
+});

@@ -1,0 +1,87 @@
+import { characterCount } from '@burnout/core/journal';
+import { useId, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Inline, Stack } from './layout';
+import { Text } from './Text';
+import { RADIUS, space, typeScale, useTheme } from './theme';
+
+export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'style' | 'maxLength'> {
+  label: string;
+  value: string;
+  hint?: string;
+  error?: string | null;
+  /** In characters. Text past it is kept and flagged, never cut: the form checks it with `overLimit`. */
+  limit?: number;
+  /** A button beside the input. */
+  control?: ReactNode;
+}
+
+export function overLimit(text: string, limit: number): boolean {
+  return characterCount(text.trim()) > limit;
+}
+
+export function Field({ label, hint, error, limit, control, ...input }: FieldProps) {
+  const theme = useTheme();
+  const noteId = useId();
+  const count = characterCount(input.value.trim());
+  const problem =
+    error ??
+    (limit && count > limit ? `This holds ${limit} characters. Shorten it by ${count - limit}.` : null);
+  const note = problem ?? hint;
+  return (
+    <Stack gap="xs">
+      <Inline spread>
+        <Text variant="strong" aria-hidden>
+          {label}
+        </Text>
+        {limit && count >= limit * 0.8 ? (
+          <Text variant="small" tone="soft">{`${count} of ${limit}`}</Text>
+        ) : null}
+      </Inline>
+      <Inline>
+        <View style={styles.grow}>
+          <TextInput
+            aria-label={label}
+            {...{ 'aria-invalid': !!problem, 'aria-describedby': note ? noteId : undefined }}
+            placeholderTextColor={theme.soft}
+            {...input}
+            style={[
+              typeScale.body,
+              styles.input,
+              input.multiline && styles.multiline,
+              {
+                color: theme.ink,
+                backgroundColor: theme.field,
+                borderColor: problem ? theme.error : theme.edge,
+              },
+            ]}
+          />
+        </View>
+        {control}
+      </Inline>
+      {note ? (
+        <Text
+          key={problem ? 'problem' : 'hint'}
+          id={noteId}
+          variant="small"
+          tone={problem ? 'error' : 'soft'}
+          role={problem ? 'alert' : undefined}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: space.m,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+});

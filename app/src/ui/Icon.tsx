@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import type { Tone } from './Text';
+import { useTheme } from './theme';
+
+/** Import each from `lucide-react-native/icons/<name>`: Metro would bundle the whole index. */
+export type Glyph = LucideIcon;
+
+export function Icon({
+  glyph: Drawing,
+  tone = 'ink',
+  size = 20,
+}: {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}) {
+  return (
+    <View aria-hidden>
+      <Drawing color={useTheme()[tone]} size={size} strokeWidth={1.75} />
+    </View>
+  );
+}

@@ -1,0 +1,150 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Wording {
+  title: string;
+  detail?: string;
+}
+
+function Words({ title, detail, children }: Wording & { children?: ReactNode }) {
+  return (
+    <View style={styles.words}>
+      <Text>{title}</Text>
+      {detail ? (
+        <Text variant="small" tone="soft">
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+interface RowProps extends Wording {
+  icon?: Glyph;
+  /** A short figure or state at the far end. */
+  value?: string;
+  onPress?: () => void;
+  /** A control of its own, outside the part that `onPress` covers. */
+  control?: ReactNode;
+  /** More under the title, such as a badge. */
+  children?: ReactNode;
+}
+
+/** One ruled line of a list. With `onPress` it leads somewhere. */
+export function Row({ icon, value, onPress, control, ...words }: RowProps) {
+  const theme = useTheme();
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} tone="soft" />}
+      <Words {...words} />
+      {value ? (
+        <Text tone="soft" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {onPress && !control && <Icon glyph={ChevronRight} tone="soft" size={18} />}
+    </>
+  );
+  return (
+    <View style={[styles.ruled, { borderColor: theme.rule }]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+interface ToggleProps extends Wording {
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  disabled?: boolean;
+}
+
+/** A ruled line that is one switch (for a setting) or one checkbox (for a choice). */
+function ToggleRow({
+  role,
+  checked,
+  onChange,
+  disabled,
+  children,
+}: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }) {
+  return (
+    <View style={[styles.ruled, { borderColor: useTheme().rule }]}>
+      <Touchable
+        role={role}
+        aria-checked={checked}
+        disabled={disabled}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        {children}
+      </Touchable>
+    </View>
+  );
+}
+
+export function SwitchRow(props: ToggleProps) {
+  const theme = useTheme();
+  const track = props.checked
+    ? ({ backgroundColor: theme.accent, borderColor: theme.accent, alignItems: 'flex-end' } as const)
+    : { borderColor: theme.edge };
+  return (
+    <ToggleRow role="switch" {...props}>
+      <Words title={props.title} detail={props.detail} />
+      <View style={[styles.track, track]}>
+        <View style={[styles.thumb, { backgroundColor: props.checked ? theme.onAccent : theme.edge }]} />
+      </View>
+    </ToggleRow>
+  );
+}
+
+export function CheckRow(props: ToggleProps) {
+  const theme = useTheme();
+  const box = props.checked
+    ? { backgroundColor: theme.accent, borderColor: theme.accent }
+    : { borderColor: theme.edge };
+  return (
+    <ToggleRow role="checkbox" {...props}>
+      <View style={[styles.box, box]}>
+        {props.checked && <Icon glyph={Check} tone="onAccent" size={18} />}
+      </View>
+      <Words title={props.title} detail={props.detail} />
+    </ToggleRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderBottomWidth: 1 },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, minWidth: 0 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  track: { width: 48, height: 28, borderRadius: 14, borderWidth: 1.5, padding: 3, justifyContent: 'center' },
+  thumb: { width: 19, height: 19, borderRadius: 10 },
+  box: {
+    width: 24,
+    height: 24,
+    borderRadius: 4,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

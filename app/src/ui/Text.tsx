@@ -1,0 +1,29 @@
+import type { ComponentProps } from 'react';
+import { Text as NativeText } from 'react-native';
+import { typeScale, useTheme } from './theme';
+
+export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';
+
+interface Props extends ComponentProps<typeof NativeText> {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  center?: boolean;
+  /** Makes it a heading of this level to a screen reader. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', tone = 'ink', center, level, style, ...rest }: Props) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        typeScale[variant],
+        { color: theme[tone], flexShrink: 1 },
+        center && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

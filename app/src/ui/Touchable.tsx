@@ -1,0 +1,25 @@
+import { useState, type ComponentProps } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from './theme';
+
+interface Props extends Omit<ComponentProps<typeof Pressable>, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be pressed: large enough for a thumb, and it shows the press. */
+export function Touchable({ style, role = 'button', ...rest }: Props) {
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role={role}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...rest}
+      style={({ pressed }) => [
+        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+        style,
+        { opacity: rest.disabled ? 0.45 : pressed ? 0.6 : hovered ? 0.92 : 1 },
+      ]}
+    />
+  );
+}
