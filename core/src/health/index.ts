@@ -1,0 +1,3 @@
+export * from './link';
+export * from './readings';
+export * from './summary';

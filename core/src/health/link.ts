@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { HEALTH_KINDS, type HealthKind } from './readings';
+
+/** One phone's link to its health store. A phone that was never linked has none. */
+export const HEALTH_LINK_SCHEMA = v.object({
+  /** `revoked` was ended in the health store, and `unlinked` in this app. */
+  state: v.picklist(['linked', 'revoked', 'unlinked']),
+  kinds: v.array(v.picklist(HEALTH_KINDS)),
+  /** The day of the last read in which nothing failed. */
+  lastRead: v.nullable(v.string()),
+  /** Whether the account's `healthLinked` has been told of this state. */
+  announced: v.boolean(),
+});
+export type HealthLink = v.InferOutput<typeof HEALTH_LINK_SCHEMA>;
+
+export function newLink(state: HealthLink['state'], kinds: HealthKind[] = []): HealthLink {
+  return { state, kinds, lastRead: null, announced: false };
+}
+
+/** The link after the store has said what may be read. Any one kind is a link. */
+export function checkedLink(link: HealthLink, allowed: HealthKind[]): HealthLink {
+  if (link.state === 'unlinked') return link;
+  if (allowed.length === 0) return link.state === 'revoked' ? link : newLink('revoked');
+  // A kind that is newly allowed needs its history, as at linking.
+  if (allowed.some((kind) => !link.kinds.includes(kind))) return newLink('linked', allowed);
+  return { ...link, kinds: allowed };
+}
+
+/**
+ * What the account's `healthLinked` should be. A phone clears it only once, when its own link ends,
+ * so one that is not linked never undoes one that is.
+ */
+export function accountHealthLinked(link: HealthLink | null, current: boolean): boolean {
+  if (link?.state === 'linked') return true;
+  return link && !link.announced ? false : current;
+}

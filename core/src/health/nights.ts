@@ -1,0 +1,38 @@
+import { addDays, MINUTES_A_DAY, minutesOf, wallClockAt, type ClockTime, type LocalDate } from '../calendar';
+import type { SleepSample } from './readings';
+import { HOUR_MS, lengthOf, subtract, union, type Span } from './spans';
+
+/** Sleep that is broken for no longer than this is one night. */
+const LONGEST_BREAK_MS = 3 * HOUR_MS;
+/** Waking this long before the day starts begins that day: from midnight, when the day starts at 04:00. */
+const EARLY_WAKING_MINUTES = 4 * 60;
+/** A nap is short, and begins between 08:00 and 20:00 when the day starts at 04:00. */
+const NAP = { underMs: 3 * HOUR_MS, fromMinute: 4 * 60, toMinute: 16 * 60 };
+
+/** One night or nap, from first falling asleep to last waking. */
+export interface Sleep extends Span {
+  localDate: LocalDate;
+  asleepMs: number;
+  isNap: boolean;
+}
+
+/** The day that someone who wakes at this instant wakes to. */
+export function wakingDate(instant: number, dayStart: ClockTime): LocalDate {
+  const { date, minutes } = wallClockAt(new Date(instant));
+  const sinceStart = minutes + EARLY_WAKING_MINUTES - minutesOf(dayStart);
+  return addDays(date, Math.floor(sinceStart / MINUTES_A_DAY));
+}
+
+/** Groups samples from any number of apps into nights and naps, counting each moment once. */
+export function sleepsOf(samples: readonly SleepSample[], dayStart: ClockTime): Sleep[] {
+  const only = (state: SleepSample['state']) => samples.filter((sample) => sample.state === state);
+  const asleep = union([...only('asleep'), ...subtract(only('session'), only('awake'))]);
+
+  return union(asleep, LONGEST_BREAK_MS).map(({ start, end }) => {
+    const asleepMs = lengthOf(asleep.filter((part) => part.start >= start && part.end <= end));
+    const intoDay =
+      (wallClockAt(new Date(start)).minutes - minutesOf(dayStart) + MINUTES_A_DAY) % MINUTES_A_DAY;
+    const isNap = asleepMs < NAP.underMs && intoDay >= NAP.fromMinute && intoDay < NAP.toMinute;
+    return { start, end, localDate: wakingDate(end, dayStart), asleepMs, isNap };
+  });
+}

@@ -1,0 +1,142 @@
+import fc from 'fast-check';
+import { instantOf, minutesOf } from '../calendar';
+import { daysFrom, NO_HEALTH } from '../journal/testing/builders';
+import { datesToRead, healthChanges, healthRemovals, spanToRead, summarise } from '.';
+import { lengthOf, subtract, union } from './spans';
+
+/** `3 23:00` is 23:00 on 3 February 2026, on the local clock. */
+const at = (text) => instantOf({ date: `2026-02-0${text[0]}`, minutes: minutesOf(text.slice(2)) }).getTime();
+const span = (from, to) => ({ start: at(from), end: at(to) });
+const sample = (from, to, state = 'session') => ({ ...span(from, to), state });
+const DATES = ['2026-02-03', '2026-02-04', '2026-02-05'];
+const column = (key, readings, dayStart = '04:00') =>
+  summarise(readings, DATES, dayStart).map((day) => day[key]);
+const slept = (sleep, dayStart) => column('sleepMinutes', { sleep }, dayStart);
+
+describe('sleep', () => {
+  test('in sessions of 307 and 271 minutes is 578, and a night with none is null', () => {
+    expect(slept([sample('3 22:00', '4 03:07'), sample('4 03:30', '4 08:01')])).toEqual([null, 578, null]);
+  });
+
+  test('recorded by two apps counts once', () => {
+    expect(slept([sample('3 23:00', '4 03:40'), sample('3 23:00', '4 06:05')])).toEqual([null, 425, null]);
+  });
+
+  test('before midnight belongs to the day on which the night ends', () => {
+    expect(slept([sample('3 21:30', '3 23:30'), sample('4 00:30', '4 06:00')])).toEqual([null, 450, null]);
+  });
+
+  test('that ends just before the day starts belongs to that day', () => {
+    expect(slept([sample('3 21:00', '4 03:30')])).toEqual([null, 390, null]);
+  });
+
+  test('after a night shift belongs to the day that follows it', () => {
+    expect(slept([sample('3 08:00', '3 14:30'), sample('4 09:00', '4 16:30')], '15:00')).toEqual([
+      390,
+      450,
+      null,
+    ]);
+  });
+
+  test('leaves out time awake, unless another app saw sleep then', () => {
+    const night = [sample('3 23:00', '4 07:00'), sample('4 02:00', '4 03:00', 'awake')];
+    expect(slept(night)[1]).toBe(420);
+    expect(slept([...night, sample('4 02:30', '4 05:00', 'asleep')])[1]).toBe(450);
+  });
+
+  test('includes a nap beside a night, but a nap alone is not a short night', () => {
+    const sleep = [sample('3 23:30', '4 05:00'), sample('4 14:00', '4 14:40'), sample('5 14:00', '5 14:40')];
+    expect(slept(sleep)).toEqual([null, 370, null]);
+  });
+
+  test('of two hours in the night is a short night', () => {
+    expect(slept([sample('4 03:00', '4 05:00')])[1]).toBe(120);
+  });
+});
+
+test('a store with nothing in it gives nulls, never zeros', () => {
+  const steps = DATES.map((localDate) => ({ localDate, count: 0 }));
+  const hrv = { method: 'rmssd', samples: [{ time: at('4 05:00'), ms: 0 }] };
+  expect(summarise({ sleep: [], steps, exercise: [], hrv }, DATES, '04:00')).toEqual(
+    DATES.map((localDate) => ({ localDate, ...NO_HEALTH })),
+  );
+});
+
+test('a value past its limit is left out', () => {
+  expect(column('steps', { steps: [{ localDate: DATES[0], count: 2e6 }] })).toEqual([null, null, null]);
+});
+
+test('a workout recorded twice counts once, on the day that it began', () => {
+  const exercise = [span('3 18:00', '3 18:25'), span('3 18:05', '3 18:30'), span('5 01:00', '5 01:20')];
+  expect(column('exerciseMinutes', { exercise })).toEqual([30, 20, null]);
+});
+
+test('HRV is the mean of a day, with the whole of its night, and keeps its method', () => {
+  const samples = [
+    { time: at('3 15:00'), ms: 30 },
+    { time: at('3 23:30'), ms: 40 },
+    { time: at('4 04:00'), ms: 42.45 },
+  ];
+  const readings = { sleep: [sample('3 23:00', '4 07:00')], hrv: { method: 'sdnn', samples } };
+  expect(column('hrvMs', readings)).toEqual([30, 41.2, null]);
+  expect(column('hrvMethod', readings)[1]).toBe('sdnn');
+});
+
+test('joining and cutting spans agrees with counting their moments', () => {
+  const spans = fc.array(fc.record({ start: fc.nat(60), end: fc.nat(60) }), { maxLength: 8 });
+  const covers = (list, moment) => list.some(({ start, end }) => start <= moment && moment < end);
+  const count = (test) => Array.from({ length: 61 }, (_, moment) => moment).filter(test).length;
+  fc.assert(
+    fc.property(spans, spans, (kept, holes) => {
+      expect(lengthOf(union(kept))).toBe(count((moment) => covers(kept, moment)));
+      expect(lengthOf(subtract(kept, holes))).toBe(
+        count((moment) => covers(kept, moment) && !covers(holes, moment)),
+      );
+    }),
+    { seed: 6, numRuns: 500 },
+  );
+});
+
+describe('what is read', () => {
+  test.each([
+    [null, '2026-02-02'],
+    ['2026-03-02', '2026-02-27'],
+    ['2026-02-20', '2026-02-17'],
+    ['2025-01-01', '2026-02-02'],
+    ['2026-04-01', '2026-02-27'],
+  ])('on 2 March after a last read on %s begins on %s', (lastRead, first) => {
+    const dates = datesToRead('2026-03-02', lastRead);
+    expect([dates[0], dates.at(-1)]).toEqual([first, '2026-03-02']);
+  });
+
+  test('begins early enough to hold the first night', () => {
+    expect(spanToRead('2026-02-04', at('5 09:00'))).toEqual(span('3 12:00', '5 09:00'));
+  });
+});
+
+describe('what is saved', () => {
+  const stored = daysFrom({ '2026-02-04': { health: { sleepMinutes: 400, hrvMs: 50, hrvMethod: 'sdnn' } } });
+  const fresh = (values, localDate = '2026-02-04') => [{ localDate, ...NO_HEALTH, ...values }];
+
+  test('is nothing for an empty day or an unchanged one', () => {
+    expect(healthChanges([...fresh({}, '2026-02-03'), ...fresh({ sleepMinutes: 400 })], stored)).toEqual([]);
+  });
+
+  test('keeps stored values that this read did not see', () => {
+    expect(healthChanges(fresh({ steps: 900 }), stored)).toEqual([
+      { table: 'healthdays', put: { ...stored[0].health, steps: 900 } },
+    ]);
+  });
+
+  test('takes the method of a new HRV value', () => {
+    expect(healthChanges(fresh({ hrvMs: 50 }), stored)[0].put).toMatchObject({
+      hrvMs: 50,
+      hrvMethod: 'rmssd',
+    });
+  });
+
+  test('can be removed, leaving other entries', () => {
+    const days = daysFrom({ '2026-02-03': { mood: 3 }, '2026-02-04': { mood: 3, health: { steps: 1 } } });
+    expect(healthRemovals(days)).toEqual([{ table: 'healthdays', remove: { localDate: '2026-02-04' } }]);
+  });
+});

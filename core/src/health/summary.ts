@@ -1,0 +1,71 @@
+import { onDate, slotAt, wallClockAt, type ClockTime, type LocalDate } from '../calendar';
+import { LIMITS, type Change, type Day, type HealthDay } from '../journal';
+import { sleepsOf, wakingDate } from './nights';
+import type { Readings } from './readings';
+import { lengthOf, MINUTE_MS, union } from './spans';
+
+/** Stores answer 0 when they have nothing, and a value past its limit is a faulty record. */
+function measured(value: number, limit: number): number | null {
+  return value > 0 && value <= limit ? value : null;
+}
+
+function minutes(ms: number): number | null {
+  return measured(Math.round(ms / MINUTE_MS), LIMITS.minutes);
+}
+
+/** One summary for each date. Whatever was not measured is null, never 0. */
+export function summarise(readings: Readings, dates: readonly LocalDate[], dayStart: ClockTime): HealthDay[] {
+  const sleeps = sleepsOf(readings.sleep ?? [], dayStart);
+  const workouts = union(readings.exercise ?? []).map((span) => ({
+    ...span,
+    localDate: slotAt(wallClockAt(new Date(span.start)), dayStart).localDate,
+  }));
+
+  const hrvByDate = new Map(dates.map((date) => [date, [] as number[]]));
+  for (const { time, ms } of readings.hrv?.samples ?? []) {
+    // A reading before midnight goes with the night that it was taken in.
+    const night = sleeps.find(({ start, end }) => start <= time && time <= end);
+    if (measured(ms, LIMITS.hrvMs)) hrvByDate.get(night?.localDate ?? wakingDate(time, dayStart))?.push(ms);
+  }
+
+  return dates.map((localDate) => {
+    const onThisDate = (item: { localDate: LocalDate }) => item.localDate === localDate;
+    const slept = sleeps.filter(onThisDate);
+    const hrv = hrvByDate.get(localDate) ?? [];
+    return {
+      localDate,
+      // A nap with no night means that the watch was off overnight, not that the night was short.
+      sleepMinutes: slept.every((sleep) => sleep.isNap)
+        ? null
+        : minutes(slept.reduce((sum, sleep) => sum + sleep.asleepMs, 0)),
+      steps: measured(Math.round(readings.steps?.find(onThisDate)?.count ?? 0), LIMITS.steps),
+      exerciseMinutes: minutes(lengthOf(workouts.filter(onThisDate))),
+      hrvMs: hrv.length > 0 ? Math.round((hrv.reduce((sum, ms) => sum + ms) / hrv.length) * 10) / 10 : null,
+      hrvMethod: readings.hrv?.method ?? 'rmssd',
+    };
+  });
+}
+
+const MEASURES = ['sleepMinutes', 'steps', 'exerciseMinutes', 'hrvMs'] as const;
+
+/**
+ * The changes that bring the journal up to date with fresh summaries. A blank never erases a stored value:
+ * that may have come from another phone or an import, and on iOS a refused read looks like no data.
+ */
+export function healthChanges(summaries: readonly HealthDay[], days: readonly Day[]): Change[] {
+  return summaries.flatMap((fresh): Change[] => {
+    const stored = onDate(days, fresh.localDate)?.health;
+    const put = { ...fresh };
+    for (const key of MEASURES) put[key] = fresh[key] ?? stored?.[key] ?? null;
+    if (fresh.hrvMs === null && stored) put.hrvMethod = stored.hrvMethod;
+    const isSame = MEASURES.every((key) => put[key] === (stored?.[key] ?? null));
+    return isSame && put.hrvMethod === (stored ?? put).hrvMethod ? [] : [{ table: 'healthdays', put }];
+  });
+}
+
+/** The changes that remove the health summaries of these days. */
+export function healthRemovals(days: readonly Day[]): Change[] {
+  return days
+    .filter((day) => day.health)
+    .map(({ localDate }) => ({ table: 'healthdays', remove: { localDate } }));
+}

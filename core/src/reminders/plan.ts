@@ -1,0 +1,80 @@
+import {
+  addDays,
+  CHECK_IN_KINDS,
+  isLocalDate,
+  isSameSlot,
+  minutesOf,
+  onDate,
+  openSlots,
+  slotAt,
+  type Slot,
+  type WallClock,
+} from '../calendar';
+import type { Journal } from '../journal';
+import { REMINDER_SETTING, reminderTimeProblem } from './times';
+
+/** Android holds 50 pending notifications and iOS 64. */
+export const MAX_PENDING_REMINDERS = 48;
+
+export interface Reminder {
+  id: string;
+  slot: Slot;
+  /** A reading of the clock, not an instant: the same plan is right in any zone. */
+  at: WallClock;
+}
+
+export function reminderId({ localDate, kind }: Slot): string {
+  return `${localDate}/${kind}`;
+}
+
+/** The check-in that a reminder stands for, however late it is tapped. */
+export function slotOfReminder(id: string): Slot | null {
+  const [localDate = '', name] = id.split('/');
+  const kind = CHECK_IN_KINDS.find((candidate) => candidate === name);
+  return kind && isLocalDate(localDate) ? { localDate, kind } : null;
+}
+
+type Entered = Pick<Journal, 'days' | 'settings'>;
+
+function isDone({ days }: Entered, slot: Slot): boolean {
+  return onDate(days, slot.localDate)?.[slot.kind] !== undefined;
+}
+
+/**
+ * The reminders to come, soonest first. Each is a dated one-shot, because a repeating
+ * notification cannot skip the one day whose check-in is already done.
+ */
+export function planReminders(journal: Entered, now: WallClock): Reminder[] {
+  const { settings } = journal;
+  const { dayStart } = settings;
+  const times = CHECK_IN_KINDS.flatMap((kind) => {
+    const time = settings[REMINDER_SETTING[kind]];
+    // A new day start can leave a time outside its window, where it would open the wrong check-in.
+    return time === null || reminderTimeProblem(kind, time, dayStart) ? [] : [{ kind, time }];
+  });
+  if (times.length === 0) return [];
+
+  const plan: Reminder[] = [];
+  let localDate = slotAt(now, dayStart).localDate;
+  for (; plan.length < MAX_PENDING_REMINDERS; localDate = addDays(localDate, 1)) {
+    for (const { kind, time } of times) {
+      const slot = { localDate, kind };
+      const at = { date: time < dayStart ? addDays(localDate, 1) : localDate, minutes: minutesOf(time) };
+      const isAhead = at.date > now.date || (at.date === now.date && at.minutes > now.minutes);
+      if (isAhead && !isDone(journal, slot)) plan.push({ id: reminderId(slot), slot, at });
+    }
+  }
+  return plan.slice(0, MAX_PENDING_REMINDERS);
+}
+
+/** The ids of reminders that may stay on screen once they have rung: their check-in can still be made. */
+export function standingReminders(journal: Entered, now: WallClock): string[] {
+  return openSlots(slotAt(now, journal.settings.dayStart))
+    .filter((slot) => !isDone(journal, slot))
+    .map(reminderId);
+}
+
+/** What a tap on a reminder opens: its own check-in, or the due one when that is too old to backfill. */
+export function slotToOpen(tapped: Slot, due: Slot): Slot {
+  return openSlots(due).some((slot) => isSameSlot(slot, tapped)) ? tapped : due;
+}
