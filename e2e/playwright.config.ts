@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { ensureChromium } from '../cli/src/system/chromium';
+
+export default defineConfig({
+  testDir: '.',
+  testMatch: '**/*.spec.ts',
+  outputDir: 'test-results',
+  globalSetup: './support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 1,
+  reporter: 'list',
+  // Generous, because a limit is only there to end a hang, and a busy machine must not trip it.
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: await ensureChromium(), args: ['--disable-gpu', '--disable-quic'] },
+  },
+});

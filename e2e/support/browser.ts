@@ -1,0 +1,59 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type CDPSession, type Page } from '@playwright/test';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** Fills in and sends Welcome's form, on the page as it stands. */
+export async function submitWelcome(page: Page, { email, password }: Credentials) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+}
+
+/** Opens the app of the account's own server, signs in and waits for Today. */
+export async function signIn(page: Page, account: Credentials & { api?: { url: string } }) {
+  await page.goto(account.api?.url ?? '/');
+  await submitWelcome(page, account);
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible({ timeout: 30_000 });
+}
+
+/**
+ * Sets the device's clock, which runs on from there. Give an instant, such as `2026-03-04T07:00:00Z`; the zone
+ * is UTC unless the test sets one. The server refuses dates over two days ahead, so use the past or today.
+ */
+export async function setClock(page: Page, instant: string | Date) {
+  await page.clock.setSystemTime(new Date(instant));
+}
+
+const sessions = new WeakMap<Page, CDPSession>();
+
+/**
+ * Moves an open page to another zone, as travel does. Chromium allows one override at a time, so the test needs
+ * `test.use({ timezoneId: '' })`. For a zone that stays, `test.use({ timezoneId })` is enough.
+ */
+export async function setZone(page: Page, timezoneId: string) {
+  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  await session.send('Emulation.setTimezoneOverride', { timezoneId });
+}
+
+/** Runs all of axe's WCAG 2.2 AA and best-practice rules on what the page shows now, in dark and in light. */
+export async function expectAccessible(page: Page) {
+  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    // Retried, because a change of colours or a fade that is still under way has no settled contrast.
+    await expect(async () => {
+      await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+      // The other mode opens a second page for frames, of which the app has none.
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(tags).analyze();
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+      );
+      expect(found, `axe in ${colorScheme} mode`).toEqual([]);
+    }).toPass({ timeout: 20_000 });
+  }
+}

@@ -1,0 +1,64 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { Api, ownAddress, type Account } from './api';
+import { watchForFaults } from './faults';
+import { sqlOn, type Sql } from './sql';
+import { Stack } from './stack';
+
+interface Fixtures {
+  /** A client of the shared server that is not signed in. `api.register()` makes further accounts. */
+  api: Api;
+  /** A new account, past onboarding unless `test.use({ onboarded: false })`. */
+  account: Account;
+  onboarded: boolean;
+  /** SQL on the shared database, as the superuser. */
+  sql: Sql;
+  /** Opens another browser, with storage of its own. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Starts a server and Postgres for this test alone, to kill, restore or configure. */
+  startStack: (env?: Record<string, string>) => Promise<Stack>;
+  /** The test fails unless this ends empty. One that provokes a fault on purpose takes it out. */
+  faults: string[];
+}
+
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+export const test = base.extend<Fixtures>({
+  onboarded: [true, { option: true }],
+  baseURL: ({}, use) => use(process.env.E2E_URL),
+  extraHTTPHeaders: ({}, use) => use(ownAddress()),
+  api: ({ baseURL }, use) => use(new Api(baseURL!)),
+  sql: ({}, use) => use(sqlOn(process.env.E2E_ADMIN_DATABASE_URL!)),
+  account: async ({ api, onboarded }, use) => use(await api.register({ onboarded })),
+
+  faults: async ({}, use) => {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults, 'faults in the browser').toEqual([]);
+  },
+
+  context: async ({ context, faults }, use) => {
+    await watchForFaults(context, faults);
+    await use(context);
+  },
+
+  newDevice: async ({ browser, faults }, use) => {
+    const pages: Page[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext({ extraHTTPHeaders: ownAddress(), ...options });
+      await watchForFaults(context, faults);
+      const page = await context.newPage();
+      pages.push(page);
+      return page;
+    });
+    for (const page of pages) await page.context().close();
+  },
+
+  startStack: async ({}, use) => {
+    const stacks: Stack[] = [];
+    await use(async (env) => {
+      const stack = await Stack.start({ BURNOUT_WEB_DIR: process.env.E2E_WEB_DIR!, ...env });
+      stacks.push(stack);
+      return stack;
+    });
+    await Promise.all(stacks.map((stack) => stack.close()));
+  },
+});
