@@ -1,0 +1,41 @@
+import { between, type LocalDate } from '@burnout/core/calendar';
+import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
+import { historyOf, scoreOf, type History } from '@burnout/core/scoring';
+import { tagEffects, type TagEffect } from '@burnout/core/tags';
+
+export interface Analysis {
+  today: LocalDate;
+  journal: Journal;
+  history: History;
+  effects: TagEffect[];
+}
+
+/** A file as the app would show it on one date, by default its last. Null if it has no dated entry. */
+export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null {
+  const whole = journalOf(entries);
+  const [first, last] = [whole.days[0], whole.days.at(-1)];
+  if (!first || !last) return null;
+  const today = date ?? last.localDate;
+  const journal = { ...whole, days: between(whole.days, first.localDate, today) };
+  const history = historyOf(journal.days);
+  return { today, journal, history, effects: tagEffects(journal, history, today) };
+}
+
+export function jsonOf({ history, effects }: Analysis) {
+  return {
+    scores: history.rated.flatMap((day) => {
+      const score = scoreOf(day);
+      if (!score) return [];
+      const { localDate, ...rest } = score;
+      return [{ localDate, strain: day.strain, ...rest }];
+    }),
+    tags: effects.map(({ tag: { name, kind }, logCount, effect, matters, evidence }) => ({
+      name,
+      kind,
+      logCount,
+      effect,
+      matters,
+      evidence,
+    })),
+  };
+}

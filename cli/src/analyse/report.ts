@@ -1,0 +1,71 @@
+import { daysAgo, fullDate } from '@burnout/core/calendar';
+import { counted, signed } from '@burnout/core/journal';
+import {
+  BAND_DETAILS,
+  CHECK_INS_FOR_A_SCORE,
+  FACTOR_NAMES,
+  leadingFactors,
+  round,
+  standingOn,
+  TREND_MIN_SCORED_DAYS,
+  type Standing,
+} from '@burnout/core/scoring';
+import { dayCountWords, EVIDENCE_NAMES, strongestFirst } from '@burnout/core/tags';
+import { quoted } from '@burnout/core/transfer';
+import type { Analysis } from './analysis';
+
+type Line = [label: string, text: string];
+
+function trendWords({ trend, means, oneHardDay }: Standing): string {
+  if (trend === 'unknown' || !means) return `Unknown until there are ${TREND_MIN_SCORED_DAYS} scored days`;
+  const direction = { rising: 'Rising (more strain)', steady: 'Steady', falling: 'Falling (less strain)' }[
+    trend
+  ];
+  const cause = oneHardDay ? `, because of one hard day on ${fullDate(oneHardDay)}` : '';
+  return `${direction}: ${round(means.recent)} in the last 7 days, ${round(means.previous)} in the 7 before${cause}`;
+}
+
+function scoreLines({ history, today }: Analysis): Line[] {
+  const standing = standingOn(history, today);
+  if (!standing) return [['Score', `None yet: the first needs ${CHECK_INS_FOR_A_SCORE} check-ins`]];
+  const { value, band, source, age } = standing;
+  const carried = age > 0 ? ` (from ${daysAgo(source.localDate, today)})` : '';
+  const factors = leadingFactors(source.factors).map(
+    ({ key, points }) => `${FACTOR_NAMES[key]} ${signed(points)}`,
+  );
+  return [
+    ['Score', `${value}, ${band}: ${BAND_DETAILS[band].reading}${carried}`],
+    ['Trend', trendWords(standing)],
+    ['Strain', `${round(source.strain)} on ${fullDate(source.localDate)}: ${factors.join(', ')}`],
+  ];
+}
+
+function tagLines({ effects }: Analysis): Line[] {
+  if (effects.length === 0) return [];
+  const lines = [...effects].sort(strongestFirst).flatMap((found): Line[] => {
+    const { tag, effect, evidence, againstKind } = found;
+    if (effect === null || !evidence) return [];
+    const details = [EVIDENCE_NAMES[evidence].toLowerCase(), dayCountWords(found)];
+    if (againstKind) details.push('against its kind');
+    return [
+      ['', `${quoted(tag.name)} (${tag.kind}): ${signed(effect)} next-day strain; ${details.join('; ')}`],
+    ];
+  });
+  const tooFew = effects.filter(({ effect }) => effect === null).length;
+  return [
+    ['Tags', `${effects.length} in all; that matter: ${lines.length}; with too few days to say: ${tooFew}`],
+    ...lines,
+  ];
+}
+
+export function reportOf(file: string, analysis: Analysis): string {
+  const { history, journal, today } = analysis;
+  const checkIns = counted(history.rated.at(-1)?.checkIns ?? 0, 'check-in');
+  const since = journal.days[0] ? `, from ${fullDate(journal.days[0].localDate)}` : '';
+  const lines: Line[] = [
+    ['Entries', `${checkIns} on ${counted(history.rated.length, 'day')}${since} up to ${fullDate(today)}`],
+    ...scoreLines(analysis),
+    ...tagLines(analysis),
+  ];
+  return [file, ...lines.map(([label, text]) => `  ${label.padEnd(9)}${text}`), ''].join('\n');
+}

@@ -1,0 +1,118 @@
+import { strToU8, zipSync } from 'fflate';
+import Papa from 'papaparse';
+import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
+import type { Entries, Table } from '../journal';
+import { historyOf, scoresOf } from '../scoring';
+import { EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
+import type { Pause } from './pace';
+import { RESTORED_TABLES } from './tables';
+
+export interface ExportFile {
+  name: string;
+  text: string;
+}
+
+/** What the device knows of the account. Only the id and the address are certain to be there offline. */
+export interface Profile {
+  userId: string;
+  email: string;
+  createdAt: string | null;
+  role: string | null;
+  organisation: string | null;
+}
+
+const DESCRIPTION = `Your Burnout Tracker data (format version ${EXPORT_VERSION})
+
+checkins     Morning and evening ratings, from 1 (worst) to 5 (best)
+tags         Your boosters and drainers
+taglogs      The days on which you logged each one
+reflections  What you wrote in the evening
+goals        Daily goals, and whether you ticked them
+scores       The score of each day from 0 to 100, where higher is more strain, and its factors
+healthdays   Sleep, steps, exercise and heart rate variability, one summary a day
+insights     The patterns that were shown to you, and what you did with them
+profile      Your account and settings
+
+Each comes twice. The JSON file is exact. The CSV file is for spreadsheets: there, text that
+starts like a formula has an apostrophe before it, so that it is not run.
+
+To restore everything, choose this ZIP under Settings > Import.
+These files are not encrypted, so keep them somewhere private.
+`;
+
+// Papa's own pattern misses text with a line break in it. Some spreadsheets skip spaces and take wide signs.
+const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+/** Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark. */
+function csvOf(fields: string[], rows: object[]): string {
+  const data = rows.map((row) => fields.map((field) => row[field as keyof typeof row]));
+  const quotes = (value: unknown) => typeof value === 'string' && /[;\t]/.test(value);
+  return `\ufeff${Papa.unparse([fields, ...data], { escapeFormulae: FORMULA, quotes })}\r\n`;
+}
+
+/** One entry a line, so that a message about an entry can give its line. */
+function jsonOf(fields: string[], rows: object[]): string {
+  const lines = rows.map((row) => `\n${JSON.stringify(row, [...fields, 'key', 'points'])}`);
+  return `[${lines.join(',')}\n]\n`;
+}
+
+function fieldsOf(table: Table): string[] {
+  const fields = Object.keys(ENTRY_SCHEMAS[table].entries);
+  return table === 'scores' ? fields : [...fields, 'updatedAt'];
+}
+
+function oldestFirst<T extends object>(rows: readonly T[]): T[] {
+  const dateOf = (row: T) => ('localDate' in row ? String(row.localDate) : '');
+  return [...rows].sort((a, b) => (dateOf(a) < dateOf(b) ? -1 : dateOf(a) > dateOf(b) ? 1 : 0));
+}
+
+/** Scores are derived here, because the stored ones wait for a complete sync. */
+export async function exportFiles(
+  entries: Entries,
+  profile: Profile,
+  exportedAt: string,
+  pause?: Pause,
+): Promise<ExportFile[]> {
+  const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
+  const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
+  const scores = scoresOf(historyOf(journalOf(entries).days));
+  const tables = { ...entries, taglogs, scores };
+  const inSpreadsheet: Partial<Record<Table, object[]>> = {
+    taglogs: taglogs.map((log) => ({ ...log, tagName: names.get(log.tagId) })),
+    scores: scores.map((score) => ({
+      ...score,
+      factors: score.factors.map(({ key, points }) => `${key} ${signed(points)}`).join(' | '),
+    })),
+  };
+
+  const files: ExportFile[] = [];
+  const rows: Record<string, number> = {};
+  for (const table of [...RESTORED_TABLES, 'scores'] as const) {
+    const fields = fieldsOf(table);
+    const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
+    rows[table] = tables[table].length;
+    await pause?.();
+    files.push({ name: `${table}.json`, text: jsonOf(fields, oldestFirst<object>(tables[table])) });
+    await pause?.();
+    files.push({
+      name: `${table}.csv`,
+      text: csvOf(columns, oldestFirst(inSpreadsheet[table] ?? tables[table])),
+    });
+  }
+
+  const account = { ...profile, ...(entries.settings[0] ?? DEFAULT_SETTINGS) };
+  const accountFields = [...Object.keys(profile), ...Object.keys(DEFAULT_SETTINGS)];
+  const manifest = { format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt, rows };
+  return [
+    ...files,
+    { name: PROFILE_FILE, text: `${JSON.stringify(account, accountFields, 2)}\n` },
+    { name: 'profile.csv', text: csvOf(accountFields, [account]) },
+    { name: MANIFEST_FILE, text: `${JSON.stringify(manifest, null, 2)}\n` },
+    { name: 'README.txt', text: DESCRIPTION },
+  ];
+}
+
+/** Phones pack the files natively instead. */
+export function zipOf(files: readonly ExportFile[]): Uint8Array {
+  return zipSync(Object.fromEntries(files.map(({ name, text }) => [name, strToU8(text)])), { level: 3 });
+}

@@ -1,0 +1,19 @@
+export * from './export';
+export type { Pause } from './pace';
+export * from './plan';
+export { entriesOf, placeMoods } from './read/moods';
+export { readFile } from './read/read-file';
+export {
+  DATE_ORDERS,
+  describeRemark,
+  MAX_FILE_BYTES,
+  quoted,
+  refuseIfTooLarge,
+  UnreadableFile,
+  type DateOrder,
+  type Mood,
+  type Reading,
+  type Remark,
+} from './read/reading';
+export * from './receipt';
+export { RESTORED_TABLES, type RestoredTable } from './tables';

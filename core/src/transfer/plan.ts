@@ -1,0 +1,121 @@
+import type { LocalDate } from '../calendar';
+import { DEFAULT_SETTINGS, foldName } from '../journal';
+import type { Change, Entries, Entry, Settings, Tag, TagKind } from '../journal';
+import { DATED_TABLES, keyOf, RESTORED_TABLES, type DatedTable, type RestoredTable } from './tables';
+
+/** What the person decided for a new tag, by its id. */
+export type TagChoices = ReadonlyMap<string, TagKind | 'leaveOut'>;
+
+export type Additions = Pick<Entries, RestoredTable>;
+
+export interface ImportPlan {
+  additions: Additions;
+  /** Entries of the file that the journal already has a version of. Those stay as they are. */
+  alreadyThere: Record<RestoredTable, number>;
+  /** The dates in the file. */
+  span: { days: number; first: LocalDate; last: LocalDate } | null;
+  /** The file's tags that the journal lacks, most logged first, whatever was chosen for them. */
+  newTags: { tag: Tag; logCount: number }[];
+  /** An export's settings to bring back. */
+  settings: Partial<Settings>;
+}
+
+/** The others describe a device or its permissions. */
+const PORTABLE_SETTINGS = ['dayStart', 'morningReminder', 'eveningReminder', 'country'] as const;
+
+/** Only in a journal with no check-ins does a default mean “not chosen yet”. */
+function settingsToRestore(incoming: Entries, existing: Entries): Partial<Settings> {
+  const [exported] = incoming.settings;
+  if (!exported || existing.checkins.length > 0) return {};
+  const current = existing.settings[0] ?? DEFAULT_SETTINGS;
+  const unset = PORTABLE_SETTINGS.filter(
+    (key) => current[key] === DEFAULT_SETTINGS[key] && exported[key] !== current[key],
+  );
+  return Object.fromEntries(unset.map((key) => [key, exported[key]]));
+}
+
+/** A tag is already there if its id is, as after a rename, or its name is. */
+function matchTags(incoming: readonly Tag[], existing: readonly Tag[]) {
+  const ids = new Set(existing.map((tag) => tag.id));
+  const idsByName = new Map(existing.map((tag) => [foldName(tag.name), tag.id]));
+  const idInJournal = new Map<string, string>();
+  const unmatched: Tag[] = [];
+  for (const tag of incoming) {
+    const match = ids.has(tag.id) ? tag.id : idsByName.get(foldName(tag.name));
+    idInJournal.set(tag.id, match ?? tag.id);
+    if (match) continue;
+    idsByName.set(foldName(tag.name), tag.id);
+    unmatched.push(tag);
+  }
+  return { idInJournal, unmatched };
+}
+
+function spanOf(entries: Entries): ImportPlan['span'] {
+  const dates = new Set<LocalDate>();
+  for (const table of DATED_TABLES) for (const { localDate } of entries[table]) dates.add(localDate);
+  const sorted = [...dates].sort();
+  return sorted[0] ? { days: sorted.length, first: sorted[0], last: sorted[sorted.length - 1]! } : null;
+}
+
+/** What an import would add. It replaces nothing, so planning the same file again gives nothing. */
+export function planImport(incoming: Entries, existing: Entries): ImportPlan {
+  const { idInJournal, unmatched } = matchTags(incoming.tags, existing.tags);
+  const taglogs = incoming.taglogs.map((log) => ({ ...log, tagId: idInJournal.get(log.tagId)! }));
+  const candidates = { ...incoming, taglogs };
+  const missing = <T extends DatedTable>(table: T): Entries[T] => {
+    const keys = new Set(existing[table].map((entry) => keyOf(table, entry)));
+    const isNew = (key: string) => !keys.has(key) && keys.add(key);
+    return candidates[table].filter((entry) => isNew(keyOf(table, entry))) as Entries[T];
+  };
+  const additions = {
+    tags: unmatched,
+    ...Object.fromEntries(DATED_TABLES.map((table) => [table, missing(table)])),
+  } as Additions;
+
+  const logCounts = new Map<string, number>();
+  for (const { tagId } of additions.taglogs) logCounts.set(tagId, (logCounts.get(tagId) ?? 0) + 1);
+  const alreadyThere = RESTORED_TABLES.map((table) => [
+    table,
+    incoming[table].length - additions[table].length,
+  ]);
+  return {
+    additions,
+    alreadyThere: Object.fromEntries(alreadyThere) as ImportPlan['alreadyThere'],
+    span: spanOf(incoming),
+    newTags: unmatched
+      .map((tag) => ({ tag, logCount: logCounts.get(tag.id) ?? 0 }))
+      .sort((a, b) => b.logCount - a.logCount),
+    settings: settingsToRestore(incoming, existing),
+  };
+}
+
+export function withTagChoices(additions: Additions, choices: TagChoices): Additions {
+  return {
+    ...additions,
+    tags: additions.tags.flatMap((tag) => {
+      const kind = choices.get(tag.id) ?? tag.kind;
+      return kind === 'leaveOut' ? [] : [{ ...tag, kind }];
+    }),
+    taglogs: additions.taglogs.filter((log) => choices.get(log.tagId) !== 'leaveOut'),
+  };
+}
+
+export function countOf(additions: Additions): number {
+  return RESTORED_TABLES.reduce((sum, table) => sum + additions[table].length, 0);
+}
+
+/** Tags, then oldest first: a batch then touches few stored months, and scores are worked out only once. */
+export function changesOf(additions: Additions): Change[] {
+  const byDate = new Map<LocalDate, Change[]>();
+  for (const table of DATED_TABLES) {
+    for (const put of additions[table] as Entry<DatedTable>[]) {
+      const changes = byDate.get(put.localDate) ?? [];
+      byDate.set(put.localDate, changes);
+      changes.push({ table, put } as Change);
+    }
+  }
+  return [
+    ...additions.tags.map((put): Change => ({ table: 'tags', put })),
+    ...[...byDate.keys()].sort().flatMap((date) => byDate.get(date)!),
+  ];
+}

@@ -1,0 +1,55 @@
+import type { LocalDate } from '../../calendar';
+import { cleanText, foldName, LIMITS, shorten, type Tag, type TagKind } from '../../journal';
+import { quoted, type Reading } from './reading';
+
+/** Adds a remark about the cell that is being read. */
+export type Note = (list: 'notes' | 'shortened', reason: string) => void;
+
+/** Cuts text to its limit, and says so. */
+export function fitted(text: string, limit: number, what: string, note: Note): string {
+  // Two units for each character are enough, and a cell can be megabytes long.
+  const short = shorten(text.slice(0, 2 * limit), limit);
+  if (short === text) return text;
+  note('shortened', `${what} will be shortened to ${limit} characters`);
+  return cleanText(short);
+}
+
+/** The names in a cell such as `Walk | Lunch outside`. */
+export function namesIn(cell: string): string[] {
+  return cell
+    .split('|')
+    .map((name) => cleanText(name.replace(/\s+/g, ' ')))
+    .filter(Boolean);
+}
+
+/** Turns names into one tag each, and at most one log a day. */
+export class TagCollector {
+  private readonly tags = new Map<string, { tag: Tag; dates: Set<LocalDate> }>();
+  private readonly said = new Set<string>();
+
+  constructor(
+    private readonly reading: Reading,
+    private readonly newId: () => string,
+  ) {}
+
+  log(written: string, kind: TagKind, localDate: LocalDate, note: Note): void {
+    const noteOnce: Note = (list, reason) => {
+      if (!this.said.has(reason)) note(list, reason);
+      this.said.add(reason);
+    };
+    const name =
+      written.length > LIMITS.tagName ? fitted(written, LIMITS.tagName, quoted(written), noteOnce) : written;
+    const key = foldName(name);
+    let known = this.tags.get(key);
+    if (!known) {
+      known = { tag: { id: this.newId(), name, kind, archived: false }, dates: new Set() };
+      this.tags.set(key, known);
+      this.reading.entries.tags.push(known.tag);
+    }
+    if (known.tag.kind !== kind)
+      noteOnce('notes', `${quoted(name)} came first as a ${known.tag.kind}, and stays one`);
+    if (known.dates.has(localDate)) return;
+    known.dates.add(localDate);
+    this.reading.entries.taglogs.push({ tagId: known.tag.id, localDate });
+  }
+}

@@ -1,0 +1,20 @@
+import { KEY_FIELDS, type Entry, type Table } from '../journal';
+
+/** The tables of dated entries that an import adds to. */
+export const DATED_TABLES = [
+  'checkins',
+  'goals',
+  'reflections',
+  'taglogs',
+  'healthdays',
+  'insights',
+] as const;
+export type DatedTable = (typeof DATED_TABLES)[number];
+
+/** Tags come first because their logs refer to them. */
+export const RESTORED_TABLES = ['tags', ...DATED_TABLES] as const;
+export type RestoredTable = (typeof RESTORED_TABLES)[number];
+
+export function keyOf(table: Table, entry: Entry<Table>): string {
+  return KEY_FIELDS[table].map((field) => entry[field as keyof typeof entry]).join(' ');
+}
