@@ -1,3 +1,4 @@
 export * from './link';
 export * from './readings';
 export * from './summary';
+export { subtract, type Span } from './spans';

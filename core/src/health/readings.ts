@@ -3,8 +3,6 @@ import type { HealthDay } from '../journal';
 import { BASELINE_DAYS } from '../scoring';
 import type { Span } from './spans';
 
-export type { Span };
-
 export const HEALTH_KINDS = ['sleep', 'steps', 'exercise', 'hrv'] as const;
 export type HealthKind = (typeof HEALTH_KINDS)[number];
 

@@ -1,0 +1,4 @@
+import type { DeviceLock } from './types';
+
+/** A page cannot hide itself from whoever holds the browser. */
+export const deviceLock: DeviceLock | null = null;
