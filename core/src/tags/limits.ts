@@ -8,3 +8,8 @@ export const EVIDENCE_WINDOW_DAYS = 180;
 /** With fewer than four of each weekday, allowing for the weekday leaves little to test on. */
 export const MIN_DAYS_TO_CONFIRM = 28;
 export const FALSE_DISCOVERY_RATE = 0.1;
+/**
+ * Five ratings in steps of 25 points blur a day's strain by about 3 points. Noise is never taken to be
+ * less, or a person who always gives the same ratings would make any coincidence certain.
+ */
+export const MIN_NOISE_VARIANCE = 10;

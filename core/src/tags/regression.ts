@@ -1,12 +1,8 @@
 import { studentt } from 'jstat';
 import { weekdayOf } from '../calendar';
 import type { CountedDay } from './counted-days';
+import { MIN_NOISE_VARIANCE } from './limits';
 
-/**
- * Five ratings in steps of 25 points blur a day's strain by about 3 points. Noise is never taken to be
- * less, or a person who always gives the same ratings would make any coincidence certain.
- */
-export const MIN_NOISE_VARIANCE = 10;
 /** What the other terms must leave of a tag: about four days with it against four without. */
 const MIN_INFORMATION = 2;
 const NEGLIGIBLE = 1e-6;

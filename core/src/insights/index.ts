@@ -1,0 +1,6 @@
+export * from './cards';
+export * from './catalogue';
+export * from './generate';
+export * from './limits';
+export * from './suggestions';
+export * from './topics';

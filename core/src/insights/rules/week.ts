@@ -1,0 +1,95 @@
+import { mean } from 'jstat';
+import { addDays, between, dayNumber, mondayOf, WEEKDAY_NAMES } from '../../calendar';
+import { atLeast, BAND_DETAILS, round } from '../../scoring';
+import { MATTERS_POINTS } from '../../tags';
+import { chanceAboveZero, chanceOfGap } from '../chance';
+import type { Facts, Rule } from '../finding';
+
+const WEEKS = 16;
+const MIN_WEEKS = 4;
+const SATURDAY = 5;
+/** The chance is strict because seven weekdays are tried again every week. */
+const HARDER = { points: 8, shareOfWeeks: 0.75, maxChance: 0.001 };
+const RESTORING = { recentWeeks: 4, maxChance: 0.005 };
+
+/** Strains from Monday to Sunday. */
+type Week = (number | undefined)[];
+/** Two figures from one week. Comparing within a week keeps a hard month from looking like a hard weekday. */
+interface Pair {
+  own: number;
+  weekdays: number;
+}
+
+/** The last sixteen whole weeks, oldest first. */
+function weeksOf({ history, today }: Facts): Week[] {
+  const nextMonday = mondayOf(addDays(today, 1));
+  const first = addDays(nextMonday, -7 * WEEKS);
+  const start = dayNumber(first);
+  const weeks = Array.from({ length: WEEKS }, (): Week => []);
+  for (const day of between(history.rated, first, addDays(nextMonday, -1))) {
+    const offset = day.dayNumber - start;
+    weeks[Math.floor(offset / 7)]![offset % 7] = day.strain;
+  }
+  return weeks;
+}
+
+/** The chosen days against the rest of Monday to Friday, in each week that has one and two of them. */
+function pairsOf(weeks: readonly Week[], isChosen: (weekday: number) => boolean): Pair[] {
+  return weeks.flatMap((week) => {
+    const strains = (keep: (weekday: number) => boolean) =>
+      week.filter((strain, weekday): strain is number => strain !== undefined && keep(weekday));
+    const own = strains(isChosen);
+    const weekdays = strains((weekday) => weekday < SATURDAY && !isChosen(weekday));
+    return own.length >= 1 && weekdays.length >= 2 ? [{ own: mean(own), weekdays: mean(weekdays) }] : [];
+  });
+}
+
+const meanOf = (pairs: readonly Pair[], side: keyof Pair) => mean(pairs.map((pair) => pair[side]));
+
+export const harderWeekday: Rule = (facts) => {
+  const weeks = weeksOf(facts);
+  const hardest = WEEKDAY_NAMES.flatMap((name, weekday) => {
+    const pairs = pairsOf(weeks, (other) => other === weekday);
+    if (pairs.length < MIN_WEEKS) return [];
+    const gaps = pairs.map(({ own, weekdays }) => own - weekdays);
+    const harder = gaps.filter((gap) => !atLeast(0, gap)).length;
+    const reliable =
+      atLeast(mean(gaps), HARDER.points) &&
+      harder >= HARDER.shareOfWeeks * pairs.length &&
+      chanceAboveZero(gaps) <= HARDER.maxChance;
+    return reliable ? [{ name, weekday, pairs, harder, gap: mean(gaps) }] : [];
+  }).sort((a, b) => b.gap - a.gap)[0];
+  if (!hardest) return [];
+
+  const { name, weekday, pairs, harder } = hardest;
+  const others = weekday < SATURDAY ? 'your other weekdays' : 'Monday to Friday';
+  const pattern =
+    `${name} was harder than the average of ${others} in ${harder} of ${pairs.length} recent weeks. ` +
+    `Its strain averaged ${round(meanOf(pairs, 'own'))}, against ${round(meanOf(pairs, 'weekdays'))}.`;
+  return [{ kind: 'weekday', subject: name, pattern, evidence: 'confirmed' }];
+};
+
+export const weekendsNotRestoring: Rule = (facts) => {
+  const weeks = weeksOf(facts);
+  const isWeekend = (weekday: number) => weekday >= SATURDAY;
+  const before = pairsOf(weeks.slice(0, -RESTORING.recentWeeks), isWeekend);
+  const lately = pairsOf(weeks.slice(-RESTORING.recentWeeks), isWeekend);
+  if (before.length < MIN_WEEKS || lately.length < RESTORING.recentWeeks) return [];
+
+  const reliefs = (pairs: Pair[]) => pairs.map(({ own, weekdays }) => weekdays - own);
+  const reliefGone =
+    atLeast(mean(reliefs(before)), MATTERS_POINTS) && !atLeast(mean(reliefs(lately)), MATTERS_POINTS / 2);
+  // The gap also closes when weekdays get easier, as on a holiday, and that is no warning.
+  const weekendsHarder =
+    atLeast(meanOf(lately, 'own') - meanOf(before, 'own'), MATTERS_POINTS) &&
+    atLeast(meanOf(lately, 'own'), BAND_DETAILS.watch.from);
+  if (!reliefGone || !weekendsHarder) return [];
+  if (chanceOfGap(reliefs(before), reliefs(lately), 'weeks') > RESTORING.maxChance) return [];
+
+  const figures = (pairs: Pair[]) =>
+    `${round(meanOf(pairs, 'own'))}, against ${round(meanOf(pairs, 'weekdays'))}`;
+  const pattern =
+    `Your weekends may no longer be restoring you. Strain on the last ${lately.length} averaged ` +
+    `${figures(lately)} on weekdays. In ${before.length} earlier weeks it was ${figures(before)}.`;
+  return [{ kind: 'weekends', pattern, evidence: 'early' }];
+};

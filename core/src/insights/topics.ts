@@ -1,0 +1,30 @@
+import type { Insight } from '../journal';
+
+export const PATTERN_TITLES = {
+  highWeek: 'A week in the high band',
+  lowSleep: 'A run of low sleep',
+  drainer: 'A drainer to watch',
+  rising: 'Strain is rising',
+  booster: 'A booster has lapsed',
+  weekends: 'Weekends are restoring less',
+  weekday: 'One day is harder',
+  improvement: 'Things have eased',
+} as const;
+
+export type PatternKind = keyof typeof PATTERN_TITLES;
+
+/** `lowSleep`, or with what the pattern is about: `weekday:Monday`, `drainer:<tag id>`. */
+export function topicOf(kind: PatternKind, subject?: string): string {
+  return subject === undefined ? kind : `${kind}:${subject}`;
+}
+
+/** Null for an insight that came with no topic, or with one that this version does not know. */
+export function kindOf({ topic }: Insight): PatternKind | null {
+  const kind = topic?.split(':')[0] ?? '';
+  return Object.hasOwn(PATTERN_TITLES, kind) ? (kind as PatternKind) : null;
+}
+
+export function tagIdOf(insight: Insight): string | null {
+  const kind = kindOf(insight);
+  return kind === 'drainer' || kind === 'booster' ? (insight.topic?.split(':')[1] ?? null) : null;
+}

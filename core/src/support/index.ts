@@ -1,0 +1,2 @@
+export * from './crisis-lines';
+export * from './guess-country';

@@ -1,0 +1,76 @@
+import { normal } from 'jstat';
+import { addDays, dayNumber, weekdayOf } from '../../calendar';
+import { journalOf, RATING_KEYS } from '../../journal';
+import { entriesFrom, run } from '../../journal/testing/builders';
+import { historyOf } from '../../scoring';
+
+/** A small seeded generator (mulberry32), so that a simulation gives the same figures everywhere. */
+export function seeded(seed) {
+  return () => {
+    seed = (seed + 0x6d2b79f5) | 0;
+    let mixed = Math.imul(seed ^ (seed >>> 15), 1 | seed);
+    mixed = (mixed + Math.imul(mixed ^ (mixed >>> 7), 61 | mixed)) ^ mixed;
+    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
+
+const SD = 12;
+const CORRELATION = 0.4;
+const MISSED = 0.1;
+const WEEKEND_RELIEF = 8;
+
+/** The chance of a log, from the weekday and whether there was one the day before. */
+const HABITS = {
+  random: () => 0.25,
+  weekday: (weekday, _, favourite) => (weekday === favourite ? 0.8 : 0.08),
+  streaky: (_, yesterday) => (yesterday ? 0.75 : 0.08),
+};
+const TEN_HABITS = 'random weekday streaky random weekday streaky random weekday streaky random'.split(' ');
+
+/** Five ratings that come as near to a strain as whole stops allow, so that the real scoring is used. */
+function ratingsFor(strain, random) {
+  const stops = Math.max(0, Math.min(20, Math.round(strain / 5)));
+  const turn = Math.floor(random() * 5);
+  return Object.fromEntries(
+    RATING_KEYS.map((key, at) => [key, 5 - Math.floor((stops + ((at + turn) % 5)) / 5)]),
+  );
+}
+
+/**
+ * A made-up person: strain around 45 with SD 12 and a day-to-day correlation of 0.4, easier weekends and a
+ * tenth of days missed. `real` of their tags move the next day by 10 points; the others do nothing.
+ * `shift(day, weekday)` adds any other true pattern.
+ */
+export function simulatePerson(
+  seed,
+  { days = 180, tagCount = 10, real = 0, shift = (_day, _weekday) => 0 } = {},
+) {
+  const random = seeded(seed);
+  const first = addDays('2026-01-05', seed % 7);
+  const tags = Array.from({ length: tagCount }, (_, at) => {
+    const kind = random() < 0.5 ? 'drainer' : 'booster';
+    return {
+      id: `tag-${at}`,
+      name: `Tag ${at}`,
+      kind,
+      archived: false,
+      habit: TEN_HABITS[at % 10],
+      favourite: Math.floor(random() * 7),
+      // Which tags are real turns with the seed, so that every habit gets its share.
+      truth: (at + seed) % tagCount < real ? (kind === 'drainer' ? 10 : -10) : 0,
+    };
+  });
+
+  let noise = normal.sample(0, SD, random);
+  let logged = [];
+  const entered = Array.from({ length: days }, (_, day) => {
+    const weekday = weekdayOf(dayNumber(first) + day);
+    noise = CORRELATION * noise + normal.sample(0, SD * Math.sqrt(1 - CORRELATION ** 2), random);
+    const carried = logged.reduce((sum, tag) => sum + tag.truth, 0);
+    const strain = 45 + noise + carried - (weekday >= 5 ? WEEKEND_RELIEF : 0) + shift(day, weekday);
+    logged = tags.filter((tag) => random() < HABITS[tag.habit](weekday, logged.includes(tag), tag.favourite));
+    return random() < MISSED ? null : { ...ratingsFor(strain, random), tagIds: logged.map((tag) => tag.id) };
+  });
+  const journal = journalOf({ ...entriesFrom(run(first, entered)), tags });
+  return { journal, history: historyOf(journal.days), first, today: addDays(first, days - 1) };
+}
