@@ -1,0 +1,78 @@
+import { BANDS } from '@burnout/core/journal';
+import { BAND_DETAILS } from '@burnout/core/scoring';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from '../theme';
+import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
+import type { ChartPoint } from './points';
+
+/** The room that the scale's words take, to the left of the shaded area and under it. */
+export const GUTTER = 58;
+export const TICK_ROW = 16;
+const CHARACTER_WIDTH = 7;
+
+const EDGES = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
+
+/** What lies behind the line: the shaded bands with their names and edges, and the dates. */
+export const Scale = memo(function Scale({
+  points,
+  geometry,
+}: {
+  points: readonly ChartPoint[];
+  geometry: Geometry;
+}) {
+  const theme = useTheme();
+  const tickWidth = (Math.max(...points.map(({ tick }) => tick.length)) + 1) * CHARACTER_WIDTH;
+  const inGutter = (value: number) => [
+    styles.word,
+    styles.gutter,
+    { top: yOf(geometry, value) - TICK_ROW / 2 },
+  ];
+  return (
+    <>
+      {BANDS.map((band, rank) => {
+        const [top, bottom] = [yOf(geometry, EDGES[rank + 1]!), yOf(geometry, EDGES[rank]!)];
+        return (
+          <View
+            key={band}
+            testID={`band-${band}`}
+            style={[
+              styles.band,
+              { top, height: bottom - top, backgroundColor: theme.bandWash[band], borderColor: theme.rule },
+            ]}
+          />
+        );
+      })}
+      {BANDS.map((band, rank) => (
+        <Text
+          key={band}
+          allowFontScaling={false}
+          style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, { color: theme.band[band] }]}
+        >
+          {BAND_DETAILS[band].name}
+        </Text>
+      ))}
+      {EDGES.map((edge) => (
+        <Text key={edge} allowFontScaling={false} style={[inGutter(edge), { color: theme.soft }]}>
+          {edge}
+        </Text>
+      ))}
+      {ticksOf(geometry, tickWidth).map(({ index, left }) => (
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[styles.word, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth, color: theme.soft }]}
+        >
+          {points[index]!.tick}
+        </Text>
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  band: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1 },
+  word: { position: 'absolute', fontSize: 11, lineHeight: TICK_ROW, textAlign: 'center' },
+  gutter: { left: -GUTTER - 10, width: GUTTER + 4, textAlign: 'right' },
+  name: { fontWeight: '600' },
+});

@@ -1,0 +1,44 @@
+/** Room above 100 and below 0, and at each side, so that a point on the edge is drawn whole. */
+export const MARGIN = 10;
+
+export interface Geometry {
+  /** Of the shaded area, which runs from 0 to 100. */
+  width: number;
+  height: number;
+  count: number;
+  /** Before the first point, and between points. */
+  inset: number;
+  step: number;
+}
+
+export function geometryOf(width: number, height: number, count: number): Geometry {
+  const inset = Math.max(MARGIN, width / Math.max(1, count) / 2);
+  return { width, height, count, inset, step: count > 1 ? (width - 2 * inset) / (count - 1) : width };
+}
+
+export function xOf({ inset, step }: Geometry, index: number): number {
+  return inset + index * step;
+}
+
+export function yOf({ height }: Geometry, value: number): number {
+  return MARGIN + (height * (100 - value)) / 100;
+}
+
+export function indexAt({ inset, step, count }: Geometry, x: number): number {
+  return Math.min(count - 1, Math.max(0, Math.round((x - inset) / step)));
+}
+
+/** The points that have room for a label of this width, counted back from the newest, and where each label starts. */
+export function ticksOf(geometry: Geometry, labelWidth: number): { index: number; left: number }[] {
+  const ticks: { index: number; left: number }[] = [];
+  let free = geometry.width;
+  let every = 1;
+  for (let index = geometry.count - 1; index >= 0; index -= every) {
+    const left = xOf(geometry, index) - labelWidth / 2;
+    if (left + labelWidth > free + MARGIN / 2) continue;
+    ticks.push({ index, left });
+    free = left;
+    every = Math.ceil(labelWidth / geometry.step);
+  }
+  return ticks.reverse();
+}
