@@ -1,0 +1,11 @@
+import { locks } from '../platform/locks';
+import { storage } from '../platform/storage';
+
+/** Holds the session record, and nothing that anyone entered. */
+export const appDatabase = () => storage.open('burnout');
+
+/** Each account has a database of its own, so one's rows can never be read or sent as another's. */
+export function journalDatabase(userId: string) {
+  const name = `burnout-${userId}`;
+  return { name, storage: storage.open(name), lock: locks.named(name) };
+}

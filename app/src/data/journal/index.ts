@@ -1,0 +1,55 @@
+import type { Journal } from '@burnout/core/journal';
+import type { History } from '@burnout/core/scoring';
+import { Observable, type LoadState, type Replica } from '@burnout/core/sync';
+import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import * as v from 'valibot';
+import { useObservable, UserDataContext, useUserData } from '../context';
+
+export { newId } from '../../platform/random';
+
+export type JournalStore = Pick<Replica, 'save' | 'removeWeak' | 'rows' | 'whenComplete'>;
+
+const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });
+
+/** The one hook here that may be called while nobody is signed in. It then stays `loading`. */
+export function useJournalLoad(): LoadState & { retry(): void } {
+  const data = useContext(UserDataContext);
+  const state = useObservable(data?.replica.loadState ?? NOT_OPEN);
+  return useMemo(() => ({ ...state, retry: () => data?.load() }), [state, data]);
+}
+
+/** The live entries. Until `complete`, only the newest 200 days or so are in. */
+export function useJournal(): Journal & { complete: boolean } {
+  return useObservable(useUserData().replica.journal);
+}
+
+export function useHistory(): History {
+  const { replica } = useUserData();
+  return useSyncExternalStore(replica.journal.subscribe, replica.history);
+}
+
+export function useJournalStore(): JournalStore {
+  return useUserData().replica;
+}
+
+export interface DeviceValue<T> {
+  /** Null if none is stored, or if what is stored does not fit the schema. */
+  value: T | null;
+  loaded: boolean;
+  set(value: T | null): Promise<void>;
+}
+
+/** This person's, on this device only, and wiped with the journal. Declare the schema outside the component. */
+export function useDeviceValue<T>(name: string, schema: v.GenericSchema<unknown, T>): DeviceValue<T> {
+  const { values } = useUserData();
+  const { loaded, text } = useObservable(values.named(name));
+  useEffect(() => void values.load(name), [values, name]);
+  const set = useCallback(
+    (value: T | null) => values.set(name, value === null ? null : JSON.stringify(value)),
+    [values, name],
+  );
+  return useMemo(() => {
+    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+    return { value: parsed.success ? parsed.output : null, loaded, set };
+  }, [schema, text, loaded, set]);
+}

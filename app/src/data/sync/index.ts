@@ -1,0 +1,22 @@
+import type { Refusal, SyncStatus as LoopStatus } from '@burnout/core/sync';
+import { useMemo } from 'react';
+import { useObservable, useUserData } from '../context';
+import { useSession } from '../session';
+
+export type { Refusal };
+
+export interface SyncStatus extends Omit<LoopStatus, 'state'> {
+  state: LoopStatus['state'] | 'expired';
+  syncNow(): void;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { loop } = useUserData();
+  const status = useObservable(loop.status);
+  const session = useSession();
+  const expired = session.status === 'signedIn' && session.expired;
+  return useMemo(
+    () => ({ ...status, state: expired ? 'expired' : status.state, syncNow: loop.syncNow }),
+    [status, expired, loop],
+  );
+}

@@ -1,0 +1,61 @@
+import { Replica, SyncLoop } from '@burnout/core/sync';
+import { locks } from '../platform/locks';
+import { newId } from '../platform/random';
+import { storage } from '../platform/storage';
+import { answerOf, type Api } from './api/client';
+import { journalDatabase } from './databases';
+import { DeviceValues } from './journal/device-values';
+import { createQueryClient, persistenceIn } from './query-cache';
+import { inForeground, onWaking } from './wakings';
+
+/** All that belongs to the signed-in person. Making it starts nothing. */
+export function createUserData(userId: string, api: Api) {
+  const { name, ...database } = journalDatabase(userId);
+  const valuesTopic = `${name}/values`;
+  const replica = new Replica({
+    ...database,
+    pause: locks.pause,
+    now: () => Date.now(),
+    newId,
+    announce: () => locks.announce(name),
+  });
+  const values = new DeviceValues(replica, () => locks.announce(valuesTopic));
+  const loop = new SyncLoop(replica, {
+    transport: (body) => answerOf(api.POST('/sync', { body })),
+    lock: locks.named(`${name}/sync`),
+    after(ms, task) {
+      const timer = setTimeout(task, ms);
+      return () => clearTimeout(timer);
+    },
+    random: Math.random,
+    inForeground,
+  });
+  // A failure shows in the load state, or in the next save.
+  const load = () => void replica.open().catch(() => undefined);
+  const refresh = () => void replica.refresh().catch(() => undefined);
+
+  return {
+    api,
+    replica,
+    values,
+    loop,
+    queryClient: createQueryClient(),
+    persistence: persistenceIn(replica),
+    load,
+
+    /** Loads the journal and follows other tabs. Returns what stops that. */
+    open(): () => void {
+      load();
+      storage.keep();
+      const stops = [
+        locks.listen(name, refresh),
+        locks.listen(valuesTopic, () => values.reload()),
+        onWaking(refresh),
+        onWaking(loop.wake),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+export type UserData = ReturnType<typeof createUserData>;

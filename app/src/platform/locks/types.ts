@@ -1,0 +1,10 @@
+import type { Lock, Pause } from '@burnout/core/sync';
+
+/** How work takes turns: with other tabs, and with the screen. */
+export interface Locks {
+  named(name: string): Lock;
+  /** Heard by other tabs only. */
+  announce(topic: string): void;
+  listen(topic: string, listener: () => void): () => void;
+  pause: Pause;
+}

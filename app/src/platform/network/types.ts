@@ -1,0 +1,9 @@
+export interface Network {
+  /** Empty in a phone build that was given none. */
+  builtInAddress: string;
+  /** A phone can be pointed at any server. A browser talks to the one that served it. */
+  addressIsFixed: boolean;
+  allowsPlainHttp: boolean;
+  /** A hint to try again, never a reason not to try: a server on this machine needs no network. */
+  onChange(listener: (connected: boolean) => void): () => void;
+}

@@ -1,0 +1,8 @@
+import type { KeyValueStore } from '@burnout/core/sync';
+
+export interface DeviceStorage {
+  /** A database of its own for each name. */
+  open(name: string): KeyValueStore;
+  /** Asks that nothing be evicted when the device runs short of space. */
+  keep(): void;
+}

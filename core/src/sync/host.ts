@@ -1,0 +1,45 @@
+/** Text under keys. One `setMany` is written whole or not at all. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Runs tasks one at a time, in order, across everything that shares the storage. */
+export type Lock = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Lets the screen draw and take input before long work goes on. */
+export type Pause = () => Promise<void>;
+
+export interface ReplicaHost {
+  storage: KeyValueStore;
+  lock: Lock;
+  pause: Pause;
+  /** The device's clock in milliseconds, however wrong. */
+  now(): number;
+  newId(): string;
+  /** Tells other tabs to call `refresh`. Nothing is lost if they miss it. */
+  announce(): void;
+}
+
+/** A lock within one JavaScript runtime. */
+export function createLock(): Lock {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
+
+const SLICE = 250;
+
+export async function forEachPausing<T>(items: Iterable<T>, pause: Pause, visit: (item: T) => void) {
+  let count = 0;
+  for (const item of items) {
+    if (++count % SLICE === 0) await pause();
+    visit(item);
+  }
+}

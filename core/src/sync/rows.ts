@@ -1,0 +1,77 @@
+import * as v from 'valibot';
+import { ENTRY_SCHEMAS, KEY_FIELDS, TABLES, type Entry, type Key, type Table } from '../journal';
+
+/** What a device knows of a row besides its content. */
+export interface Marks {
+  /** `updatedAt`, in milliseconds. */
+  stamp: number;
+  /** Imported or generated, not entered by the person. */
+  weak?: true;
+  unsent?: true;
+  /** Present until the row is first sent: the stamp that its own must stay above if corrected. */
+  floor?: number;
+  /** The server's reason. The row stays unsent. */
+  refused?: string;
+}
+
+export type LiveRow<T extends Table> = Marks & { table: T; entry: Entry<T>; deleted?: undefined };
+type Tombstone<T extends Table> = Marks & { table: T; entry: Key<T>; deleted: true; mergedInto?: string };
+export type RowOf<T extends Table> = LiveRow<T> | Tombstone<T>;
+export type Row = { [T in Table]: RowOf<T> }[Table];
+
+/** Enough of a row to find it. */
+export interface Address {
+  table: Table;
+  entry: object;
+}
+
+const fieldOf = ({ entry }: Address, field: string) => (entry as Record<string, string>)[field]!;
+
+export function idOf(address: Address): string {
+  let id: string = address.table;
+  for (const field of KEY_FIELDS[address.table]) id += `/${fieldOf(address, field)}`;
+  return id;
+}
+
+export function keyOf(address: Address): Record<string, string> {
+  return Object.fromEntries(KEY_FIELDS[address.table].map((field) => [field, fieldOf(address, field)]));
+}
+
+export const DAY_PREFIX = 'day/';
+const TAGS_PREFIX = 'tags/';
+export const SETTINGS_RECORD = 'settings';
+/** Tags are spread by the first digit of their id, which keeps each record small. */
+export const TAG_RECORDS = Array.from('0123456789abcdef', (digit) => TAGS_PREFIX + digit);
+
+/** The name of the stored record that holds a row. */
+export function recordOf(address: Address): string {
+  if (address.table === 'settings') return SETTINGS_RECORD;
+  if (address.table === 'tags') return TAGS_PREFIX + fieldOf(address, 'id')[0]!.toLowerCase();
+  return DAY_PREFIX + fieldOf(address, 'localDate');
+}
+
+/** Entries are parsed before they are kept, so their fields are always in the same order. */
+export function sameEntry(a: object, b: object): boolean {
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
+}
+
+export function sameVersion(a: Row, b: Row): boolean {
+  return a.stamp === b.stamp && a.deleted === b.deleted && sameEntry(a.entry, b.entry);
+}
+
+export function tombstoneOf(address: Address, marks: Marks): Row {
+  return { table: address.table, entry: keyOf(address), deleted: true, ...marks } as Row;
+}
+
+function keySchema(table: Table): v.GenericSchema<unknown, object> {
+  const fields: v.ObjectEntries = ENTRY_SCHEMAS[table].entries;
+  return v.object(Object.fromEntries(KEY_FIELDS[table].map((field) => [field, fields[field]!])));
+}
+
+const KEY_SCHEMAS = new Map(TABLES.map((table) => [table, keySchema(table)]));
+
+/** Checks an entry, or a tombstone's key, and drops unknown fields. */
+export function parseEntry(table: Table, fields: unknown, deleted: boolean) {
+  const schema: v.GenericSchema<unknown, object> = deleted ? KEY_SCHEMAS.get(table)! : ENTRY_SCHEMAS[table];
+  return v.safeParse(schema, fields, { abortEarly: true });
+}
