@@ -16,6 +16,8 @@ export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'styl
   control?: ReactNode;
 }
 
+const MAX_TYPED = 50_000;
+
 export function overLimit(text: string, limit: number): boolean {
   return characterCount(text.trim()) > limit;
 }
@@ -44,6 +46,8 @@ export function Field({ label, hint, error, limit, control, ...input }: FieldPro
             aria-label={label}
             {...{ 'aria-invalid': !!problem, 'aria-describedby': note ? noteId : undefined }}
             placeholderTextColor={theme.soft}
+            // Far past the limit, so that a stray paste cannot swell the saved draft without bound.
+            maxLength={MAX_TYPED}
             {...input}
             style={[
               typeScale.body,

@@ -70,6 +70,8 @@ interface ToggleProps extends Wording {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  /** A second control, at the far end. */
+  control?: ReactNode;
 }
 
 /** A ruled line that is one switch (for a setting) or one checkbox (for a choice). */
@@ -78,6 +80,7 @@ function ToggleRow({
   checked,
   onChange,
   disabled,
+  control,
   children,
 }: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }) {
   return (
@@ -91,6 +94,7 @@ function ToggleRow({
       >
         {children}
       </Touchable>
+      {control}
     </View>
   );
 }

@@ -41,3 +41,8 @@ export function openSlots(now: Slot): Slot[] {
 export function isSameSlot(a: Slot, b: Slot): boolean {
   return a.localDate === b.localDate && a.kind === b.kind;
 }
+
+export const CHECK_IN_NAMES: Record<CheckInKind, string> = {
+  morning: 'Morning check-in',
+  evening: 'Evening check-in',
+};

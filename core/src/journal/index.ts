@@ -1,5 +1,6 @@
 export * from './changes';
 export * from './entries';
 export * from './journal';
+export * from './notes';
 export * from './ratings';
 export * from './text';

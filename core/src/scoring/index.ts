@@ -21,3 +21,4 @@ export {
   isShortSleep,
 } from './strain';
 export { TREND_MIN_SCORED_DAYS, TREND_POINTS, type WeekMeans } from './trend';
+export * from './trend-words';
