@@ -1,7 +1,9 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
+import { emptyOutbox } from './src/platform/files/outbox';
 import { notifications } from './src/platform/notifications';
 import { App } from './src/shell/App';
 
 notifications?.listenForTaps();
+emptyOutbox();
 AppRegistry.registerComponent(name, () => App);

@@ -1,4 +1,5 @@
 import {
+  hoursAndMinutes,
   ratingWord,
   RATING_KEYS,
   signed,
@@ -9,10 +10,7 @@ import {
 import { FACTOR_NAMES, ratingOn } from '@burnout/core/scoring';
 import { Row } from './Row';
 
-/** `5 h 0 min` */
-export function hoursAndMinutes(minutes: number): string {
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-}
+export { hoursAndMinutes };
 
 function basisOf(key: FactorKey, day: Day): string {
   const rated = RATING_KEYS.find((ratingKey) => ratingKey === key);

@@ -7,23 +7,12 @@ import {
   leadingFactors,
   round,
   standingOn,
-  TREND_MIN_SCORED_DAYS,
-  type Standing,
 } from '@burnout/core/scoring';
 import { dayCountWords, EVIDENCE_NAMES, strongestFirst } from '@burnout/core/tags';
-import { quoted } from '@burnout/core/transfer';
+import { quoted, trendSentence } from '@burnout/core/transfer';
 import type { Analysis } from './analysis';
 
 type Line = [label: string, text: string];
-
-function trendWords({ trend, means, oneHardDay }: Standing): string {
-  if (trend === 'unknown' || !means) return `Unknown until there are ${TREND_MIN_SCORED_DAYS} scored days`;
-  const direction = { rising: 'Rising (more strain)', steady: 'Steady', falling: 'Falling (less strain)' }[
-    trend
-  ];
-  const cause = oneHardDay ? `, because of one hard day on ${fullDate(oneHardDay)}` : '';
-  return `${direction}: ${round(means.recent)} in the last 7 days, ${round(means.previous)} in the 7 before${cause}`;
-}
 
 function scoreLines({ history, today }: Analysis): Line[] {
   const standing = standingOn(history, today);
@@ -35,7 +24,7 @@ function scoreLines({ history, today }: Analysis): Line[] {
   );
   return [
     ['Score', `${value}, ${band}: ${BAND_DETAILS[band].reading}${carried}`],
-    ['Trend', trendWords(standing)],
+    ['Trend', trendSentence(standing)],
     ['Strain', `${round(source.strain)} on ${fullDate(source.localDate)}: ${factors.join(', ')}`],
   ];
 }

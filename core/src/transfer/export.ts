@@ -21,7 +21,7 @@ export interface Profile {
   organisation: string | null;
 }
 
-const DESCRIPTION = `Your Burnout Tracker data (format version ${EXPORT_VERSION})
+const DESCRIPTION = `Your Burnout Score Tracker data (format version ${EXPORT_VERSION})
 
 checkins     Morning and evening ratings, from 1 (worst) to 5 (best)
 tags         Your boosters and drainers

@@ -17,3 +17,6 @@ export {
 } from './read/reading';
 export * from './receipt';
 export { RESTORED_TABLES, type RestoredTable } from './tables';
+export * from './summary/comparison';
+export * from './summary/page';
+export * from './summary/summary';

@@ -18,7 +18,7 @@ export function fitted(text: string, limit: number, what: string, note: Note): s
 export function namesIn(cell: string): string[] {
   return cell
     .split('|')
-    .map((name) => cleanText(name.replace(/\s+/g, ' ')))
+    .map((name) => cleanText(name.replace(/[\s\p{Cc}]+/gu, ' ')))
     .filter(Boolean);
 }
 

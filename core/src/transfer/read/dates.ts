@@ -22,7 +22,7 @@ const certain = (date: LocalDate | null): Meanings => ({ 'day-first': date, 'mon
 function meaningsOf(cell: string): Meanings {
   if (isLocalDate(cell)) return certain(cell);
   if (cell.length > LONGEST_DATE) return certain(null);
-  const text = cell.replace(TIME_OF_DAY, '').trim();
+  const text = cell.normalize('NFKC').replace(TIME_OF_DAY, '').trim();
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return certain(addDays(SERIAL_EPOCH, parseInt(text, 10)));
 
   const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];

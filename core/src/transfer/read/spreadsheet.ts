@@ -21,6 +21,8 @@ const COLUMNS = [
 ] as const;
 type Column = (typeof COLUMNS)[number];
 
+const SUMMARY_ROW = /^(grand total|totals?|sum|averages?|avg|mean):?$/i;
+
 /** A cell's text and its column's index, as the readers of numbers take them. */
 type CellOf = (column: Column) => [text: string, index: number];
 
@@ -39,10 +41,10 @@ function checkInsOf(cell: CellOf, localDate: LocalDate): CheckIn[] {
 function healthOf(cell: CellOf, localDate: LocalDate): HealthDay | null {
   // No sleep, steps or HRV at all is an unworn watch. No exercise is a fact.
   const values = {
-    sleepMinutes: sleepMinutesIn(...cell('sleep_minutes'), LIMITS.minutes) || null,
-    steps: countIn(...cell('steps'), LIMITS.steps) || null,
-    exerciseMinutes: countIn(...cell('exercise_minutes'), LIMITS.minutes),
-    hrvMs: measureIn(...cell('hrv_ms'), LIMITS.hrvMs) || null,
+    sleepMinutes: sleepMinutesIn(...cell('sleep_minutes')) || null,
+    steps: countIn(...cell('steps'), 'steps') || null,
+    exerciseMinutes: countIn(...cell('exercise_minutes'), 'minutes'),
+    hrvMs: measureIn(...cell('hrv_ms'), 'hrvMs') || null,
   };
   const known = Object.values(values).some((value) => value !== null);
   return known ? { localDate, ...values, hrvMethod: 'rmssd' } : null;
@@ -73,6 +75,7 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
     if (!row.cells.slice(table.keys.length).every(isBlank)) {
       throw new BadCell(undefined, 'this row has more cells than the header, so they may have slipped');
     }
+    if (SUMMARY_ROW.test(textIn(row, 'date'))) return false;
     const localDate = dateIn(textIn(row, 'date'));
     const checkIns = checkInsOf(cell, localDate);
     const health = healthOf(cell, localDate);

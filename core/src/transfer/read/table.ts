@@ -26,7 +26,11 @@ const HEADER_SEARCH_CHARACTERS = 20_000;
 const MAX_LINES = 200_000;
 
 /** A scale after a name, as in `Mood (1-5)`, is no part of it. */
-const keyOf = (name: string) => name.toLowerCase().replace(/[^a-z]|\b1 to 5\b/g, '');
+const keyOf = (name: string) =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z]|\b1 to 5\b/g, '');
 export const isBlank = (cell: string) => cell.trim() === '';
 
 /** Finds the delimiter and the header together, since a title above the header misleads a guess. */

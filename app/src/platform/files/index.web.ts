@@ -1,0 +1,55 @@
+import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
+import type { Files } from './types';
+
+/** Safari reads a download's address some time after the click. */
+const DOWNLOAD_GRACE_MS = 60_000;
+const FRAME_ID = 'page-to-print';
+
+function chooseFile(): Promise<File | undefined> {
+  // There is no `accept`: phones give CSV files many types, and would grey some out.
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  // Safari sends no events to an input that is not in the page.
+  document.body.append(input);
+  return new Promise<File | undefined>((resolve) => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  }).finally(() => input.remove());
+}
+
+export const files: Files = {
+  hands: 'browser',
+
+  async pick() {
+    const file = await chooseFile();
+    if (!file) return null;
+    refuseIfTooLarge(file.size);
+    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+  },
+
+  async saveZip(name, contents) {
+    const zip = new Blob([zipOf(contents) as Uint8Array<ArrayBuffer>], { type: 'application/zip' });
+    const href = URL.createObjectURL(zip);
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+    return true;
+  },
+
+  async printPage(_name, html) {
+    document.getElementById(FRAME_ID)?.remove();
+    const frame = Object.assign(document.createElement('iframe'), {
+      id: FRAME_ID,
+      srcdoc: html,
+      inert: true,
+    });
+    frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
+    // Firefox prints nothing from a frame that is not displayed.
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+    await new Promise((loaded) => {
+      frame.onload = loaded;
+      document.body.append(frame);
+    });
+    const page = frame.contentWindow!;
+    page.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+    page.print();
+  },
+};

@@ -1,0 +1,17 @@
+import type { ExportFile } from '@burnout/core/transfer';
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface Files {
+  /** How files leave: through the share sheet, or as a download and the browser's print dialog. */
+  hands: 'share' | 'browser';
+  /** Null if the person backs out. A file over the import's limit is refused before it is read. */
+  pick(): Promise<PickedFile | null>;
+  /** Resolves to false if the person backs out. The app keeps no copy. */
+  saveZip(name: string, contents: readonly ExportFile[]): Promise<boolean>;
+  /** Prints a self-contained page, or shares it as a PDF. `name` has no extension. */
+  printPage(name: string, html: string): Promise<void>;
+}

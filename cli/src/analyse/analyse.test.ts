@@ -1,0 +1,98 @@
+import { addDays } from '@burnout/core/calendar';
+import { exportFiles, zipOf } from '@burnout/core/transfer';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { entriesIn, PROFILE } from '../../../core/src/transfer/testing/files';
+import { analyseCommand } from '.';
+
+const EXAMPLE = `date,energy,mood,sleep,day,recovery,sleep_minutes,steps
+2026-03-02,4,4,3,3,4,,
+2026-03-03,2,3,2,,,300,7210
+2026-03-05,,,,1,2,,
+`;
+const folder = mkdtempSync(join(tmpdir(), 'analyse-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function file(content, name = 'days.csv') {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+async function analyse(...args) {
+  const [log, error] = ['log', 'error'].map((method) => jest.spyOn(console, method).mockImplementation());
+  try {
+    const command = analyseCommand()
+      .exitOverride()
+      .configureOutput({ writeErr() {} });
+    await command.parseAsync(args, { from: 'user' });
+    return { lines: log.mock.calls.flat(), errors: error.mock.calls.join('\n'), code: process.exitCode ?? 0 };
+  } finally {
+    process.exitCode = 0;
+    jest.restoreAllMocks();
+  }
+}
+const json = async (...args) => JSON.parse((await analyse('--json', ...args)).lines[0]);
+
+test('the worked example scores as documented, from a spreadsheet and from an export', async () => {
+  const result = await json(file(EXAMPLE));
+  expect(result.scores).toMatchObject([
+    { localDate: '2026-03-03', strain: 76.75, value: 48, band: 'watch', trend: 'unknown' },
+    { localDate: '2026-03-05', strain: 87.5, value: 60, band: 'elevated' },
+  ]);
+  expect(result.scores[0].factors.map(({ key, points }) => `${key} ${points}`).join()).toBe(
+    'energy 21,shortSleep 8,sleep 8,mood 6,steps 0',
+  );
+  const zip = zipOf(await exportFiles(await entriesIn(EXAMPLE), PROFILE, '2026-03-06T08:00:00.000Z'));
+  expect(await json(file(zip, 'export.zip'))).toEqual(result);
+});
+
+test('--today leaves out later days and carries the score', async () => {
+  const { lines, code } = await analyse('--today', '2026-03-04', file(EXAMPLE));
+  expect(lines[0]).toContain('48, watch: Some strain is building (from yesterday)');
+  expect(code).toBe(0);
+  await expect(analyse('--today', '2026-02-30', file(EXAMPLE))).rejects.toThrow('a date that exists');
+});
+
+test('tags come with their effect and evidence', async () => {
+  const rows = Array.from({ length: 13 }, (_, day) => {
+    const rest = day % 2 ? '2,4,4,4,4,' : '4,4,4,4,4,';
+    return `${addDays('2026-03-02', day)},${rest}${day % 2 || day === 12 ? '' : 'Late meeting'},${day ? '' : 'Walk'}`;
+  });
+  const path = file(['date,sleep,energy,mood,day,recovery,drainers,boosters', ...rows].join('\n'));
+  expect((await json(path)).tags).toEqual([
+    { name: 'Walk', kind: 'booster', logCount: 1, effect: null, matters: false, evidence: null },
+    { name: 'Late meeting', kind: 'drainer', logCount: 6, effect: 10, matters: true, evidence: 'early' },
+  ]);
+  expect((await analyse(path)).lines[0]).toContain(
+    '“Late meeting” (drainer): +10 next-day strain; early sign',
+  );
+});
+
+test('a bad file gets its lines and columns, fails the run, and holds up no other', async () => {
+  const bad = file('date,energy\n2026-03-02,7\n2026-02-30,3\n2026-03-04,3\n', 'bad.csv');
+  const { lines, errors, code } = await analyse('--json', bad, join(folder, 'absent.csv'), file(EXAMPLE));
+  expect(errors).toContain('bad.csv: line 2, column 2 (energy): “7”');
+  expect(errors).toContain('bad.csv: line 3, column 1 (date): “2026-02-30”');
+  expect(errors).toContain('absent.csv: This file cannot be opened: no such file or directory');
+  expect(lines.map((line) => Object.keys(JSON.parse(line))[0])).toEqual(['errors', 'errors', 'scores']);
+  expect(code).toBe(1);
+});
+
+test('moods that cannot be placed are named, until --moods places them', async () => {
+  const path = file('full_date,mood\n2026-03-03,"Fine, really"\n2026-03-02,solid\n2026-03-01,good\n');
+  expect(await analyse(path)).toMatchObject({
+    code: 1,
+    errors: expect.stringMatching(/“Fine, really”.*“solid”.*--moods/),
+  });
+  expect((await json('--moods', 'Solid = 4, fine, really=2', path)).scores).toMatchObject([
+    { strain: 75, value: 40 },
+  ]);
+  await expect(analyse('--moods', 'solid=7', path)).rejects.toThrow('from 1 to 5');
+});
+
+test('doubtful dates need --date-order', async () => {
+  const path = file('date,mood,day\n01/02/2026,4,4\n01/03/2026,4,4\n');
+  expect(await analyse(path)).toMatchObject({ code: 1, errors: expect.stringContaining('--date-order') });
+  expect((await json('--date-order', 'month-first', path)).scores[0].localDate).toBe('2026-01-03');
+});

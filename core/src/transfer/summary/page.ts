@@ -1,0 +1,113 @@
+import { encode } from 'html-entities';
+import { fullDate, weekdayName, type LocalDate } from '../../calendar';
+import { counted, RATING_KEYS, RATING_NAMES, signed } from '../../journal';
+import {
+  ALPHA,
+  BAND_DETAILS,
+  EXERCISE_MINUTES,
+  HEALTH_POINTS,
+  round,
+  SHORT_SLEEP_MINUTES,
+  TREND_MIN_SCORED_DAYS,
+  WEIGHTS,
+  type Standing,
+} from '../../scoring';
+import { dayCountWords, EFFECT_WINDOW_DAYS, EVIDENCE_NAMES } from '../../tags';
+import { chartOf } from './chart';
+import { comparisonsOf, type Comparison } from './comparison';
+import { STYLE } from './style';
+import type { Summary } from './summary';
+
+/** More would push the summary onto a second page. */
+const MAX_TAGS = 6;
+
+function table(head: string[], rows: string[][], className = ''): string {
+  const cells = ([name = '', ...rest]: string[]) =>
+    `<tr><th scope="row">${encode(name)}</th>${rest.map((cell) => `<td>${encode(cell)}</td>`).join('')}</tr>`;
+  const heads = head.map((name) => `<th scope="col">${name}</th>`).join('');
+  return `<table class="${className}"><thead><tr>${heads}</tr></thead><tbody>${rows.map(cells).join('\n')}</tbody></table>`;
+}
+
+export function trendSentence({ trend, means, oneHardDay }: Standing): string {
+  if (trend === 'unknown' || !means) return `A trend needs ${TREND_MIN_SCORED_DAYS} scored days.`;
+  const cause = oneHardDay ? `, because of one hard day on ${fullDate(oneHardDay)}` : '';
+  return `Strain is ${trend}${cause}: the score averaged ${round(means.recent)} in the last 7 days and ${round(means.previous)} in the 7 before.`;
+}
+
+function score(summary: Summary): string {
+  const { standing } = summary;
+  const latest = standing
+    ? `<p class="reading">${standing.value} on ${fullDate(standing.source.localDate)}, in the ${BAND_DETAILS[standing.band].name.toLowerCase()} band</p>
+<p>${trendSentence(standing)}</p>`
+    : '<p>There are too few check-ins for a score.</p>';
+  return `<section><h2>Score, from 0 to 100: higher is more strain</h2>${latest}${chartOf(summary)}
+<p class="soft small">A gap in the line is a day with no check-in.</p></section>`;
+}
+
+function averages(summary: Summary): string {
+  const { ratings, strain, sleep } = comparisonsOf(summary);
+  const compared = (name: string, rows: Comparison[]) =>
+    table(
+      [name, `These ${summary.length} days`, `${summary.length} before`],
+      rows.map((row) => [row.name, row.now ?? '–', row.before ?? '–']),
+    );
+  const measured = summary.period.nights + summary.before.nights > 0;
+  return `<div class="pair">
+<section><h2>Average ratings, from 1 (worst) to 5 (best)</h2>${compared('Rating', ratings)}</section>
+<section><h2>Score and sleep</h2>${compared('Measure', measured ? [...strain, ...sleep] : strain)}
+<p class="soft small">${measured ? 'Length of sleep comes from a device or an imported file.' : 'Length of sleep was not recorded. Its quality is among the ratings.'}</p></section>
+</div>`;
+}
+
+function tags({ tags: all }: Summary): string {
+  const title = `<h2>What came before harder and easier days, over the last ${EFFECT_WINDOW_DAYS} days</h2>`;
+  if (all.length === 0)
+    return `<section>${title}<p>Nothing that was logged shows a link with the next day’s strain.</p></section>`;
+  const rows = all
+    .slice(0, MAX_TAGS)
+    .map((found) => [
+      found.tag.name,
+      found.tag.kind,
+      signed(found.effect ?? 0),
+      dayCountWords(found),
+      EVIDENCE_NAMES[found.evidence ?? 'early'],
+    ]);
+  const more = all.length > MAX_TAGS ? ` Not shown: ${counted(all.length - MAX_TAGS, 'weaker link')}.` : '';
+  return `<section>${title}${table(['Logged', 'Listed as', 'Next-day strain', 'Days compared', 'Evidence'], rows, 'tags')}
+<p class="soft small">An early sign may be chance. A confirmed link holds after allowing for the weekday, that day’s own strain and the number of things logged. Neither shows a cause.${more}</p></section>`;
+}
+
+function method(): string {
+  const weights = RATING_KEYS.map((key) => `${RATING_NAMES[key].toLowerCase()} ${WEIGHTS[key]}%`).join(', ');
+  const { shortSleep, lowHrv, exercise } = HEALTH_POINTS;
+  return `<section><h2>How the score is made</h2>
+<p class="small">The person rates themselves up to twice a day; an ordinary, fine day is a 4. A day’s strain is a weighted mean of the ratings (${weights}), scaled so that all 5s give 0 and all 1s give 100. Where measured, sleep under ${SHORT_SLEEP_MINUTES / 60} hours adds ${shortSleep}, unusually low heart rate variability adds ${lowHrv}, and ${EXERCISE_MINUTES} minutes of exercise takes off ${-exercise}. The score is a running average, of which each new day makes up ${round(ALPHA * 100)}%.</p></section>
+<p class="notice small"><strong>This is a wellbeing tool, not a medical device.</strong> It does not diagnose or treat any condition, and its score is not a validated clinical measure. Anyone who is struggling should talk to a doctor or a qualified professional.</p>`;
+}
+
+function reflections(chosen: Summary['reflections']): string {
+  if (chosen.length === 0) return '';
+  const entries = chosen.map(
+    ({ localDate, text }) =>
+      `<div class="reflection"><h3>${weekdayName(localDate)} ${fullDate(localDate)}</h3><p dir="auto">${encode(text)}</p></div>`,
+  );
+  return `<section class="reflections"><h2>Reflections, chosen by the person</h2>${entries.join('\n')}</section>`;
+}
+
+/** A page that needs nothing else to print. A reflection is on it only if its date is ticked. */
+export function summaryPage(summary: Summary, ticked: ReadonlySet<LocalDate>): string {
+  const { first, last, checkInDays } = summary.period;
+  return `<!doctype html>
+<html lang="en-GB"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>Wellbeing summary ${last}</title><style>${STYLE}</style></head>
+<body><main><h1>Wellbeing summary</h1>
+<p class="soft">${fullDate(first)} to ${fullDate(last)} · self-reported on ${checkInDays} of ${summary.length} days · Burnout Score Tracker</p>
+${score(summary)}
+${averages(summary)}
+${tags(summary)}
+${method()}
+${reflections(summary.reflections.filter(({ localDate }) => ticked.has(localDate)))}
+</main></body></html>
+`;
+}

@@ -1,0 +1,31 @@
+/** Sized to fit both A4 and US Letter, in fonts that every device has. */
+export const STYLE = `
+@page { margin: 14mm }
+* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { margin: 0 auto; max-width: 690px; background: #fff; color: #26281C; overflow-wrap: anywhere;
+  font: 12px/1.4 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif }
+h1, .reading { font-family: Georgia, serif; font-weight: 400 }
+h1 { margin: 0; font-size: 26px; line-height: 1.2 }
+h2 { margin: 15px 0 5px; padding-bottom: 3px; border-bottom: 1px solid #85836B; color: #4A5A1E;
+  font-size: 12px; letter-spacing: .3px; break-after: avoid }
+p { margin: 3px 0 }
+.reading { font-size: 16px }
+.soft, thead th { color: #5F5F4B }
+.small { font-size: 11px }
+.pair { display: flex; justify-content: space-between }
+.pair > section { width: 48% }
+table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
+th, td { padding: 2px 0 2px 10px; border-bottom: 1px solid #E4DFCC; font-weight: 400; text-align: right; white-space: nowrap }
+th:first-child { padding-left: 0; text-align: left }
+thead th { font-size: 11px }
+.tags { table-layout: fixed }
+.tags th:first-child { width: 40%; overflow: hidden; text-overflow: ellipsis }
+.tags th:nth-child(4) { width: 22% }
+svg { display: block; width: 100%; margin-top: 6px }
+svg text { fill: #5F5F4B; font-size: 11px }
+.notice { margin-top: 12px; padding: 8px 12px; border: 1px solid #85836B; border-radius: 6px }
+.reflections { break-before: page }
+.reflection { margin: 10px 0; break-inside: avoid }
+.reflection p { white-space: pre-wrap }
+h3 { margin: 0; font-size: 12px }
+`;

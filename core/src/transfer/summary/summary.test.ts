@@ -1,0 +1,52 @@
+import { journalOf } from '../../journal';
+import { all, entriesFrom, run } from '../../journal/testing/builders';
+import { historyOf } from '../../scoring';
+import { comparisonsOf, summaryOf, summaryPage } from '..';
+
+const TAG = { id: 'tag', name: '<img src=x> & "co"', kind: 'drainer', archived: false };
+
+/** 30 calm days to 30 January, then 30 in which every third day follows the tag and is bad, with a gap. */
+function summary(extra = {}) {
+  const calm = Array(30).fill({ ...all(4), health: { sleepMinutes: 450 } });
+  const cycle = [{ ...all(4), tagIds: ['tag'] }, { ...all(1), health: { sleepMinutes: 300 } }, all(4)];
+  const days = [...calm, ...Array(4).fill(cycle).flat(), null, null, null, ...Array(5).fill(cycle).flat()];
+  const journal = journalOf({ ...entriesFrom(run('2026-01-01', days)), tags: [TAG], ...extra });
+  return summaryOf(journal, historyOf(journal.days), '2026-03-01', 30);
+}
+
+test('the period is set beside the one before', () => {
+  const { ratings, strain, sleep } = comparisonsOf(summary());
+  expect(ratings[0]).toEqual({ name: 'Energy', now: '3.0', before: '4.0' });
+  expect(strain[0].before).toBe('25');
+  expect(strain[1]).toMatchObject({ now: '27', before: '30' });
+  expect(sleep).toMatchObject([
+    { now: '5 h 0 min', before: '7 h 30 min' },
+    { now: '9 of 9', before: '0 of 30' },
+  ]);
+});
+
+test('the page has the evidence, the method and the notice, and its line breaks at missing days', () => {
+  const page = summaryPage(summary(), new Set());
+  expect(page).toMatch(/<td>\+75<\/td><td>9 days with, \d+ without<\/td><td>(Confirmed|Early sign)/);
+  expect(page).toContain('energy 25%');
+  expect(page).toContain('not a medical device');
+  expect(/<path d="([^"]*)"/.exec(page)[1].match(/M/g)).toHaveLength(2);
+});
+
+test('only ticked reflections appear, and what people wrote stays text', () => {
+  const reflections = [
+    { localDate: '2026-02-10', text: '</p><script>alert(1)</script>' },
+    { localDate: '2026-02-11', text: 'Private' },
+  ];
+  expect(summaryPage(summary({ reflections }), new Set())).not.toMatch(/alert|Private|<h2>Reflections/);
+  const page = summaryPage(summary({ reflections }), new Set(['2026-02-10']));
+  expect(page).toContain('&lt;/p&gt;&lt;script&gt;');
+  expect(page).toContain('&lt;img src=x&gt; &amp; &quot;co&quot;');
+  expect(page).not.toMatch(/<script|<img|Private/);
+});
+
+test('an empty journal gives a page with no broken figures', () => {
+  const page = summaryPage(summaryOf(journalOf({}), historyOf([]), '2026-03-01', 90), new Set());
+  expect(page).toContain('too few check-ins');
+  expect(page).not.toMatch(/NaN|undefined|null/);
+});

@@ -1,0 +1,79 @@
+import { addDays, between, type LocalDate } from '../../calendar';
+import { RATING_KEYS, type Day, type Journal, type RatingKey } from '../../journal';
+import { isShortSleep, ratingOn, standingOn, type History, type Standing } from '../../scoring';
+import { strongestFirst, tagEffects, type TagEffect } from '../../tags';
+
+export const SUMMARY_LENGTHS = [30, 90] as const;
+export type SummaryLength = (typeof SUMMARY_LENGTHS)[number];
+
+/** Means are null where there is nothing to average. */
+export interface Period {
+  first: LocalDate;
+  last: LocalDate;
+  checkInDays: number;
+  scores: { localDate: LocalDate; value: number }[];
+  meanScore: number | null;
+  meanRatings: Record<RatingKey, number | null>;
+  /** Nights with a measured length. */
+  nights: number;
+  shortNights: number;
+  meanSleepMinutes: number | null;
+}
+
+export interface Summary {
+  length: SummaryLength;
+  period: Period;
+  before: Period;
+  standing: Standing | null;
+  /** The tags that matter, strongest first. */
+  tags: TagEffect[];
+  /** The period's reflections, for the person to choose from. */
+  reflections: { localDate: LocalDate; text: string }[];
+}
+
+function meanOf(values: (number | null)[]): number | null {
+  const known = values.filter((value) => value !== null);
+  return known.length ? known.reduce((sum, value) => sum + value) / known.length : null;
+}
+
+function periodOf(allDays: readonly Day[], history: History, last: LocalDate, length: number): Period {
+  const first = addDays(last, 1 - length);
+  const days = between(allDays, first, last);
+  const rated = between(history.rated, first, last);
+  const scores = rated.flatMap(({ localDate, value }) => (value === null ? [] : [{ localDate, value }]));
+  const nights = days.filter((day) => day.health?.sleepMinutes);
+  const meanRatings = RATING_KEYS.map((key) => [key, meanOf(days.map((day) => ratingOn(day, key)))]);
+  return {
+    first,
+    last,
+    checkInDays: rated.length,
+    scores,
+    meanScore: meanOf(scores.map(({ value }) => value)),
+    meanRatings: Object.fromEntries(meanRatings) as Period['meanRatings'],
+    nights: nights.length,
+    shortNights: nights.filter((day) => isShortSleep(day.health)).length,
+    meanSleepMinutes: meanOf(nights.map((day) => day.health!.sleepMinutes)),
+  };
+}
+
+/** The last 30 or 90 days, beside as many before them. */
+export function summaryOf(
+  journal: Journal,
+  history: History,
+  today: LocalDate,
+  length: SummaryLength,
+): Summary {
+  const period = periodOf(journal.days, history, today, length);
+  return {
+    length,
+    period,
+    before: periodOf(journal.days, history, addDays(today, -length), length),
+    standing: standingOn(history, today),
+    tags: tagEffects(journal, history, today)
+      .filter(({ matters }) => matters)
+      .sort(strongestFirst),
+    reflections: between(journal.days, period.first, today).flatMap(({ localDate, reflection }) =>
+      reflection?.text ? [{ localDate, text: reflection.text }] : [],
+    ),
+  };
+}
