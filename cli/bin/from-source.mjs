@@ -33,6 +33,8 @@ function installPackages() {
   const whole = existsSync(join(root, 'node_modules/.package-lock.json'));
   const command = whole ? ['install', '--no-save'] : ['ci'];
   const flags = ['--include=dev', '--ignore-scripts', '--prefer-offline', '--loglevel=error'];
+  // An npm that is packing or installing this project passes its own options down.
+  flags.push('--global=false', '--dry-run=false', '--json=false');
   // All of npm's output goes to stderr, because stdout is for the command's result.
   const { status } = spawnSync('npm', [...command, ...flags], { cwd: root, stdio: ['ignore', 2, 2] });
   if (status !== 0) fail('The npm packages could not be installed.');

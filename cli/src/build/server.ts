@@ -3,16 +3,11 @@ import { join, resolve } from 'node:path';
 import { inProject, IS_CHECKOUT, VERSION } from '../project';
 import { Problem } from '../system/problem';
 import { SHOW_PROGRESS, start, succeed } from '../system/process';
-import { findProgram, isProgram, pathFolders } from '../system/programs';
+import { isProgram } from '../system/programs';
+import { findCargo } from '../system/rust';
 import { buildIfStale } from './staleness';
 
 const SOURCES = ['Cargo.toml', 'Cargo.lock', 'build.rs', 'src', 'migrations'];
-
-export function findCargo(): string {
-  const cargo = findProgram('cargo', [...pathFolders(), join(homedir(), '.cargo/bin')]);
-  if (!cargo) throw new Problem('Rust is not installed. Get it from https://rustup.rs and try again.');
-  return cargo;
-}
 
 /** An installed package's own folder may be read-only, and npm replaces it at will. */
 function targetFolder(): string {

@@ -1,7 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { chmodSync, existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import {
+  accessSync,
+  chmodSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { Problem } from '../system/problem';
 
 export interface Store {
   dataDir: string;
@@ -17,7 +27,13 @@ function defaultDataDir(): string {
 /** The demo's made-up people never go into a real database, whatever DATABASE_URL says. */
 export function openStore(demo: boolean): Store {
   const dataDir = resolve(process.env.BURNOUT_DATA_DIR || defaultDataDir(), demo ? 'demo' : '');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new Problem(`Cannot keep data in ${dataDir} (${code}). Name another folder in BURNOUT_DATA_DIR.`);
+  }
   return { dataDir, databaseUrl: (!demo && process.env.DATABASE_URL) || undefined };
 }
 

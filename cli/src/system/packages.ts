@@ -37,7 +37,7 @@ const MANAGERS: Manager[] = [
   },
 ];
 
-const hasSudo = () => spawnSync('sudo', ['-n', 'true'], { stdio: 'ignore' }).status === 0;
+const hasSudo = () => spawnSync('sudo', ['-n', 'true'], { env: process.env }).status === 0;
 
 /**
  * Returns what `find` finds, installing the package first if need be. Where that would take a password, or

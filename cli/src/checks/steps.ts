@@ -1,0 +1,85 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { availableParallelism, tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ensureServer } from '../build/server';
+import { ensureWebApp } from '../build/web';
+import { Cluster } from '../postgres/cluster';
+import { ensurePostgres } from '../postgres/programs';
+import { inProject } from '../project';
+import { ensureChromium } from '../system/chromium';
+import { ensureCargoTool, findCargo } from '../system/rust';
+import { fromCargo, fromJest, fromPlaywright } from './counts';
+import { npmTool, reportFile, runTool, type Outcome } from './tool';
+
+export interface Step {
+  name: string;
+  /** Steps of one lane run in turn, and the first two lanes side by side. Browsers get the machine alone. */
+  lane: 'rust' | 'node' | 'browser';
+  /** Done for every step before the first one starts, so that a missing program is reported at once. */
+  needs?: (() => unknown)[];
+  /** A build has no outcome: it throws if it fails. */
+  run(name: string): Promise<Outcome | string>;
+}
+
+const WORKERS = Math.min(availableParallelism(), 6);
+
+const script = (command: string) => (name: string) =>
+  runTool({ name, command: ['npm', 'run', '--silent', command] });
+
+const cargo = (name: string, args: string, extra?: Partial<Parameters<typeof runTool>[0]>) =>
+  runTool({ name, command: [findCargo(), ...args.split(' ')], cwd: inProject('server'), ...extra });
+
+async function cargoTest(name: string): Promise<Outcome> {
+  const folder = mkdtempSync(join(tmpdir(), 'burnout-test-'));
+  const cluster = new Cluster(folder);
+  try {
+    await cluster.start();
+    const env = { TEST_DATABASE_URL: cluster.adminUrl };
+    return await cargo(name, 'test --locked --no-fail-fast', { env, count: fromCargo });
+  } finally {
+    await cluster.close();
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+function jest(name: string): Promise<Outcome> {
+  const report = reportFile('jest.json');
+  const options = ['--ci', `--maxWorkers=${Math.max(2, WORKERS - 1)}`, '--json', `--outputFile=${report}`];
+  return runTool({ name, command: [npmTool('jest'), ...options], count: fromJest, report });
+}
+
+function playwright(name: string): Promise<Outcome> {
+  const report = reportFile('playwright.json');
+  const options = ['--config=e2e', `--workers=${WORKERS}`, '--reporter=list,json'];
+  return runTool({
+    name,
+    command: [npmTool('playwright'), 'test', ...options],
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+    live: true,
+    count: fromPlaywright,
+    report,
+  });
+}
+
+export const STEPS: Step[] = [
+  {
+    name: 'rustfmt',
+    lane: 'rust',
+    needs: [() => ensureCargoTool('fmt', 'rustfmt')],
+    run: (name) => cargo(name, 'fmt --check'),
+  },
+  { name: 'server-build', lane: 'rust', run: ensureServer },
+  {
+    name: 'clippy',
+    lane: 'rust',
+    needs: [() => ensureCargoTool('clippy', 'clippy')],
+    run: (name) => cargo(name, 'clippy --locked --all-targets -- -D warnings'),
+  },
+  { name: 'cargo-test', lane: 'rust', needs: [findCargo, ensurePostgres], run: cargoTest },
+  { name: 'prettier', lane: 'node', run: script('format:check') },
+  { name: 'tsc', lane: 'node', run: script('typecheck') },
+  { name: 'eslint', lane: 'node', run: script('lint') },
+  { name: 'web-build', lane: 'node', run: ensureWebApp },
+  { name: 'jest', lane: 'node', run: jest },
+  { name: 'playwright', lane: 'browser', needs: [ensurePostgres, ensureChromium], run: playwright },
+];
