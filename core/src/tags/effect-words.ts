@@ -21,13 +21,14 @@ export function progressWords({ loggedDays, unloggedDays }: TagEffect): string |
 export function effectSentence(found: TagEffect): string {
   const { tag, effect, loggedDays, unloggedDays } = found;
   if (effect === null) return `${progressWords(found)} before the two can be compared.`;
-  const size = found.matters
-    ? `${Math.abs(effect)} points ${effect > 0 ? 'higher' : 'lower'}`
-    : `less than ${MATTERS_POINTS} points different`;
-  return (
-    `In the last ${EFFECT_WINDOW_DAYS} days, your next-day strain averaged ${size} after ` +
-    `${loggedDays} days with “${tag.name}” than after ${unloggedDays} days without.`
-  );
+  const opening = `In the last ${EFFECT_WINDOW_DAYS} days, your`;
+  const withIt = `after ${loggedDays} days with “${tag.name}”`;
+  const without = `after ${unloggedDays} days without`;
+  if (!found.matters) {
+    return `${opening} average next-day strain ${withIt} and ${without} was less than ${MATTERS_POINTS} points apart.`;
+  }
+  const size = `${Math.abs(effect)} points ${effect > 0 ? 'higher' : 'lower'}`;
+  return `${opening} next-day strain averaged ${size} ${withIt} than ${without}.`;
 }
 
 /** How far a tag that matters can be believed. Null for the others. */

@@ -3,6 +3,7 @@ import { addDays, dayNumber, weekdayOf } from '../../calendar';
 import { journalOf, RATING_KEYS } from '../../journal';
 import { entriesFrom, run } from '../../journal/testing/builders';
 import { historyOf } from '../../scoring';
+import { tagEffects } from '../effects';
 
 /** A small seeded generator (mulberry32), so that a simulation gives the same figures everywhere. */
 export function seeded(seed) {
@@ -38,12 +39,12 @@ function ratingsFor(strain, random) {
 
 /**
  * A made-up person: strain around 45 with SD 12 and a day-to-day correlation of 0.4, easier weekends and a
- * tenth of days missed. `real` of their tags move the next day by 10 points; the others do nothing.
+ * tenth of days missed. The tags at the positions in `real` move the next day by 10 points.
  * `shift(day, weekday)` adds any other true pattern.
  */
 export function simulatePerson(
   seed,
-  { days = 180, tagCount = 10, real = 0, shift = (_day, _weekday) => 0 } = {},
+  { days = 180, tagCount = 10, real = [], shift = (_day, _weekday) => 0 } = {},
 ) {
   const random = seeded(seed);
   const first = addDays('2026-01-05', seed % 7);
@@ -56,16 +57,15 @@ export function simulatePerson(
       archived: false,
       habit: TEN_HABITS[at % 10],
       favourite: Math.floor(random() * 7),
-      // Which tags are real turns with the seed, so that every habit gets its share.
-      truth: (at + seed) % tagCount < real ? (kind === 'drainer' ? 10 : -10) : 0,
+      truth: real.includes(at) ? (kind === 'drainer' ? 10 : -10) : 0,
     };
   });
 
-  let noise = normal.sample(0, SD, random);
+  let noise = normal.inv(random(), 0, SD);
   let logged = [];
   const entered = Array.from({ length: days }, (_, day) => {
     const weekday = weekdayOf(dayNumber(first) + day);
-    noise = CORRELATION * noise + normal.sample(0, SD * Math.sqrt(1 - CORRELATION ** 2), random);
+    noise = CORRELATION * noise + normal.inv(random(), 0, SD * Math.sqrt(1 - CORRELATION ** 2));
     const carried = logged.reduce((sum, tag) => sum + tag.truth, 0);
     const strain = 45 + noise + carried - (weekday >= 5 ? WEEKEND_RELIEF : 0) + shift(day, weekday);
     logged = tags.filter((tag) => random() < HABITS[tag.habit](weekday, logged.includes(tag), tag.favourite));
@@ -73,4 +73,23 @@ export function simulatePerson(
   });
   const journal = journalOf({ ...entriesFrom(run(first, entered)), tags });
   return { journal, history: historyOf(journal.days), first, today: addDays(first, days - 1) };
+}
+
+/** Which two of the ten tags have a true effect. */
+export const REAL_TAGS = { random: [0, 3], weekday: [1, 4], streaky: [2, 5] };
+
+/** The percentages of tags that get a badge and that are confirmed, for tags with and without an effect. */
+export function tagRates(people, real) {
+  const effects = Array.from({ length: people }, (_, seed) => {
+    const { journal, history, today } = simulatePerson(seed, { real });
+    return tagEffects(journal, history, today);
+  }).flat();
+  const rates = (group) => ({
+    badged: (100 * group.filter(({ matters }) => matters).length) / group.length,
+    confirmed: (100 * group.filter(({ evidence }) => evidence === 'confirmed').length) / group.length,
+  });
+  return {
+    idle: rates(effects.filter(({ tag }) => !tag.truth)),
+    real: rates(effects.filter(({ tag }) => tag.truth)),
+  };
 }

@@ -1,0 +1,28 @@
+import { findingsOn } from '..';
+import { addDays } from '../../calendar';
+import { simulatePerson } from '../../tags/testing/simulation';
+
+/** True patterns to add to a simulated person's 180 days. */
+export const SHIFTS = {
+  noise: () => 0,
+  'Wednesdays 10 harder': (_, weekday) => (weekday === 2 ? 10 : 0),
+  'Wednesdays 15 harder': (_, weekday) => (weekday === 2 ? 15 : 0),
+  'weekends 20 easier, then no easier': (day, weekday) => (weekday < 5 ? 0 : day < 140 ? -12 : 8),
+  'strain drops by 20': (day) => (day < 140 ? 10 : -10),
+};
+
+/** The percentage of people for whom each pattern holds on any of their 180 evenings, by `kind evidence`. */
+export function patternRates(people, shift) {
+  const counts = {};
+  for (let seed = 0; seed < people; seed++) {
+    const { journal, history, first } = simulatePerson(seed, { tagCount: 0, shift });
+    const seen = new Set();
+    for (let day = 0; day < 180; day++) {
+      for (const { kind, evidence } of findingsOn(journal, history, addDays(first, day))) {
+        seen.add(`${kind} ${evidence ?? 'counted'}`);
+      }
+    }
+    for (const key of seen) counts[key] = (counts[key] ?? 0) + 1;
+  }
+  return Object.fromEntries(Object.entries(counts).map(([key, count]) => [key, (100 * count) / people]));
+}
