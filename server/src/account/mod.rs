@@ -1,0 +1,84 @@
+//! Reading and deleting one's own account.
+
+mod deleted_accounts;
+mod deletion;
+
+use actix_web::{
+    HttpResponse,
+    web::{self, Json},
+};
+use chrono::{DateTime, Utc};
+use serde::Serialize;
+use utoipa::{OpenApi, ToSchema};
+use uuid::Uuid;
+
+pub use deleted_accounts::DeletedAccounts;
+pub use deletion::{delete_again, delete_restored};
+
+use crate::{
+    auth::Caller,
+    error::{ApiError, ApiResult},
+    state::State,
+    sync::Stamp,
+};
+
+#[derive(OpenApi)]
+#[openapi(paths(read_account, delete_account))]
+pub struct Api;
+
+pub fn routes(config: &mut web::ServiceConfig) {
+    config.service(web::resource("/account").get(read_account).delete(delete_account));
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Account {
+    user_id: Uuid,
+    email: String,
+    created_at: Stamp,
+    role: Role,
+    #[schema(required)]
+    org: Option<AccountOrg>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum Role {
+    Member,
+    Admin,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct AccountOrg {
+    pub id: Uuid,
+    pub name: String,
+}
+
+/// The signed-in person.
+#[utoipa::path(get, path = "/account", security(("bearer" = [])),
+    responses((status = 200, description = "The account.", body = Account)))]
+async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> {
+    let mut transaction = caller.begin(&state).await?;
+    let (email, created_at): (String, DateTime<Utc>) =
+        sqlx::query_as("SELECT email, created_at FROM users WHERE id = $1")
+            .bind(caller.user_id)
+            .fetch_optional(&mut *transaction)
+            .await?
+            .ok_or_else(ApiError::account_deleted)?;
+    transaction.commit().await?;
+    Ok(Json(Account {
+        user_id: caller.user_id,
+        email,
+        created_at: created_at.into(),
+        role: Role::Member,
+        org: None,
+    }))
+}
+
+/// Deletes the account and everything in it, in one transaction.
+#[utoipa::path(delete, path = "/account", security(("bearer" = [])),
+    responses((status = 204, description = "Deleted.")))]
+async fn delete_account(state: State, caller: Caller) -> ApiResult<HttpResponse> {
+    deletion::delete(&state, caller.begin(&state).await?, caller.user_id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}

@@ -1,0 +1,110 @@
+//! A session is one device's sign-in. Its refresh token changes on every use.
+
+use actix_web::{
+    HttpResponse,
+    cookie::{Cookie, SameSite, time},
+};
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::tokens::{AccessClaims, RefreshClaims};
+use crate::{
+    database::{Transaction, begin_as},
+    error::{ApiError, ApiResult},
+    secret::{random_secret, stored_form},
+    state::AppState,
+};
+
+pub const COOKIE_NAME: &str = "refresh_token";
+/// A session that is not refreshed for this long ends.
+const IDLE_DAYS: i32 = 365;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Tokens {
+    user_id: Uuid,
+    /// Good for 15 minutes.
+    access_token: String,
+    /// Left out when it travels in the cookie.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    refresh_token: Option<String>,
+}
+
+pub async fn start(transaction: &mut Transaction, user_id: Uuid) -> ApiResult<RefreshClaims> {
+    let claims = RefreshClaims { sub: user_id, sid: Uuid::new_v4(), generation: 0, secret: random_secret() };
+    sqlx::query(
+        "WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
+         INSERT INTO sessions (user_id, id, secret_hash) VALUES ($1, $2, $3)",
+    )
+    .bind(user_id)
+    .bind(claims.sid)
+    .bind(stored_form(&claims.secret))
+    .bind(IDLE_DAYS)
+    .execute(&mut **transaction)
+    .await?;
+    Ok(claims)
+}
+
+/// Exchanges a token for the one after it.
+///
+/// The token just before the current one is still good, for as long as the current one is unused:
+/// its holder never got the answer, and gets the same again. A token ahead of the database means a
+/// restored backup. Anything older is a copy in other hands, and ends the session.
+pub async fn rotate(state: &AppState, presented: RefreshClaims) -> ApiResult<RefreshClaims> {
+    if state.deleted.contains(presented.sub) {
+        return Err(ApiError::account_deleted());
+    }
+    let next = RefreshClaims { generation: presented.generation + 1, ..presented };
+    let mut transaction = super::Caller { user_id: next.sub, session_id: next.sid }.begin(state).await?;
+    let rotated = sqlx::query(
+        "UPDATE sessions SET generation = $4, refreshed_at = now()
+         WHERE user_id = $1 AND id = $2 AND secret_hash = $3 AND generation <= $4
+           AND refreshed_at >= now() - make_interval(days => $5)",
+    )
+    .bind(next.sub)
+    .bind(next.sid)
+    .bind(stored_form(&next.secret))
+    .bind(next.generation)
+    .bind(IDLE_DAYS)
+    .execute(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+    if rotated.rows_affected() == 0 {
+        end(state, &next).await?;
+        return Err(ApiError::session_ended());
+    }
+    Ok(next)
+}
+
+pub async fn end(state: &AppState, claims: &RefreshClaims) -> ApiResult<()> {
+    let mut transaction = begin_as(&state.pool, claims.sub).await?;
+    sqlx::query("DELETE FROM sessions WHERE user_id = $1 AND id = $2")
+        .bind(claims.sub)
+        .bind(claims.sid)
+        .execute(&mut *transaction)
+        .await?;
+    Ok(transaction.commit().await?)
+}
+
+/// The answer that signs a device in.
+pub fn respond(state: &AppState, claims: &RefreshClaims, in_cookie: bool) -> ApiResult<HttpResponse> {
+    let access_token = state.tokens.access.sign(&AccessClaims::starting_now(claims.sub, claims.sid))?;
+    let mut refresh_token = Some(state.tokens.refresh.sign(claims)?);
+    let mut response = HttpResponse::Ok();
+    if let Some(token) = refresh_token.take_if(|_| in_cookie) {
+        response.cookie(cookie(state, token));
+    }
+    Ok(response.json(Tokens { user_id: claims.sub, access_token, refresh_token }))
+}
+
+pub fn cookie(state: &AppState, token: String) -> Cookie<'static> {
+    Cookie::build(COOKIE_NAME, token)
+        .path("/auth")
+        .http_only(true)
+        .same_site(SameSite::Strict)
+        .secure(state.site.is_https())
+        .max_age(time::Duration::days(IDLE_DAYS.into()))
+        .finish()
+}

@@ -1,0 +1,109 @@
+//! Settings, all from the environment.
+
+use std::{env, fmt::Display, net::IpAddr, path::PathBuf, str::FromStr};
+
+use anyhow::{Context, anyhow, ensure};
+use ipnet::IpNet;
+
+const MIN_SECRET_CHARS: usize = 32;
+
+pub struct Config {
+    pub database_url: String,
+    pub database_connections: u32,
+    pub site: Site,
+    pub token_secret: String,
+    pub data_dir: PathBuf,
+    pub web_dir: Option<PathBuf>,
+    pub mail: Option<MailConfig>,
+    pub trusted_proxies: Vec<IpNet>,
+}
+
+pub struct MailConfig {
+    pub smtp_url: String,
+    pub from: String,
+}
+
+/// Where the server listens, and the address at which people reach it.
+#[derive(Clone)]
+pub struct Site {
+    pub host: String,
+    pub port: u16,
+    public_url: Option<String>,
+}
+
+impl Config {
+    pub fn from_environment() -> anyhow::Result<Self> {
+        let token_secret = required("BURNOUT_TOKEN_SECRET")?;
+        ensure!(
+            token_secret.chars().count() >= MIN_SECRET_CHARS,
+            "BURNOUT_TOKEN_SECRET must have at least {MIN_SECRET_CHARS} characters"
+        );
+        let mail = match optional("SMTP_URL") {
+            Some(smtp_url) => Some(MailConfig { smtp_url, from: required("MAIL_FROM")? }),
+            None => None,
+        };
+        Ok(Self {
+            database_url: database_url()?,
+            database_connections: parsed("BURNOUT_DATABASE_CONNECTIONS", 32)?,
+            site: Site::from_environment()?,
+            token_secret,
+            data_dir: required("BURNOUT_DATA_DIR")?.into(),
+            web_dir: optional("BURNOUT_WEB_DIR").map(PathBuf::from),
+            mail,
+            trusted_proxies: networks(&optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default())?,
+        })
+    }
+}
+
+impl Site {
+    pub fn from_environment() -> anyhow::Result<Self> {
+        let public_url = optional("BURNOUT_PUBLIC_URL").map(|url| url.trim_end_matches('/').to_owned());
+        ensure!(
+            public_url.as_ref().is_none_or(|url| url.starts_with("https://") || url.starts_with("http://")),
+            "BURNOUT_PUBLIC_URL must start with https:// or http://"
+        );
+        let host = optional("HOST").unwrap_or_else(|| "127.0.0.1".into());
+        Ok(Self { host, port: parsed("PORT", 8080)?, public_url })
+    }
+
+    /// Links in mail start with this. It never comes from a request's Host header, which anyone can set.
+    pub fn url(&self) -> String {
+        match &self.public_url {
+            Some(url) => url.clone(),
+            None if self.host.contains(':') => format!("http://[{}]:{}", self.host, self.port),
+            None => format!("http://{}:{}", self.host, self.port),
+        }
+    }
+
+    pub fn is_https(&self) -> bool {
+        self.public_url.as_ref().is_some_and(|url| url.starts_with("https://"))
+    }
+}
+
+pub fn database_url() -> anyhow::Result<String> {
+    required("DATABASE_URL")
+}
+
+fn optional(name: &str) -> Option<String> {
+    env::var(name).ok().map(|value| value.trim().to_owned()).filter(|value| !value.is_empty())
+}
+
+fn required(name: &str) -> anyhow::Result<String> {
+    optional(name).with_context(|| format!("{name} is not set"))
+}
+
+fn parsed<T: FromStr<Err: Display>>(name: &str, default: T) -> anyhow::Result<T> {
+    optional(name)
+        .map_or(Ok(default), |value| value.parse().map_err(|why| anyhow!("{name} is \"{value}\": {why}")))
+}
+
+fn networks(list: &str) -> anyhow::Result<Vec<IpNet>> {
+    list.split([',', ' '])
+        .filter(|item| !item.is_empty())
+        .map(|item| {
+            item.parse::<IpNet>().or_else(|_| item.parse::<IpAddr>().map(IpNet::from)).map_err(|_| {
+                anyhow!("BURNOUT_TRUSTED_PROXIES holds \"{item}\", which is no address or network")
+            })
+        })
+        .collect()
+}

@@ -1,0 +1,18 @@
+//! The server of the burnout check-in app. `server::routes` lists everything that it answers.
+
+pub mod account;
+pub mod auth;
+pub mod config;
+pub mod database;
+mod error;
+mod http;
+pub mod logging;
+mod mail;
+pub mod openapi;
+mod rate_limit;
+mod secret;
+pub mod server;
+mod state;
+mod status;
+mod sync;
+mod web_app;

@@ -1,0 +1,54 @@
+use std::process::ExitCode;
+
+use burnout_server::{auth, config, database::Database, logging, openapi, server};
+use clap::{Parser, Subcommand};
+
+/// Accounts, sync and team trends. Settings come from the environment: see docs/operations.md.
+#[derive(Parser)]
+#[command(version)]
+struct Arguments {
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Bring the database up to date and serve (the default)
+    Serve,
+    /// Bring the database up to date
+    Migrate,
+    /// Print the OpenAPI description
+    Openapi,
+    /// Print a link with which this person can choose a new password
+    ResetLink { email: String },
+}
+
+async fn run(command: Command) -> anyhow::Result<()> {
+    match command {
+        Command::Serve => {
+            logging::start()?;
+            server::serve(config::Config::from_environment()?).await?;
+        }
+        Command::Migrate => {
+            Database::prepare(&config::database_url()?).await?;
+        }
+        Command::Openapi => println!("{}", openapi::document()),
+        Command::ResetLink { email } => {
+            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
+            let site = config::Site::from_environment()?;
+            println!("{}", auth::reset::link_for_operator(&pool, &site, &email).await?);
+        }
+    }
+    Ok(())
+}
+
+#[actix_web::main]
+async fn main() -> ExitCode {
+    match run(Arguments::parse().command.unwrap_or(Command::Serve)).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("burnout-server: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}

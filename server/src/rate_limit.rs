@@ -1,0 +1,120 @@
+//! Limits on guessing, counted in Postgres so that all servers share them, and a limit on each
+//! account's requests, counted in memory so that it costs no round trip.
+
+use std::{
+    collections::HashMap,
+    sync::{Mutex, PoisonError},
+    time::{Duration, Instant},
+};
+
+use uuid::Uuid;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    http::ClientAddress,
+    state::AppState,
+};
+
+/// At most `max` uses by one subject, in a window that starts with the first of them.
+pub struct Limit {
+    pub name: &'static str,
+    pub max: i32,
+    pub minutes: i32,
+}
+
+/// One try at something limited. It is counted before it is judged, so that guesses made side by
+/// side cannot slip under a limit.
+pub struct Attempt<'a> {
+    state: &'a AppState,
+    counted: Vec<Vec<u8>>,
+}
+
+impl<'a> Attempt<'a> {
+    pub fn new(state: &'a AppState) -> Self {
+        Self { state, counted: Vec::new() }
+    }
+
+    /// Fails with a 429 once the subject has used up the limit.
+    pub async fn count(&mut self, limit: &Limit, subject: &str) -> ApiResult<()> {
+        let digest = self.state.secret.digest(limit.name, subject);
+        let (used, seconds_left): (i32, i32) = sqlx::query_as(
+            "INSERT INTO rate_limits AS r VALUES ($1, 1, now() + make_interval(mins => $2))
+             ON CONFLICT (digest) DO UPDATE SET
+               used = CASE WHEN r.expires_at <= now() THEN 1 ELSE least(r.used, $3) + 1 END,
+               expires_at = CASE WHEN r.expires_at <= now() THEN excluded.expires_at ELSE r.expires_at END
+             RETURNING used, ceil(extract(epoch FROM expires_at - now()))::integer",
+        )
+        .bind(&digest)
+        .bind(limit.minutes)
+        .bind(limit.max)
+        .fetch_one(&self.state.pool)
+        .await?;
+        if used > limit.max {
+            return Err(ApiError::rate_limited(seconds_left.unsigned_abs().into()));
+        }
+        self.counted.push(digest);
+        Ok(())
+    }
+
+    /// Counts against everyone at one network address. Loopback is exempt: it is the operator, or a
+    /// proxy that was not declared, behind which one person could otherwise lock out all the rest.
+    pub async fn count_address(&mut self, limit: &Limit, address: &ClientAddress) -> ApiResult<()> {
+        if address.is_loopback() { Ok(()) } else { self.count(limit, &address.to_string()).await }
+    }
+
+    /// Gives the try back, since it was no wrong guess.
+    pub async fn forgive(self) -> ApiResult<()> {
+        // One row at a time, so that two attempts cannot hold each other's locks.
+        for digest in self.counted {
+            sqlx::query("UPDATE rate_limits SET used = used - 1 WHERE digest = $1 AND used > 0")
+                .bind(digest)
+                .execute(&self.state.pool)
+                .await?;
+        }
+        Ok(())
+    }
+}
+
+const REQUEST_WINDOW: Duration = Duration::from_secs(60);
+const REQUESTS_PER_WINDOW: u32 = 12_000;
+
+pub struct RequestCounter(Mutex<(Instant, HashMap<Uuid, u32>)>);
+
+impl Default for RequestCounter {
+    fn default() -> Self {
+        Self(Mutex::new((Instant::now(), HashMap::new())))
+    }
+}
+
+impl RequestCounter {
+    pub fn count(&self, user_id: Uuid, now: Instant) -> ApiResult<()> {
+        let (started, counts) = &mut *self.0.lock().unwrap_or_else(PoisonError::into_inner);
+        if now.duration_since(*started) >= REQUEST_WINDOW {
+            *started = now;
+            counts.clear();
+        }
+        let count = counts.entry(user_id).or_default();
+        *count += 1;
+        if *count > REQUESTS_PER_WINDOW {
+            return Err(ApiError::rate_limited(
+                (REQUEST_WINDOW - now.duration_since(*started)).as_secs() + 1,
+            ));
+        }
+        Ok(())
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn a_flood_stops_one_account_until_the_next_window() {
+        let (counter, now) = (RequestCounter::default(), Instant::now());
+        let (flooder, other) = (Uuid::new_v4(), Uuid::new_v4());
+        assert!((0..REQUESTS_PER_WINDOW).all(|_| counter.count(flooder, now).is_ok()));
+        assert!(counter.count(flooder, now).is_err());
+        assert!(counter.count(other, now).is_ok());
+        assert!(counter.count(flooder, now + REQUEST_WINDOW).is_ok());
+    }
+}

@@ -1,0 +1,116 @@
+//! Start-up, the list of routes, and shutdown.
+
+use std::{io::ErrorKind, net::TcpListener, num::NonZero, thread, time::Duration};
+
+use actix_web::{App, HttpServer, middleware::from_fn, rt, web};
+use anyhow::anyhow;
+use sqlx::PgPool;
+
+use crate::{
+    account::{self, DeletedAccounts},
+    auth::{self, PasswordHasher, TokenKeys},
+    config::{Config, Site},
+    database::Database,
+    http,
+    mail::Mailer,
+    openapi,
+    secret::ServerSecret,
+    state::AppState,
+    status, sync, web_app,
+};
+
+/// Postgres does most of the work, so more threads would only split the connections more thinly.
+const MAX_WORKERS: usize = 4;
+const SHUTDOWN_GRACE_SECONDS: u64 = 10;
+const SWEEP_INTERVAL: Duration = Duration::from_secs(600);
+
+fn routes(config: &mut web::ServiceConfig) {
+    config
+        .configure(sync::routes)
+        .configure(auth::routes)
+        .configure(account::routes)
+        .configure(status::routes)
+        .configure(openapi::routes);
+}
+
+/// Serves until SIGINT or SIGTERM, then lets the requests in progress finish.
+pub async fn serve(mut config: Config) -> anyhow::Result<()> {
+    let listener = listen(&config.site)?;
+    config.site.port = listener.local_addr()?.port();
+    let web_dir = config.web_dir.map(web_app::checked_dir).transpose()?;
+    let database = Database::prepare(&config.database_url).await?;
+    let cores = thread::available_parallelism().map_or(1, NonZero::get);
+    let secret = ServerSecret::new(&config.token_secret);
+    let state = AppState {
+        pool: database.pool(1),
+        site: config.site.clone(),
+        tokens: TokenKeys::new(&secret)?,
+        secret,
+        passwords: PasswordHasher::new(cores.div_ceil(2))?,
+        mailer: config.mail.as_ref().map(Mailer::new).transpose()?,
+        deleted: DeletedAccounts::open(&config.data_dir)?,
+        requests: Default::default(),
+        trusted_proxies: config.trusted_proxies,
+    };
+    account::delete_restored(&state).await?;
+    rt::spawn(sweep_expired(state.pool.clone()));
+
+    let workers = cores.min(MAX_WORKERS);
+    let connections = (config.database_connections / workers as u32).max(1);
+    let server = HttpServer::new(move || {
+        App::new()
+            .app_data(web::Data::new(AppState { pool: database.pool(connections), ..state.clone() }))
+            .wrap(from_fn(http::finish_response))
+            .configure(routes)
+            .configure(|config| web_app::routes(config, web_dir.as_deref()))
+    })
+    .workers(workers)
+    .tcp_nodelay(true)
+    .shutdown_signal(stop_requested()?)
+    .shutdown_timeout(SHUTDOWN_GRACE_SECONDS)
+    .listen(listener)?
+    .run();
+
+    tracing::info!(host = config.site.host, port = config.site.port, url = config.site.url(), "listening");
+    server.await?;
+    tracing::info!("stopped");
+    Ok(())
+}
+
+fn listen(Site { host, port, .. }: &Site) -> anyhow::Result<TcpListener> {
+    TcpListener::bind((host.as_str(), *port)).map_err(|error| match error.kind() {
+        ErrorKind::AddrInUse => {
+            anyhow!("port {port} is already in use; stop what is using it, or set PORT to another")
+        }
+        _ => anyhow!("cannot listen on {host}:{port}: {error}"),
+    })
+}
+
+/// Left to itself, actix-web drops the requests in progress on SIGINT.
+#[cfg(unix)]
+fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
+    use rt::signal::unix::{SignalKind, signal};
+    use std::task::Poll;
+
+    let mut signals = [signal(SignalKind::interrupt())?, signal(SignalKind::terminate())?];
+    Ok(std::future::poll_fn(move |context| {
+        let received = signals.iter_mut().any(|signal| signal.poll_recv(context).is_ready());
+        if received { Poll::Ready(()) } else { Poll::Pending }
+    }))
+}
+
+#[cfg(not(unix))]
+fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
+    Ok(async { drop(rt::signal::ctrl_c().await) })
+}
+
+async fn sweep_expired(pool: PgPool) {
+    const SWEEP: &str =
+        "DELETE FROM rate_limits WHERE expires_at < now(); DELETE FROM signup_codes WHERE expires_at < now()";
+    loop {
+        rt::time::sleep(SWEEP_INTERVAL).await;
+        if let Err(cause) = sqlx::raw_sql(SWEEP).execute(&pool).await {
+            tracing::warn!(%cause, "could not remove expired rows");
+        }
+    }
+}

@@ -1,0 +1,68 @@
+//! The web build's files.
+
+use std::path::{Path, PathBuf};
+
+use actix_files::{Files, NamedFile};
+use actix_web::{
+    Error,
+    body::MessageBody,
+    dev::{ServiceRequest, ServiceResponse},
+    http::header::{self, HeaderName, HeaderValue},
+    middleware::{Next, from_fn},
+    web,
+};
+use anyhow::ensure;
+
+use crate::error::ApiError;
+
+/// react-native-web writes its styles inline. Scripts and requests stay on this origin.
+const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self'; style-src 'self' 'unsafe-inline'; \
+    img-src 'self' data: blob:; font-src 'self' data:; connect-src 'self'; worker-src 'self'; \
+    manifest-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
+
+const PAGE_HEADERS: [(HeaderName, &str); 4] = [
+    (header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY),
+    (header::REFERRER_POLICY, "no-referrer"),
+    (header::CROSS_ORIGIN_OPENER_POLICY, "same-origin"),
+    (header::PERMISSIONS_POLICY, "camera=(), microphone=(), geolocation=()"),
+];
+
+pub fn checked_dir(dir: PathBuf) -> anyhow::Result<PathBuf> {
+    ensure!(dir.is_dir(), "BURNOUT_WEB_DIR is {}, which is not a folder", dir.display());
+    Ok(dir)
+}
+
+/// Takes every path that is left, so it goes after the API's routes.
+pub fn routes(config: &mut web::ServiceConfig, dir: Option<&Path>) {
+    let Some(dir) = dir else { return };
+    let index = dir.join("index.html");
+    let screen = move || {
+        let page = NamedFile::open(&index).map(NamedFile::disable_content_disposition);
+        async { page.map_err(|_| ApiError::not_found()) }
+    };
+    let reads = actix_web::guard::Any(actix_web::guard::Get()).or(actix_web::guard::Head());
+    config.service(
+        web::scope("")
+            .guard(reads)
+            .wrap(from_fn(add_headers))
+            .service(web::resource(["/", "/app", "/app/{screen:.*}"]).to(screen))
+            .service(Files::new("/", dir).try_compressed().disable_content_disposition()),
+    );
+}
+
+async fn add_headers(
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    // The names of assets change with their content. Everything else is checked on each use.
+    let caching = if request.path().starts_with("/assets/") {
+        "public, max-age=31536000, immutable"
+    } else {
+        "no-cache"
+    };
+    let mut response = next.call(request).await?;
+    for (name, value) in PAGE_HEADERS.into_iter().chain([(header::CACHE_CONTROL, caching)]) {
+        response.headers_mut().insert(name, HeaderValue::from_static(value));
+    }
+    Ok(response)
+}
