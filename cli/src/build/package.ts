@@ -6,8 +6,7 @@ import { ensureWebApp } from './web';
 const BANNER = [
   '#!/usr/bin/env node',
   // Some of the bundled libraries are CommonJS.
-  "import { createRequire } from 'node:module';",
-  'const require = createRequire(import.meta.url);',
+  "const require = (await import('node:module')).createRequire(import.meta.url);",
 ].join('\n');
 
 /** The installed command is one file with its libraries inside, so the package depends on nothing. */
