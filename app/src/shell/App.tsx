@@ -1,5 +1,52 @@
-import { Today } from '../features/today/Today';
+import { useEffect, useRef, type RefObject } from 'react';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { match } from 'ts-pattern';
+import { DataProvider } from '../data/DataProvider';
+import { useAuth, useSession } from '../data/session';
+import { Loading, Toasts, useTheme } from '../ui';
+import { ErrorBoundary, Failure } from './ErrorBoundary';
+import { Navigator } from './Navigator';
+import { SIGNED_OUT_SCREENS } from './screens';
+import { SignedIn } from './SignedIn';
 
 export function App() {
-  return <Today />;
+  // Kept up here because the provider mounts its children afresh at each sign-in and sign-out.
+  const wasSignedIn = useRef(false);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={{ flex: 1, backgroundColor: useTheme().paper }}>
+        <ErrorBoundary>
+          <DataProvider>
+            <BySession wasSignedIn={wasSignedIn} />
+          </DataProvider>
+        </ErrorBoundary>
+        <Toasts />
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+function BySession({ wasSignedIn }: { wasSignedIn: RefObject<boolean> }) {
+  const session = useSession();
+  const { reload } = useAuth();
+  useEffect(() => {
+    if (session.status === 'signedIn') wasSignedIn.current = true;
+  }, [session, wasSignedIn]);
+
+  return match(session)
+    .with({ status: 'loading' }, () => <Loading />)
+    .with({ status: 'signedIn' }, () => <SignedIn />)
+    .with({ status: 'signedOut' }, () => (
+      <Navigator screens={SIGNED_OUT_SCREENS} home="Welcome" fromHome={wasSignedIn.current} />
+    ))
+    .with({ status: 'failed' }, () => (
+      <Failure
+        title="This device's storage could not be read"
+        text="Nothing has been changed. In a browser, allow this site to store data, then try again."
+        onRetry={reload}
+      />
+    ))
+    .exhaustive();
 }

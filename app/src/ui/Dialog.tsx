@@ -9,7 +9,7 @@ interface Props {
   title: string;
   text?: string;
   /** The button that goes ahead. */
-  action: Parameters<typeof Button>[0];
+  action?: Parameters<typeof Button>[0];
   cancelLabel?: string;
   onCancel: () => void;
   children?: ReactNode;
@@ -29,7 +29,7 @@ export function Dialog({ title, text, action, cancelLabel = 'Cancel', onCancel, 
             {text ? <Text>{text}</Text> : null}
             {children}
             <Stack gap="s" style={styles.buttons}>
-              <Button kind="main" {...action} />
+              {action && <Button kind="main" {...action} />}
               <Button label={cancelLabel} onPress={onCancel} />
             </Stack>
           </View>

@@ -21,6 +21,8 @@ export const IsDestination = createContext(false);
 interface Props {
   title: string;
   subtitle?: string;
+  /** Above the title. */
+  masthead?: ReactNode;
   /** Icon buttons or a badge beside the title. */
   actions?: ReactNode;
   /** Stays in view under the scrolling content and above the keyboard: the screen's main button. */
@@ -33,7 +35,7 @@ interface Props {
 }
 
 /** The page that every screen is written on: safe areas, title, Back, scrolling and the keyboard. */
-export function Screen({ title, subtitle, actions, footer, full, onBack, children }: Props) {
+export function Screen({ title, subtitle, masthead, actions, footer, full, onBack, children }: Props) {
   const theme = useTheme();
   const wide = useWide();
   const insets = useSafeAreaInsets();
@@ -84,6 +86,7 @@ export function Screen({ title, subtitle, actions, footer, full, onBack, childre
             },
           ]}
         >
+          {masthead}
           <Inline spread wrap>
             <View style={styles.titles}>
               <Text ref={heading} variant="title" level={1} {...{ tabIndex: -1 }}>

@@ -10,4 +10,9 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 /** Icons that mean the same thing on every screen. */
 export const CHECK_IN_GLYPHS = { morning: Sunrise, evening: Moon };
 export const TAG_GLYPHS = { booster: BatteryCharging, drainer: BatteryLow };
-export const SYNC_GLYPHS = { saved: CloudCheck, working: CloudUpload, offline: CloudOff, problem: CloudAlert };
+export const SYNC_GLYPHS = {
+  saved: CloudCheck,
+  working: CloudUpload,
+  offline: CloudOff,
+  problem: CloudAlert,
+};

@@ -9,6 +9,7 @@ export * from './glyphs';
 export * from './Icon';
 export * from './layout';
 export * from './NotMedicalNotice';
+export * from './PasswordField';
 export * from './RatingControl';
 export * from './Row';
 export * from './Screen';

@@ -32,6 +32,11 @@ export function Note({ text, title, icon, problem, children }: NoteProps) {
   );
 }
 
+/** A form's error that belongs to no one field. */
+export function Problem({ text }: { text: string | null | undefined }) {
+  return text ? <Note problem text={text} /> : null;
+}
+
 /** Nothing to show yet, or nothing could be fetched: says why, with the next step as its children. */
 export function Empty({
   icon,

@@ -5,10 +5,10 @@ export const CHECK_IN_KINDS = ['morning', 'evening'] as const;
 export type CheckInKind = (typeof CHECK_IN_KINDS)[number];
 
 /** The place of one check-in. */
-export interface Slot {
+export type Slot = {
   localDate: LocalDate;
   kind: CheckInKind;
-}
+};
 
 export const DEFAULT_DAY_START: ClockTime = '04:00';
 export const BACKFILL_DAYS = 2;

@@ -11,8 +11,16 @@ export function goalChanges(localDate: LocalDate, current: Goal | undefined, typ
   return [{ table: 'goals', put: { localDate, text, done: current?.done ?? false } }];
 }
 
-export function reflectionChanges(localDate: LocalDate, current: Reflection | undefined, typed: string): Change[] {
+export function reflectionChanges(
+  localDate: LocalDate,
+  current: Reflection | undefined,
+  typed: string,
+): Change[] {
   const text = cleanText(typed);
   if (text === (current?.text ?? '')) return [];
-  return [text ? { table: 'reflections', put: { localDate, text } } : { table: 'reflections', remove: { localDate } }];
+  return [
+    text
+      ? { table: 'reflections', put: { localDate, text } }
+      : { table: 'reflections', remove: { localDate } },
+  ];
 }

@@ -1,5 +1,57 @@
-import { Text } from 'react-native';
+import { longDate, onDate } from '@burnout/core/calendar';
+import { useNavigation } from '@react-navigation/native';
+import { useNow } from '../../data/clock';
+import { useJournal } from '../../data/journal';
+import { useSyncWords } from '../../data/sync-words';
+import { Columns, Icon, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
+import { CheckIns } from './CheckIns';
+import { DailyGoal } from './DailyGoal';
+import { DueCard } from './DueCard';
+import { ScorePanel } from './ScorePanel';
+import { TodaysTags } from './TodaysTags';
 
 export function Today() {
-  return <Text>Complete 3 check-ins to see your first score.</Text>;
+  const now = useNow();
+  const wide = useWide();
+  const day = onDate(useJournal().days, now.localDate);
+  // The one thing to do comes first, so that a phone never has to scroll to it.
+  const due = !day?.[now.kind] && <DueCard slot={now} />;
+  return (
+    <Screen
+      full
+      title="Today"
+      subtitle={longDate(now.localDate, now.localDate)}
+      actions={!wide && <SyncMark />}
+    >
+      {!wide && due}
+      <Columns
+        left={<ScorePanel today={now.localDate} />}
+        right={
+          <>
+            {wide && due}
+            <DailyGoal localDate={now.localDate} goal={day?.goal} />
+            <TodaysTags day={day} />
+            <CheckIns now={now} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function SyncMark() {
+  const navigation = useNavigation();
+  const { level, short, sentence } = useSyncWords();
+  return (
+    <Touchable
+      aria-label={`${short}. ${sentence}`}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: space.xs }}
+    >
+      <Icon glyph={SYNC_GLYPHS[level]} tone="soft" size={18} />
+      <Text variant="small" tone="soft">
+        {short}
+      </Text>
+    </Touchable>
+  );
 }

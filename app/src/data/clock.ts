@@ -1,0 +1,27 @@
+import { isSameSlot, slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
+import { useRef, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useJournal } from './journal';
+
+const TICK_MS = 15_000;
+
+// Timers stand still while a phone sleeps, so the return to the foreground counts too.
+function watchClock(onChange: () => void): () => void {
+  const timer = setInterval(onChange, TICK_MS);
+  const foreground = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(timer);
+    foreground.remove();
+  };
+}
+
+/** Today's date and the check-in that is due. It follows the clock and the person's day start. */
+export function useNow(): Slot {
+  const { dayStart } = useJournal().settings;
+  const last = useRef<Slot>(null);
+  return useSyncExternalStore(watchClock, () => {
+    const now = slotAt(wallClockAt(new Date()), dayStart);
+    if (!last.current || !isSameSlot(last.current, now)) last.current = now;
+    return last.current;
+  });
+}

@@ -1,0 +1,24 @@
+import { characterCount } from '@burnout/core/journal';
+import { ApiError } from './api';
+
+export const PASSWORD_LENGTH = { min: 12, max: 256 };
+export const PASSWORD_HINT = `At least ${PASSWORD_LENGTH.min} characters. A few ordinary words work well.`;
+
+/** Refuses, in the server's own error shape, what is not worth a request. */
+export function checkEmail(typed: string): void {
+  if (!/^\S+@\S+$/.test(typed.trim())) {
+    throw new ApiError('invalid_request', 'Enter an address such as name@example.com.', 'email');
+  }
+}
+
+export function checkPassword(typed: string, field = 'password'): void {
+  const { min, max } = PASSWORD_LENGTH;
+  const length = characterCount(typed);
+  if (length < min || length > max) {
+    throw new ApiError(
+      'invalid_request',
+      `A password has ${min} to ${max} characters. This one has ${length}.`,
+      field,
+    );
+  }
+}

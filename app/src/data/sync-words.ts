@@ -1,0 +1,43 @@
+import { counted } from '@burnout/core/journal';
+import { useJournalLoad } from './journal';
+import { useSyncStatus } from './sync';
+
+export interface SyncWords {
+  level: 'saved' | 'working' | 'offline' | 'problem';
+  short: string;
+  sentence: string;
+}
+
+/** Whether everything is saved to the account, worded once for every place that shows it. */
+export function useSyncWords(): SyncWords {
+  const { state, unsent, refused, pulledOnce } = useSyncStatus();
+  const { damaged } = useJournalLoad();
+  const waiting = `${counted(unsent, 'change')} saved on this device only`;
+
+  if (state === 'expired')
+    return { level: 'problem', short: 'Signed out', sentence: 'Sign in again to save to your account.' };
+  if (damaged > 0) {
+    return {
+      level: 'problem',
+      short: 'Check',
+      sentence: `${counted(damaged, 'stored record')} could not be read.`,
+    };
+  }
+  if (refused.length > 0) {
+    return {
+      level: 'problem',
+      short: 'Check',
+      sentence: `${counted(refused.length, 'entry', 'entries')} could not be saved to your account.`,
+    };
+  }
+  if (state === 'offline') {
+    return {
+      level: 'offline',
+      short: 'Offline',
+      sentence: unsent ? `Offline: ${waiting}.` : 'Offline. You can still check in.',
+    };
+  }
+  if (!pulledOnce) return { level: 'working', short: 'Fetching', sentence: 'Fetching your history…' };
+  if (unsent > 0) return { level: 'working', short: 'Saving', sentence: 'Saving to your account…' };
+  return { level: 'saved', short: 'Saved', sentence: 'Everything is saved to your account.' };
+}

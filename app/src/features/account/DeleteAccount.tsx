@@ -1,0 +1,49 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { ApiError } from '../../data/api';
+import { useServerAction } from '../../data/server-action';
+import { useAuth, useSession } from '../../data/session';
+import { Button, Field, Problem, Screen, Stack, Text } from '../../ui';
+
+const WORD = 'DELETE';
+
+export function DeleteAccount() {
+  const auth = useAuth();
+  const session = useSession();
+  const [typed, setTyped] = useState('');
+  const deletion = useServerAction(async () => {
+    if (typed.trim() !== WORD)
+      throw new ApiError('invalid_request', `Type ${WORD} in capitals to go ahead.`, 'word');
+    await auth.deleteAccount();
+  });
+  const failure = deletion.errorAt();
+  return (
+    <Screen title="Delete account" subtitle={session.status === 'signedIn' ? session.email : undefined}>
+      <Stack>
+        <Text>
+          This erases your account and every check-in, reflection, goal, tag, insight, score and health
+          summary, from the server and from this device. Your other devices clear their copy when they next
+          connect.
+        </Text>
+        <Text variant="strong">It cannot be undone.</Text>
+      </Stack>
+      <Field
+        label={`Type ${WORD} to confirm`}
+        value={typed}
+        onChangeText={setTyped}
+        error={deletion.errorAt('word')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Problem text={failure && `${failure} Nothing has been removed from this device.`} />
+      <Button
+        kind="final"
+        icon={Trash}
+        label="Delete my account"
+        busy={deletion.busy}
+        onPress={() => deletion.run()}
+      />
+    </Screen>
+  );
+}

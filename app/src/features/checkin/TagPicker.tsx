@@ -1,0 +1,128 @@
+import type { LocalDate } from '@burnout/core/calendar';
+import { TAG_KINDS, type Tag, type TagKind } from '@burnout/core/journal';
+import { byUse, checkTagName, nameMatches, startersLeft } from '@burnout/core/tags';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { newId, useJournal, useJournalStore } from '../../data/journal';
+import { Chip, Dialog, Field, Inline, Section, trySaving } from '../../ui';
+
+const CHIPS_SHOWN = 8;
+const TITLES = { booster: 'What lifted you?', drainer: 'What drained you?' };
+
+interface Props {
+  today: LocalDate;
+  isLogged: (tagId: string) => boolean;
+  onChange: (tagId: string, logged: boolean) => void;
+}
+
+/** The most used tags as chips. The rest, and new ones, are one tap further. */
+export function TagPicker({ today, isLogged, onChange }: Props) {
+  const journal = useJournal();
+  const store = useJournalStore();
+  const [adding, setAdding] = useState<TagKind | null>(null);
+  const [touched, setTouched] = useState<string[]>([]);
+  const tags = [...byUse(journal, today), ...journal.tags.filter((tag) => tag.archived && isLogged(tag.id))];
+
+  const toggle = (id: string, logged: boolean) => {
+    setTouched([...touched, id]);
+    onChange(id, logged);
+  };
+  const pick = async (tag: Tag) => {
+    const usable = journal.tags.includes(tag) && !tag.archived;
+    if (!usable && !(await trySaving(store.save([{ table: 'tags', put: { ...tag, archived: false } }]))))
+      return;
+    toggle(tag.id, true);
+    setAdding(null);
+  };
+
+  return (
+    <>
+      {TAG_KINDS.map((kind) => {
+        const ofKind = tags.filter((tag) => tag.kind === kind);
+        const shown = ofKind.filter(
+          (tag, rank) => rank < CHIPS_SHOWN || isLogged(tag.id) || touched.includes(tag.id),
+        );
+        return (
+          <Section key={kind} title={TITLES[kind]} aside="Optional">
+            <Inline wrap>
+              {shown.map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  checked={isLogged(id)}
+                  onPress={() => toggle(id, !isLogged(id))}
+                />
+              ))}
+              <Chip
+                icon={Plus}
+                label={shown.length < ofKind.length ? `More ${kind}s` : `New ${kind}`}
+                onPress={() => setAdding(kind)}
+              />
+            </Inline>
+          </Section>
+        );
+      })}
+      {adding && (
+        <FindOrAdd
+          kind={adding}
+          unlogged={tags.filter((tag) => !isLogged(tag.id))}
+          onPick={pick}
+          onCancel={() => setAdding(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FindProps {
+  kind: TagKind;
+  unlogged: Tag[];
+  onPick: (tag: Tag) => void;
+  onCancel: () => void;
+}
+
+function FindOrAdd({ kind, unlogged, onPick, onCancel }: FindProps) {
+  const { tags } = useJournal();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  // One id for whatever this dialog makes, so that a double tap makes one tag.
+  const [id] = useState(newId);
+  const fresh = (name: string): Tag => ({ id, name, kind, archived: false });
+  const ofKind = (tag: Pick<Tag, 'kind'>) => tag.kind === kind;
+  const offers = [
+    ...unlogged.filter(ofKind).slice(typed ? 0 : CHIPS_SHOWN),
+    ...startersLeft(tags)
+      .filter(ofKind)
+      .map(({ name }) => fresh(name)),
+  ];
+
+  const add = () => {
+    const check = checkTagName(typed, tags);
+    if (check.problem === null) onPick(fresh(check.name));
+    else if ('twin' in check) onPick(check.twin);
+    else setError(check.message);
+  };
+  return (
+    <Dialog title={`Add a ${kind}`} action={{ label: 'Add', onPress: add }} onCancel={onCancel}>
+      <Field
+        label="Name"
+        placeholder="Type one, or pick below"
+        value={typed}
+        error={error}
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(null);
+        }}
+        onSubmitEditing={add}
+      />
+      <Inline wrap>
+        {offers
+          .filter((tag) => nameMatches(tag, typed))
+          .slice(0, 2 * CHIPS_SHOWN)
+          .map((tag) => (
+            <Chip key={tag.name} label={tag.name} onPress={() => onPick(tag)} />
+          ))}
+      </Inline>
+    </Dialog>
+  );
+}

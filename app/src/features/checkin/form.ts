@@ -1,0 +1,48 @@
+import {
+  goalChanges,
+  LIMITS,
+  NO_RATINGS,
+  RATINGS_OF,
+  reflectionChanges,
+  type Change,
+  type Day,
+  type Ratings,
+  type Tag,
+} from '@burnout/core/journal';
+import { tagLogChange } from '@burnout/core/tags';
+import type { Draft } from '../../data/drafts';
+
+export const TEXT_LIMITS = { morning: LIMITS.goal, evening: LIMITS.reflection };
+
+/** What the form shows: the draft's changes over what is stored. */
+export function formValues(draft: Draft, day: Day | undefined) {
+  const ratings: Ratings = { ...NO_RATINGS };
+  for (const key of RATINGS_OF[draft.kind]) {
+    const changed = draft.ratings[key];
+    ratings[key] = changed === undefined ? (day?.[draft.kind]?.[key] ?? null) : changed;
+  }
+  const stored = draft.kind === 'morning' ? day?.goal : day?.reflection;
+  return {
+    ratings,
+    isRated: Object.values(ratings).some((rating) => rating !== null),
+    text: draft.text ?? stored?.text ?? '',
+    isLogged: (tagId: string) => draft.tags[tagId] ?? day?.tagIds.includes(tagId) ?? false,
+  };
+}
+
+/** The rows that saving the form changes, and no others. */
+export function formChanges(draft: Draft, day: Day | undefined, tags: readonly Tag[]): Change[] {
+  const { localDate, kind } = draft;
+  const { ratings, text, isLogged } = formValues(draft, day);
+  const changes =
+    kind === 'morning'
+      ? goalChanges(localDate, day?.goal, text)
+      : reflectionChanges(localDate, day?.reflection, text);
+  if (RATINGS_OF[kind].some((key) => ratings[key] !== day?.[kind]?.[key])) {
+    changes.push({ table: 'checkins', put: { localDate, kind, ...ratings } });
+  }
+  for (const { id } of tags) {
+    if (isLogged(id) !== !!day?.tagIds.includes(id)) changes.push(tagLogChange(id, localDate, isLogged(id)));
+  }
+  return changes;
+}

@@ -1,0 +1,73 @@
+import {
+  CHECK_IN_KINDS,
+  CHECK_IN_NAMES,
+  DEFAULT_DAY_START,
+  windowOf,
+  type ClockTime,
+} from '@burnout/core/calendar';
+import { useJournal, useJournalStore } from '../../data/journal';
+import {
+  CHECK_IN_GLYPHS,
+  Chip,
+  Inline,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  TimeField,
+  toast,
+  trySaving,
+} from '../../ui';
+
+const PRESETS = [
+  { name: 'Days', time: DEFAULT_DAY_START },
+  { name: 'Early shifts', time: '02:00' },
+  { name: 'Late shifts', time: '08:00' },
+  { name: 'Nights', time: '15:00' },
+];
+
+export function DayStart() {
+  const store = useJournalStore();
+  const { settings } = useJournal();
+  const choose = async (dayStart: ClockTime | null) => {
+    if (!dayStart || dayStart === settings.dayStart) return;
+    if (await trySaving(store.save([{ table: 'settings', put: { ...settings, dayStart } }]))) {
+      toast(`Your day now starts at ${dayStart}`);
+    }
+  };
+  return (
+    <Screen title="Day start">
+      <Text>
+        Pick a time when you are usually asleep, a little before you wake. Both check-ins move with it, so a
+        whole shift falls on one date. Entries that you have already made stay where they are.
+      </Text>
+      <Stack>
+        <Inline wrap>
+          {PRESETS.map(({ name, time }) => (
+            <Chip
+              key={name}
+              label={`${name}, ${time}`}
+              checked={time === settings.dayStart}
+              onPress={() => choose(time)}
+            />
+          ))}
+        </Inline>
+        <TimeField label="My day starts at" value={settings.dayStart} onChange={choose} />
+      </Stack>
+      <Section title="Your check-in windows" rows>
+        {CHECK_IN_KINDS.map((kind) => {
+          const { opens, closes } = windowOf(kind, settings.dayStart);
+          return (
+            <Row
+              key={kind}
+              icon={CHECK_IN_GLYPHS[kind]}
+              title={CHECK_IN_NAMES[kind]}
+              detail={`${opens} to ${closes}`}
+            />
+          );
+        })}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  CHECK_IN_KINDS,
+  CHECK_IN_NAMES,
+  daysBetween,
+  isSameSlot,
+  longDate,
+  onDate,
+  openSlots,
+  weekdayName,
+  windowOf,
+  type Slot,
+} from '@burnout/core/calendar';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDrafts } from '../../data/drafts';
+import { useJournal } from '../../data/journal';
+import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../ui';
+
+/** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
+export function CheckIns({ now }: { now: Slot }) {
+  const navigation = useNavigation();
+  const { days, settings } = useJournal();
+  const { drafts } = useDrafts();
+  const slots = openSlots(now);
+  const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
+  const open = ({ localDate, kind }: Slot) => navigation.navigate('CheckIn', { localDate, kind });
+  const earlierDates = [...new Set(slots.map((slot) => slot.localDate))].slice(1);
+
+  return (
+    <Section title="Check-ins" rows>
+      {CHECK_IN_KINDS.map((kind) => {
+        const slot = { localDate: now.localDate, kind };
+        const row = { icon: CHECK_IN_GLYPHS[kind], title: CHECK_IN_NAMES[kind] };
+        if (!slots.some((other) => isSameSlot(other, slot))) {
+          return <Row key={kind} {...row} detail={`Opens at ${windowOf(kind, settings.dayStart).opens}`} />;
+        }
+        if (isDone(slot))
+          return <Row key={kind} {...row} detail="Done" value="Edit" onPress={() => open(slot)} />;
+        return (
+          kind !== now.kind && (
+            <Row key={kind} {...row} detail="Not entered" value="Backfill" onPress={() => open(slot)} />
+          )
+        );
+      })}
+      {drafts
+        .filter((draft) => !isSameSlot(draft, now) || isDone(now))
+        .map((draft) => (
+          <Row
+            key={draft.localDate + draft.kind}
+            icon={PencilLine}
+            title={`Unsaved ${draft.kind} draft`}
+            detail={longDate(draft.localDate, now.localDate)}
+            onPress={() => open(draft)}
+          />
+        ))}
+      {earlierDates.map((localDate) => {
+        const name = daysBetween(localDate, now.localDate) === 1 ? 'Yesterday' : weekdayName(localDate);
+        return (
+          <Inline key={localDate} spread wrap style={{ paddingTop: space.m }}>
+            <Text>{name}</Text>
+            <Inline wrap style={{ flexShrink: 1 }}>
+              {CHECK_IN_KINDS.map((kind) => {
+                const done = isDone({ localDate, kind });
+                return (
+                  <Chip
+                    key={kind}
+                    icon={done ? Check : Plus}
+                    label={kind === 'morning' ? 'Morning' : 'Evening'}
+                    spoken={`${done ? 'Edit' : 'Backfill'} ${name} ${kind}`}
+                    onPress={() => open({ localDate, kind })}
+                  />
+                );
+              })}
+            </Inline>
+          </Inline>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../data/session';
+import { Screen, Text } from '../../ui';
+import { SignInForm } from './SignInForm';
+
+export function SignInAgain() {
+  const navigation = useNavigation();
+  const session = useSession();
+  return (
+    <Screen title="Sign in again">
+      <Text>
+        Your entries are safe on this device. Once you sign in, they are saved to your account as well.
+      </Text>
+      <SignInForm
+        knownEmail={session.status === 'signedIn' ? session.email : ''}
+        onSignedIn={() => navigation.navigate('Today', undefined, { pop: true })}
+      />
+    </Screen>
+  );
+}

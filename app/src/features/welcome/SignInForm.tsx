@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { ApiError } from '../../data/api';
+import { checkEmail, checkPassword, PASSWORD_HINT } from '../../data/credentials';
+import { useServerAction } from '../../data/server-action';
+import { useAuth, useServerConfig } from '../../data/session';
+import { Button, Field, PasswordField, Problem, Stack, toast } from '../../ui';
+import { ForgotPassword } from './ForgotPassword';
+import { NewAccount } from './NewAccount';
+
+interface Props {
+  /** An address without an account leads to a new one. */
+  offersAccount?: boolean;
+  knownEmail?: string;
+  onSignedIn?: () => void;
+}
+
+/** One form for new and returning people. */
+export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props) {
+  const auth = useAuth();
+  const config = useServerConfig();
+  const [email, setEmail] = useState(knownEmail);
+  const [password, setPassword] = useState('');
+  const [asking, setAsking] = useState<'create' | 'reset' | null>(null);
+
+  const signIn = useServerAction(async () => {
+    checkEmail(email);
+    checkPassword(password);
+    try {
+      await auth.signIn(email, password);
+      onSignedIn?.();
+    } catch (error) {
+      const code = error instanceof ApiError && error.code;
+      if (code === 'unreachable' || code === 'unavailable') toast("Can't sign in right now");
+      // A server with mail never says whether an address has an account, so any refusal may be a newcomer.
+      const maybeNew = code === 'invalid_credentials' && (await config.refetch()).data?.mail;
+      if (offersAccount && (code === 'unknown_account' || maybeNew)) setAsking('create');
+      else throw error;
+    }
+  });
+  const edit = (set: (text: string) => void) => (text: string) => {
+    set(text);
+    if (signIn.error) signIn.reset();
+  };
+  const submit = () => signIn.run();
+  const close = () => setAsking(null);
+
+  return (
+    <Stack gap="l">
+      <Field
+        label="Email"
+        value={email}
+        onChangeText={edit(setEmail)}
+        onSubmitEditing={submit}
+        error={signIn.errorAt('email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <PasswordField
+        label="Password"
+        value={password}
+        onChangeText={edit(setPassword)}
+        onSubmitEditing={submit}
+        hint={offersAccount ? PASSWORD_HINT : undefined}
+        error={signIn.errorAt('password')}
+      />
+      <Problem text={signIn.errorAt()} />
+      <Stack gap="xs">
+        <Button kind="main" label="Continue" busy={signIn.busy} onPress={submit} />
+        <Button kind="quiet" label="Forgot your password?" onPress={() => setAsking('reset')} />
+      </Stack>
+      {asking === 'create' && <NewAccount email={email} password={password} onCancel={close} />}
+      {asking === 'reset' && <ForgotPassword email={email} onClose={close} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+import { useAuth, useSession } from '../../data/session';
+import { Columns, Note, NotMedicalNotice, Row, Screen, Section, useWide, Wordmark } from '../../ui';
+import { ServerAddress } from './ServerAddress';
+import { SignInForm } from './SignInForm';
+
+export function Welcome() {
+  const session = useSession();
+  const { canSetServerAddress } = useAuth();
+  const wide = useWide();
+  const form = (
+    <Section title="Sign in or create an account">
+      <SignInForm offersAccount />
+      {canSetServerAddress && <ServerAddress />}
+      {!wide && <NotMedicalNotice />}
+    </Section>
+  );
+  const about = (
+    <View>
+      <Section title="What you get" rows>
+        <Row
+          icon={Gauge}
+          title="One honest score"
+          detail="It follows your weeks, so one bad day is never a crisis."
+        />
+        <Row
+          icon={Lightbulb}
+          title="What drives it, and one thing to try"
+          detail="From your own entries, with how sure the data is."
+        />
+        <Row
+          icon={Lock}
+          title="Yours alone"
+          detail="No adverts or tracking. An employer sees team trends, never you."
+        />
+      </Section>
+      {wide && <NotMedicalNotice />}
+    </View>
+  );
+  return (
+    <Screen
+      full
+      masthead={<Wordmark />}
+      title="Is strain outpacing your recovery?"
+      subtitle="Find out from two twenty-second check-ins a day."
+    >
+      {session.status === 'signedOut' && session.reason === 'deleted' && (
+        <Note text="Your account and everything in it have been deleted." />
+      )}
+      <Columns left={form} right={about} />
+    </Screen>
+  );
+}

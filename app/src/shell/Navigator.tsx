@@ -1,0 +1,77 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { IsDestination, useTheme } from '../ui';
+import { isDestination } from './destinations';
+import { ErrorBoundary } from './ErrorBoundary';
+import { navigation } from './navigation';
+import { PATHS, type RouteName, type Routes } from './routes';
+import type { Screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+interface Props {
+  screens: Screens;
+  home: RouteName;
+  /** Start at home, whatever the browser's address says. */
+  fromHome?: boolean;
+  /** What surrounds the screens. It is told the names of the open ones, bottom first. */
+  Frame?: ComponentType<{ open: string[]; children: ReactNode }>;
+}
+
+export function Navigator({ screens, home, fromHome, Frame }: Props) {
+  const theme = useTheme();
+  const [open, setOpen] = useState<string[]>([]);
+  const noteOpen = () => setOpen(navigation.getRootState()?.routes.map((route) => route.name) ?? []);
+
+  const { linking, stack } = useMemo(() => {
+    const names = Object.keys(screens) as RouteName[];
+    const linking: LinkingOptions<Routes> = {
+      enabled: Platform.OS === 'web',
+      prefixes: [],
+      config: {
+        path: 'app',
+        initialRouteName: home,
+        screens: Object.fromEntries(names.map((name) => [name, PATHS[name]])),
+      },
+    };
+    const stack = (
+      <Stack.Navigator
+        initialRouteName={home}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: isDestination(route.name) ? 'none' : 'default',
+        })}
+        screenLayout={({ route, children }) => (
+          <IsDestination value={isDestination(route.name)}>
+            <ErrorBoundary>{children}</ErrorBoundary>
+          </IsDestination>
+        )}
+      >
+        {names.map((name) => (
+          <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    );
+    return { linking, stack };
+  }, [screens, home]);
+
+  const colours = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.paper } }),
+    [theme],
+  );
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={colours}
+      linking={linking}
+      initialState={fromHome ? { routes: [{ name: home }] } : undefined}
+      documentTitle={{ enabled: false }}
+      onReady={noteOpen}
+      onStateChange={noteOpen}
+    >
+      {Frame ? <Frame open={open}>{stack}</Frame> : stack}
+    </NavigationContainer>
+  );
+}

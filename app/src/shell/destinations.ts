@@ -1,0 +1,23 @@
+import Settings from 'lucide-react-native/icons/settings-2';
+import Sun from 'lucide-react-native/icons/sun';
+import type { Glyph } from '../ui';
+import type { RouteName } from './routes';
+
+export interface Destination {
+  name: RouteName;
+  label: string;
+  /** For the tab bar, where the label does not fit. */
+  shortLabel?: string;
+  icon: Glyph;
+  adminOnly?: boolean;
+}
+
+/** The tabs on a phone and the sidebar on a wide window, in order. */
+export const DESTINATIONS: Destination[] = [
+  { name: 'Today', label: 'Today', icon: Sun },
+  { name: 'Settings', label: 'Settings', icon: Settings },
+];
+
+export function isDestination(name: string | undefined): boolean {
+  return DESTINATIONS.some((destination) => destination.name === name);
+}

@@ -1,0 +1,48 @@
+import type { Slot } from '@burnout/core/calendar';
+
+/** Every screen and what it is opened with. */
+export type Routes = {
+  Welcome: undefined;
+  ResetPassword: undefined;
+  SignInAgain: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  SyncStatus: undefined;
+  DeleteAccount: undefined;
+
+  Today: undefined;
+  CheckIn: Slot;
+  Breakdown: { localDate: string };
+
+  Settings: undefined;
+  DayStart: undefined;
+};
+
+export type RouteName = keyof Routes;
+
+/** Each screen's address in a browser, under /app/. */
+export const PATHS: Record<RouteName, string> = {
+  Welcome: 'welcome',
+  ResetPassword: 'reset-password',
+  SignInAgain: 'sign-in',
+  Account: 'account',
+  ChangePassword: 'account/password',
+  SyncStatus: 'sync',
+  DeleteAccount: 'delete-account',
+
+  Today: 'today',
+  CheckIn: 'check-in/:localDate/:kind',
+  Breakdown: 'breakdown/:localDate',
+
+  Settings: 'settings',
+  DayStart: 'settings/day-start',
+};
+
+// Lets features navigate by name, with types, without importing the shell.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,35 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { CheckIn } from '../features/checkin/CheckIn';
+import { Breakdown } from '../features/today/Breakdown';
+import { Today } from '../features/today/Today';
+import { SignInAgain } from '../features/welcome/SignInAgain';
+import { SignInToDelete } from '../features/welcome/SignInToDelete';
+import { Welcome } from '../features/welcome/Welcome';
+import { deferred } from './deferred';
+import type { RouteName, Routes } from './routes';
+
+export type Screens = { [Name in RouteName]?: ComponentType<StaticScreenProps<Routes[Name]>> };
+
+/** Screens that open with or without an account. */
+const OPEN_TO_ALL: Screens = {
+  ResetPassword: deferred(async () => (await import('../features/welcome/ResetPassword')).ResetPassword),
+};
+
+export const SIGNED_OUT_SCREENS: Screens = { Welcome, DeleteAccount: SignInToDelete, ...OPEN_TO_ALL };
+
+export const SIGNED_IN_SCREENS: Screens = {
+  Today,
+  CheckIn,
+  Breakdown,
+
+  Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
+  DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),
+
+  SignInAgain,
+  Account: deferred(async () => (await import('../features/account/Account')).Account),
+  ChangePassword: deferred(async () => (await import('../features/account/ChangePassword')).ChangePassword),
+  SyncStatus: deferred(async () => (await import('../features/account/SyncStatus')).SyncStatus),
+  DeleteAccount: deferred(async () => (await import('../features/account/DeleteAccount')).DeleteAccount),
+  ...OPEN_TO_ALL,
+};
