@@ -44,7 +44,7 @@ export async function load(
     refuseIfTooLarge((await stat(path)).size);
     // A pipe has no size, so the read stops one byte past the limit.
     const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES }));
-    const reading = await readFile(bytes, { newId: randomUUID, dateOrder, dayStart });
+    const reading = await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, dayStart });
     const errors = reading.problems.map(describeRemark);
     const moods = placeMoods(reading.moods, placed);
     const unplaced = moods.filter(({ rating }) => rating === null);

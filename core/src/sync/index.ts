@@ -1,4 +1,11 @@
-export { createLock, type KeyValueStore, type Lock, type Pause, type ReplicaHost } from './host';
+export {
+  createLock,
+  forEachPausing,
+  type KeyValueStore,
+  type Lock,
+  type Pause,
+  type ReplicaHost,
+} from './host';
 export { Observable } from './observable';
 export { Replica, wipeReplica, type LoadState, type StampedEntries } from './replica';
 export { SyncLoop, type Refusal, type SyncStatus } from './sync-loop';

@@ -3,8 +3,8 @@ import Papa from 'papaparse';
 import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
+import type { Pause } from '../sync';
 import { EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
-import type { Pause } from './pace';
 import { RESTORED_TABLES } from './tables';
 
 export interface ExportFile {
@@ -71,7 +71,7 @@ export async function exportFiles(
   entries: Entries,
   profile: Profile,
   exportedAt: string,
-  pause?: Pause,
+  pause: Pause = async () => {},
 ): Promise<ExportFile[]> {
   const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
   const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
@@ -91,9 +91,9 @@ export async function exportFiles(
     const fields = fieldsOf(table);
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
-    await pause?.();
+    await pause();
     files.push({ name: `${table}.json`, text: jsonOf(fields, oldestFirst<object>(tables[table])) });
-    await pause?.();
+    await pause();
     files.push({
       name: `${table}.csv`,
       text: csvOf(columns, oldestFirst(inSpreadsheet[table] ?? tables[table])),

@@ -1,5 +1,4 @@
 export * from './export';
-export type { Pause } from './pace';
 export * from './plan';
 export { entriesOf, placeMoods } from './read/moods';
 export { readFile } from './read/read-file';

@@ -7,6 +7,7 @@ import {
   planImport,
   RECEIPT,
   receiptOf,
+  settingsReverted,
   tagRemovals,
   withTagChoices,
 } from '.';
@@ -83,6 +84,15 @@ describe('the receipt', () => {
     const [walk, ...others] = additions.tags;
     const removed = tagRemovals(receipt, { taglogs: [{ localDate: '2026-03-06', tagId: walk.id }] });
     expect(removed.map(({ remove }) => remove.id)).toEqual(others.map(({ id }) => id));
+  });
+
+  test('puts back only the settings that are still as the import left them', async () => {
+    const restored = { dayStart: '15:00', morningReminder: '16:00' };
+    const receipt = receiptOf(noEntries(), 'a.zip', '2026-03-06', restored);
+    expect(settingsReverted(receipt, { ...DEFAULT_SETTINGS, ...restored, morningReminder: '17:00' })).toEqual(
+      [{ table: 'settings', put: { ...DEFAULT_SETTINGS, morningReminder: '17:00' } }],
+    );
+    expect(settingsReverted(receipt, DEFAULT_SETTINGS)).toEqual([]);
   });
 
   test('stays small for ten years of a busy diary', async () => {

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { dayNumber, fromDayNumber } from '../calendar';
-import { KEY_FIELDS, type Change, type Entries } from '../journal';
+import {
+  DEFAULT_SETTINGS,
+  ENTRY_SCHEMAS,
+  KEY_FIELDS,
+  type Change,
+  type Entries,
+  type Settings,
+} from '../journal';
 import { countOf, type Additions } from './plan';
 import { DATED_TABLES } from './tables';
 
@@ -20,10 +27,16 @@ export const RECEIPT = v.object({
   count: v.number(),
   tagIds: v.array(v.string()),
   series: v.array(series),
+  settings: v.partial(ENTRY_SCHEMAS.settings),
 });
 export type Receipt = v.InferOutput<typeof RECEIPT>;
 
-export function receiptOf(additions: Additions, fileName: string, importedOn: string): Receipt {
+export function receiptOf(
+  additions: Additions,
+  fileName: string,
+  importedOn: string,
+  settings: Partial<Settings> = {},
+): Receipt {
   const all = DATED_TABLES.flatMap((table) => {
     const groups = new Map<string | null, number[]>();
     for (const entry of additions[table]) {
@@ -38,7 +51,7 @@ export function receiptOf(additions: Additions, fileName: string, importedOn: st
     });
   });
   const tagIds = additions.tags.map((tag) => tag.id);
-  return { version: 1, fileName, importedOn, count: countOf(additions), tagIds, series: all };
+  return { version: 1, fileName, importedOn, count: countOf(additions), tagIds, series: all, settings };
 }
 
 /** The first half of an undo: every dated entry that the import added, newest first. */
@@ -57,4 +70,13 @@ export function entryRemovals(receipt: Receipt): Change[] {
 export function tagRemovals(receipt: Receipt, remaining: Pick<Entries, 'taglogs'>): Change[] {
   const logged = new Set(remaining.taglogs.map((log) => log.tagId));
   return receipt.tagIds.filter((id) => !logged.has(id)).map((id) => ({ table: 'tags', remove: { id } }));
+}
+
+/** Puts back the default of each setting that the import changed and the person has not changed since. */
+export function settingsReverted(receipt: Receipt, current: Settings): Change[] {
+  const keys = (Object.keys(receipt.settings) as (keyof Settings)[]).filter(
+    (key) => current[key] === receipt.settings[key],
+  );
+  const defaults = Object.fromEntries(keys.map((key) => [key, DEFAULT_SETTINGS[key]]));
+  return keys.length > 0 ? [{ table: 'settings', put: { ...current, ...defaults } }] : [];
 }

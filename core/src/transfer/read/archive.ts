@@ -2,8 +2,8 @@ import { unzipSync, type UnzipFileFilter } from 'fflate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
 import { cleanText, ENTRY_SCHEMAS, foldName, type Entry, type Table } from '../../journal';
+import { forEachPausing } from '../../sync';
 import { EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
-import { eachPaced } from '../pace';
 import { keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';
 import { emptyReading, refuseIfTooLarge, UnreadableFile, type Reading, type ReadOptions } from './reading';
@@ -114,12 +114,12 @@ export async function readArchive(bytes: Uint8Array, options: ReadOptions): Prom
   };
 
   for (const table of RESTORED_TABLES) {
-    await options.pause?.();
+    await options.pause();
     const file = `${table}.json`;
     const rows = json(file);
     if (!Array.isArray(rows)) throw damaged(`${file} is not a list`);
     // An export has one entry a line, under the opening bracket.
-    await eachPaced(rows, options.pause, (row, index) => take(table, row, file, index + 2));
+    await forEachPausing(rows.entries(), options.pause, ([index, row]) => take(table, row, file, index + 2));
     const missing = (counts[table] ?? 0) - rows.length;
     if (missing > 0)
       reading.notes.push({

@@ -61,7 +61,7 @@ test('a wrong entry in an export is listed by file and line, and the rest is tak
   expect(reading.entries.checkins).toHaveLength(2);
 });
 
-test('a long file gives the screen a turn at least every 200 rows', async () => {
+test('a long file gives the screen a turn every few hundred rows', async () => {
   const pause = jest.fn();
   await read(longSpreadsheet(1000, '2026-03-04'), { pause });
   expect(pause.mock.calls.length).toBeGreaterThanOrEqual(5);

@@ -20,7 +20,7 @@ export async function readFile(bytes: Uint8Array, options: ReadOptions): Promise
 
   const text = textOf(bytes);
   if (!/\S/.test(text)) throw new UnreadableFile('empty', 'This file is empty.');
-  await options.pause?.();
+  await options.pause();
   const table = tableOf(text, (keys) => isSpreadsheetHeader(keys) || isDaylioHeader(keys));
   if (!table) throw unknownFormat(text);
   if (table.rows.length === 0) throw new UnreadableFile('empty', 'This file has a header, but no rows.');

@@ -1,6 +1,6 @@
 import type { ClockTime, LocalDate, Slot } from '../../calendar';
 import { shorten, TABLES, type Entries, type Rating } from '../../journal';
-import type { Pause } from '../pace';
+import type { Pause } from '../../sync';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
@@ -15,7 +15,7 @@ export interface ReadOptions {
   /** When given, rows after this date are left out. */
   today?: LocalDate;
   dateOrder?: DateOrder;
-  pause?: Pause;
+  pause: Pause;
 }
 
 /** Something to tell the person about one place in the file. Lines and columns count from 1. */

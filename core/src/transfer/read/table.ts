@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { eachPaced, type Pause } from '../pace';
+import { forEachPausing, type Pause } from '../../sync';
 import type { Note } from './collect';
 import { BadCell, quoted, UnreadableFile, type Reading, type Remark } from './reading';
 
@@ -116,11 +116,11 @@ export function notesFor(table: Table, reading: Reading): (line: number, index: 
 export async function takeRows(
   table: Table,
   reading: Reading,
-  pause: Pause | undefined,
+  pause: Pause,
   take: (row: Row) => boolean,
 ): Promise<void> {
   const isHeader = ({ cells }: Row) => table.keys.every((key, index) => key === keyOf(cells[index] ?? ''));
-  await eachPaced(table.rows, pause, (row) => {
+  await forEachPausing(table.rows, pause, (row) => {
     try {
       if (row.damage) throw new BadCell(undefined, row.damage);
       if (!isHeader(row) && take(row)) reading.taken++;

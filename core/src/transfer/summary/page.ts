@@ -28,7 +28,8 @@ function table(head: string[], rows: string[][], className = ''): string {
   return `<table class="${className}"><thead><tr>${heads}</tr></thead><tbody>${rows.map(cells).join('\n')}</tbody></table>`;
 }
 
-export function trendSentence({ trend, means, oneHardDay }: Standing): string {
+export function trendSentence({ trend, means, oneHardDay, age }: Standing): string {
+  if (age >= 7) return `There has been no check-in for ${age} days, so there is no recent trend.`;
   if (trend === 'unknown' || !means) return `A trend needs ${TREND_MIN_SCORED_DAYS} scored days.`;
   const cause = oneHardDay ? `, because of one hard day on ${fullDate(oneHardDay)}` : '';
   return `Strain is ${trend}${cause}: the score averaged ${round(means.recent)} in the last 7 days and ${round(means.previous)} in the 7 before.`;

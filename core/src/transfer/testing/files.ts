@@ -5,7 +5,11 @@ import { entriesOf, readFile } from '..';
 export { noEntries } from '../read/reading';
 
 export const read = (content, options = {}) =>
-  readFile(typeof content === 'string' ? Buffer.from(content) : content, { newId: randomUUID, ...options });
+  readFile(typeof content === 'string' ? Buffer.from(content) : content, {
+    newId: randomUUID,
+    pause: async () => {},
+    ...options,
+  });
 
 /** Entries with each tag's random id replaced by its name. */
 export function named(entries) {
