@@ -16,12 +16,16 @@ export function takeRow(transaction: Transaction, pulled: Row): void {
   if (!row || (!row.unsent && !sameVersion(row, pulled))) transaction.set(pulled);
 }
 
+/** For when the server may have lost rows, and cannot say which. */
+export function markAllUnsent(transaction: Transaction, pause: Pause): Promise<void> {
+  return forEachPausing(transaction.contents.allRows(), pause, (row) =>
+    transaction.set({ ...row, unsent: true }),
+  );
+}
+
 export async function mergeAnswer(transaction: Transaction, pushed: Row[], answer: Answer, pause: Pause) {
   if (answer.reset) {
-    // The server has lost rows, and cannot say which.
-    await forEachPausing(transaction.contents.allRows(), pause, (row) =>
-      transaction.set({ ...row, unsent: true }),
-    );
+    await markAllUnsent(transaction, pause);
   } else {
     await forEachPausing(pushed, pause, (row) => acknowledge(transaction, row, answer.refused.get(row)));
   }

@@ -56,7 +56,8 @@ export function sameEntry(a: object, b: object): boolean {
 }
 
 export function sameVersion(a: Row, b: Row): boolean {
-  return a.stamp === b.stamp && a.deleted === b.deleted && sameEntry(a.entry, b.entry);
+  if (a.stamp !== b.stamp || !sameEntry(a.entry, b.entry)) return false;
+  return a.deleted && b.deleted ? a.mergedInto === b.mergedInto : a.deleted === b.deleted;
 }
 
 export function tombstoneOf(address: Address, marks: Marks): Row {

@@ -1,7 +1,8 @@
+import * as v from 'valibot';
 import type { LocalDate } from '../calendar';
 import type { Day } from '../journal';
 import { forEachPausing } from './host';
-import { mergeAnswer, takeRow } from './merge';
+import { markAllUnsent, mergeAnswer, takeRow } from './merge';
 import { Outbox } from './outbox';
 import type { Replica } from './replica';
 import type { Row } from './rows';
@@ -12,6 +13,8 @@ import { readAnswer, requestOf, type Answer, type Transport } from './wire';
 
 /** How long a reading of the server's clock is trusted, and so how far off an unnoticed clock change can be. */
 const READING_LIFE_MS = 5 * 60_000;
+
+const cursorRefused = v.object({ field: v.literal('cursor') });
 
 export interface Progress {
   /** Rows in the page that just arrived. */
@@ -54,8 +57,9 @@ export class Synchroniser {
     const { replica } = this;
     const pushed = await this.sealPage(scores);
     const { days } = replica.journal.get();
-    const answer = await this.ask(replica.store.state.cursor, pushed).catch((error: unknown) => {
+    const answer = await this.ask(replica.store.state.cursor, pushed).catch(async (error: unknown) => {
       if (pushed.length > 0) this.outbox.failed();
+      if (v.is(cursorRefused, error)) await this.startOver();
       throw error;
     });
     await replica.transact(async (transaction) => {
@@ -67,6 +71,13 @@ export class Synchroniser {
     this.outbox.delivered(answer.refused.keys());
     this.onProgress({ received: answer.rows.length, busy: answer.more || answer.rows.length > 0 });
     return { more: answer.more, changed: answer.reset || days !== replica.journal.get().days };
+  }
+
+  private startOver(): Promise<void> {
+    return this.replica.transact(async (transaction) => {
+      await markAllUnsent(transaction, this.replica.host.pause);
+      transaction.update({ cursor: null });
+    });
   }
 
   /** Without a fresh reading of the server's clock nothing is pushed: the pull fetches one. */

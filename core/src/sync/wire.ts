@@ -8,7 +8,7 @@ export interface SyncRequest {
   changes: Partial<Record<Table, object[]>>;
 }
 
-/** `POST /sync`. It rejects with the server's error `code`, and `retryAfterMs` if the server gave one. */
+/** `POST /sync`. A rejection carries the server's `field` and `retryAfterMs`, where it gave them. */
 export type Transport = (request: SyncRequest) => Promise<unknown>;
 
 export interface Answer {

@@ -1,0 +1,140 @@
+import { createLock, SyncLoop } from '.';
+import { datesEnding } from '../calendar';
+import { LONGEST_RETRY_MS, POLL_MS } from './sync-loop';
+import { Device, morning, reflect, signedIn } from './testing/device';
+import { ModelServer } from './testing/model-server';
+
+const TODAY = '2026-03-10';
+const settle = () => new Promise((resolve) => setImmediate(resolve));
+const offline = () => Promise.reject(new Error('Offline'));
+
+async function start(server = new ModelServer(4)) {
+  const device = new Device(server);
+  const app = await device.launch();
+  const host = {
+    timer: undefined,
+    foreground: true,
+    transport: (request) => device.line(request),
+    lock: createLock(),
+    after(ms, task) {
+      host.timer = { ms, task };
+      return () => (host.timer = undefined);
+    },
+    random: () => 0,
+    inForeground: () => host.foreground,
+  };
+  const loop = new SyncLoop(app, host);
+  const statuses = [];
+  loop.status.subscribe(() => statuses.push(loop.status.get()));
+  loop.start();
+  await settle();
+  const tick = async () => {
+    const { ms, task } = host.timer;
+    task();
+    await settle();
+    return ms;
+  };
+  return { server, device, app, host, loop, statuses, tick };
+}
+
+test('a save is sent at once, and counts as saved only when its score has gone too', async () => {
+  const { server, app, loop } = await start();
+  const scoresWhenSaved = [];
+  loop.status.subscribe(() => {
+    if (loop.status.get().state === 'saved') scoresWhenSaved.push(server.rows('scores').length);
+  });
+  await app.save(datesEnding(TODAY, 3).map((date) => morning(date)));
+  expect(loop.status.get()).toMatchObject({ state: 'syncing', unsent: 3 });
+  await settle();
+  expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0, lastSavedAt: server.time });
+  expect(scoresWhenSaved).toEqual([1]);
+});
+
+test('a new device shows its progress through the history', async () => {
+  const server = new ModelServer(4);
+  const other = await signedIn(server);
+  await other.save(datesEnding(TODAY, 10).map((date) => reflect(date, 'Hm')));
+  await other.sync();
+  const { statuses } = await start(server);
+  expect([...new Set(statuses.map(({ received }) => received))]).toEqual([0, 4, 8, 10]);
+  expect(statuses.at(0)).toMatchObject({ state: 'syncing', pulledOnce: false });
+  expect(statuses.at(-1)).toMatchObject({ state: 'saved', pulledOnce: true });
+});
+
+test('retries back off to a limit and never give up, in the background too', async () => {
+  const { server, device, app, host, loop, tick } = await start();
+  device.line = offline;
+  host.foreground = false;
+  await app.save([morning(TODAY)]);
+  await settle();
+  const waits = [];
+  for (let tries = 0; tries < 1100; tries++) waits.push(await tick());
+  expect(waits.slice(0, 6)).toEqual([1000, 2000, 4000, 8000, 16_000, LONGEST_RETRY_MS]);
+  expect(waits.at(-1)).toBe(LONGEST_RETRY_MS);
+  expect(loop.status.get()).toMatchObject({ state: 'offline', unsent: 1 });
+
+  device.line = server.transport;
+  await tick();
+  expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0 });
+});
+
+test('it waits as long as the server asks', async () => {
+  const { device, host, tick } = await start();
+  device.line = () => Promise.reject(Object.assign(new Error('Slow down'), { retryAfterMs: 45_000 }));
+  await tick();
+  expect(host.timer.ms).toBe(45_000);
+});
+
+test('a reconnection during a stalled request is acted on as soon as that fails', async () => {
+  const { server, device, app, loop } = await start();
+  let timeOut;
+  device.line = () => new Promise((_resolve, reject) => (timeOut = reject));
+  await app.save([morning(TODAY)]);
+  await settle();
+  device.line = server.transport;
+  loop.wake();
+  timeOut(new Error('Timed out'));
+  await settle();
+  expect(server.rows('checkins')).toHaveLength(1);
+});
+
+test('it looks for news now and then in the foreground, and a quiet look shows and writes nothing', async () => {
+  const { server, device, host, statuses, tick } = await start();
+  const before = [statuses.length, device.storage.writes.length, server.requests.length + 1];
+  expect(await tick()).toBe(POLL_MS);
+  host.foreground = false;
+  await tick();
+  expect([statuses.length, device.storage.writes.length, server.requests.length]).toEqual(before);
+});
+
+test('refused rows are listed, and the person can try them again', async () => {
+  const { server, app, loop } = await start();
+  server.refuse = () => 'localDate: is in the future';
+  await app.save([morning(TODAY)]);
+  await settle();
+  expect(loop.status.get()).toMatchObject({
+    unsent: 1,
+    refused: [
+      {
+        table: 'checkins',
+        key: { localDate: TODAY, kind: 'morning' },
+        reason: 'localDate: is in the future',
+      },
+    ],
+  });
+  server.refuse = () => undefined;
+  loop.syncNow();
+  await settle();
+  expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0, refused: [] });
+});
+
+test('once stopped it sends nothing, and still counts what is saved meanwhile', async () => {
+  const { server, app, host, loop } = await start();
+  loop.stop();
+  await app.save([morning(TODAY)]);
+  await settle();
+  expect([server.rows('checkins').length, loop.status.get().unsent, host.timer]).toEqual([0, 1, undefined]);
+  loop.start();
+  await settle();
+  expect(server.rows('checkins')).toHaveLength(1);
+});
