@@ -16,6 +16,9 @@ export type Routes = {
 
   Settings: undefined;
   DayStart: undefined;
+  Export: undefined;
+  Import: undefined;
+  Summary: undefined;
 };
 
 export type RouteName = keyof Routes;
@@ -36,6 +39,9 @@ export const PATHS: Record<RouteName, string> = {
 
   Settings: 'settings',
   DayStart: 'settings/day-start',
+  Export: 'export',
+  Import: 'import',
+  Summary: 'summary',
 };
 
 // Lets features navigate by name, with types, without importing the shell.

@@ -25,6 +25,9 @@ export const SIGNED_IN_SCREENS: Screens = {
 
   Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
   DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),
+  Export: deferred(async () => (await import('../features/export/Export')).Export),
+  Import: deferred(async () => (await import('../features/import/Import')).Import),
+  Summary: deferred(async () => (await import('../features/summary/Summary')).Summary),
 
   SignInAgain,
   Account: deferred(async () => (await import('../features/account/Account')).Account),

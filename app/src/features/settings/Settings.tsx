@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useJournal } from '../../data/journal';
@@ -40,6 +43,24 @@ export function Settings() {
                 title="Sync"
                 detail={sync.sentence}
                 onPress={() => navigate('SyncStatus')}
+              />
+              <Row
+                icon={Download}
+                title="Export"
+                detail="Everything you have logged, as a ZIP"
+                onPress={() => navigate('Export')}
+              />
+              <Row
+                icon={FolderOpen}
+                title="Import"
+                detail="From Daylio, a spreadsheet or an export"
+                onPress={() => navigate('Import')}
+              />
+              <Row
+                icon={FileText}
+                title="Summary for a doctor"
+                detail="One page to print or share"
+                onPress={() => navigate('Summary')}
               />
             </Section>
 

@@ -1,0 +1,108 @@
+import { wallClockAt } from '@burnout/core/calendar';
+import type { Day, Journal } from '@burnout/core/journal';
+import { exportFiles } from '@burnout/core/transfer';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useHistory, useJournal, useJournalLoad, useJournalStore } from '../../data/journal';
+import { useAccount, useSession } from '../../data/session';
+import { useSyncStatus } from '../../data/sync';
+import { files } from '../../platform/files';
+import { locks } from '../../platform/locks';
+import { Button, Note, Row, Screen, Section, Text } from '../../ui';
+
+function contentsOf({ days, tags }: Journal, scores: number): [name: string, count: number][] {
+  const total = (count: (day: Day) => number | boolean) =>
+    days.reduce((sum, day) => sum + Number(count(day)), 0);
+  const tagIds = new Set(tags.map((tag) => tag.id));
+  return [
+    ['Check-ins', total((day) => !!day.morning) + total((day) => !!day.evening)],
+    ['Scores', scores],
+    ['Boosters and drainers', tags.length],
+    ['Times you logged them', total((day) => day.tagIds.filter((id) => tagIds.has(id)).length)],
+    ['Reflections', total((day) => !!day.reflection)],
+    ['Goals', total((day) => !!day.goal)],
+    ['Days of health data', total((day) => !!day.health)],
+    ['Insights', total((day) => !!day.insight)],
+  ];
+}
+
+type Outcome = { state: 'idle' | 'working' | 'failed' } | { state: 'done'; name: string };
+
+export function Export() {
+  const journal = useJournal();
+  const history = useHistory();
+  const store = useJournalStore();
+  const session = useSession();
+  const account = useAccount().data;
+  const { pulledOnce } = useSyncStatus();
+  const { damaged } = useJournalLoad();
+  const [outcome, setOutcome] = useState<Outcome>({ state: 'idle' });
+  const shares = files.hands === 'share';
+
+  async function exportAll() {
+    if (session.status !== 'signedIn') return;
+    setOutcome({ state: 'working' });
+    const now = new Date();
+    const name = `burnout-tracker-${wallClockAt(now).date}.zip`;
+    const profile = {
+      userId: session.userId,
+      email: session.email,
+      createdAt: account?.createdAt ?? null,
+      role: account?.role ?? null,
+      organisation: account?.org?.name ?? null,
+    };
+    try {
+      const contents = await exportFiles(await store.rows(), profile, now.toISOString(), locks.pause);
+      setOutcome((await files.saveZip(name, contents)) ? { state: 'done', name } : { state: 'idle' });
+    } catch {
+      setOutcome({ state: 'failed' });
+    }
+  }
+
+  return (
+    <Screen
+      title="Export"
+      subtitle="Everything you have logged, in one ZIP."
+      footer={
+        <>
+          {outcome.state === 'failed' && (
+            <Note
+              problem
+              text="The export could not be made. Free some space and try again. Your entries are safe."
+            />
+          )}
+          {outcome.state === 'done' && (
+            <Note icon={Check} text={`${shares ? 'Shared' : 'Sent to your downloads'}: ${outcome.name}`} />
+          )}
+          <Button
+            kind="main"
+            icon={shares ? Share : Download}
+            label={shares ? 'Share ZIP' : 'Download ZIP'}
+            busy={outcome.state === 'working'}
+            onPress={exportAll}
+          />
+        </>
+      }
+    >
+      <Text>
+        Each part comes as CSV, for a spreadsheet, and as JSON, which is exact. Your profile and settings are
+        there too, and importing the ZIP brings it all back.
+      </Text>
+      {(!pulledOnce || damaged > 0) && (
+        <Note text="This device may not have all your entries yet. For a full export, connect and wait for it to sync." />
+      )}
+      <Section title="What is in it" rows>
+        {contentsOf(journal, history.rated.at(-1)?.scoredDays ?? 0).map(([name, count]) => (
+          <Row key={name} title={name} value={journal.complete ? count.toLocaleString('en-GB') : '…'} />
+        ))}
+      </Section>
+      <Note
+        icon={Lock}
+        text="The ZIP is made on this device, offline too, and the app keeps no copy. It is not encrypted, so put it somewhere private."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { Inline, Segmented, Stack, Text, useWide } from '../../ui';
+
+interface Props<T> {
+  name: string;
+  detail: string;
+  /** The detail says that a choice is still needed. */
+  needed?: boolean;
+  options: readonly { value: T; label: string }[];
+  value: T | null;
+  onChange: (value: T) => void;
+}
+
+/** A name from the file, and what it should become. */
+export function Choice<T>({ name, detail, needed, ...control }: Props<T>) {
+  const wide = useWide();
+  return (
+    <Stack gap={wide ? 'l' : 'xs'} style={wide && { flexDirection: 'row', alignItems: 'center' }}>
+      <Inline spread style={wide && { flex: 1 }}>
+        <Text>{name}</Text>
+        <Text variant="small" tone={needed ? 'error' : 'soft'} style={{ flexShrink: 0, maxWidth: '60%' }}>
+          {detail}
+        </Text>
+      </Inline>
+      <View style={wide && { flex: 1 }}>
+        <Segmented label={name} {...control} />
+      </View>
+    </Stack>
+  );
+}

@@ -1,0 +1,143 @@
+import { fullDate } from '@burnout/core/calendar';
+import { counted, type Entries, type Rating } from '@burnout/core/journal';
+import { countOf, entriesOf, placeMoods, planImport, withTagChoices } from '@burnout/core/transfer';
+import type { ImportPlan, RestoredTable, TagChoices } from '@burnout/core/transfer';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
+import { entryCount, figure } from './figures';
+import { MoodPlacing } from './MoodPlacing';
+import { Remarks } from './Remarks';
+import { TagSorting } from './TagSorting';
+import type { OpenFile } from './use-import';
+
+const FORMAT_NAMES = {
+  export: 'An export from this app',
+  spreadsheet: 'A spreadsheet',
+  daylio: 'A Daylio diary',
+};
+const TABLE_NAMES: [RestoredTable, string][] = [
+  ['checkins', 'Check-ins'],
+  ['tags', 'Boosters and drainers'],
+  ['taglogs', 'Times you logged them'],
+  ['reflections', 'Reflections'],
+  ['goals', 'Goals'],
+  ['healthdays', 'Days of health data'],
+  ['insights', 'Insights'],
+];
+
+function Span({ span }: Pick<ImportPlan, 'span'>) {
+  if (!span) return null;
+  const { days, first, last } = span;
+  return (
+    <Stack gap="xs">
+      <Text variant="figure">{`${figure(days)} ${days === 1 ? 'day' : 'days'}`}</Text>
+      <Text>{first === last ? fullDate(first) : `${fullDate(first)} to ${fullDate(last)}`}</Text>
+    </Stack>
+  );
+}
+
+interface Props {
+  file: OpenFile;
+  onConfirm: (name: string, entries: Entries, choices: TagChoices) => void;
+  onCancel: () => void;
+}
+
+export function Preview({ file: { name, reading, existing }, onConfirm, onCancel }: Props) {
+  const [placed, setPlaced] = useState<ReadonlyMap<string, Rating>>(new Map());
+  const [choices, setChoices] = useState<TagChoices>(new Map());
+  const moods = useMemo(() => placeMoods(reading.moods, placed), [reading, placed]);
+  // A tap on a mood shows at once, and the years of entries that follow from it come after.
+  const settled = useDeferredValue(moods);
+  const plan = useMemo(() => planImport(entriesOf(reading, settled), existing), [reading, settled, existing]);
+  const additions = useMemo(() => withTagChoices(plan.additions, choices), [plan, choices]);
+  const count = countOf(additions);
+  const unplaced = moods.filter(({ rating }) => !rating).length;
+  const tables = TABLE_NAMES.filter(([table]) => additions[table].length + plan.alreadyThere[table] > 0);
+  const { problems, shortened, notes } = reading;
+  const caveats = [
+    problems.length > 0 && `${counted(problems.length, 'row')} will be left out`,
+    shortened.length > 0 && `${counted(shortened.length, 'text')} will be shortened`,
+  ].filter(Boolean);
+
+  return (
+    <Screen
+      title="Preview"
+      subtitle={`${FORMAT_NAMES[reading.format]}: ${name}`}
+      onBack={onCancel}
+      footer={
+        count + unplaced === 0 ? (
+          <Button kind="main" label="Choose another file" onPress={onCancel} />
+        ) : (
+          <>
+            <Text variant="small" tone="soft" center role="status">
+              {unplaced > 0
+                ? `Place ${counted(unplaced, 'more mood')} first.`
+                : `${caveats.join(', and ') || 'Nothing has changed yet, and you can undo this'}.`}
+            </Text>
+            <Button
+              kind="main"
+              label={unplaced > 0 ? 'Import' : `Import ${entryCount(count)}`}
+              disabled={unplaced > 0}
+              onPress={() => onConfirm(name, entriesOf(reading, moods), choices)}
+            />
+          </>
+        )
+      }
+    >
+      <Span span={plan.span} />
+      {count + unplaced === 0 && (
+        <Note
+          text={
+            tables.length > 0
+              ? 'There is nothing new to add from this file.'
+              : 'Nothing in this file can be imported.'
+          }
+        />
+      )}
+      {moods.length > 0 && (
+        <MoodPlacing moods={moods} onPlace={(mood, rating) => setPlaced(new Map(placed).set(mood, rating))} />
+      )}
+      {tables.length > 0 && (
+        <Section title="What will be added" rows>
+          {tables.map(([table, title]) => (
+            <Row
+              key={table}
+              title={title}
+              value={figure(additions[table].length)}
+              detail={
+                plan.alreadyThere[table]
+                  ? `${figure(plan.alreadyThere[table])} already here, and left unchanged`
+                  : undefined
+              }
+            />
+          ))}
+          {Object.keys(plan.settings).length > 0 && (
+            <Row
+              title="Settings"
+              detail="Your day start, reminders and country, where you have not set them again"
+            />
+          )}
+        </Section>
+      )}
+      <Remarks
+        title="Rows that cannot be read"
+        advice="You can mend these and import the file again. Nothing is added twice."
+        remarks={problems}
+      />
+      <Remarks
+        title="Text that is too long"
+        advice="Keep the file if you want the full text."
+        remarks={shortened}
+      />
+      <Remarks title="Also worth knowing" remarks={notes} />
+      {reading.format !== 'export' && plan.newTags.length > 0 && (
+        <TagSorting
+          newTags={plan.newTags}
+          suggested={reading.format === 'daylio'}
+          choices={choices}
+          onChange={setChoices}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Change, Settings } from '@burnout/core/journal';
+import { changesOf, entryRemovals, settingsReverted, tagRemovals } from '@burnout/core/transfer';
+import type { Additions, Receipt } from '@burnout/core/transfer';
+import type { JournalStore } from '../../data/journal';
+import { locks } from '../../platform/locks';
+
+export type OnProgress = (share: number) => void;
+
+/** Small enough that the screen stays live between saves, large enough that they cost little. */
+const BATCH = 2000;
+
+/** An import goes on after its screen has closed, so an undo must wait its turn. */
+const oneAtATime = locks.named('import');
+
+async function inBatches(
+  changes: Change[],
+  write: (batch: Change[]) => Promise<void>,
+  onProgress: OnProgress,
+) {
+  for (let from = 0; from < changes.length; from += BATCH) {
+    onProgress(from / changes.length);
+    await locks.pause();
+    await write(changes.slice(from, from + BATCH));
+  }
+  onProgress(1);
+}
+
+/** Entries are saved as weak, so that they lose to anything that the person entered on any device. */
+export function applyImport(
+  store: JournalStore,
+  additions: Additions,
+  settings: Partial<Settings>,
+  onProgress: OnProgress,
+) {
+  return oneAtATime(async () => {
+    if (Object.keys(settings).length > 0) {
+      const current = (await store.whenComplete()).settings;
+      await store.save([{ table: 'settings', put: { ...current, ...settings } }]);
+    }
+    await inBatches(changesOf(additions), (batch) => store.save(batch, { weak: true }), onProgress);
+  });
+}
+
+export function undoImport(store: JournalStore, receipt: Receipt, onProgress: OnProgress) {
+  return oneAtATime(async () => {
+    await inBatches(entryRemovals(receipt), store.removeWeak, onProgress);
+    await store.removeWeak(tagRemovals(receipt, await store.rows()));
+    await store.save(settingsReverted(receipt, (await store.whenComplete()).settings));
+  });
+}

@@ -1,0 +1,101 @@
+import type { Entries } from '@burnout/core/journal';
+import {
+  countOf,
+  planImport,
+  readFile,
+  RECEIPT,
+  receiptOf,
+  UnreadableFile,
+  withTagChoices,
+} from '@burnout/core/transfer';
+import type { DateOrder, Reading, Receipt, TagChoices } from '@burnout/core/transfer';
+import { useState } from 'react';
+import { useNow } from '../../data/clock';
+import { newId, useDeviceValue, useJournalStore } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
+import { files } from '../../platform/files';
+import type { PickedFile } from '../../platform/files/types';
+import { locks } from '../../platform/locks';
+import { toast } from '../../ui';
+import { applyImport, undoImport } from './apply';
+
+export interface OpenFile {
+  name: string;
+  reading: Reading;
+  existing: Entries;
+}
+
+export type Step =
+  | { at: 'start'; problem?: string }
+  | { at: 'reading' }
+  | { at: 'askingDates'; file: PickedFile; doubt: string }
+  | { at: 'preview'; file: OpenFile }
+  | { at: 'saving' | 'undoing'; share: number }
+  | { at: 'done'; added: number };
+
+/** The steps of an import, from choosing a file to undoing it. */
+export function useImport() {
+  const store = useJournalStore();
+  const today = useNow().localDate;
+  const { pulledOnce } = useSyncStatus();
+  const last = useDeviceValue('last-import', RECEIPT);
+  const [step, setStep] = useState<Step>({ at: 'start' });
+  const fail = (problem: string) => setStep({ at: 'start', problem });
+  const refuse = (error: unknown) =>
+    fail(
+      error instanceof UnreadableFile
+        ? error.message
+        : 'This file could not be opened. Choose it again, or try a copy of it.',
+    );
+
+  async function read(file: PickedFile, dateOrder?: DateOrder) {
+    setStep({ at: 'reading' });
+    try {
+      const { dayStart } = (await store.whenComplete()).settings;
+      const reading = await readFile(file.bytes, { newId, pause: locks.pause, today, dayStart, dateOrder });
+      setStep({ at: 'preview', file: { name: file.name, reading, existing: await store.rows() } });
+    } catch (error) {
+      const doubtful = error instanceof UnreadableFile && error.code === 'ambiguousDates';
+      if (doubtful) setStep({ at: 'askingDates', file, doubt: error.message });
+      else refuse(error);
+    }
+  }
+
+  async function choose() {
+    const file = await files.pick().catch(refuse);
+    if (file) await read(file);
+  }
+
+  async function confirm(name: string, entries: Entries, choices: TagChoices) {
+    setStep({ at: 'saving', share: 0 });
+    try {
+      // Planned again, for entries that arrived from another device while the preview was open.
+      const plan = planImport(entries, await store.rows());
+      const additions = withTagChoices(plan.additions, choices);
+      // Before the first pull, the account's own settings are not known.
+      const settings = pulledOnce ? plan.settings : {};
+      // The receipt goes first, so that an import that is interrupted can be undone too.
+      await last.set(receiptOf(additions, name, today, settings));
+      await applyImport(store, additions, settings, (share) => setStep({ at: 'saving', share }));
+      setStep({ at: 'done', added: countOf(additions) });
+    } catch {
+      fail(
+        'The import stopped, because this device could not save. Free some space, then choose the file again to add the rest.',
+      );
+    }
+  }
+
+  async function undo(receipt: Receipt) {
+    setStep({ at: 'undoing', share: 0 });
+    try {
+      await undoImport(store, receipt, (share) => setStep({ at: 'undoing', share }));
+      await last.set(null);
+      setStep({ at: 'start' });
+      toast('The import is undone.');
+    } catch {
+      fail('The import could not be undone in full. Free some space and try again.');
+    }
+  }
+
+  return { step, receipt: last.value, choose, read, confirm, undo, restart: () => setStep({ at: 'start' }) };
+}
