@@ -1,14 +1,8 @@
-import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
-import Svg, { Path } from 'react-native-svg';
-import { Button } from '../Button';
-import { Inline, Stack } from '../layout';
-import { Text } from '../Text';
-import { useTheme } from '../theme';
+import { ChartFrame } from './ChartFrame';
 import { Plot } from './Plot';
 import { PointList } from './PointList';
 import type { ChartPoint } from './points';
-import { Readout } from './Readout';
 
 interface Props {
   /** What the chart is of, for a screen reader. */
@@ -24,33 +18,15 @@ interface Props {
 
 /** A line over the four bands, from 0 to 100, that can also be read as a list. */
 export function BandChart({ label, points, picked, onPick, onOpen }: Props) {
-  const theme = useTheme();
   const [ownPick, setOwnPick] = useState(Infinity);
-  const [listed, setListed] = useState(false);
   const index = Math.min(picked ?? ownPick, points.length - 1);
   return (
-    <Stack gap="xs">
-      <Readout point={points[index]!} />
+    <ChartFrame
+      point={points[index]!}
+      carried={points.some(({ carried }) => carried)}
+      list={<PointList label={label} points={points} onOpen={onOpen} />}
+    >
       <Plot label={label} points={points} picked={index} onPick={onPick ?? setOwnPick} />
-      <Inline spread wrap gap="xs">
-        <Button
-          kind="quiet"
-          icon={List}
-          label={listed ? 'Hide the list' : 'Read as a list'}
-          onPress={() => setListed(!listed)}
-        />
-        {points.some(({ carried }) => carried) && (
-          <Inline aria-hidden>
-            <Svg width={22} height={4}>
-              <Path d="M0 2H22" stroke={theme.ink} strokeWidth={1.5} strokeDasharray={[2, 3]} />
-            </Svg>
-            <Text variant="small" tone="soft">
-              No check-in
-            </Text>
-          </Inline>
-        )}
-      </Inline>
-      {listed && <PointList label={label} points={points} onOpen={onOpen} />}
-    </Stack>
+    </ChartFrame>
   );
 }

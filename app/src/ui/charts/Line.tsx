@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { useTheme } from '../theme';
 import { MARGIN, type Geometry } from './geometry';
-import { brokenStretches, type ChartPoint } from './points';
+import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
@@ -31,9 +31,7 @@ export const Line = memo(function Line({
     [points, height],
   );
   const segments = brokenStretches(points).map(({ kind, ...ends }) =>
-    kind === 'missing'
-      ? { ...ends, color: 'transparent' }
-      : { ...ends, thickness: 1.5, strokeDashArray: [2, 3] },
+    kind === 'missing' ? { ...ends, color: 'transparent' } : { ...ends, ...CARRIED_STROKE },
   );
   return (
     <View style={StyleSheet.absoluteFill}>

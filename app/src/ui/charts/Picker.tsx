@@ -9,8 +9,8 @@ interface Props {
   spoken: string;
   /** How far each key moves, besides the left and right arrows, Home and End. */
   keySteps: Record<string, number>;
-  /** Which one lies at a place on the picture, if any. */
-  indexAt: (x: number, y: number) => number | null;
+  /** Which one lies at a place on the picture. */
+  indexAt: (x: number, y: number) => number;
   onPick: (index: number) => void;
 }
 
@@ -27,10 +27,8 @@ export function Picker({ label, count, picked, spoken, keySteps, indexAt, onPick
     End: count,
     ...keySteps,
   };
-  const pickAt = ({ nativeEvent }: GestureResponderEvent) => {
-    const index = indexAt(nativeEvent.locationX, nativeEvent.locationY);
-    if (index !== null) onPick(index);
-  };
+  const pickAt = ({ nativeEvent }: GestureResponderEvent) =>
+    onPick(indexAt(nativeEvent.locationX, nativeEvent.locationY));
   return (
     <View
       accessible

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, useWide } from '../theme';
 import { geometryOf, indexAt, MARGIN, xOf, yOf } from './geometry';
@@ -6,6 +6,7 @@ import { Line } from './Line';
 import { Picker } from './Picker';
 import { spokenPoint, type ChartPoint } from './points';
 import { GUTTER, Scale, TICK_ROW } from './Scale';
+import { useWidth } from './use-width';
 
 interface Props {
   label: string;
@@ -21,16 +22,12 @@ const RING = 16;
 export function Plot({ label, points, picked, onPick }: Props) {
   const theme = useTheme();
   const height = useWide() ? 280 : 200;
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   const geometry = useMemo(() => geometryOf(width, height, points.length), [width, height, points.length]);
   const point = points[picked]!;
   const x = xOf(geometry, picked);
   return (
-    <View
-      // A screen that another one covers has no width for a while.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-      style={{ marginLeft: GUTTER, height: height + 2 * MARGIN + TICK_ROW }}
-    >
+    <View onLayout={onLayout} style={{ marginLeft: GUTTER, height: height + 2 * MARGIN + TICK_ROW }}>
       {width > 0 && (
         <View aria-hidden testID="plot" style={[StyleSheet.absoluteFill, styles.untouchable]}>
           <Scale points={points} geometry={geometry} />

@@ -11,6 +11,14 @@ export const GUTTER = 58;
 export const TICK_ROW = 16;
 const CHARACTER_WIDTH = 7;
 
+/** The words on an axis keep their size, since the list form carries the same in text that scales. */
+export const axisWord = {
+  position: 'absolute',
+  fontSize: 11,
+  lineHeight: TICK_ROW,
+  textAlign: 'center',
+} as const;
+
 const EDGES = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
 
 /** What lies behind the line: the shaded bands with their names and edges, and the dates. */
@@ -23,11 +31,7 @@ export const Scale = memo(function Scale({
 }) {
   const theme = useTheme();
   const tickWidth = (Math.max(...points.map(({ tick }) => tick.length)) + 1) * CHARACTER_WIDTH;
-  const inGutter = (value: number) => [
-    styles.word,
-    styles.gutter,
-    { top: yOf(geometry, value) - TICK_ROW / 2 },
-  ];
+  const inGutter = (value: number) => [axisWord, styles.gutter, { top: yOf(geometry, value) - TICK_ROW / 2 }];
   return (
     <>
       {BANDS.map((band, rank) => {
@@ -61,7 +65,7 @@ export const Scale = memo(function Scale({
         <Text
           key={index}
           allowFontScaling={false}
-          style={[styles.word, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth, color: theme.soft }]}
+          style={[axisWord, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth, color: theme.soft }]}
         >
           {points[index]!.tick}
         </Text>
@@ -72,7 +76,6 @@ export const Scale = memo(function Scale({
 
 const styles = StyleSheet.create({
   band: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1 },
-  word: { position: 'absolute', fontSize: 11, lineHeight: TICK_ROW, textAlign: 'center' },
   gutter: { left: -GUTTER - 10, width: GUTTER + 4, textAlign: 'right' },
   name: { fontWeight: '600' },
 });

@@ -1,6 +1,7 @@
 // Not part of ui's index, which the first screen loads.
 export * from './BandChart';
+export * from './ChartFrame';
 export * from './Picker';
-export * from './PointList';
-export * from './Readout';
-export { spokenPoint, type ChartPoint } from './points';
+export { spokenPoint, valueWords, type ChartPoint } from './points';
+export { axisWord } from './Scale';
+export * from './use-width';

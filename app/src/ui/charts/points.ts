@@ -25,6 +25,8 @@ export function spokenPoint({ name, value, note }: ChartPoint): string {
   return `${name}: ${said.join('. ') || 'no value'}`;
 }
 
+export const CARRIED_STROKE = { thickness: 1.5, strokeDashArray: [2, 3] };
+
 export interface Stretch {
   startIndex: number;
   endIndex: number;

@@ -1,0 +1,54 @@
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { Button } from '../Button';
+import { Inline, Stack } from '../layout';
+import { Text } from '../Text';
+import { useTheme } from '../theme';
+import { CARRIED_STROKE, type ChartPoint } from './points';
+import { Readout } from './Readout';
+
+interface Props {
+  /** The picked one. */
+  point: ChartPoint;
+  /** The picture has carried days, so it needs their key. */
+  carried: boolean;
+  list: ReactNode;
+  children: ReactNode;
+}
+
+/** What every picture has around it: the picked point in words, a key, and the same figures as a list. */
+export function ChartFrame({ point, carried, list, children }: Props) {
+  const theme = useTheme();
+  const [listed, setListed] = useState(false);
+  return (
+    <Stack gap="xs">
+      <Readout point={point} />
+      {children}
+      <Inline spread wrap gap="xs">
+        <Button
+          kind="quiet"
+          icon={List}
+          label={listed ? 'Hide the list' : 'Read as a list'}
+          onPress={() => setListed(!listed)}
+        />
+        {carried && (
+          <Inline aria-hidden>
+            <Svg width={22} height={4}>
+              <Path
+                d="M0 2H22"
+                stroke={theme.ink}
+                strokeWidth={CARRIED_STROKE.thickness}
+                strokeDasharray={CARRIED_STROKE.strokeDashArray}
+              />
+            </Svg>
+            <Text variant="small" tone="soft">
+              No check-in
+            </Text>
+          </Inline>
+        )}
+      </Inline>
+      {listed && list}
+    </Stack>
+  );
+}

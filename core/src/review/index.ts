@@ -1,0 +1,4 @@
+export * from './period';
+export * from './period-words';
+export * from './scores';
+export * from './search';

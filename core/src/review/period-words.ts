@@ -1,0 +1,83 @@
+import type { LocalDate } from '../calendar';
+import { counted } from '../journal';
+import {
+  BAND_DETAILS,
+  bandOf,
+  standingOn,
+  TREND_MIN_SCORED_DAYS,
+  trendWords,
+  type History,
+  type TrendWords,
+} from '../scoring';
+import { dateInWords, periodBefore, type Period, type Span } from './period';
+import { dayScores, tallyOf } from './scores';
+
+export interface PeriodWords {
+  headline: string;
+  detail: string;
+  /** Where the score is heading now. Only the newest page has it, unless the headline has already said it. */
+  trend: TrendWords | null;
+}
+
+/** What the line shows. Every figure in it can be read off the chart or its list. */
+export function periodWords(history: History, period: Period, today: LocalDate): PeriodWords {
+  const [headline, ...rest] = sentencesOf(history, period, today);
+  // Earlier pages get no verdict: what looked like one hard day at the time may have been the start of more.
+  const standing = period.last >= today && period.span !== 'year' ? standingOn(history, period.last) : null;
+  const trend = standing && trendWords(standing);
+  if (trend && standing.oneHardDay) {
+    return { headline: trend.headline, detail: `${trend.detail} ${headline}.`, trend: null };
+  }
+  return { headline, detail: rest.join(' '), trend };
+}
+
+function sentencesOf(history: History, period: Period, today: LocalDate): [string, ...string[]] {
+  const line = dayScores(history, period).flatMap((day) =>
+    day.value === null ? [] : { ...day, value: day.value },
+  );
+  const [start, end] = [line[0], line[line.length - 1]];
+  if (!start || !end) return ['No score in these days', 'Scores begin with your third check-in.'];
+
+  const on = (date: LocalDate) => dateInWords(date, today);
+  const { scoredDays, mean } = tallyOf(history, period);
+  if (mean === null) {
+    return [
+      'No check-ins in these days',
+      `Your score of ${end.value} is carried over from ${on(end.carriedFrom!)}.`,
+    ];
+  }
+  if (line.length === 1) return [`Your score was ${inBand(end.value)}`];
+
+  const peak = line.reduce((a, b) => (b.value > a.value ? b : a));
+  const trough = line.reduce((a, b) => (b.value < a.value ? b : a));
+  const carried = line.length - scoredDays;
+  const gaps = carried ? [`On ${counted(carried, 'day')} with no check-in, it was carried over.`] : [];
+  if (peak.value === trough.value) return [`Your score stayed at ${inBand(end.value)}`, ...gaps];
+
+  const range = `Its lowest was ${trough.value} and its highest ${peak.value}, on ${on(peak.localDate)}.`;
+  if (scoredDays >= TREND_MIN_SCORED_DAYS) {
+    const earlier = tallyOf(history, periodBefore(period, today > period.last ? today : period.last));
+    const comparison =
+      earlier.scoredDays >= TREND_MIN_SCORED_DAYS ? [compared(mean, earlier.mean!, period.span)] : [];
+    const counting = carried ? [`The average leaves out ${counted(carried, 'day')} with no check-in.`] : [];
+    return [`Your score averaged ${inBand(mean)}`, ...comparison, range, ...counting];
+  }
+
+  const ends =
+    start.value === end.value
+      ? `began and ended at ${end.value}`
+      : `went from ${start.value} to ${end.value}`;
+  const turned =
+    peak.value > Math.max(start.value, end.value) || trough.value < Math.min(start.value, end.value);
+  return [`Your score ${ends}`, ...(turned ? [range] : []), ...gaps];
+}
+
+function inBand(value: number): string {
+  return `${value}, in the ${BAND_DETAILS[bandOf(value)].name} band`;
+}
+
+function compared(mean: number, earlier: number, span: Span): string {
+  const before = `the ${typeof span === 'number' ? `${span} days` : span} before`;
+  if (mean === earlier) return `That is the same as in ${before}.`;
+  return `That is ${mean > earlier ? 'up' : 'down'} from ${earlier} in ${before}.`;
+}

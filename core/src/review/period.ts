@@ -1,0 +1,63 @@
+import { addDays, daysBetween, fullDate, monthName, shortDate, type LocalDate } from '../calendar';
+
+/** A number of days, one calendar month, or twelve of them. */
+export type Span = 7 | 30 | 90 | 'month' | 'year';
+
+/** One page of a person's history. It never runs past today. */
+export interface Period {
+  span: Span;
+  first: LocalDate;
+  last: LocalDate;
+}
+
+function monthNumber(date: LocalDate): number {
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+}
+
+function firstOfMonth(month: number): LocalDate {
+  return `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}-01`;
+}
+
+/** The page that holds a date. Pages are counted back from today, so that they meet and never overlap. */
+export function periodAround(span: Span, date: LocalDate, today: LocalDate): Period {
+  if (typeof span === 'number') {
+    const last = addDays(today, -span * Math.floor(daysBetween(date, today) / span));
+    return { span, first: addDays(last, 1 - span), last };
+  }
+  const months = span === 'year' ? 12 : 1;
+  const back = months * Math.floor((monthNumber(today) - monthNumber(date)) / months);
+  const next = monthNumber(today) - back + 1;
+  return { span, first: firstOfMonth(next - months), last: back ? addDays(firstOfMonth(next), -1) : today };
+}
+
+export function periodBefore({ span, first }: Period, today: LocalDate): Period {
+  return periodAround(span, addDays(first, -1), today);
+}
+
+export function periodAfter({ span, last }: Period, today: LocalDate): Period | null {
+  return last < today ? periodAround(span, addDays(last, 1), today) : null;
+}
+
+export function lengthOf({ first, last }: Period): number {
+  return daysBetween(first, last) + 1;
+}
+
+/** The calendar months that a period touches, oldest first. */
+export function monthsOf({ first, last }: Period): Period[] {
+  return Array.from({ length: monthNumber(last) - monthNumber(first) + 1 }, (_, index) =>
+    periodAround('month', firstOfMonth(monthNumber(first) + index), last),
+  );
+}
+
+/** `26 Feb to 4 Mar 2026`, `March 2026` or `Apr 2025 to Mar 2026`. */
+export function periodName({ span, first, last }: Period): string {
+  const [firstYear, lastYear] = [first.slice(0, 4), last.slice(0, 4)];
+  if (span === 'month') return `${monthName(first)} ${firstYear}`;
+  const short = (date: LocalDate) => (span === 'year' ? monthName(date).slice(0, 3) : shortDate(date));
+  return `${short(first)}${firstYear === lastYear ? '' : ` ${firstYear}`} to ${short(last)} ${lastYear}`;
+}
+
+/** `4 March`, with the year when that is not today's. */
+export function dateInWords(date: LocalDate, today: LocalDate): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? fullDate(date).slice(0, -5) : fullDate(date);
+}
