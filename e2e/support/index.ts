@@ -4,3 +4,4 @@ export { Api, newEmail, nextStamp, PASSWORD, type Account, type Rows } from './a
 export { expectAccessible, setClock, setZone, signIn, submitWelcome } from './browser';
 export { test } from './fixtures';
 export { Server, Stack } from './stack';
+export { button, checkIn, dial, goTo, heading, rate, saveCheckIn } from './check-in';
