@@ -65,7 +65,7 @@ test('starts again with all its data after kill -9 of any of its parts', async (
 });
 
 test('keeps its database durable and private, and its secret too', async ({ npmStart, home, dataDir }) => {
-  await npmStart().ready();
+  await checkIn(await npmStart().ready());
   const cluster = new Cluster(dataDir);
   const rows = await sqlOn(cluster.adminUrl)(`
     SELECT DISTINCT rolsuper, rolbypassrls, current_setting('fsync') AS fsync,

@@ -29,13 +29,14 @@ const script = (command: string) => (name: string) =>
 const cargo = (name: string, args: string, extra?: Partial<Parameters<typeof runTool>[0]>) =>
   runTool({ name, command: [findCargo(), ...args.split(' ')], cwd: inProject('server'), ...extra });
 
+/** In the release profile, so that a fresh clone compiles the dependencies once and not twice. */
 async function cargoTest(name: string): Promise<Outcome> {
   const folder = mkdtempSync(join(tmpdir(), 'burnout-test-'));
   const cluster = new Cluster(folder);
   try {
     await cluster.start();
     const env = { TEST_DATABASE_URL: cluster.adminUrl };
-    return await cargo(name, 'test --locked --no-fail-fast', { env, count: fromCargo });
+    return await cargo(name, 'test --release --locked --no-fail-fast', { env, count: fromCargo });
   } finally {
     await cluster.close();
     rmSync(folder, { recursive: true, force: true });
@@ -73,7 +74,7 @@ export const STEPS: Step[] = [
     name: 'clippy',
     lane: 'rust',
     needs: [() => ensureCargoTool('clippy', 'clippy')],
-    run: (name) => cargo(name, 'clippy --locked --all-targets -- -D warnings'),
+    run: (name) => cargo(name, 'clippy --release --locked --all-targets -- -D warnings'),
   },
   { name: 'cargo-test', lane: 'rust', needs: [findCargo, ensurePostgres], run: cargoTest },
   { name: 'prettier', lane: 'node', run: script('format:check') },

@@ -19,6 +19,8 @@ const SETTINGS = {
   unix_socket_directories: '.',
   unix_socket_permissions: '0700',
   port: PORT,
+  // Each server may open 32, and the Rust tests run several at once.
+  max_connections: 300,
   fsync: 'on',
   synchronous_commit: 'on',
   // A failed statement's details can quote a person's entry.
