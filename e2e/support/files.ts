@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 
 /** Goes to one of the screens that Settings lists, without loading the page again. */
 export async function openFromSettings(page: Page, row: RegExp) {
-  await page.getByRole('link', { name: 'Settings' }).click();
+  await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: row }).click();
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { match } from 'ts-pattern';
 import { Button, Empty, Loading, Progress, Screen, Stack, Text } from '../../ui';
@@ -42,7 +42,13 @@ export function Import() {
     .with({ at: 'done' }, ({ added }) => (
       <Screen
         title="Imported"
-        footer={<Button kind="main" label="See your score" onPress={() => navigation.navigate('Today')} />}
+        footer={
+          <Button
+            kind="main"
+            label="See your score"
+            onPress={() => navigation.dispatch(StackActions.popTo('Today'))}
+          />
+        }
       >
         <Empty
           icon={Check}

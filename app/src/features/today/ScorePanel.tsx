@@ -20,7 +20,7 @@ import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import { StyleSheet } from 'react-native';
 import { useHistory } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
-import { BandLabel, Chip, Dial, Inline, Loading, Note, Row, Section, Stack, Text } from '../../ui';
+import { BandLabel, Button, Chip, Dial, Inline, Loading, Note, Row, Section, Stack, Text } from '../../ui';
 
 const ARROWS = { rising: MoveUpRight, steady: MoveRight, falling: MoveDownRight, unknown: Hourglass };
 
@@ -50,12 +50,20 @@ export function ScorePanel({ today }: { today: LocalDate }) {
 }
 
 function NoScoreYet({ checkIns }: { checkIns: number }) {
+  const navigation = useNavigation();
   return (
     <Stack gap="s" style={styles.centred}>
       <Text variant="heading" center>
         Complete 3 check-ins to see your first score.
       </Text>
       <Text tone="soft">{`${Math.min(checkIns, CHECK_INS_FOR_A_SCORE)} of ${CHECK_INS_FOR_A_SCORE} so far`}</Text>
+      <Inline>
+        <Button
+          kind="quiet"
+          label="Tracked before? Import your history"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </Inline>
     </Stack>
   );
 }
