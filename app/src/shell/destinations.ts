@@ -1,6 +1,7 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Sun from 'lucide-react-native/icons/sun';
-import type { Glyph } from '../ui';
+import { TAG_GLYPHS, type Glyph } from '../ui';
 import type { RouteName } from './routes';
 
 export interface Destination {
@@ -15,6 +16,8 @@ export interface Destination {
 /** The tabs on a phone and the sidebar on a wide window, in order. */
 export const DESTINATIONS: Destination[] = [
   { name: 'Today', label: 'Today', icon: Sun },
+  { name: 'Tags', label: 'Boosters & Drainers', shortLabel: 'Boosters', icon: TAG_GLYPHS.booster },
+  { name: 'Insights', label: 'Insights', icon: Lightbulb },
   { name: 'Settings', label: 'Settings', icon: Settings },
 ];
 

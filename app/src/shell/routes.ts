@@ -14,6 +14,12 @@ export type Routes = {
   CheckIn: Slot;
   Breakdown: { localDate: string };
 
+  Tags: undefined;
+  Tag: { id: string };
+  Insights: undefined;
+  Support: undefined;
+  Method: undefined;
+
   Settings: undefined;
   DayStart: undefined;
   Export: undefined;
@@ -36,6 +42,12 @@ export const PATHS: Record<RouteName, string> = {
   Today: 'today',
   CheckIn: 'check-in/:localDate/:kind',
   Breakdown: 'breakdown/:localDate',
+
+  Tags: 'tags',
+  Tag: 'tags/:id',
+  Insights: 'insights',
+  Support: 'support',
+  Method: 'method',
 
   Settings: 'settings',
   DayStart: 'settings/day-start',

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { CheckIn } from '../features/checkin/CheckIn';
+import { Support } from '../features/support/Support';
 import { Breakdown } from '../features/today/Breakdown';
 import { Today } from '../features/today/Today';
 import { SignInAgain } from '../features/welcome/SignInAgain';
@@ -13,6 +14,8 @@ export type Screens = { [Name in RouteName]?: ComponentType<StaticScreenProps<Ro
 
 /** Screens that open with or without an account. */
 const OPEN_TO_ALL: Screens = {
+  // Never deferred: a crisis line must not wait for a download.
+  Support,
   ResetPassword: deferred(async () => (await import('../features/welcome/ResetPassword')).ResetPassword),
 };
 
@@ -22,6 +25,11 @@ export const SIGNED_IN_SCREENS: Screens = {
   Today,
   CheckIn,
   Breakdown,
+
+  Tags: deferred(async () => (await import('../features/tags/Tags')).Tags),
+  Tag: deferred(async () => (await import('../features/tags/Tag')).Tag),
+  Insights: deferred(async () => (await import('../features/insights/Insights')).Insights),
+  Method: deferred(async () => (await import('../features/method/Method')).Method),
 
   Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
   DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),

@@ -5,6 +5,7 @@ export * from './Dial';
 export * from './Dialog';
 export * from './FactorList';
 export * from './Field';
+export * from './Folded';
 export * from './glyphs';
 export * from './Icon';
 export * from './layout';

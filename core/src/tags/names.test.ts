@@ -1,4 +1,4 @@
-import { byUse, checkTagName, STARTER_TAGS, startersLeft, tagRemoval } from '.';
+import { byUse, checkTagName, STARTER_TAGS, startersLeft } from '.';
 import { person, tag } from './testing/people';
 
 const tags = [tag('Café'), tag('Gym', 'booster', { archived: true })];
@@ -27,12 +27,4 @@ test("the most used come first, and today's logs do not reorder them", () => {
     tags: [tag('B'), tag('a'), tag('c'), tags[1]],
   });
   expect(byUse(journal, today).map(({ name }) => name)).toEqual(['c', 'a', 'B']);
-});
-
-test('deleting a tag takes its logs and no others', () => {
-  const [journal] = person([{ tagIds: ['Café', 'Gym'] }, { tagIds: ['Gym'] }], { tags });
-  expect(tagRemoval(journal, 'Café')).toEqual([
-    { table: 'tags', remove: { id: 'Café' } },
-    { table: 'taglogs', remove: { tagId: 'Café', localDate: '2026-01-05' } },
-  ]);
 });

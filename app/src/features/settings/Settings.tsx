@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useJournal } from '../../data/journal';
@@ -31,6 +33,13 @@ export function Settings() {
             </Section>
 
             <Section title="Help" rows>
+              <Row
+                icon={HeartHandshake}
+                title="Support"
+                detail="Who to talk to, and crisis lines"
+                onPress={() => navigate('Support')}
+              />
+              <Row icon={BookOpen} title="How the score works" onPress={() => navigate('Method')} />
               <NotMedicalNotice />
             </Section>
           </>

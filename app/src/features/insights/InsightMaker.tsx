@@ -1,0 +1,37 @@
+import { onDate } from '@burnout/core/calendar';
+import { useEffect } from 'react';
+import { useNow } from '../../data/clock';
+import { useHistory, useJournal, useJournalStore } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
+
+/** Long enough for a saved check-in to be back on Today first. */
+const SETTLE_MS = 700;
+
+/** Makes the day's insight once the evening check-in is in. It draws nothing. */
+export function InsightMaker() {
+  const journal = useJournal();
+  const history = useHistory();
+  const store = useJournalStore();
+  const today = useNow().localDate;
+  // Before the first pull has ended, the journal lacks both days and the insights that the limits count.
+  const { pulledOnce } = useSyncStatus();
+
+  useEffect(() => {
+    const day = onDate(journal.days, today);
+    if (!pulledOnce || !day?.evening || day.insight) return;
+    let current = true;
+    const make = async () => {
+      const { nextInsight } = await import('./next-insight');
+      const insight = current && nextInsight(journal, history, today);
+      // Weak, so that it never replaces a card that was already answered on another device.
+      if (insight) await store.save([{ table: 'insights', put: insight }], { weak: true });
+    };
+    // Nothing of the person's is lost if this fails, and the next change to the journal tries again.
+    const timer = setTimeout(() => make().catch(() => undefined), SETTLE_MS);
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
+  }, [journal, history, today, pulledOnce, store]);
+  return null;
+}

@@ -1,0 +1,45 @@
+import { onDate } from '@burnout/core/calendar';
+import { cardsOnShow, INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useMemo } from 'react';
+import { useNow } from '../../data/clock';
+import { useJournal } from '../../data/journal';
+import { Columns, Note, Screen, Section } from '../../ui';
+import { InsightCard } from './InsightCard';
+import { PastInsights } from './PastInsights';
+import { Suggestions } from './Suggestions';
+import { useGoalChoice } from './use-goal-choice';
+
+export function Insights() {
+  const journal = useJournal();
+  const today = useNow().localDate;
+  const insights = useMemo(() => insightsOf(journal), [journal]);
+  const cards = cardsOnShow(insights, today);
+  const goal = useGoalChoice(today, onDate(journal.days, today)?.goal);
+  return (
+    <Screen full title="Insights" subtitle="Patterns in your own days, each with one thing to try.">
+      <Columns
+        left={
+          <>
+            {cards.length > 0 ? (
+              <Section title="What your days show" rows>
+                {cards.map((insight) => (
+                  <InsightCard key={insight.localDate} insight={insight} today={today} goal={goal} />
+                ))}
+              </Section>
+            ) : (
+              <Note
+                icon={Lightbulb}
+                title={insights.length > 0 ? 'Nothing new' : 'No insights yet'}
+                text={`One appears after an evening check-in when your days show a pattern, and never more than ${INSIGHTS_A_WEEK} a week. Most patterns take a few weeks to show, and logging boosters and drainers helps.`}
+              />
+            )}
+            <PastInsights insights={insights.filter((insight) => !cards.includes(insight))} today={today} />
+          </>
+        }
+        right={<Suggestions today={today} goal={goal} />}
+      />
+      {goal.question}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  COUNTRIES,
+  countryFromCode,
+  dialled,
+  ELSEWHERE,
+  HELPLINE_DIRECTORY,
+  supportIn,
+  type Country,
+} from '@burnout/core/support';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { Button, Inline, Section, Segmented, Stack, Text, toast } from '../../ui';
+
+const nameOf = (country: Country) => supportIn(country)?.name ?? 'Another country';
+const OPTIONS = [...Object.keys(COUNTRIES), ELSEWHERE]
+  .map(countryFromCode)
+  .map((value) => ({ value, label: nameOf(value) }));
+
+function open(url: string, what: string): void {
+  Linking.openURL(url).catch(() => toast(`This device could not open that. Use ${what} on another.`));
+}
+
+export function CrisisLines({
+  country,
+  onChoose,
+}: {
+  country: Country;
+  onChoose: (country: Country) => void;
+}) {
+  const [choosing, setChoosing] = useState(false);
+  const support = supportIn(country);
+  return (
+    <Section title="If you need someone now" aside={support?.name}>
+      <Text>
+        {`If you might harm yourself, or anyone is in danger, call ${support?.emergency ?? 'your local emergency number'} now. To talk, reach a crisis line.`}
+      </Text>
+      {support?.lines.map(({ name, number, takesTexts }, rank) => (
+        <Stack key={number} gap="s">
+          <Text variant="heading">{name}</Text>
+          <Inline wrap>
+            <Button
+              kind={rank === 0 ? 'main' : 'plain'}
+              icon={Phone}
+              label={`Call ${number}`}
+              onPress={() => open(`tel:${dialled(number)}`, number)}
+            />
+            {takesTexts && (
+              <Button
+                icon={MessageSquare}
+                label={`Text ${number}`}
+                onPress={() => open(`sms:${dialled(number)}`, number)}
+              />
+            )}
+          </Inline>
+        </Stack>
+      ))}
+      <Stack gap="xs">
+        <Text variant="small" tone="soft">
+          {support
+            ? 'If you cannot get through, or you are abroad, a directory lists other lines.'
+            : 'A directory lists lines around the world. Without a connection, a doctor or the nearest hospital can help.'}
+        </Text>
+        <Button
+          kind={support ? 'quiet' : 'main'}
+          icon={ExternalLink}
+          label={HELPLINE_DIRECTORY}
+          onPress={() => open(`https://${HELPLINE_DIRECTORY}`, HELPLINE_DIRECTORY)}
+        />
+        <Button
+          kind="quiet"
+          label={choosing ? 'Hide countries' : 'Change country'}
+          onPress={() => setChoosing(!choosing)}
+        />
+      </Stack>
+      {choosing && <Segmented label="Country" options={OPTIONS} value={country} onChange={onChoose} />}
+    </Section>
+  );
+}

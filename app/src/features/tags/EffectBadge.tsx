@@ -1,0 +1,28 @@
+import { signed } from '@burnout/core/journal';
+import { dayCountWords, EVIDENCE_NAMES, progressWords, type TagEffect } from '@burnout/core/tags';
+import { Badge, Inline, space, Text } from '../../ui';
+
+/** The badge with its evidence, or else why there is none. */
+export function EffectBadge({ found }: { found: TagEffect }) {
+  const { effect, evidence, againstKind, tag } = found;
+  if (effect === null || !evidence) {
+    return (
+      <Text variant="small" tone="soft">
+        {progressWords(found) ?? 'No clear difference'}
+      </Text>
+    );
+  }
+  const words = [
+    EVIDENCE_NAMES[evidence],
+    dayCountWords(found),
+    ...(againstKind ? [`Unexpected for a ${tag.kind}`] : []),
+  ];
+  return (
+    <Inline wrap style={{ marginTop: space.xs, rowGap: space.xs }}>
+      <Badge text={`Matters ${signed(effect)}`} strong={evidence === 'confirmed'} />
+      <Text variant="small" tone="soft">
+        {words.join(' · ')}
+      </Text>
+    </Inline>
+  );
+}
