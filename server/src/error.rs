@@ -25,6 +25,7 @@ pub enum ErrorCode {
     WrongPassword,
     NotFound,
     EmailTaken,
+    AlreadyInOrg,
     TooLarge,
     RateLimited,
     Internal,
@@ -122,7 +123,7 @@ impl ResponseError for ApiError {
             }
             Forbidden | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
-            EmailTaken => StatusCode::CONFLICT,
+            EmailTaken | AlreadyInOrg => StatusCode::CONFLICT,
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,

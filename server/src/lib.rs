@@ -9,6 +9,7 @@ mod http;
 pub mod logging;
 mod mail;
 pub mod openapi;
+pub mod org;
 mod rate_limit;
 mod secret;
 pub mod server;

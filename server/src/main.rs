@@ -1,6 +1,6 @@
 use std::process::ExitCode;
 
-use burnout_server::{auth, config, database::Database, logging, openapi, server};
+use burnout_server::{auth, config, database::Database, logging, openapi, org, server};
 use clap::{Parser, Subcommand};
 
 /// Accounts, sync and team trends. Settings come from the environment: see docs/operations.md.
@@ -21,6 +21,8 @@ enum Command {
     Openapi,
     /// Print a link with which this person can choose a new password
     ResetLink { email: String },
+    /// Close the team weeks that are due, as a running server does by itself
+    CloseWeeks,
 }
 
 async fn run(command: Command) -> anyhow::Result<()> {
@@ -37,6 +39,10 @@ async fn run(command: Command) -> anyhow::Result<()> {
             let pool = Database::prepare(&config::database_url()?).await?.pool(1);
             let site = config::Site::from_environment()?;
             println!("{}", auth::reset::link_for_operator(&pool, &site, &email).await?);
+        }
+        Command::CloseWeeks => {
+            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
+            println!("Team weeks closed: {}", org::job::close_weeks(&pool).await?);
         }
     }
     Ok(())

@@ -11,7 +11,7 @@ use utoipa::{
     },
 };
 
-use crate::{account, auth, error::ErrorBody, status, sync};
+use crate::{account, auth, error::ErrorBody, org, status, sync};
 
 #[derive(OpenApi)]
 #[openapi(info(title = "Burnout tracker API"), paths(openapi), components(schemas(ErrorBody)))]
@@ -20,8 +20,13 @@ struct Api;
 static DOCUMENT: LazyLock<String> = LazyLock::new(|| {
     let mut api = Api::openapi();
     api.info.license = None;
-    for part in [auth::Api::openapi(), account::Api::openapi(), sync::Api::openapi(), status::Api::openapi()]
-    {
+    for part in [
+        auth::Api::openapi(),
+        account::Api::openapi(),
+        sync::Api::openapi(),
+        org::Api::openapi(),
+        status::Api::openapi(),
+    ] {
         api.merge(part);
     }
 

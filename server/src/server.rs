@@ -13,7 +13,7 @@ use crate::{
     database::Database,
     http,
     mail::Mailer,
-    openapi,
+    openapi, org,
     secret::ServerSecret,
     state::AppState,
     status, sync, web_app,
@@ -29,6 +29,7 @@ fn routes(config: &mut web::ServiceConfig) {
         .configure(sync::routes)
         .configure(auth::routes)
         .configure(account::routes)
+        .configure(org::routes)
         .configure(status::routes)
         .configure(openapi::routes);
 }
@@ -51,8 +52,10 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         deleted: DeletedAccounts::open(&config.data_dir)?,
         requests: Default::default(),
         trusted_proxies: config.trusted_proxies,
+        demo: config.demo,
     };
     account::delete_restored(&state).await?;
+    rt::spawn(org::job::run_on_schedule(database.pool(1)));
     rt::spawn(sweep_expired(state.pool.clone()));
 
     let workers = cores.min(MAX_WORKERS);

@@ -28,4 +28,5 @@ pub struct AppState {
     pub deleted: DeletedAccounts,
     pub requests: Arc<RequestCounter>,
     pub trusted_proxies: Vec<IpNet>,
+    pub demo: bool,
 }

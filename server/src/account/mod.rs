@@ -18,6 +18,7 @@ pub use deletion::{delete_again, delete_restored};
 use crate::{
     auth::Caller,
     error::{ApiError, ApiResult},
+    org::{Membership, OrgName, Role},
     state::State,
     sync::Stamp,
 };
@@ -38,20 +39,7 @@ struct Account {
     created_at: Stamp,
     role: Role,
     #[schema(required)]
-    org: Option<AccountOrg>,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "lowercase")]
-pub enum Role {
-    Member,
-    Admin,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct AccountOrg {
-    pub id: Uuid,
-    pub name: String,
+    org: Option<OrgName>,
 }
 
 /// The signed-in person.
@@ -65,14 +53,10 @@ async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> 
             .fetch_optional(&mut *transaction)
             .await?
             .ok_or_else(ApiError::account_deleted)?;
+    let own = Membership::find(&mut transaction).await?;
     transaction.commit().await?;
-    Ok(Json(Account {
-        user_id: caller.user_id,
-        email,
-        created_at: created_at.into(),
-        role: Role::Member,
-        org: None,
-    }))
+    let (role, org) = own.map_or((Role::Member, None), |own| (own.role, Some(own.org)));
+    Ok(Json(Account { user_id: caller.user_id, email, created_at: created_at.into(), role, org }))
 }
 
 /// Deletes the account and everything in it, in one transaction.
