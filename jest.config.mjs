@@ -4,7 +4,7 @@ export default {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/core', '<rootDir>/cli'],
+      roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': ['babel-jest', { presets }] },
     },

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
-import { TABLES, type Table } from '../journal';
+import { TABLES, type Entry, type Key, type Table } from '../journal';
 import { forEachPausing, type Pause } from './host';
 import { parseEntry, type Row } from './rows';
 
+type WireRow<T extends Table> = { updatedAt: string } & (Entry<T> | (Key<T> & { deleted: true }));
+
 export interface SyncRequest {
   cursor: string | null;
-  changes: Partial<Record<Table, object[]>>;
+  changes: { [T in Table]?: WireRow<T>[] };
 }
 
 /** `POST /sync`. A rejection carries the server's `field` and `retryAfterMs`, where it gave them. */
@@ -38,7 +40,7 @@ const versionSchema = v.object({
   mergedInto: v.nullish(v.string()),
 });
 
-export function toWire(row: Row): object {
+function toWire(row: Row): object {
   const fields = { ...row.entry, updatedAt: new Date(row.stamp).toISOString() };
   return row.deleted ? { ...fields, deleted: true, mergedInto: row.mergedInto } : fields;
 }
@@ -54,9 +56,9 @@ function fromWire(table: Table, fields: unknown): Row | null {
 }
 
 export function requestOf(cursor: string | null, pushed: readonly Row[]): SyncRequest {
-  const changes: SyncRequest['changes'] = {};
+  const changes: Partial<Record<Table, object[]>> = {};
   for (const row of pushed) (changes[row.table] ??= []).push(toWire(row));
-  return { cursor, changes };
+  return { cursor, changes: changes as SyncRequest['changes'] };
 }
 
 /**

@@ -1,9 +1,15 @@
-import { localLock } from './local-locks';
+import { createLock, type Lock } from '@burnout/core/sync';
 import type { Locks } from './types';
+
+const made = new Map<string, Lock>();
 
 /** A phone runs one copy of the app, so there is nobody to tell. */
 export const locks: Locks = {
-  named: localLock,
+  named(name) {
+    const lock = made.get(name) ?? createLock();
+    made.set(name, lock);
+    return lock;
+  },
   announce: () => undefined,
   listen: () => () => undefined,
   pause: () => new Promise((resolve) => setTimeout(resolve, 0)),

@@ -1,11 +1,12 @@
-import { localLock } from './local-locks';
+import { databaseLock } from './database-lock';
 import type { Locks } from './types';
 
 const channel = new BroadcastChannel('burnout');
 
 export const locks: Locks = {
   // Browsers give Web Locks only to HTTPS and loopback origins.
-  named: (name) => (isSecureContext ? async (task) => navigator.locks.request(name, task) : localLock(name)),
+  named: (name) =>
+    isSecureContext ? async (task) => navigator.locks.request(name, task) : databaseLock(name),
   announce: (topic) => channel.postMessage(topic),
   listen(topic, listener) {
     const hear = (event: MessageEvent) => event.data === topic && listener();
