@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Sun from 'lucide-react-native/icons/sun';
@@ -16,6 +17,7 @@ export interface Destination {
 /** The tabs on a phone and the sidebar on a wide window, in order. */
 export const DESTINATIONS: Destination[] = [
   { name: 'Today', label: 'Today', icon: Sun },
+  { name: 'Trend', label: 'Trend', icon: ChartLine },
   { name: 'Tags', label: 'Boosters & Drainers', shortLabel: 'Boosters', icon: TAG_GLYPHS.booster },
   { name: 'Insights', label: 'Insights', icon: Lightbulb },
   { name: 'Settings', label: 'Settings', icon: Settings },

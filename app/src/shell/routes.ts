@@ -14,6 +14,10 @@ export type Routes = {
   CheckIn: Slot;
   Breakdown: { localDate: string };
 
+  Trend: undefined;
+  Day: { localDate: string };
+  Search: undefined;
+
   Tags: undefined;
   Tag: { id: string };
   Insights: undefined;
@@ -42,6 +46,10 @@ export const PATHS: Record<RouteName, string> = {
   Today: 'today',
   CheckIn: 'check-in/:localDate/:kind',
   Breakdown: 'breakdown/:localDate',
+
+  Trend: 'trend',
+  Day: 'day/:localDate',
+  Search: 'reflections',
 
   Tags: 'tags',
   Tag: 'tags/:id',

@@ -26,6 +26,10 @@ export const SIGNED_IN_SCREENS: Screens = {
   CheckIn,
   Breakdown,
 
+  Trend: deferred(async () => (await import('../features/trend/Trend')).Trend),
+  Day: deferred(async () => (await import('../features/trend/Day')).Day),
+  Search: deferred(async () => (await import('../features/search/Search')).Search),
+
   Tags: deferred(async () => (await import('../features/tags/Tags')).Tags),
   Tag: deferred(async () => (await import('../features/tags/Tag')).Tag),
   Insights: deferred(async () => (await import('../features/insights/Insights')).Insights),

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +32,8 @@ interface RowProps extends Wording {
   /** A short figure or state at the far end. */
   value?: string;
   onPress?: () => void;
+  /** Given, the row opens and closes what lies under it. */
+  expanded?: boolean;
   /** A control of its own, outside the part that `onPress` covers. */
   control?: ReactNode;
   /** More under the title, such as a badge. */
@@ -38,7 +41,7 @@ interface RowProps extends Wording {
 }
 
 /** One ruled line of a list. With `onPress` it leads somewhere. */
-export function Row({ icon, value, onPress, control, ...words }: RowProps) {
+export function Row({ icon, value, onPress, expanded, control, ...words }: RowProps) {
   const theme = useTheme();
   const content = (
     <>
@@ -49,13 +52,13 @@ export function Row({ icon, value, onPress, control, ...words }: RowProps) {
           {value}
         </Text>
       ) : null}
-      {onPress && !control && <Icon glyph={ChevronRight} tone="soft" size={18} />}
+      {onPress && !control && <Icon glyph={expanded ? ChevronDown : ChevronRight} tone="soft" size={18} />}
     </>
   );
   return (
     <View style={[styles.ruled, { borderColor: theme.rule }]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} aria-expanded={expanded} style={styles.row}>
           {content}
         </Touchable>
       ) : (

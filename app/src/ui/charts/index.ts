@@ -2,6 +2,7 @@
 export * from './BandChart';
 export * from './ChartFrame';
 export * from './Picker';
+export * from './PointList';
 export { spokenPoint, valueWords, type ChartPoint } from './points';
 export { axisWord } from './Scale';
 export * from './use-width';

@@ -1,0 +1,127 @@
+import {
+  CHECK_IN_KINDS,
+  CHECK_IN_NAMES,
+  isSameSlot,
+  longDate,
+  onDate,
+  openSlots,
+  type LocalDate,
+  type Slot,
+} from '@burnout/core/calendar';
+import { TAG_KINDS, type Day, type HealthDay, type Tag } from '@burnout/core/journal';
+import { ALPHA, round } from '@burnout/core/scoring';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useNow } from '../../data/clock';
+import { useHistory, useJournal } from '../../data/journal';
+import {
+  CHECK_IN_GLYPHS,
+  FactorList,
+  hoursAndMinutes,
+  Row,
+  Section,
+  space,
+  Stack,
+  TAG_GLYPHS,
+  Text,
+} from '../../ui';
+import { deletableEntries, ratingLines } from './day-entries';
+import { DeleteEntries } from './DeleteEntries';
+
+/** All that was entered on a date, and what the score made of it. */
+export const DayDetails = memo(function DayDetails({ localDate }: { localDate: LocalDate }) {
+  const now = useNow();
+  const { days, tags } = useJournal();
+  const rated = onDate(useHistory().rated, localDate);
+  const day = onDate(days, localDate) ?? { localDate, tagIds: [] };
+  const entries = deletableEntries(day, tags);
+  return (
+    <Stack gap="xl">
+      <CheckIns day={day} now={now} />
+      {day.reflection && (
+        <Section title="Reflection">
+          <Text selectable>{day.reflection.text}</Text>
+        </Section>
+      )}
+      {day.goal && (
+        <Section title="Goal" rows>
+          <Row title={day.goal.text} value={day.goal.done ? 'Done' : undefined} />
+        </Section>
+      )}
+      <LoggedTags tags={tags.filter(({ id }) => day.tagIds.includes(id))} />
+      {rated && (
+        <Section title="Factors" aside={`This day's strain: ${round(rated.strain)}`} rows>
+          <FactorList factors={rated.factors} day={day} />
+          <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
+            {`Points of the day's strain, of which ${ALPHA * 100}% reaches the score. Plus means more strain than usual.`}
+          </Text>
+        </Section>
+      )}
+      {day.health && <HealthSummary health={day.health} />}
+      {entries.length > 0 && <DeleteEntries date={longDate(localDate, now.localDate)} entries={entries} />}
+    </Stack>
+  );
+});
+
+function CheckIns({ day, now }: { day: Day; now: Slot }) {
+  const navigation = useNavigation();
+  return (
+    <Section title="Check-ins" rows>
+      {CHECK_IN_KINDS.map((kind) => {
+        const slot = { localDate: day.localDate, kind };
+        const checkIn = day[kind];
+        const open = openSlots(now).some((other) => isSameSlot(other, slot));
+        const missing = open || day.localDate < now.localDate ? 'Not entered' : 'Not open yet';
+        return (
+          <Row
+            key={kind}
+            icon={CHECK_IN_GLYPHS[kind]}
+            title={CHECK_IN_NAMES[kind]}
+            detail={checkIn ? ratingLines(checkIn) : missing}
+            {...(open && {
+              value: checkIn ? 'Edit' : 'Add',
+              onPress: () => navigation.navigate('CheckIn', slot),
+            })}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+function LoggedTags({ tags }: { tags: Tag[] }) {
+  if (tags.length === 0) return null;
+  return (
+    <Section title="Boosters and drainers" rows>
+      {TAG_KINDS.map((kind) => {
+        const names = tags.filter((tag) => tag.kind === kind).map(({ name }) => name);
+        const detail = kind === 'booster' ? 'Boosters' : 'Drainers';
+        return (
+          names.length > 0 && (
+            <Row key={kind} icon={TAG_GLYPHS[kind]} title={names.join(', ')} detail={detail} />
+          )
+        );
+      })}
+    </Section>
+  );
+}
+
+function HealthSummary({ health }: { health: HealthDay }) {
+  // A sleep, step count or HRV of 0 means that nothing was recorded.
+  const figures = [
+    ['Sleep', health.sleepMinutes && hoursAndMinutes(health.sleepMinutes)],
+    ['Steps', health.steps && health.steps.toLocaleString('en-GB')],
+    ['Exercise', health.exerciseMinutes !== null && hoursAndMinutes(health.exerciseMinutes)],
+    ['Heart rate variability', health.hrvMs && `${Math.round(health.hrvMs)} ms`],
+  ] as const;
+  const rows = figures.flatMap(([title, value]) =>
+    value ? <Row key={title} title={title} value={value} /> : [],
+  );
+  return (
+    rows.length > 0 && (
+      <Section title="Health" rows>
+        {rows}
+      </Section>
+    )
+  );
+}

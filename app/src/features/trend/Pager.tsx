@@ -1,0 +1,29 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { IconButton, Inline, Text } from '../../ui';
+
+interface Step {
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+interface Props {
+  title: string;
+  /** The title heads what follows. Otherwise it is announced when it changes. */
+  heading?: boolean;
+  back: Step;
+  forward: Step;
+}
+
+export function Pager({ title, heading, back, forward }: Props) {
+  return (
+    <Inline spread gap="xs">
+      <IconButton icon={ChevronLeft} {...back} />
+      <Text center {...(heading ? { variant: 'heading', level: 2 } : { 'aria-live': 'polite' })}>
+        {title}
+      </Text>
+      <IconButton icon={ChevronRight} {...forward} />
+    </Inline>
+  );
+}

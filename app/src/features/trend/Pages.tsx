@@ -1,0 +1,112 @@
+import { addDays, daysBetween, longDate, onDate, type LocalDate } from '@burnout/core/calendar';
+import { periodAfter, periodAround, periodBefore, periodName, type Span } from '@burnout/core/review';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useJournal } from '../../data/journal';
+import { Button, Loading, Row, Section, Segmented, space, Stack, useWide } from '../../ui';
+import { DayDetails } from './DayDetails';
+import { Pager } from './Pager';
+import { PeriodView } from './PeriodView';
+
+const SPANS: { value: Span; label: string }[] = [
+  { value: 7, label: '7 days' },
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: 'year', label: 'Year' },
+];
+
+/** How far back the scores are already right while older entries are still being read. */
+const READY_DAYS = 90;
+
+/** The whole history, a page at a time. The page is the one that holds the picked day. */
+export function Pages({ today }: { today: LocalDate }) {
+  const navigation = useNavigation();
+  const wide = useWide();
+  const { days, complete } = useJournal();
+  const [span, setSpan] = useState<Span>(30);
+  const [chosen, choose] = useState<LocalDate | null>(null);
+
+  // After a flight west, the newest entry can be dated tomorrow.
+  const newest = onDate(days, addDays(today, 1))?.localDate ?? today;
+  const picked = chosen && chosen < newest ? chosen : newest;
+  const pick = (date: LocalDate) => choose(date < newest ? date : null);
+  const { first, last } = periodAround(span, picked, newest);
+  const period = useMemo(() => ({ span, first, last }), [span, first, last]);
+  const after = periodAfter(period, newest);
+  const hasEarlier = (date: LocalDate) => !complete || days[0]!.localDate < date;
+  const ready = complete || daysBetween(first, newest) < READY_DAYS;
+  // The chart follows a finger at once, and the details catch up.
+  const detailed = useDeferredValue(picked);
+
+  const further = (
+    <Section title="Look further" rows>
+      <Row
+        icon={Search}
+        title="Your reflections"
+        detail="Read or search what you wrote"
+        onPress={() => navigation.navigate('Search')}
+      />
+      <Row
+        icon={FileText}
+        title="Summary for a doctor"
+        detail="A page to print or share"
+        onPress={() => navigation.navigate('Summary')}
+      />
+    </Section>
+  );
+  return (
+    <View style={wide ? styles.beside : styles.under}>
+      <Stack gap="l" style={wide && styles.chart}>
+        <Stack gap="xs">
+          <Segmented label="How much to show" options={SPANS} value={span} onChange={setSpan} />
+          <Pager
+            title={periodName(period)}
+            back={{
+              label: 'Earlier',
+              disabled: !hasEarlier(first),
+              onPress: () => pick(periodBefore(period, newest).last),
+            }}
+            forward={{ label: 'Later', disabled: !after, onPress: () => after && pick(after.last) }}
+          />
+        </Stack>
+        {ready ? (
+          <PeriodView period={period} today={today} picked={picked} onPick={pick} />
+        ) : (
+          <Loading text="Opening your older entries…" />
+        )}
+        {after && <Button kind="quiet" label="Back to today" onPress={() => choose(null)} />}
+        {wide && further}
+      </Stack>
+      {ready && (
+        <Stack gap="l" style={wide && styles.details}>
+          <Pager
+            heading
+            title={longDate(detailed, today)}
+            back={{
+              label: 'Day before',
+              disabled: picked === first && !hasEarlier(first),
+              onPress: () => pick(addDays(picked, -1)),
+            }}
+            forward={{
+              label: 'Day after',
+              disabled: picked === newest,
+              onPress: () => pick(addDays(picked, 1)),
+            }}
+          />
+          <DayDetails key={detailed} localDate={detailed} />
+        </Stack>
+      )}
+      {!wide && further}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flexDirection: 'row', gap: space.xxl },
+  under: { gap: space.xl },
+  chart: { flex: 3, minWidth: 0 },
+  details: { flex: 2, minWidth: 0 },
+});

@@ -1,0 +1,67 @@
+import { between, daysBetween, type LocalDate } from '@burnout/core/calendar';
+import { counted } from '@burnout/core/journal';
+import { monthsOf, periodName, tallyOf, type DayScore, type Period } from '@burnout/core/review';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useHistory } from '../../data/journal';
+import { Row, space } from '../../ui';
+import { ChartFrame, PointList, valueWords } from '../../ui/charts';
+import { pointOf, type PictureProps } from './chart-points';
+import { YearGrid } from './YearGrid';
+
+/** Twelve months at a glance. Its list form is by month, and each month opens into its days. */
+export function Year({ period, scores, today, picked, onPick }: PictureProps) {
+  const months = useMemo(() => monthsOf(period), [period]);
+  const index = daysBetween(period.first, picked);
+  const point = pointOf(scores[index]!, today);
+  const rows = months.map((month) => (
+    <Month key={month.first} month={month} scores={between(scores, month.first, month.last)} today={today} />
+  ));
+  return (
+    <ChartFrame
+      point={point}
+      carried={scores.some(({ carriedFrom }) => carriedFrom)}
+      list={
+        <View role="list" aria-label="Score by month">
+          {rows.reverse()}
+        </View>
+      }
+    >
+      <YearGrid
+        label={`Band by day, ${periodName(period)}`}
+        months={months}
+        scores={scores}
+        picked={index}
+        point={point}
+        onPick={(at) => onPick(scores[at]!.localDate)}
+      />
+    </ChartFrame>
+  );
+}
+
+function Month({ month, scores, today }: { month: Period; scores: DayScore[]; today: LocalDate }) {
+  const navigation = useNavigation();
+  const [expanded, setExpanded] = useState(false);
+  const { mean, scoredDays } = tallyOf(useHistory(), month);
+  return (
+    <View role="listitem">
+      <Row
+        title={periodName(month)}
+        detail={mean === null ? 'No scored days' : `Average of ${counted(scoredDays, 'scored day')}`}
+        value={mean === null ? undefined : valueWords(mean)}
+        expanded={expanded}
+        onPress={() => setExpanded(!expanded)}
+      />
+      {expanded && (
+        <View style={{ paddingLeft: space.l }}>
+          <PointList
+            label={periodName(month)}
+            points={scores.map((score) => pointOf(score, today))}
+            onOpen={(index) => navigation.navigate('Day', { localDate: scores[index]!.localDate })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
