@@ -7,9 +7,10 @@ import {
   leadingFactors,
   round,
   standingOn,
+  trendWords,
 } from '@burnout/core/scoring';
 import { dayCountWords, EVIDENCE_NAMES, strongestFirst } from '@burnout/core/tags';
-import { quoted, trendSentence } from '@burnout/core/transfer';
+import { quoted } from '@burnout/core/transfer';
 import type { Analysis } from './analysis';
 
 type Line = [label: string, text: string];
@@ -18,13 +19,14 @@ function scoreLines({ history, today }: Analysis): Line[] {
   const standing = standingOn(history, today);
   if (!standing) return [['Score', `None yet: the first needs ${CHECK_INS_FOR_A_SCORE} check-ins`]];
   const { value, band, source, age } = standing;
+  const { headline, detail } = trendWords(standing);
   const carried = age > 0 ? ` (from ${daysAgo(source.localDate, today)})` : '';
   const factors = leadingFactors(source.factors).map(
     ({ key, points }) => `${FACTOR_NAMES[key]} ${signed(points)}`,
   );
   return [
     ['Score', `${value}, ${band}: ${BAND_DETAILS[band].reading}${carried}`],
-    ['Trend', trendSentence(standing)],
+    ['Trend', `${headline}. ${detail}`],
     ['Strain', `${round(source.strain)} on ${fullDate(source.localDate)}: ${factors.join(', ')}`],
   ];
 }

@@ -8,9 +8,8 @@ import {
   HEALTH_POINTS,
   round,
   SHORT_SLEEP_MINUTES,
-  TREND_MIN_SCORED_DAYS,
+  trendWords,
   WEIGHTS,
-  type Standing,
 } from '../../scoring';
 import { dayCountWords, EFFECT_WINDOW_DAYS, EVIDENCE_NAMES } from '../../tags';
 import { chartOf } from './chart';
@@ -28,19 +27,14 @@ function table(head: string[], rows: string[][], className = ''): string {
   return `<table class="${className}"><thead><tr>${heads}</tr></thead><tbody>${rows.map(cells).join('\n')}</tbody></table>`;
 }
 
-export function trendSentence({ trend, means, oneHardDay, age }: Standing): string {
-  if (age >= 7) return `There has been no check-in for ${age} days, so there is no recent trend.`;
-  if (trend === 'unknown' || !means) return `A trend needs ${TREND_MIN_SCORED_DAYS} scored days.`;
-  const cause = oneHardDay ? `, because of one hard day on ${fullDate(oneHardDay)}` : '';
-  return `Strain is ${trend}${cause}: the score averaged ${round(means.recent)} in the last 7 days and ${round(means.previous)} in the 7 before.`;
-}
-
 function score(summary: Summary): string {
   const { standing } = summary;
-  const latest = standing
-    ? `<p class="reading">${standing.value} on ${fullDate(standing.source.localDate)}, in the ${BAND_DETAILS[standing.band].name.toLowerCase()} band</p>
-<p>${trendSentence(standing)}</p>`
-    : '<p>There are too few check-ins for a score.</p>';
+  const trend = standing && trendWords(standing);
+  const latest =
+    standing && trend
+      ? `<p class="reading">${standing.value} on ${fullDate(standing.source.localDate)}, in the ${BAND_DETAILS[standing.band].name.toLowerCase()} band</p>
+<p>${trend.headline}. ${trend.detail}</p>`
+      : '<p>There are too few check-ins for a score.</p>';
   return `<section><h2>Score, from 0 to 100: higher is more strain</h2>${latest}${chartOf(summary)}
 <p class="soft small">A gap in the line is a day with no check-in.</p></section>`;
 }
@@ -82,7 +76,7 @@ function method(): string {
   const weights = RATING_KEYS.map((key) => `${RATING_NAMES[key].toLowerCase()} ${WEIGHTS[key]}%`).join(', ');
   const { shortSleep, lowHrv, exercise } = HEALTH_POINTS;
   return `<section><h2>How the score is made</h2>
-<p class="small">The person rates themselves up to twice a day; an ordinary, fine day is a 4. A day’s strain is a weighted mean of the ratings (${weights}), scaled so that all 5s give 0 and all 1s give 100. Where measured, sleep under ${SHORT_SLEEP_MINUTES / 60} hours adds ${shortSleep}, unusually low heart rate variability adds ${lowHrv}, and ${EXERCISE_MINUTES} minutes of exercise takes off ${-exercise}. The score is a running average, of which each new day makes up ${round(ALPHA * 100)}%.</p></section>
+<p class="small">You rate how you are up to twice a day; an ordinary, fine day is a 4. A day’s strain is a weighted mean of the ratings (${weights}), scaled so that all 5s give 0 and all 1s give 100. Where measured, sleep under ${SHORT_SLEEP_MINUTES / 60} hours adds ${shortSleep}, unusually low heart rate variability adds ${lowHrv}, and ${EXERCISE_MINUTES} minutes of exercise takes off ${-exercise}. The score is a running average, of which each new day makes up ${round(ALPHA * 100)}%.</p></section>
 <p class="notice small"><strong>This is a wellbeing tool, not a medical device.</strong> It does not diagnose or treat any condition, and its score is not a validated clinical measure. Anyone who is struggling should talk to a doctor or a qualified professional.</p>`;
 }
 
@@ -92,7 +86,7 @@ function reflections(chosen: Summary['reflections']): string {
     ({ localDate, text }) =>
       `<div class="reflection"><h3>${weekdayName(localDate)} ${fullDate(localDate)}</h3><p dir="auto">${encode(text)}</p></div>`,
   );
-  return `<section class="reflections"><h2>Reflections, chosen by the person</h2>${entries.join('\n')}</section>`;
+  return `<section class="reflections"><h2>Selected reflections</h2>${entries.join('\n')}</section>`;
 }
 
 /** A page that needs nothing else to print. A reflection is on it only if its date is ticked. */

@@ -38,7 +38,7 @@ test('only ticked reflections appear, and what people wrote stays text', () => {
     { localDate: '2026-02-10', text: '</p><script>alert(1)</script>' },
     { localDate: '2026-02-11', text: 'Private' },
   ];
-  expect(summaryPage(summary({ reflections }), new Set())).not.toMatch(/alert|Private|<h2>Reflections/);
+  expect(summaryPage(summary({ reflections }), new Set())).not.toMatch(/alert|Private|Selected reflections/);
   const page = summaryPage(summary({ reflections }), new Set(['2026-02-10']));
   expect(page).toContain('&lt;/p&gt;&lt;script&gt;');
   expect(page).toContain('&lt;img src=x&gt; &amp; &quot;co&quot;');
