@@ -1,15 +1,5 @@
--- Two settings widen what a transaction sees. Only the functions here and in the next migration
--- turn them on, and each turns its setting off again before it returns.
---   app.counting  reading everyone's membership and scores, to return an aggregate
---   app.all_orgs  organisations other than the caller's own, which hold nothing personal
-
-CREATE FUNCTION is_on(p_setting text) RETURNS boolean LANGUAGE sql STABLE PARALLEL SAFE AS $$
-  SELECT current_setting(p_setting, true) = 'on'
-$$;
-
-CREATE FUNCTION turn(p_setting text, p_state text) RETURNS text LANGUAGE sql AS $$
-  SELECT set_config(p_setting, p_state, true)
-$$;
+-- Requests see their own membership and organisation. The SECURITY DEFINER functions here and in
+-- the next migration see past that, and none of them returns anything about a person.
 
 -- Every rule about team weeks reads the time here, so that a test can set it in its own database.
 CREATE FUNCTION team_clock() RETURNS timestamptz LANGUAGE sql STABLE AS $$ SELECT now() $$;
@@ -49,51 +39,41 @@ CREATE TABLE members (
   joined_at timestamptz NOT NULL DEFAULT team_clock()
 );
 CREATE INDEX members_by_org ON members (org_id);
-ALTER TABLE members ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY;
+ALTER TABLE members ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own ON members USING (user_id = current_user_id());
--- As a subquery, the setting is read once for a statement instead of once for each row.
-CREATE POLICY team_figures ON members FOR SELECT USING ((SELECT is_on('app.counting')));
 
 CREATE FUNCTION own_org_id() RETURNS uuid LANGUAGE sql STABLE AS $$
   SELECT org_id FROM members WHERE user_id = current_user_id()
 $$;
 
-ALTER TABLE orgs ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY;
+ALTER TABLE orgs ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own ON orgs USING (id = (SELECT own_org_id()));
 CREATE POLICY founding ON orgs FOR INSERT WITH CHECK (created_by = current_user_id());
-CREATE POLICY all_orgs ON orgs USING ((SELECT is_on('app.all_orgs')));
 
-CREATE FUNCTION head_count(p_org uuid, OUT members integer, OUT admins integer) LANGUAGE plpgsql AS $$
-BEGIN
-  PERFORM turn('app.counting', 'on');
-  SELECT count(*), count(*) FILTER (WHERE m.is_admin) INTO members, admins FROM members m WHERE org_id = p_org;
-  PERFORM turn('app.counting', 'off');
-END
+CREATE FUNCTION own_head_count(OUT members integer, OUT admins integer) LANGUAGE sql STABLE
+SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT count(*), count(*) FILTER (WHERE is_admin) FROM members WHERE org_id = (SELECT own_org_id())
 $$;
 
 -- What a code opens. The lock keeps the organisation from ending while the caller joins it.
 CREATE FUNCTION org_by_code(p_code text, p_digest bytea)
-RETURNS TABLE (id uuid, name text, is_admin boolean) LANGUAGE plpgsql AS $$
-BEGIN
-  PERFORM turn('app.all_orgs', 'on');
-  RETURN QUERY SELECT o.id, o.name, o.invite_code <> p_code FROM orgs o
-  WHERE o.invite_code = p_code OR (o.admin_code_digest = p_digest AND o.admin_code_expires_at > team_clock())
-  FOR KEY SHARE;
-  PERFORM turn('app.all_orgs', 'off');
-END
+RETURNS TABLE (id uuid, name text, is_admin boolean) LANGUAGE sql
+SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT id, name, invite_code <> p_code FROM orgs
+  WHERE invite_code = p_code OR (admin_code_digest = p_digest AND admin_code_expires_at > team_clock())
+  FOR KEY SHARE
 $$;
 
 -- A trigger, because an admin also goes when their account is deleted.
-CREATE FUNCTION after_admin_leaves() RETURNS trigger LANGUAGE plpgsql AS $$
+CREATE FUNCTION after_admin_leaves() RETURNS trigger LANGUAGE plpgsql
+SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  PERFORM turn('app.all_orgs', 'on');
   -- Whoever leaves may have kept an unused admin code. The row's lock also puts two admins who
   -- leave at once in order, so that the second sees that they are the last.
   UPDATE orgs SET admin_code_expires_at = NULL WHERE id = OLD.org_id;
-  IF (head_count(OLD.org_id)).admins = 0 THEN
+  IF NOT EXISTS (SELECT FROM members WHERE org_id = OLD.org_id AND is_admin) THEN
     DELETE FROM orgs WHERE id = OLD.org_id;
   END IF;
-  PERFORM turn('app.all_orgs', 'off');
   RETURN NULL;
 END
 $$;

@@ -49,16 +49,14 @@ struct BandPct {
     high: u8,
 }
 
-async fn figures(mut transaction: Transaction, own: Membership) -> ApiResult<Json<TeamFigures>> {
+async fn figures(mut transaction: Transaction) -> ApiResult<Json<TeamFigures>> {
     let weeks: Vec<TeamWeek> = sqlx::query_as(
         "SELECT *, next_median_at IS NULL AS closed FROM own_team_weeks() ORDER BY week_start",
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let member_count = sqlx::query_scalar("SELECT members FROM head_count($1)")
-        .bind(own.org.id)
-        .fetch_one(&mut *transaction)
-        .await?;
+    let member_count =
+        sqlx::query_scalar("SELECT members FROM own_head_count()").fetch_one(&mut *transaction).await?;
     // Before the answer goes out, so that no median is ever seen without being recorded as published.
     transaction.commit().await?;
     let contributors_this_week = weeks.last().map_or(0, |week| week.contributors);
@@ -70,8 +68,8 @@ async fn figures(mut transaction: Transaction, own: Membership) -> ApiResult<Jso
     responses((status = 200, description = "The figures.", body = TeamFigures)))]
 pub async fn team_weeks(state: State, caller: Caller) -> ApiResult<Json<TeamFigures>> {
     let mut transaction = caller.begin(&state).await?;
-    let own = Membership::require_admin(&mut transaction).await?;
-    figures(transaction, own).await
+    Membership::require_admin(&mut transaction).await?;
+    figures(transaction).await
 }
 
 /// The very figures that the admins see, for any member.
@@ -79,6 +77,6 @@ pub async fn team_weeks(state: State, caller: Caller) -> ApiResult<Json<TeamFigu
     responses((status = 200, description = "The figures.", body = TeamFigures)))]
 pub async fn published_figures(state: State, caller: Caller) -> ApiResult<Json<TeamFigures>> {
     let mut transaction = caller.begin(&state).await?;
-    let own = Membership::require(&mut transaction).await?;
-    figures(transaction, own).await
+    Membership::require(&mut transaction).await?;
+    figures(transaction).await
 }

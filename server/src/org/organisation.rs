@@ -92,7 +92,7 @@ pub async fn read_org(state: State, caller: Caller) -> ApiResult<Json<Org>> {
     let mut transaction = caller.begin(&state).await?;
     let (id, name, is_admin, invite_code, last_admin): (_, _, bool, _, _) = sqlx::query_as(
         "SELECT id, name, is_admin, CASE WHEN is_admin THEN invite_code END,
-           CASE WHEN is_admin THEN (head_count(id)).admins = 1 ELSE false END
+           CASE WHEN is_admin THEN (own_head_count()).admins = 1 ELSE false END
          FROM orgs, (SELECT org_id, is_admin FROM members WHERE user_id = current_user_id()) own
          WHERE id = org_id",
     )
