@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -9,12 +10,45 @@ const moduleTypes = { '.js': 'jsx' };
 
 const API_PATHS = '^/(auth|sync|users|org|account|config|healthz)';
 
+// The service worker keeps the app's own files, and never an answer from the API. See web/releases.ts.
+const installable = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: 'Burnout Score Tracker',
+    short_name: 'Burnout Tracker',
+    description: 'Two twenty-second check-ins a day show whether strain is outpacing recovery.',
+    start_url: '/app/today',
+    scope: '/',
+    background_color: '#FAF6EC',
+    theme_color: '#FAF6EC',
+    icons: [
+      { src: '/icon.svg', sizes: 'any', type: 'image/svg+xml' },
+      { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: '/icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,woff2}'],
+    navigateFallbackAllowlist: [/^\/(app(\/|$)|\?|$)/],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: here('web'),
-  plugins: [react()],
+  plugins: [react(), installable],
   define: { global: 'globalThis', __DEV__: String(mode === 'development') },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
-  build: { outDir: here('dist'), emptyOutDir: true, assetsInlineLimit: 0, rolldownOptions: { moduleTypes } },
+  build: {
+    outDir: here('dist'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: { moduleTypes },
+  },
   server: { proxy: { [API_PATHS]: `http://127.0.0.1:${process.env.PORT ?? 8080}` } },
 }));

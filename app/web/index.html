@@ -15,6 +15,7 @@
     />
     <title>Burnout Score Tracker</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,5 +1,7 @@
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/shell/App';
+import { followReleases } from './releases';
 
 createRoot(document.getElementById('root')!).render(createElement(App));
+if (import.meta.env.PROD) addEventListener('load', followReleases);
