@@ -8,8 +8,8 @@ interface Credentials {
 
 /** Fills in and sends Welcome's form, on the page as it stands. */
 export async function submitWelcome(page: Page, { email, password }: Credentials) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
+  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 

@@ -1,0 +1,80 @@
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { button, checkIn, expect, goTo, heading, setClock, signIn, test } from '../support';
+
+const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+test('once visited, the app opens on any screen with the server gone', async ({ page, startStack }) => {
+  const stack = await startStack();
+  await setClock(page, '2026-03-04T21:00:00Z');
+  await signIn(page, await stack.api.register());
+  await installed(page);
+  await stack.server.kill();
+
+  await page.goto(`${stack.url}/app/settings`);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await goTo(page, 'Today');
+  await checkIn(page, 'Evening check-in', { day: 2 });
+  await page.goto(stack.url);
+  await expect(page.getByText("Today's strain is 75.")).toBeVisible();
+});
+
+test('the browser finds a manifest that it can install', async ({ page, context }) => {
+  await page.goto('/');
+  const session = await context.newCDPSession(page);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  const manifest = JSON.parse(data);
+  expect(errors).toEqual([]);
+  expect(manifest).toMatchObject({ display: 'standalone', start_url: '/app/today' });
+  for (const { src, type } of manifest.icons) {
+    expect((await page.request.get(src)).headers()['content-type']).toContain(type);
+  }
+});
+
+test('a new release arrives without costing a draft or an unsent entry', async ({
+  page,
+  context,
+  startStack,
+}) => {
+  const folder = mkdtempSync(join(tmpdir(), 'burnout-release-'));
+  cpSync(process.env.E2E_WEB_DIR, folder, { recursive: true });
+  for (const twin of readdirSync(folder).filter((name) => /\.(br|gz)$/.test(name)))
+    rmSync(join(folder, twin));
+  const rewrite = (name, from, to) =>
+    writeFileSync(join(folder, name), readFileSync(join(folder, name), 'utf8').replace(from, to));
+  try {
+    const stack = await startStack({ BURNOUT_WEB_DIR: folder });
+    const account = await stack.api.register();
+    await setClock(page, '2026-03-04T21:00:00Z');
+    await signIn(page, account);
+    await installed(page);
+    await context.route('**/sync', (route) => route.abort());
+    await checkIn(page, 'Morning check-in', { mood: 2 });
+    await button(page, /^Evening check-in/).click();
+    await page.getByLabel('Reflection').fill('Half a thought');
+
+    await stack.server.stop();
+    rewrite('index.html', '<html', '<html data-release="next"');
+    rewrite('sw.js', /(url:"index.html",revision:")/, '$1next');
+    await stack.server.start();
+    await page.evaluate(async () => {
+      const changed = new Promise((done) =>
+        navigator.serviceWorker.addEventListener('controllerchange', done),
+      );
+      document.dispatchEvent(new Event('visibilitychange'));
+      await changed;
+    });
+    await expect(page.locator('html')).not.toHaveAttribute('data-release');
+
+    await page.reload();
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
+    await expect(page.getByLabel('Reflection')).toHaveValue('Half a thought');
+    await context.unroute('**/sync');
+    await page.reload();
+    await expect.poll(() => account.api.rows('checkins')).toMatchObject([{ mood: 2 }]);
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+});
