@@ -16,7 +16,6 @@ use crate::{
     state::AppState,
 };
 
-pub const COOKIE_NAME: &str = "refresh_token";
 /// A session that is not refreshed for this long ends.
 const IDLE_DAYS: i32 = 365;
 
@@ -99,8 +98,15 @@ pub fn respond(state: &AppState, claims: &RefreshClaims, in_cookie: bool) -> Api
     Ok(response.json(Tokens { user_id: claims.sub, access_token, refresh_token }))
 }
 
+/// Browsers share cookies between ports, so two stores on one host, such as the demo and the real
+/// one, would sign each other out if they used one name.
+pub fn cookie_name(state: &AppState) -> String {
+    let digest = state.secret.digest("cookie", "name");
+    format!("refresh_{:02x}{:02x}{:02x}", digest[0], digest[1], digest[2])
+}
+
 pub fn cookie(state: &AppState, token: String) -> Cookie<'static> {
-    Cookie::build(COOKIE_NAME, token)
+    Cookie::build(cookie_name(state), token)
         .path("/auth")
         .http_only(true)
         .same_site(SameSite::Strict)

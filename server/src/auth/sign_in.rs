@@ -41,7 +41,7 @@ impl RefreshRequest {
     fn claims(&self, state: &AppState, request: &HttpRequest) -> Option<RefreshClaims> {
         match &self.refresh_token {
             Some(token) => state.tokens.refresh.verify(token),
-            None => state.tokens.refresh.verify(request.cookie(session::COOKIE_NAME)?.value()),
+            None => state.tokens.refresh.verify(request.cookie(&session::cookie_name(state))?.value()),
         }
     }
 }

@@ -1,0 +1,77 @@
+use serde_json::json;
+
+use crate::support::{Client, PASSWORD, TestServer, side_by_side};
+
+fn behind_proxy() -> TestServer {
+    TestServer::start_with(&[("BURNOUT_TRUSTED_PROXIES", "127.0.0.1")])
+}
+
+fn from(server: &TestServer, address: &str) -> Client {
+    server.client().with_header("x-forwarded-for", address)
+}
+
+#[test]
+fn ten_wrong_passwords_stop_the_guesser_for_a_while_but_not_the_owner() {
+    let server = behind_proxy();
+    let (person, guesser) = (server.register(), from(&server, "192.0.2.1"));
+    let statuses = side_by_side(14, |_| guesser.login(&person.email, "a wrong guess").status);
+    assert_eq!(statuses.iter().filter(|&&status| status == 401).count(), 10);
+
+    let refused = guesser.login(&person.email, PASSWORD);
+    assert_eq!(refused.failure(), (429, "rate_limited"));
+    assert!((1..=900).contains(&refused.header("retry-after").parse().unwrap()));
+    from(&server, "192.0.2.2").login(&person.email, PASSWORD).ok();
+
+    server.database.execute("UPDATE rate_limits SET expires_at = expires_at - interval '15 minutes'");
+    guesser.login(&person.email, PASSWORD).ok();
+}
+
+#[test]
+fn right_passwords_use_up_nothing() {
+    let server = TestServer::start();
+    let (person, client) = (server.register(), server.client());
+    assert_eq!(side_by_side(14, |_| client.login(&person.email, PASSWORD).status), [200; 14]);
+}
+
+#[test]
+fn a_forged_forwarding_header_buys_no_more_guesses() {
+    let server = TestServer::start();
+    let person = server.register();
+    let guess = |n| from(&server, &format!("192.0.2.{n}")).login(&person.email, "a wrong guess").status;
+    assert_eq!((1..=11).map(guess).collect::<Vec<_>>()[9..], [401, 429]);
+}
+
+#[test]
+fn guesses_from_many_addresses_are_limited_too() {
+    let server = behind_proxy();
+    let person = server.register();
+    server.client().login(&person.email, "a wrong guess");
+    server.database.execute("UPDATE rate_limits SET used = 99");
+    assert_eq!(from(&server, "192.0.2.1").login(&person.email, "a wrong guess").status, 401);
+    assert_eq!(from(&server, "192.0.2.2").login(&person.email, "a wrong guess").status, 429);
+}
+
+#[test]
+fn an_office_of_500_can_sign_up_from_one_address_but_not_without_end() {
+    let server = behind_proxy();
+    let office = from(&server, "192.0.2.1");
+    let join = |email| {
+        let first_try = office.login(email, PASSWORD).status;
+        (first_try, office.post("/auth/register", json!({ "email": email, "password": PASSWORD })).status)
+    };
+    assert_eq!(join("first@example.com"), (401, 200));
+    // As if 500 people had each needed three tries.
+    server.database.execute("UPDATE rate_limits SET used = used * 1500");
+    assert_eq!(join("last@example.com"), (401, 200));
+    server.database.execute("UPDATE rate_limits SET used = 3000");
+    assert_eq!(join("flood@example.com"), (429, 429));
+}
+
+#[test]
+fn a_stolen_session_cannot_guess_the_password_either() {
+    let server = TestServer::start();
+    let person = server.register();
+    let body = json!({ "currentPassword": "a wrong guess", "newPassword": PASSWORD });
+    let statuses: Vec<_> = (0..11).map(|_| person.post("/auth/password", body.clone()).status).collect();
+    assert_eq!(statuses[9..], [403, 429]);
+}

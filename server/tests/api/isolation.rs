@@ -1,0 +1,120 @@
+use actix_web::rt::System;
+use burnout_server::database::{Database, begin_as};
+use serde_json::{Value, json};
+use sqlx::AssertSqlSafe;
+use uuid::Uuid;
+
+use crate::support::{
+    TestDatabase, TestServer,
+    rows::{self, ID, LATER},
+};
+
+#[test]
+fn anyone_elses_rows_are_forbidden_whether_or_not_they_exist() {
+    let server = TestServer::start();
+    let (person, other) = (server.register(), server.register());
+    for table in rows::one_of_each().as_object().unwrap().keys() {
+        for id in [&other.id, ID, "me"] {
+            assert_eq!(person.get(&format!("/users/{id}/{table}")).failure(), (403, "forbidden"));
+        }
+    }
+    assert_eq!(person.get(&format!("/users/{}/users", person.id)).failure(), (404, "not_found"));
+    assert_eq!(server.client().get(&format!("/users/{}/scores", person.id)).status, 401);
+}
+
+#[test]
+fn another_persons_ids_cannot_be_read_overwritten_or_attached() {
+    let server = TestServer::start();
+    let (owner, other) = (server.register(), server.register());
+    let cursor = &owner.push(rows::one_of_each())["cursor"];
+
+    let attach = other.sync(cursor, json!({ "taglogs": [rows::row("taglogs", json!({}))] }));
+    assert_eq!(
+        attach["rejected"],
+        json!([{ "table": "taglogs", "index": 0, "reason": "tagId: is not one of your tags" }])
+    );
+    assert!(attach["changes"].as_object().unwrap().values().all(|rows| rows == &json!([])));
+
+    other.push(json!({
+        "tags": [{ "id": ID, "deleted": true, "updatedAt": LATER, "userId": owner.id }],
+        "checkins": [rows::row("checkins", json!({ "energy": 1, "updatedAt": LATER, "userId": owner.id }))],
+    }));
+    assert_eq!(owner.push(json!({}))["changes"], rows::one_of_each());
+}
+
+#[test]
+fn sync_cannot_change_a_role_or_organisation() {
+    let server = TestServer::start();
+    let person = server.register();
+    let before = person.get("/account").ok();
+    let answer =
+        person.push(json!({ "settings": [rows::row("settings", json!({ "role": "admin", "orgId": ID }))] }));
+    assert_eq!(answer["changes"]["settings"], rows::one_of_each()["settings"]);
+    assert_eq!(person.get("/account").ok(), before);
+}
+
+#[test]
+fn every_table_with_a_person_in_it_has_row_security_and_is_keyed_by_them_first() {
+    let server = TestServer::start();
+    let unguarded = server.database.query(
+        "SELECT relname FROM pg_class c JOIN pg_attribute ON attrelid = c.oid AND attname = 'user_id'
+         WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'p') AND NOT (
+           relrowsecurity AND EXISTS (SELECT FROM pg_index WHERE indrelid = c.oid AND indisprimary AND indkey[0] = attnum)
+         )",
+    );
+    assert_eq!(json!(unguarded), json!([]));
+}
+
+#[test]
+fn a_query_without_its_filter_sees_one_person_when_a_plain_owner_connects() {
+    forget_the_filter(TestDatabase::owner_url);
+}
+
+#[test]
+fn a_query_without_its_filter_sees_one_person_when_a_superuser_connects() {
+    forget_the_filter(TestDatabase::superuser_url);
+}
+
+/// Runs careless queries on a pool made as the server makes its own.
+fn forget_the_filter(url_of: fn(&TestDatabase) -> String) {
+    let database = TestDatabase::create();
+    let url = url_of(&database);
+    let server = TestServer::start_on(database, &[("DATABASE_URL", &url)]);
+    let (person, other) = (server.register(), server.register());
+    for someone in [&person, &other] {
+        someone.push(rows::one_of_each());
+        server.run(&["reset-link", &someone.email]);
+    }
+    let tables = server.database.tables_holding(&other.id);
+    let [id, other_id] = [&person.id, &other.id].map(|id| id.parse::<Uuid>().unwrap());
+
+    System::new().block_on(async {
+        let pool = Database::prepare(&url).await.unwrap().pool(1);
+        for table in &tables {
+            let everything =
+                || sqlx::query_scalar::<_, String>(AssertSqlSafe(format!("SELECT t::text FROM {table} t")));
+            let mut transaction = begin_as(&pool, id).await.unwrap();
+            let seen = everything().fetch_all(&mut *transaction).await.unwrap();
+            assert!(!seen.is_empty() && seen.iter().all(|row| row.contains(&person.id)), "{table}");
+            transaction.commit().await.unwrap();
+            // The same connection, once the request is over.
+            assert!(everything().fetch_all(&pool).await.unwrap().is_empty(), "{table}");
+        }
+
+        let mut transaction = begin_as(&pool, id).await.unwrap();
+        let planted = sqlx::query("INSERT INTO scores VALUES ($1, '2026-01-01', 1)").bind(other_id);
+        assert!(
+            planted.execute(&mut *transaction).await.unwrap_err().to_string().contains("row-level security")
+        );
+        transaction.rollback().await.unwrap();
+
+        let mut transaction = begin_as(&pool, id).await.unwrap();
+        sqlx::raw_sql("UPDATE entries SET body = '{}'; DELETE FROM users")
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
+        transaction.commit().await.unwrap();
+    });
+    assert_eq!(other.sync(&Value::Null, json!({}))["changes"], rows::one_of_each());
+    assert!(server.database.tables_holding(&person.id).is_empty());
+}

@@ -1,0 +1,16 @@
+//! Black-box tests. Each runs the real program on a database of its own, made through
+//! `TEST_DATABASE_URL`, which must name a superuser.
+
+mod bad_input;
+mod deletion;
+mod guessing;
+mod isolation;
+mod merging;
+mod paging;
+mod passwords;
+mod row_rules;
+mod running;
+mod sessions;
+mod sign_up;
+mod support;
+mod web_app;

@@ -1,0 +1,51 @@
+use serde_json::json;
+
+use crate::support::{PASSWORD, TestServer, side_by_side};
+
+#[test]
+fn a_new_account_is_signed_in_and_empty() {
+    let server = TestServer::start();
+    assert_eq!(server.client().get("/config").ok()["mail"], false);
+    let person = server.register();
+    let account = person.get("/account").ok();
+    assert_eq!((&account["userId"], &account["email"]), (&json!(person.id), &json!(person.email)));
+    assert_eq!((&account["role"], &account["org"]), (&json!("member"), &json!(null)));
+    assert!(person.rows("checkins").is_empty());
+}
+
+#[test]
+fn addresses_ignore_case_and_outer_spaces() {
+    let server = TestServer::start();
+    let register =
+        |email| server.client().post("/auth/register", json!({ "email": email, "password": PASSWORD }));
+    let made = register(" Ada@Example.com ").ok();
+    assert_eq!(server.client().login("ADA@example.COM\n", PASSWORD).ok()["userId"], made["userId"]);
+    assert_eq!(register("ada@example.com").failure(), (409, "email_taken"));
+    for email in
+        ["", "ada", "ada@", "a da@example.com", "ada@example.com\r\nBcc: b@example.com", "a\0@example.com"]
+    {
+        let answer = register(email);
+        assert_eq!(
+            (answer.failure(), answer.field()),
+            ((400, "invalid_request"), &json!("email")),
+            "{email}"
+        );
+    }
+}
+
+#[test]
+fn signing_up_twice_at_once_makes_one_account() {
+    let server = TestServer::start();
+    let (client, body) = (server.client(), json!({ "email": "ada@example.com", "password": PASSWORD }));
+    let mut statuses = side_by_side(4, |_| client.post("/auth/register", body.clone()).status);
+    statuses.sort();
+    assert_eq!(statuses, [200, 409, 409, 409]);
+}
+
+#[test]
+fn without_mail_an_unknown_address_is_told_from_a_wrong_password() {
+    let server = TestServer::start();
+    let person = server.register();
+    assert_eq!(server.client().login("nobody@example.com", PASSWORD).failure(), (401, "unknown_account"));
+    assert_eq!(server.client().login(&person.email, "wrong").failure(), (401, "invalid_credentials"));
+}
