@@ -1,0 +1,250 @@
+import { addDays } from '@burnout/core/calendar';
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import {
+  all,
+  entriesFrom,
+  expect,
+  expectAccessible,
+  run,
+  setClock,
+  signIn,
+  test,
+  type Account,
+} from '../support';
+
+const TODAY = '2026-03-04';
+const times = (count: number, rating: number) => Array(count).fill(rating);
+/** Ratings for the days up to today. A 0 is a day with no check-in. */
+const ending = (ratings: number[]) =>
+  entriesFrom(
+    run(
+      addDays(TODAY, 1 - ratings.length),
+      ratings.map((rating) => rating && all(rating)),
+    ),
+  );
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const chartOf = (page: Page) => page.getByRole('slider', { name: / by day/ });
+const expectPicked = (page: Page, spoken: string | RegExp) =>
+  expect(chartOf(page)).toHaveAttribute('aria-valuetext', spoken);
+
+async function start(page: Page, account: Account) {
+  await setClock(page, `${TODAY}T20:00:00Z`);
+  await signIn(page, account);
+}
+
+async function openTrend(page: Page) {
+  await page.getByRole('navigation').getByRole('button', { name: 'Trend' }).click();
+  await expect(heading(page, 'Trend')).toBeVisible();
+}
+
+test('an empty Trend leads to the first check-in, whose day can be read before there is a score', async ({
+  page,
+  account,
+}) => {
+  await start(page, account);
+  await openTrend(page);
+  await expect(shown(page, 'Your line starts here')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Check in now').click();
+  await page.getByTestId('day-2').click();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'No score in these days')).toBeVisible();
+  await expect(shown(page, 'How the day went: 2, hard')).toBeVisible();
+  await expect(page.getByTestId('plot').locator('circle')).toHaveCount(0);
+});
+
+test('points sit on the true band edges, 0 and 100 are whole, and carried days are dashed with no dot', async ({
+  page,
+  account,
+}) => {
+  // Scores: 100 for two days, carried for two, then exactly 70 (100 less 30%), and at last 0.
+  await account.api.push(ending([1, 1, 1, 0, 0, ...times(24, 5)]));
+  await start(page, account);
+  await openTrend(page);
+  const plot = page.getByTestId('plot');
+  await expect(plot.locator('circle')).toHaveCount(26);
+
+  const box = async (locator) => (await locator.boundingBox())!;
+  const middle = ({ y, height }) => y + height / 2;
+  const [low, watch, elevated, high] = await Promise.all(
+    ['low', 'watch', 'elevated', 'high'].map((band) => box(page.getByTestId(`band-${band}`))),
+  );
+  const zero = low.y + low.height;
+  const valueAt = (y: number) => (100 * (zero - y)) / (zero - high.y);
+  expect([low.y, watch.y, elevated.y].map((y) => Math.round(valueAt(y)))).toEqual([30, 50, 70]);
+  const dots = await Promise.all([0, 2, 25].map((at) => box(plot.locator('circle').nth(at))));
+  [100, 70, 0].forEach((value, at) => expect(valueAt(middle(dots[at]))).toBeCloseTo(value, 0));
+  const canvas = await box(plot.locator('svg'));
+  expect(canvas.y).toBeLessThan(dots[0].y);
+  expect(canvas.y + canvas.height).toBeGreaterThan(dots[2].y + dots[2].height);
+  await expect(plot.locator('path[stroke-dasharray]')).toHaveCount(1);
+
+  await page.mouse.click(dots[1].x + dots[1].width / 2, middle(dots[1]));
+  await expectPicked(page, 'Monday 9 February: 70, High');
+  await expect(heading(page, 'Monday 9 February')).toBeVisible();
+  await button(page, 'Day before').click();
+  await expectPicked(page, 'Sunday 8 February: 100, High. No check-in. Carried from 6 February');
+});
+
+test('one all-1s day in a calm month reads as one hard day, on Today and on Trend', async ({
+  page,
+  account,
+}) => {
+  await account.api.push(ending([...times(27, 4), 1, 4, 4]));
+  await start(page, account);
+  for (const open of [async () => {}, () => openTrend(page)]) {
+    await open();
+    await expect(shown(page, 'One hard day, not a trend')).toBeVisible();
+    await expect(shown(page, 'Without Monday 2 Mar, your score would not be rising.')).toBeVisible();
+    await expect(shown(page, /Rising/)).toHaveCount(0);
+  }
+  await expect.poll(async () => (await account.api.rows('scores')).pop()?.trend).toBe('rising');
+});
+
+test('a day shows all that was entered, and can be edited while open and deleted from, offline too', async ({
+  page,
+  context,
+  account,
+}) => {
+  const tag = { id: randomUUID(), name: 'Late meeting', kind: 'drainer', archived: false };
+  const localDate = '2026-03-02';
+  await account.api.push({
+    ...ending(times(12, 4)),
+    tags: [tag],
+    taglogs: [{ tagId: tag.id, localDate }],
+    goals: [{ localDate, text: 'Leave at five', done: true }],
+    reflections: [{ localDate, text: 'Left at <b>nine</b>.' }],
+    healthdays: [{ localDate, sleepMinutes: 300, steps: 7210, exerciseMinutes: null, hrvMs: 41.2 }],
+  });
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await start(page, account);
+  await openTrend(page);
+  await chartOf(page).press('ArrowLeft');
+  await chartOf(page).press('ArrowLeft');
+  await expectPicked(page, 'Monday 2 March: 27, Low');
+  for (const text of [
+    'Energy: 4, fine',
+    'Late meeting',
+    'Leave at five',
+    'Left at <b>nine</b>.',
+    'Short sleep',
+    /^7,210$/,
+    '41 ms',
+  ]) {
+    await expect(shown(page, text)).toBeVisible();
+  }
+  const [chart, details] = [
+    await chartOf(page).boundingBox(),
+    await heading(page, 'Monday 2 March').boundingBox(),
+  ];
+  expect(details!.x).toBeGreaterThan(chart!.x + chart!.width);
+  await expectAccessible(page);
+
+  await button(page, /^Morning check-in .*Edit$/).click();
+  await page.getByTestId('energy-1').click();
+  await button(page, 'Save').click();
+  await expectPicked(page, 'Monday 2 March: 33, Watch');
+  await button(page, 'Day before').click();
+  await expect(heading(page, 'Sunday 1 March')).toBeVisible();
+  await expect(button(page, /Edit$/)).toHaveCount(0);
+  await button(page, 'Day after').click();
+  await expect(heading(page, 'Monday 2 March')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, 'Delete an entry').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('alert')).toHaveText('Tick what you want to delete.');
+  for (const name of ['Morning check-in', 'Evening check-in', 'Reflection', /^Late meeting/]) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expectAccessible(page);
+  await button(page, 'Delete 4 entries').click();
+  await expectPicked(page, 'Monday 2 March: 25, Low. No check-in. Carried from 1 March');
+  await expect(shown(page, 'Leave at five')).toBeVisible();
+
+  await context.setOffline(false);
+  const left = async (table) =>
+    (await account.api.rows(table)).filter((row) => row.localDate === localDate).length;
+  await expect
+    .poll(() => Promise.all(['checkins', 'scores', 'reflections', 'taglogs', 'goals'].map(left)), {
+      timeout: 30_000,
+    })
+    .toEqual([0, 0, 0, 0, 1]);
+});
+
+test('paging reaches the first entry and no further, and a year lists its months and their days', async ({
+  page,
+  account,
+}) => {
+  await account.api.push(ending([...times(40, 2), ...times(300, 0), ...times(60, 4)]));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await start(page, account);
+  await openTrend(page);
+  await expect(button(page, 'Later')).toBeDisabled();
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await button(page, 'Earlier').click();
+  await expect(heading(page, 'No check-ins in these days')).toBeVisible();
+  for (let pages = 0; pages < 3; pages++) await button(page, 'Earlier').click();
+  await expect(shown(page, '10 Dec 2024 to 9 Mar 2025').first()).toBeVisible();
+  await expect(button(page, 'Earlier')).toBeDisabled();
+
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(heading(page, 'Your score stayed at 75, in the High band')).toBeVisible();
+  await chartOf(page).press('ArrowUp');
+  await expectPicked(page, 'Sunday 9 February 2025: 75, High');
+  await button(page, 'Back to today').click();
+  // The tenth of the twelve rows, and the middle of its 31 days.
+  const grid = (await chartOf(page).boundingBox())!;
+  await chartOf(page).click({ position: { x: grid.width / 2, y: (grid.height * 9.5) / 12 } });
+  await expectPicked(page, /^Friday 16 January: /);
+
+  await button(page, 'Read as a list').click();
+  await expect(page.getByRole('listitem')).toHaveCount(12);
+  await expectAccessible(page);
+  await button(page, 'February 2026 Average of 28 scored days 25, Low').click();
+  await expect(page.getByRole('list', { name: 'February 2026' }).getByRole('listitem')).toHaveCount(28);
+  await button(page, 'Saturday 14 February 25, Low').click();
+  await expect(heading(page, 'Saturday 14 February')).toBeVisible();
+});
+
+test('searching reflections ignores case and accents, and a result leads to its day', async ({
+  page,
+  account,
+}) => {
+  const reflections = Array.from({ length: 400 }, (_, age) => ({
+    localDate: addDays(TODAY, -age),
+    text: age === 399 ? `${'A slow start. '.repeat(30)}Coffee with Zoë at the CAFÉ.` : 'An ordinary day.',
+  }));
+  await account.api.push({ reflections });
+  await start(page, account);
+  await openTrend(page);
+  await button(page, 'Search reflections').click();
+  await expect(shown(page, /^400 reflections$/)).toBeVisible();
+  await button(page, 'Show older ones').click();
+  await expect(page.getByRole('listitem')).toHaveCount(40);
+
+  const field = page.getByRole('textbox', { name: 'Search' });
+  await field.fill('zoe tea');
+  await expect(shown(page, 'Nothing found')).toBeVisible();
+  await field.fill('zoe cafe');
+  await expect(shown(page, /^1 reflection found$/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Wednesday 29 January 2025 ….* Coffee with Zoë at the CAFÉ/).click();
+  await expect(heading(page, 'Wednesday 29 January 2025')).toBeVisible();
+  await expect(shown(page, reflections[399].text)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Delete an entry').click();
+  await page.getByRole('checkbox', { name: 'Reflection' }).click();
+  await button(page, 'Delete 1 entry').click();
+  await button(page, 'Back').click();
+  await expect(field).toHaveValue('zoe cafe');
+  await expect(shown(page, 'Nothing found')).toBeVisible();
+
+  await page.goto('/app/day/2026-02-30');
+  await expect(shown(page, 'Nothing to show for that date')).toBeVisible();
+});
