@@ -3,7 +3,12 @@ import { rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { Problem } from '../system/problem';
 import { connectTo, socketFolder } from '../system/sockets';
+
+const ANSWER_LIMIT_MS = 10_000;
+const SUSPENDED =
+  'Another start has this data folder and does not answer. If it was suspended with Ctrl-Z, resume it with fg.';
 
 export interface Holder {
   pid: number;
@@ -34,7 +39,10 @@ export async function lockFolder(
     }
     const socket = await connectTo(path);
     if (!socket) rmSync(path, { force: true });
-    const answer = socket && (await text(socket).catch(() => ''));
+    socket?.setTimeout(ANSWER_LIMIT_MS, () => socket.destroy(new Problem(SUSPENDED)));
+    // A holder that dies while it answers leaves the folder free for the next turn.
+    const answer = socket && (await text(socket).catch((error) => (error instanceof Problem ? error : '')));
+    if (answer instanceof Problem) throw answer;
     if (answer) {
       sockets.release();
       return { holder: JSON.parse(answer) as Holder };

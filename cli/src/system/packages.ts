@@ -1,6 +1,7 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { Problem } from './problem';
-import { SHOW_PROGRESS, start } from './process';
+import { SHOW_PROGRESS } from './process';
 import { findProgram, isRoot } from './programs';
 
 export type SystemPackage = 'PostgreSQL' | 'Chromium';
@@ -57,7 +58,8 @@ export async function findOrInstall<T>(name: SystemPackage, find: () => T | unde
   if (!needsSudo || hasSudo()) {
     console.error(`Installing ${name}: ${line}`);
     const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive' };
-    await start('/bin/sh', ['-c', line], { ...SHOW_PROGRESS, env }).exited;
+    // Left on our terminal, to which sudo ties a password that was typed earlier.
+    await once(spawn('/bin/sh', ['-c', line], { ...SHOW_PROGRESS, env }), 'exit');
     const installed = find();
     if (installed) return installed;
   }
