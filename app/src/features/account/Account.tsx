@@ -38,10 +38,10 @@ export function Account() {
 
 function SignOut({ everywhere, onCancel }: { everywhere: boolean; onCancel: () => void }) {
   const auth = useAuth();
-  const { unsent, refused } = useSyncStatus();
+  const { unsent } = useSyncStatus();
   const { drafts } = useDrafts();
   const signOut = useServerAction(everywhere ? auth.signOutEverywhere : auth.signOut);
-  const atRisk = unsent + refused.length + drafts.length;
+  const atRisk = unsent + drafts.length;
   const others = everywhere ? ' Your other devices stop syncing until you sign in on them again.' : '';
   return (
     <Dialog
