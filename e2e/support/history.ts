@@ -1,0 +1,11 @@
+import { addDays } from '@burnout/core/calendar';
+import { randomUUID } from 'node:crypto';
+import { entriesFrom, run } from '../../core/src/journal/testing/builders';
+
+export { followedBy, strain, times } from '../../core/src/tags/testing/people';
+
+export const newTag = (name: string, kind = 'drainer') => ({ id: randomUUID(), name, kind, archived: false });
+
+/** Entries for consecutive days, of which the last is `last`. */
+export const daysUpTo = (last: string, days: unknown[]) =>
+  entriesFrom(run(addDays(last, 1 - days.length), days));
