@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { ApiError } from '../../data/api';
@@ -8,6 +9,7 @@ import { Button, Field, Problem, Screen, Stack, Text } from '../../ui';
 const WORD = 'DELETE';
 
 export function DeleteAccount() {
+  const navigation = useNavigation();
   const auth = useAuth();
   const session = useSession();
   const [typed, setTyped] = useState('');
@@ -26,6 +28,7 @@ export function DeleteAccount() {
           connect.
         </Text>
         <Text variant="strong">It cannot be undone.</Text>
+        <Button kind="quiet" label="Export a copy first" onPress={() => navigation.navigate('Export')} />
       </Stack>
       <Field
         label={`Type ${WORD} to confirm`}

@@ -70,6 +70,7 @@ function NoScoreYet({ checkIns }: { checkIns: number }) {
 
 function Reading({ standing, today }: { standing: Standing; today: LocalDate }) {
   const { band, age, source, trend, oneHardDay } = standing;
+  const navigation = useNavigation();
   const words = trendWords(standing);
   return (
     <>
@@ -91,10 +92,17 @@ function Reading({ standing, today }: { standing: Standing; today: LocalDate }) 
           icon={HeartHandshake}
           title="You don't have to carry this alone"
           text="If you are struggling, talk to a doctor or a qualified professional. This app is a wellbeing tool, not a medical device."
-        />
+        >
+          <Button kind="quiet" label="Find support" onPress={() => navigation.navigate('Support')} />
+        </Note>
       )}
       <Section title="Trend" rows>
-        <Row icon={oneHardDay ? MoveRight : ARROWS[trend]} title={words.headline} detail={words.detail} />
+        <Row
+          icon={oneHardDay ? MoveRight : ARROWS[trend]}
+          title={words.headline}
+          detail={words.detail}
+          onPress={() => navigation.navigate('Trend')}
+        />
       </Section>
     </>
   );
