@@ -1,4 +1,29 @@
+import reactNative from '@react-native/jest-preset';
+
 const presets = [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'];
+const babelForPhones = [
+  'babel-jest',
+  { presets: ['module:@react-native/babel-preset'], plugins: ['@babel/plugin-transform-dynamic-import'] },
+];
+const phoneSetup = (file) => `<rootDir>/app/src/testing/jest/${file}`;
+
+/** The real app on React Native's preset, against a real server. Only the phone's native side is faked. */
+const phone = (platform) => ({
+  ...reactNative,
+  displayName: platform,
+  roots: ['<rootDir>/app/src'],
+  testMatch: ['**/*.test.tsx'],
+  haste: { ...reactNative.haste, defaultPlatform: platform },
+  transform: { ...reactNative.transform, '^.+\\.(js|ts|tsx)$': babelForPhones, '\\.mjs$': babelForPhones },
+  // These ship ES modules, JSX or TypeScript, and leave them to Metro.
+  transformIgnorePatterns: [
+    'node_modules/(?!.*(react-native|@react-navigation/|@tanstack/|uuid/|gifted-charts))',
+  ],
+  testEnvironment: phoneSetup('environment.cjs'),
+  globalSetup: phoneSetup('global-setup.cjs'),
+  globalTeardown: phoneSetup('global-teardown.cjs'),
+  setupFilesAfterEnv: [phoneSetup('each-test.ts')],
+});
 
 export default {
   projects: [
@@ -6,6 +31,13 @@ export default {
       displayName: 'node',
       roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data'],
       testMatch: ['**/*.test.ts'],
+      transform: { '\\.ts$': ['babel-jest', { presets }] },
+    },
+    phone('android'),
+    phone('ios'),
+    {
+      displayName: 'hosts',
+      roots: ['<rootDir>/app/hosts'],
       transform: { '\\.ts$': ['babel-jest', { presets }] },
     },
   ],

@@ -3,7 +3,9 @@ import { name } from './app.json';
 import { emptyOutbox } from './src/platform/files/outbox';
 import { notifications } from './src/platform/notifications';
 import { App } from './src/shell/App';
+import { PrivacyAlone } from './src/shell/PrivacyAlone';
 
 notifications?.listenForTaps();
 emptyOutbox();
 AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent('Privacy', () => PrivacyAlone);

@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { match } from 'ts-pattern';
 import { DataProvider } from '../data/DataProvider';
 import { useAuth, useSession } from '../data/session';
+import { NoReminders } from '../features/reminders/background';
 import { Loading, Toasts, useTheme } from '../ui';
 import { ErrorBoundary, Failure } from './ErrorBoundary';
 import { Navigator } from './Navigator';
@@ -39,7 +40,10 @@ function BySession({ wasSignedIn }: { wasSignedIn: RefObject<boolean> }) {
     .with({ status: 'loading' }, () => <Loading />)
     .with({ status: 'signedIn' }, () => <SignedIn />)
     .with({ status: 'signedOut' }, () => (
-      <Navigator screens={SIGNED_OUT_SCREENS} home="Welcome" fromHome={wasSignedIn.current} />
+      <>
+        <Navigator screens={SIGNED_OUT_SCREENS} home="Welcome" fromHome={wasSignedIn.current} />
+        <NoReminders />
+      </>
     ))
     .with({ status: 'failed' }, () => (
       <Failure

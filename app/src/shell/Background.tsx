@@ -1,8 +1,18 @@
 import { InsightMaker } from '../features/insights/InsightMaker';
+import { HealthReader } from '../features/health/HealthReader';
+import { ReminderSchedule } from '../features/reminders/background';
+import { TimeZone } from '../features/reminders/TimeZone';
 import { usePreloadedScreens } from './deferred';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
 export function Background() {
   usePreloadedScreens();
-  return <InsightMaker />;
+  return (
+    <>
+      <InsightMaker />
+      <ReminderSchedule />
+      <HealthReader />
+      <TimeZone />
+    </>
+  );
 }

@@ -1,10 +1,14 @@
 import { useJournalLoad } from '../data/journal';
+import { LockGate } from '../features/lock/LockGate';
+import { useOnboardingStage } from '../features/onboarding/stage';
+import { ReminderTaps } from '../features/reminders/background';
 import { Loading } from '../ui';
 import { Background } from './Background';
 import { Failure } from './ErrorBoundary';
 import { Frame } from './Frame';
+import { navigation } from './navigation';
 import { Navigator } from './Navigator';
-import { SIGNED_IN_SCREENS } from './screens';
+import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS } from './screens';
 
 export function SignedIn() {
   const { status, retry } = useJournalLoad();
@@ -20,8 +24,22 @@ export function SignedIn() {
   }
   return (
     <>
-      <Navigator screens={SIGNED_IN_SCREENS} home="Today" Frame={Frame} />
+      <LockGate>
+        <ByStage />
+      </LockGate>
       <Background />
+    </>
+  );
+}
+
+function ByStage() {
+  const stage = useOnboardingStage();
+  if (stage === 'unknown') return <Loading text="Opening your journal…" />;
+  if (stage === 'due') return <Navigator screens={ONBOARDING_SCREENS} home="Onboarding" />;
+  return (
+    <>
+      <Navigator screens={SIGNED_IN_SCREENS} home="Today" Frame={Frame} />
+      <ReminderTaps open={(slot) => navigation.navigate('CheckIn', slot)} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { Slot } from '@burnout/core/calendar';
 /** Every screen and what it is opened with. */
 export type Routes = {
   Welcome: undefined;
+  Onboarding: undefined;
   ResetPassword: undefined;
   SignInAgain: undefined;
   Account: undefined;
@@ -26,6 +27,10 @@ export type Routes = {
 
   Settings: undefined;
   DayStart: undefined;
+  Reminders: undefined;
+  Health: undefined;
+  AppLock: undefined;
+  Privacy: undefined;
   Export: undefined;
   Import: undefined;
   Summary: undefined;
@@ -36,6 +41,7 @@ export type RouteName = keyof Routes;
 /** Each screen's address in a browser, under /app/. */
 export const PATHS: Record<RouteName, string> = {
   Welcome: 'welcome',
+  Onboarding: 'onboarding',
   ResetPassword: 'reset-password',
   SignInAgain: 'sign-in',
   Account: 'account',
@@ -59,6 +65,10 @@ export const PATHS: Record<RouteName, string> = {
 
   Settings: 'settings',
   DayStart: 'settings/day-start',
+  Reminders: 'settings/reminders',
+  Health: 'settings/health',
+  AppLock: 'settings/app-lock',
+  Privacy: 'privacy',
   Export: 'export',
   Import: 'import',
   Summary: 'summary',

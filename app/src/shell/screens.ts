@@ -17,6 +17,7 @@ const OPEN_TO_ALL: Screens = {
   // Never deferred: a crisis line must not wait for a download.
   Support,
   ResetPassword: deferred(async () => (await import('../features/welcome/ResetPassword')).ResetPassword),
+  Privacy: deferred(async () => (await import('../features/privacy/Privacy')).Privacy),
 };
 
 export const SIGNED_OUT_SCREENS: Screens = { Welcome, DeleteAccount: SignInToDelete, ...OPEN_TO_ALL };
@@ -37,6 +38,9 @@ export const SIGNED_IN_SCREENS: Screens = {
 
   Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
   DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),
+  Reminders: deferred(async () => (await import('../features/reminders/Reminders')).Reminders),
+  Health: deferred(async () => (await import('../features/health/Health')).Health),
+  AppLock: deferred(async () => (await import('../features/lock/AppLock')).AppLock),
   Export: deferred(async () => (await import('../features/export/Export')).Export),
   Import: deferred(async () => (await import('../features/import/Import')).Import),
   Summary: deferred(async () => (await import('../features/summary/Summary')).Summary),
@@ -46,5 +50,11 @@ export const SIGNED_IN_SCREENS: Screens = {
   ChangePassword: deferred(async () => (await import('../features/account/ChangePassword')).ChangePassword),
   SyncStatus: deferred(async () => (await import('../features/account/SyncStatus')).SyncStatus),
   DeleteAccount: deferred(async () => (await import('../features/account/DeleteAccount')).DeleteAccount),
+  ...OPEN_TO_ALL,
+};
+
+export const ONBOARDING_SCREENS: Screens = {
+  Onboarding: deferred(async () => (await import('./FirstSteps')).FirstSteps),
+  DeleteAccount: SIGNED_IN_SCREENS.DeleteAccount,
   ...OPEN_TO_ALL,
 };

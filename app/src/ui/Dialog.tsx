@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, useTheme } from './theme';
+
+/** True under the app lock. A dialog has a window of its own, which would otherwise stay above it. */
+export const IsCovered = createContext(false);
 
 interface Props {
   title: string;
@@ -18,6 +21,7 @@ interface Props {
 /** A question that needs an answer now. It is open while it is rendered. */
 export function Dialog({ title, text, action, cancelLabel = 'Cancel', onCancel, children }: Props) {
   const theme = useTheme();
+  if (useContext(IsCovered)) return null;
   return (
     <Modal transparent visible onRequestClose={onCancel} aria-label={title}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.scrim }]}>

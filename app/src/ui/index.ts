@@ -1,3 +1,4 @@
+export * from './android-back';
 export * from './BandLabel';
 export * from './Button';
 export * from './Chip';

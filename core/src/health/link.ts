@@ -8,13 +8,15 @@ export const HEALTH_LINK_SCHEMA = v.object({
   kinds: v.array(v.picklist(HEALTH_KINDS)),
   /** The day of the last read in which nothing failed. */
   lastRead: v.nullable(v.string()),
+  /** Whether any part of the latest read failed. */
+  failed: v.boolean(),
   /** Whether the account's `healthLinked` has been told of this state. */
   announced: v.boolean(),
 });
 export type HealthLink = v.InferOutput<typeof HEALTH_LINK_SCHEMA>;
 
 export function newLink(state: HealthLink['state'], kinds: HealthKind[] = []): HealthLink {
-  return { state, kinds, lastRead: null, announced: false };
+  return { state, kinds, lastRead: null, failed: false, announced: false };
 }
 
 /** The link after the store has said what may be read. Any one kind is a link. */

@@ -55,6 +55,7 @@ export class SyncLoop {
   private failures = 0;
   private received = 0;
   private refused: readonly Refusal[] = [];
+  private readonly awaitingRun: (() => void)[] = [];
 
   constructor(
     private readonly replica: Replica,
@@ -98,13 +99,23 @@ export class SyncLoop {
     this.wake();
   };
 
+  /** Resolves once a run that began after this call has brought the device up to date. */
+  nextRun(): Promise<void> {
+    return new Promise((resolve) => {
+      this.awaitingRun.push(resolve);
+      this.wake();
+    });
+  }
+
   private async run(): Promise<void> {
     this.cancelTimer?.();
     this.running = true;
     this.askedAgain = false;
     let wait = POLL_MS;
+    const awaiting = this.awaitingRun.length;
     try {
       await this.host.lock(() => this.synchroniser.run());
+      for (const resolve of this.awaitingRun.splice(0, awaiting)) resolve();
       this.failures = 0;
       this.askedAgain ||= this.hasWaiting();
     } catch (error) {

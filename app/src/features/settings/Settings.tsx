@@ -5,12 +5,14 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useJournal } from '../../data/journal';
 import { useSession } from '../../data/session';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, NotMedicalNotice, Row, Screen, Section, SYNC_GLYPHS } from '../../ui';
+import { AppLockRow, HealthRow, RemindersRow } from './PhoneRows';
 
 export function Settings() {
   const { navigate } = useNavigation();
@@ -23,6 +25,7 @@ export function Settings() {
         left={
           <>
             <Section title="Your day" rows>
+              <RemindersRow />
               <Row
                 icon={Clock}
                 title="Day start"
@@ -30,6 +33,7 @@ export function Settings() {
                 value={settings.dayStart}
                 onPress={() => navigate('DayStart')}
               />
+              <HealthRow />
             </Section>
 
             <Section title="Help" rows>
@@ -40,6 +44,7 @@ export function Settings() {
                 onPress={() => navigate('Support')}
               />
               <Row icon={BookOpen} title="How the score works" onPress={() => navigate('Method')} />
+              <Row icon={ShieldCheck} title="Privacy" onPress={() => navigate('Privacy')} />
               <NotMedicalNotice />
             </Section>
           </>
@@ -74,6 +79,7 @@ export function Settings() {
             </Section>
 
             <Section title="Your account" rows>
+              <AppLockRow />
               <Row
                 icon={UserRound}
                 title="Password and sign-out"

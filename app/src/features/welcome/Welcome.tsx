@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 import { useAuth, useSession } from '../../data/session';
 import { Columns, Note, NotMedicalNotice, Row, Screen, Section, useWide, Wordmark } from '../../ui';
@@ -8,6 +10,7 @@ import { ServerAddress } from './ServerAddress';
 import { SignInForm } from './SignInForm';
 
 export function Welcome() {
+  const { navigate } = useNavigation();
   const session = useSession();
   const { canSetServerAddress } = useAuth();
   const wide = useWide();
@@ -36,6 +39,7 @@ export function Welcome() {
           title="Yours alone"
           detail="No adverts or tracking. An employer sees team trends, never you."
         />
+        <Row icon={ShieldCheck} title="Privacy" onPress={() => navigate('Privacy')} />
       </Section>
       {wide && <NotMedicalNotice />}
     </View>

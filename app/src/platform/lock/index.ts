@@ -12,6 +12,8 @@ import {
 import SecureWindow from './NativeSecureWindowAndroid';
 import type { DeviceLock } from './types';
 
+export type * from './types';
+
 const GUARDED = {
   service: 'app-lock',
   accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,

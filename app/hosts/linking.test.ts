@@ -1,0 +1,41 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { basename } from 'node:path';
+import {
+  DEPENDENCIES,
+  filesIn,
+  inApp,
+  inPackage,
+  read,
+  reactNative,
+  run,
+  scratchFolder,
+} from './testing/project';
+
+jest.setTimeout(180_000);
+const scratch = scratchFolder();
+
+test('every native module is autolinked on each platform that it has code for', async () => {
+  const { dependencies, project } = JSON.parse(await reactNative('config'));
+  const linked = (platform) =>
+    Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]);
+  const holding = (test) => DEPENDENCIES.filter((name) => name !== 'react-native' && test(name));
+
+  const android = holding((name) => existsSync(inPackage(name, 'android/build.gradle')));
+  const ios = holding((name) => readdirSync(inPackage(name)).some((file) => file.endsWith('.podspec')));
+  expect(android).toContain('react-native-health-connect');
+  expect(ios).toContain('@kingstinct/react-native-healthkit');
+  expect(linked('android').sort()).toEqual(android.sort());
+  expect(linked('ios').sort()).toEqual(ios.sort());
+  expect(project.android).toMatchObject({ packageName: 'app.burnouttracker', mainActivity: '.MainActivity' });
+  expect(project.ios.xcodeProject.name).toMatch(/^BurnoutTracker\./);
+});
+
+test('codegen runs for both platforms, and makes the class that our own module extends', async () => {
+  const script = inPackage('react-native', 'scripts/generate-codegen-artifacts.js');
+  await run(process.execPath, script, '--path', inApp(), '--targetPlatform', 'all', '--outputPath', scratch);
+  const made = (name) => read(filesIn(scratch).find((file) => basename(file) === name));
+
+  expect(made('NativeSecureWindowAndroidSpec.java')).toContain('abstract void setSecure(boolean secure)');
+  expect(made('NativeKeychainManagerSpec.java')).toContain('isPasscodeAuthAvailable');
+  expect(made('RCTThirdPartyComponentsProvider.mm')).toContain('RNSScreenStack');
+});

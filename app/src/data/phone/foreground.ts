@@ -1,0 +1,33 @@
+import { Observable } from '@burnout/core/sync';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useObservable } from '../context';
+
+/** Rises with each return to the foreground, for effects that must then run again. */
+export function useReturns(): number {
+  const [returns, setReturns] = useState(0);
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state === 'active') setReturns((count) => count + 1);
+    });
+    return () => changes.remove();
+  }, []);
+  return returns;
+}
+
+/**
+ * Something that only the system knows, and that the person can change in its settings, so it is asked
+ * again at each return to the app. Everything that uses the hook shares one answer.
+ */
+export function systemAnswer<T>(ask: () => Promise<T>, otherwise: T) {
+  const latest = new Observable<{ answer?: T }>({});
+  const askAgain = async () => latest.set({ answer: await ask().catch(() => otherwise) });
+
+  /** Undefined until the system has answered. */
+  function useAnswer(): T | undefined {
+    const returns = useReturns();
+    useEffect(() => void askAgain(), [returns]);
+    return useObservable(latest).answer;
+  }
+  return { useAnswer, askAgain, current: () => latest.get().answer };
+}

@@ -1,0 +1,97 @@
+import { between, type LocalDate } from '@burnout/core/calendar';
+import {
+  accountHealthLinked,
+  checkedLink,
+  datesToRead,
+  healthChanges,
+  healthRemovals,
+  summarise,
+  type HealthLink,
+} from '@burnout/core/health';
+import { useEffect, useEffectEvent } from 'react';
+import { useNow } from '../../data/clock';
+import { useJournal, useJournalStore } from '../../data/journal';
+import { useReturns } from '../../data/phone/foreground';
+import { useHealthLink } from '../../data/phone/health';
+import { useSettingsStore } from '../../data/settings';
+import { useSyncStatus } from '../../data/sync';
+import { healthStore, type HealthStore } from '../../platform/health';
+import { readStore } from './read-store';
+
+/** Checks permission and reads the health store at launch, at each return to the app and on each new day. */
+export function HealthReader() {
+  const link = useHealthLink();
+  const journal = useJournal();
+  const store = useJournalStore();
+  const today = useNow().localDate;
+  const returns = useReturns();
+  const { pulledOnce } = useSyncStatus();
+  const state = link.value?.state;
+  useAccountLink();
+
+  const latest = useEffectEvent(() => ({ link, journal }));
+  const refresh = useEffectEvent(async (health: HealthStore, day: LocalDate, isWanted: () => boolean) => {
+    const note = (part: Partial<HealthLink>) => {
+      const { value, set } = latest().link;
+      return isWanted() && value ? set({ ...value, ...part }) : undefined;
+    };
+    try {
+      // A store that is away, as during its own update, has revoked nothing.
+      if ((await health.availability()) !== 'available') return await note({ failed: true });
+      const allowed = await health.allowedKinds();
+      const before = latest().link.value;
+      if (!before || !isWanted()) return;
+      const checked = checkedLink(before, allowed);
+      if (checked.state !== 'linked') {
+        if (before.state === 'linked')
+          await store.save(healthRemovals(between(latest().journal.days, day, day)));
+        return await note(checked);
+      }
+      const dates = datesToRead(day, checked.lastRead);
+      const { readings, failed } = await readStore(health, checked.kinds, dates);
+      if (!isWanted()) return;
+      const { days, settings } = latest().journal;
+      await store.save(healthChanges(summarise(readings, dates, settings.dayStart), days));
+      await note({ ...checked, failed, lastRead: failed ? checked.lastRead : day });
+    } catch {
+      await note({ failed: true });
+    }
+  });
+
+  useEffect(() => {
+    // Summaries are merged with those that the account already has, so the first pull comes first.
+    if (!healthStore || !pulledOnce || !state || state === 'unlinked') return;
+    let wanted = true;
+    refresh(healthStore, today, () => wanted).catch(() => undefined);
+    return () => {
+      wanted = false;
+    };
+  }, [state, pulledOnce, today, returns]);
+  return null;
+}
+
+/** Tells the account's `healthLinked` of this phone's link. A browser has none, and so never changes it. */
+function useAccountLink() {
+  const link = useHealthLink();
+  const settings = useSettingsStore();
+  const { healthLinked } = useJournal().settings;
+  const isDue =
+    accountHealthLinked(link.value, healthLinked) !== healthLinked || link.value?.announced === false;
+
+  const announce = useEffectEvent(async (current: boolean) => {
+    const wanted = accountHealthLinked(link.value, current);
+    if (wanted !== current) await settings.change({ healthLinked: wanted });
+    await markAnnounced(link.value?.state);
+  });
+  const markAnnounced = useEffectEvent((state?: HealthLink['state']) =>
+    link.value && link.value.state === state ? link.set({ ...link.value, announced: true }) : undefined,
+  );
+  useEffect(() => {
+    // After a failure it is still due, and the next launch tries again.
+    if (isDue)
+      settings
+        .pulled()
+        .then((pulled) => announce(pulled.healthLinked))
+        .catch(() => undefined);
+  }, [isDue, link.value?.state, settings]);
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ComponentType } from 'react';
+import { useSettingsStore } from '../../data/settings';
+import { Progress, Screen, trySaving, useAndroidBack } from '../../ui';
+
+export interface OnboardingStep {
+  title: string;
+  /** Draws its own buttons, and calls `onDone` when it is finished or skipped. */
+  Step: ComponentType<{ onDone: () => void }>;
+}
+
+export function Onboarding({ steps }: { steps: OnboardingStep[] }) {
+  const settings = useSettingsStore();
+  const [position, setPosition] = useState(0);
+  const index = Math.min(position, steps.length - 1);
+  const { title, Step } = steps[index]!;
+
+  const back = () => setPosition(index - 1);
+  const next = () => {
+    if (index < steps.length - 1) setPosition(index + 1);
+    else void trySaving(settings.change({ onboarded: true }));
+  };
+  useAndroidBack(useIsFocused() && index > 0, back);
+
+  const place = `Step ${index + 1} of ${steps.length}`;
+  return (
+    <Screen key={title} title={title} subtitle={place} onBack={index > 0 ? back : undefined}>
+      <Progress label={place} share={(index + 1) / steps.length} />
+      <Step onDone={next} />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { hasCheckIn } from '@burnout/core/journal';
+import { useJournal } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
+
+/** Whether an account is new is known only from the server, since it may have been set up on another device. */
+export function useOnboardingStage(): 'unknown' | 'due' | 'past' {
+  const { settings, days } = useJournal();
+  const { pulledOnce, state } = useSyncStatus();
+  if (settings.onboarded || days.some(hasCheckIn)) return 'past';
+  if (pulledOnce) return 'due';
+  // With no connection, checking in matters more than setting up.
+  return state === 'syncing' ? 'unknown' : 'past';
+}

@@ -1,0 +1,39 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { allowReminders, useNotificationPermission } from '../../data/phone/reminders';
+import { notifications } from '../../platform/notifications';
+import { Button, Note } from '../../ui';
+
+/** Whatever stands between the chosen times and a reminder that rings on time. */
+export function PermissionNote({ anySaved }: { anySaved: boolean }) {
+  const permission = useNotificationPermission();
+  if (!notifications) {
+    return (
+      <Note
+        icon={Smartphone}
+        text="Reminders ring on your phone, in the app. A browser keeps the times but doesn’t ring."
+      />
+    );
+  }
+  if (permission?.status === 'denied') {
+    return (
+      <Note icon={BellOff} text="Notifications are off for this app, so reminders can’t ring.">
+        <Button kind="quiet" label="Turn on in system settings" onPress={notifications.openSettings} />
+      </Note>
+    );
+  }
+  if (!anySaved || !permission) return null;
+  if (permission.status === 'unasked') {
+    return (
+      <Note icon={BellOff} text="These times are saved, but this phone needs your permission to ring.">
+        <Button kind="quiet" label="Allow notifications" onPress={allowReminders} />
+      </Note>
+    );
+  }
+  if (permission.onTime) return null;
+  return (
+    <Note text="Android may hold a reminder back for an hour or more, unless you allow “Alarms & reminders”.">
+      <Button kind="quiet" label="Let reminders ring on time" onPress={notifications.openAlarmSettings} />
+    </Note>
+  );
+}

@@ -1,0 +1,62 @@
+import { windowOf, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
+import { reminderTimeProblem, suggestedReminderTime } from '@burnout/core/reminders';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useJournal } from '../../data/journal';
+import { useNotificationPermission } from '../../data/phone/reminders';
+import { Stack, SwitchRow } from '../../ui';
+import { ReminderTime } from './ReminderTime';
+
+const NAMES = { morning: 'Morning', evening: 'Evening' };
+
+interface Props {
+  kind: CheckInKind;
+  /** Null is off. */
+  time: ClockTime | null;
+  /** Hears only of times that can ring. */
+  onChange: (time: ClockTime | null) => void;
+  /** Hears that what was entered could not be taken. */
+  onRefuse?: () => void;
+}
+
+export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
+  const { dayStart } = useJournal().settings;
+  const denied = useNotificationPermission()?.status === 'denied';
+  const [refused, setRefused] = useState<ClockTime | null>(null);
+  // Switching off and on again brings back the time that was chosen.
+  const [kept, setKept] = useState<ClockTime | null>(null);
+  const problemWith = (at: ClockTime | null) => at && reminderTimeProblem(kind, at, dayStart);
+
+  const choose = (chosen: ClockTime | null) => {
+    setRefused(problemWith(chosen) ? chosen : null);
+    if (chosen && !problemWith(chosen)) onChange(chosen);
+    else onRefuse?.();
+  };
+  const toggle = (on: boolean) => {
+    setRefused(null);
+    setKept(problemWith(time) ? null : time);
+    onChange(on ? (kept ?? suggestedReminderTime(kind, dayStart)) : null);
+  };
+
+  const { opens, closes } = windowOf(kind, dayStart);
+  const on = time !== null && !denied;
+  return (
+    <Stack gap={Platform.OS === 'web' ? 'm' : 'xs'}>
+      <SwitchRow
+        title={`${NAMES[kind]} reminder`}
+        detail={`Any time from ${opens} to ${closes}`}
+        checked={on}
+        disabled={denied}
+        onChange={toggle}
+      />
+      {on && (
+        <ReminderTime
+          label={`${NAMES[kind]} time`}
+          value={time}
+          error={problemWith(refused ?? time)}
+          onChange={choose}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useAppLock } from '../../data/phone/app-lock';
+import { useHealthStatus } from '../../data/phone/health';
+import { useReminderSummary } from '../../data/phone/reminders';
+import { deviceLock } from '../../platform/lock';
+import { Row } from '../../ui';
+
+export function RemindersRow() {
+  const { navigate } = useNavigation();
+  return (
+    <Row icon={Bell} title="Reminders" value={useReminderSummary()} onPress={() => navigate('Reminders')} />
+  );
+}
+
+export function HealthRow() {
+  const { navigate } = useNavigation();
+  const status = useHealthStatus();
+  return (
+    status && <Row icon={HeartPulse} title="Health link" value={status} onPress={() => navigate('Health')} />
+  );
+}
+
+export function AppLockRow() {
+  const { navigate } = useNavigation();
+  const value = useAppLock().value ? 'On' : 'Off';
+  return (
+    deviceLock && (
+      <Row icon={LockKeyhole} title="App lock" value={value} onPress={() => navigate('AppLock')} />
+    )
+  );
+}

@@ -1,0 +1,19 @@
+import { useHealthAvailability } from '../data/phone/health';
+import { HealthStep } from '../features/health/HealthStep';
+import { Onboarding } from '../features/onboarding/Onboarding';
+import { RemindersStep } from '../features/reminders/RemindersStep';
+import { Loading } from '../ui';
+
+/** Onboarding, with the steps that this device can offer. */
+export function FirstSteps() {
+  const health = useHealthAvailability();
+  if (!health) return <Loading />;
+  return (
+    <Onboarding
+      steps={[
+        { title: 'Set your reminders', Step: RemindersStep },
+        ...(health === 'absent' ? [] : [{ title: 'Add sleep and movement', Step: HealthStep }]),
+      ]}
+    />
+  );
+}

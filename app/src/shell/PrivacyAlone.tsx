@@ -1,0 +1,15 @@
+import { BackHandler } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PrivacyPage } from '../features/privacy/Privacy';
+import { useAndroidBack } from '../ui';
+
+/** What Health Connect's "privacy policy" link opens, in an activity of its own. */
+export function PrivacyAlone() {
+  // The app's own screens share this runtime, and would otherwise take the press.
+  useAndroidBack(true, BackHandler.exitApp);
+  return (
+    <SafeAreaProvider>
+      <PrivacyPage onBack={BackHandler.exitApp} />
+    </SafeAreaProvider>
+  );
+}

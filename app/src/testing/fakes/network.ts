@@ -1,0 +1,46 @@
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { ownAddress } from '../../../../e2e/support/api';
+
+export const SERVER = process.env.PHONE_TEST_SERVER;
+
+/** The phone's connection. It reaches the test server and nothing else. */
+export const network = {
+  online: true,
+  /** Addresses other than the server's that the app asked for. A test fails unless this ends empty. */
+  strayRequests: [],
+  address: ownAddress(),
+  reset() {
+    Object.assign(this, { online: true, strayRequests: [], address: ownAddress() });
+  },
+  setOnline(online) {
+    this.online = online;
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state());
+  },
+};
+
+function state() {
+  const { online } = network;
+  // Only Android says whether the internet is reachable. On iOS the library would ask a third party.
+  const reachable = Platform.OS === 'android' && { isInternetReachable: online };
+  return { type: online ? 'wifi' : 'none', isConnected: online, details: online ? {} : null, ...reachable };
+}
+
+export const RNCNetInfo = {
+  getCurrentState: async () => state(),
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+};
+
+const realFetch = globalThis.fetch;
+
+export async function phoneFetch(input, init) {
+  const request = new Request(input, init);
+  // The tests' own client names an address of its own, and is not on the phone's connection.
+  const isArranging = request.headers.has('x-forwarded-for');
+  const isStray = !request.url.startsWith(`${SERVER}/`);
+  if (isStray) network.strayRequests.push(request.url);
+  if (isStray || !(isArranging || network.online)) throw new TypeError('Network request failed');
+  if (!isArranging) request.headers.set('x-forwarded-for', network.address['x-forwarded-for']);
+  return realFetch(request);
+}

@@ -1,0 +1,52 @@
+import { configure } from '@testing-library/react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
+import { fileModules } from '../fakes/files';
+import { HealthConnect } from '../fakes/health-connect';
+import { healthData } from '../fakes/health-data';
+import { keychain, RNKeychainManager } from '../fakes/keychain';
+import { network, phoneFetch, RNCNetInfo } from '../fakes/network';
+import { notificationCentre, NotifeeApiModule } from '../fakes/notify-kit';
+import { RNAsyncStorage, storage } from '../fakes/storage';
+import { system, systemModules } from '../fakes/system';
+
+// Libraries find these where they would find the real native modules, so their own JavaScript runs.
+Object.assign(NativeModules, systemModules[Platform.OS], Platform.OS === 'android' && { HealthConnect }, {
+  ...fileModules,
+  NotifeeApiModule,
+  RNAsyncStorage,
+  RNCNetInfo,
+  RNKeychainManager,
+});
+jest.mock('@kingstinct/react-native-healthkit', () => require('../fakes/health-kit'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../../server.json', () => ({ development: process.env.PHONE_TEST_SERVER }));
+globalThis.fetch = phoneFetch;
+
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Only the date is faked, and it runs on: real timers keep real requests working. */
+const REAL = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+].concat(['Immediate', 'Interval', 'Timeout'].flatMap((timer) => [`set${timer}`, `clear${timer}`]));
+
+beforeEach(() => {
+  for (const fake of [healthData, keychain, network, notificationCentre, storage, system]) fake.reset();
+  Linking.openURL.mockReset().mockResolvedValue(true);
+  Linking.openSettings.mockReset().mockResolvedValue();
+  globalThis.setProcessZone('UTC');
+  jest.useFakeTimers({ now: new Date('2026-03-04T09:00Z'), advanceTimers: true, doNotFake: REAL });
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  expect(network.strayRequests).toEqual([]);
+});

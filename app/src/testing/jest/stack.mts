@@ -1,0 +1,6 @@
+import { Stack } from '../../../../e2e/support/stack';
+
+const stack = await Stack.start({ BURNOUT_TRUSTED_PROXIES: '127.0.0.1' });
+// The channel also closes when Jest is killed, so nothing is left running.
+process.once('disconnect', () => stack.close().then(() => process.exit()));
+process.send(stack.url);
