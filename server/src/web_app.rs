@@ -7,7 +7,11 @@ use actix_web::{
     Error,
     body::MessageBody,
     dev::{ServiceRequest, ServiceResponse},
-    http::header::{self, HeaderName, HeaderValue},
+    guard,
+    http::{
+        Method,
+        header::{self, HeaderName, HeaderValue},
+    },
     middleware::{Next, from_fn},
     web,
 };
@@ -20,7 +24,8 @@ const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self'; st
     img-src 'self' data: blob:; font-src 'self' data:; connect-src 'self'; worker-src 'self'; \
     manifest-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
 
-const PAGE_HEADERS: [(HeaderName, &str); 4] = [
+const PAGE_HEADERS: [(HeaderName, &str); 5] = [
+    (header::VARY, "accept-encoding"),
     (header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY),
     (header::REFERRER_POLICY, "no-referrer"),
     (header::CROSS_ORIGIN_OPENER_POLICY, "same-origin"),
@@ -40,7 +45,7 @@ pub fn routes(config: &mut web::ServiceConfig, dir: Option<&Path>) {
         let page = NamedFile::open(&index).map(NamedFile::disable_content_disposition);
         async { page.map_err(|_| ApiError::not_found()) }
     };
-    let reads = actix_web::guard::Any(actix_web::guard::Get()).or(actix_web::guard::Head());
+    let reads = guard::fn_guard(|context| matches!(context.head().method, Method::GET | Method::HEAD));
     config.service(
         web::scope("")
             .guard(reads)
