@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { Api, ownAddress, type Account } from './api';
 import { watchForFaults } from './faults';
+import { Mailbox } from './mail';
 import { sqlOn, type Sql } from './sql';
 import { Stack } from './stack';
 
@@ -16,6 +17,8 @@ interface Fixtures {
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
   /** Starts a server and Postgres for this test alone, to kill, restore or configure. */
   startStack: (env?: Record<string, string>) => Promise<Stack>;
+  /** A real SMTP server. `startStack(mailbox.env)` sends its mail there. */
+  mailbox: Mailbox;
   /** The test fails unless this ends empty. One that provokes a fault on purpose takes it out. */
   faults: string[];
 }
@@ -50,6 +53,12 @@ export const test = base.extend<Fixtures>({
       return page;
     });
     for (const page of pages) await page.context().close();
+  },
+
+  mailbox: async ({}, use) => {
+    const mailbox = await Mailbox.start();
+    await use(mailbox);
+    await mailbox.close();
   },
 
   startStack: async ({}, use) => {
