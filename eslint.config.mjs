@@ -30,6 +30,7 @@ const deviceModules = {
     '@dr.pogodin/*',
     '@kingstinct/*',
     '@react-native-async-storage/*',
+    '@react-native-clipboard/*',
     '@react-native-community/*',
     '@react-native-documents/*',
     'react-native-get-random-values',

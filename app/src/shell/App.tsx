@@ -6,6 +6,7 @@ import { DataProvider } from '../data/DataProvider';
 import { useAuth, useSession } from '../data/session';
 import { NoReminders } from '../features/reminders/background';
 import { Loading, Toasts, useTheme } from '../ui';
+import { DemoBanner } from './DemoBanner';
 import { ErrorBoundary, Failure } from './ErrorBoundary';
 import { Navigator } from './Navigator';
 import { SIGNED_OUT_SCREENS } from './screens';
@@ -20,6 +21,7 @@ export function App() {
       <View style={{ flex: 1, backgroundColor: useTheme().paper }}>
         <ErrorBoundary>
           <DataProvider>
+            <DemoBanner />
             <BySession wasSignedIn={wasSignedIn} />
           </DataProvider>
         </ErrorBoundary>

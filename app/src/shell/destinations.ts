@@ -2,6 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Sun from 'lucide-react-native/icons/sun';
+import Users from 'lucide-react-native/icons/users';
 import { TAG_GLYPHS, type Glyph } from '../ui';
 import type { RouteName } from './routes';
 
@@ -20,6 +21,7 @@ export const DESTINATIONS: Destination[] = [
   { name: 'Trend', label: 'Trend', icon: ChartLine },
   { name: 'Tags', label: 'Boosters & Drainers', shortLabel: 'Boosters', icon: TAG_GLYPHS.booster },
   { name: 'Insights', label: 'Insights', icon: Lightbulb },
+  { name: 'Team', label: 'Team', icon: Users, adminOnly: true },
   { name: 'Settings', label: 'Settings', icon: Settings },
 ];
 

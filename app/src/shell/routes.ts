@@ -25,6 +25,10 @@ export type Routes = {
   Support: undefined;
   Method: undefined;
 
+  Team: undefined;
+  Organisation: undefined;
+  EmployerView: undefined;
+
   Settings: undefined;
   DayStart: undefined;
   Reminders: undefined;
@@ -62,6 +66,10 @@ export const PATHS: Record<RouteName, string> = {
   Insights: 'insights',
   Support: 'support',
   Method: 'method',
+
+  Team: 'team',
+  Organisation: 'organisation',
+  EmployerView: 'what-my-employer-sees',
 
   Settings: 'settings',
   DayStart: 'settings/day-start',

@@ -36,6 +36,10 @@ export const SIGNED_IN_SCREENS: Screens = {
   Insights: deferred(async () => (await import('../features/insights/Insights')).Insights),
   Method: deferred(async () => (await import('../features/method/Method')).Method),
 
+  Team: deferred(async () => (await import('../features/team/Team')).Team),
+  Organisation: deferred(async () => (await import('../features/organisation/Organisation')).Organisation),
+  EmployerView: deferred(async () => (await import('../features/organisation/EmployerView')).EmployerView),
+
   Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
   DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),
   Reminders: deferred(async () => (await import('../features/reminders/Reminders')).Reminders),

@@ -44,7 +44,7 @@ These files are not encrypted, so keep them somewhere private.
 const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 /** Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark. */
-function csvOf(fields: string[], rows: object[]): string {
+export function csvOf(fields: string[], rows: object[]): string {
   const data = rows.map((row) => fields.map((field) => row[field as keyof typeof row]));
   const quotes = (value: unknown) => typeof value === 'string' && /[;\t]/.test(value);
   return `\ufeff${Papa.unparse([fields, ...data], { escapeFormulae: FORMULA, quotes })}\r\n`;

@@ -19,3 +19,4 @@ export { RESTORED_TABLES, type RestoredTable } from './tables';
 export * from './summary/comparison';
 export * from './summary/page';
 export * from './summary/summary';
+export * from './team-weeks';

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { ApiError } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useSession } from '../../data/session';
-import { Button, Field, Problem, Screen, Stack, Text } from '../../ui';
+import { useAdminWarning } from '../../data/team';
+import { Button, Field, Note, Problem, Screen, Stack, Text } from '../../ui';
 
 const WORD = 'DELETE';
 
@@ -12,6 +13,7 @@ export function DeleteAccount() {
   const navigation = useNavigation();
   const auth = useAuth();
   const session = useSession();
+  const warning = useAdminWarning();
   const [typed, setTyped] = useState('');
   const deletion = useServerAction(async () => {
     if (typed.trim() !== WORD)
@@ -30,6 +32,7 @@ export function DeleteAccount() {
         <Text variant="strong">It cannot be undone.</Text>
         <Button kind="quiet" label="Export a copy first" onPress={() => navigation.navigate('Export')} />
       </Stack>
+      {warning && <Note {...warning} />}
       <Field
         label={`Type ${WORD} to confirm`}
         value={typed}

@@ -8,8 +8,9 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import { useJournal } from '../../data/journal';
-import { useSession } from '../../data/session';
+import { useAccount, useSession } from '../../data/session';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, NotMedicalNotice, Row, Screen, Section, SYNC_GLYPHS } from '../../ui';
 import { AppLockRow, HealthRow, RemindersRow } from './PhoneRows';
@@ -18,6 +19,7 @@ export function Settings() {
   const { navigate } = useNavigation();
   const { settings } = useJournal();
   const session = useSession();
+  const account = useAccount().data;
   const sync = useSyncWords();
   return (
     <Screen full title="Settings">
@@ -80,6 +82,12 @@ export function Settings() {
 
             <Section title="Your account" rows>
               <AppLockRow />
+              <Row
+                icon={Users}
+                title="Organisation"
+                detail={account && (account.org?.name ?? 'Join with a code, or create one')}
+                onPress={() => navigate('Organisation')}
+              />
               <Row
                 icon={UserRound}
                 title="Password and sign-out"

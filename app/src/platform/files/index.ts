@@ -46,6 +46,8 @@ export const files: Files = {
       await unlink(loose);
     }),
 
+  saveCsv: ({ name, text }) => shareFile(name, 'text/csv', (path) => writeFile(path, text, 'utf8')),
+
   async printPage(name, html) {
     await shareFile(`${name}.pdf`, 'application/pdf', async (path) => {
       const { filePath } = await generatePDF({ html, fileName: name, ...PAPER });

@@ -16,6 +16,13 @@ function chooseFile(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
+function download(name: string, content: BlobPart, type: string): true {
+  const href = URL.createObjectURL(new Blob([content], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+  return true;
+}
+
 export const files: Files = {
   hands: 'browser',
 
@@ -26,13 +33,10 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  async saveZip(name, contents) {
-    const zip = new Blob([zipOf(contents) as Uint8Array<ArrayBuffer>], { type: 'application/zip' });
-    const href = URL.createObjectURL(zip);
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-    return true;
-  },
+  saveZip: async (name, contents) =>
+    download(name, zipOf(contents) as Uint8Array<ArrayBuffer>, 'application/zip'),
+
+  saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),
 
   async printPage(_name, html) {
     document.getElementById(FRAME_ID)?.remove();

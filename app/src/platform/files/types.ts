@@ -12,6 +12,8 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
   /** Resolves to false if the person backs out. The app keeps no copy. */
   saveZip(name: string, contents: readonly ExportFile[]): Promise<boolean>;
+  /** The same, for one CSV file. */
+  saveCsv(file: ExportFile): Promise<boolean>;
   /** Prints a self-contained page, or shares it as a PDF. `name` has no extension. */
   printPage(name: string, html: string): Promise<void>;
 }

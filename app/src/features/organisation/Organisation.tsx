@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Eye from 'lucide-react-native/icons/eye';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useAccount } from '../../data/session';
+import { Button, Empty, Loading, Row, Screen, Section, Stack, Text } from '../../ui';
+import { Contribution } from './Contribution';
+import { CreateForm } from './CreateForm';
+import { CodeForm, Consent, type Offer } from './JoinForm';
+import { Leave } from './Leave';
+
+const TITLE = 'Organisation';
+
+export function Organisation() {
+  const { navigate } = useNavigation();
+  const { data: account, error, isFetching, refetch } = useAccount();
+  const [offer, setOffer] = useState<Offer | null>(null);
+  const close = () => setOffer(null);
+
+  if (offer) {
+    return (
+      <Screen key="consent" title={TITLE} onBack={close}>
+        <Consent offer={offer} onJoined={close} onCancel={close} />
+      </Screen>
+    );
+  }
+  if (!account) {
+    return (
+      <Screen title={TITLE}>
+        {error ? (
+          <Empty icon={CloudOff} title="This needs the server" text={error.message}>
+            <Button label="Try again" busy={isFetching} onPress={() => refetch()} />
+          </Empty>
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  if (account.org)
+    return <Current name={account.org.name} admin={account.role === 'admin'} onOffer={setOffer} />;
+  return (
+    <Screen title={TITLE} subtitle="You are not in one. The app works just the same without.">
+      <Section title="Join your team">
+        <CodeForm onFound={setOffer} />
+        <Button kind="quiet" label="What would my employer see?" onPress={() => navigate('EmployerView')} />
+      </Section>
+      <CreateForm onCreated={() => navigate('Team')} />
+    </Screen>
+  );
+}
+
+function Current({
+  name,
+  admin,
+  onOffer,
+}: {
+  name: string;
+  admin: boolean;
+  onOffer: (offer: Offer) => void;
+}) {
+  const { navigate } = useNavigation();
+  const [hasCode, setHasCode] = useState(false);
+  return (
+    <Screen title={TITLE}>
+      <Stack gap="s">
+        <Text variant="heading">{`You are ${admin ? 'an admin' : 'a member'} of ${name}`}</Text>
+        <Contribution />
+      </Stack>
+      <Section title="Your team" rows>
+        <Row
+          icon={Eye}
+          title="What my employer sees"
+          detail="With the team's real figures"
+          onPress={() => navigate('EmployerView')}
+        />
+        {admin ? (
+          <Row
+            icon={Users}
+            title="Team dashboard"
+            detail="Trends and invite code"
+            onPress={() => navigate('Team')}
+          />
+        ) : (
+          !hasCode && <Row icon={KeyRound} title="I have an admin code" onPress={() => setHasCode(true)} />
+        )}
+      </Section>
+      {hasCode && (
+        <CodeForm label="Admin code" hint="A one-time code from one of your admins." onFound={onOffer} />
+      )}
+      <Leave name={name} />
+    </Screen>
+  );
+}

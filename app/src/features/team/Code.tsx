@@ -1,0 +1,54 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share-2';
+import { StyleSheet } from 'react-native';
+import { useAuth } from '../../data/session';
+import { sharing } from '../../platform/sharing';
+import { Button, Inline, Stack, Text, toast } from '../../ui';
+
+interface Props {
+  code: string;
+  /** What it is called: `invite code`. */
+  name: string;
+  /** The first sentence of the message that goes with it. */
+  invitation: string;
+  main?: boolean;
+}
+
+const copy = (text: string, done: string) =>
+  sharing.copy(text).then(
+    () => toast(done),
+    () => toast("Couldn't copy. Select the code and copy it yourself."),
+  );
+
+/** A code to read out, copy or send with its instructions. */
+export function Code({ code, name, invitation, main }: Props) {
+  const { serverAddress } = useAuth();
+  const message =
+    `${invitation} Sign in to Burnout Score Tracker at ${serverAddress}, ` +
+    `open Settings, then Organisation, and enter the code ${code}`;
+  const copyMessage = () => copy(message, 'Invitation copied. Paste it into a message.');
+  return (
+    <Stack>
+      <Text selectable variant="title" style={styles.code}>
+        {code}
+      </Text>
+      <Inline wrap>
+        <Button
+          kind={main ? 'main' : 'plain'}
+          icon={Share}
+          label="Share"
+          spoken={`Share the ${name}`}
+          onPress={() => sharing.share?.(message).catch(copyMessage) ?? copyMessage()}
+        />
+        <Button
+          icon={Copy}
+          label="Copy"
+          spoken={`Copy the ${name}`}
+          onPress={() => copy(code, 'Code copied')}
+        />
+      </Inline>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 2 } });

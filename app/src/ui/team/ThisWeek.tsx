@@ -1,0 +1,65 @@
+import { shortDate, addDays } from '@burnout/core/calendar';
+import { counted } from '@burnout/core/journal';
+import { bandOf, CHECK_INS_FOR_A_SCORE } from '@burnout/core/scoring';
+import { CONTRIBUTORS_FOR_A_MEDIAN, type TeamFigures } from '@burnout/core/teams';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BandLabel, Inline, Note, Section, space, Text } from '..';
+
+function Figure({ name, value, children }: { name: string; value: number; children?: ReactNode }) {
+  return (
+    <View role="group" aria-label={name} style={styles.figure}>
+      <Inline wrap gap="m">
+        <Text variant="figure">{value}</Text>
+        {children}
+      </Inline>
+      <Text variant="small" tone="soft">
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function ThisWeek({
+  figures: { memberCount, contributorsThisWeek, weeks },
+}: {
+  figures: TeamFigures;
+}) {
+  const week = weeks[weeks.length - 1];
+  if (!week) return null;
+  const missing = CONTRIBUTORS_FOR_A_MEDIAN - contributorsThisWeek;
+  const counting = `A new member counts once they have made ${CHECK_INS_FOR_A_SCORE} check-ins.`;
+  return (
+    <Section
+      title="This week"
+      aside={`${shortDate(week.weekStart)} to ${shortDate(addDays(week.weekStart, 6))}`}
+    >
+      <View style={styles.figures}>
+        <Figure name="Members" value={memberCount} />
+        <Figure name="Contributors this week" value={contributorsThisWeek} />
+        {week.medianScore !== null && (
+          <Figure name="Median score so far" value={week.medianScore}>
+            <BandLabel band={bandOf(week.medianScore)} />
+          </Figure>
+        )}
+      </View>
+      {week.medianScore === null ? (
+        <Note
+          icon={EyeOff}
+          title="Not enough participants to display trends."
+          text={`This week's median needs ${counted(missing, 'more contributor')}, so that nobody can be picked out. ${counting}`}
+        />
+      ) : (
+        <Text variant="small" tone="soft">
+          {`The median holds still until ${week.nextMedianAt} people have contributed or the week closes, so that no one person's score shows in a change. ${counting}`}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, rowGap: space.m },
+  figure: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%' },
+});
