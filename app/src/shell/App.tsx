@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { match } from 'ts-pattern';
@@ -34,16 +34,18 @@ export function App() {
 function BySession({ wasSignedIn }: { wasSignedIn: RefObject<boolean> }) {
   const session = useSession();
   const { reload } = useAuth();
+  // The address in the browser may be where the person before was.
+  const [fromHome] = useState(wasSignedIn.current);
   useEffect(() => {
     if (session.status === 'signedIn') wasSignedIn.current = true;
   }, [session, wasSignedIn]);
 
   return match(session)
     .with({ status: 'loading' }, () => <Loading />)
-    .with({ status: 'signedIn' }, () => <SignedIn />)
+    .with({ status: 'signedIn' }, () => <SignedIn fromHome={fromHome} />)
     .with({ status: 'signedOut' }, () => (
       <>
-        <Navigator screens={SIGNED_OUT_SCREENS} home="Welcome" fromHome={wasSignedIn.current} />
+        <Navigator screens={SIGNED_OUT_SCREENS} home="Welcome" fromHome={fromHome} />
         <NoReminders />
       </>
     ))

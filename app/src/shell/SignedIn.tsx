@@ -10,7 +10,7 @@ import { navigation } from './navigation';
 import { Navigator } from './Navigator';
 import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS } from './screens';
 
-export function SignedIn() {
+export function SignedIn({ fromHome }: { fromHome: boolean }) {
   const { status, retry } = useJournalLoad();
   if (status === 'loading') return <Loading text="Opening your journal…" />;
   if (status === 'failed') {
@@ -25,20 +25,20 @@ export function SignedIn() {
   return (
     <>
       <LockGate>
-        <ByStage />
+        <ByStage fromHome={fromHome} />
       </LockGate>
       <Background />
     </>
   );
 }
 
-function ByStage() {
+function ByStage({ fromHome }: { fromHome: boolean }) {
   const stage = useOnboardingStage();
   if (stage === 'unknown') return <Loading text="Opening your journal…" />;
   if (stage === 'due') return <Navigator screens={ONBOARDING_SCREENS} home="Onboarding" />;
   return (
     <>
-      <Navigator screens={SIGNED_IN_SCREENS} home="Today" Frame={Frame} />
+      <Navigator screens={SIGNED_IN_SCREENS} home="Today" fromHome={fromHome} Frame={Frame} />
       <ReminderTaps open={(slot) => navigation.navigate('CheckIn', slot)} />
     </>
   );
