@@ -81,6 +81,6 @@ export const STEPS: Step[] = [
   { name: 'tsc', lane: 'node', run: script('typecheck') },
   { name: 'eslint', lane: 'node', run: script('lint') },
   { name: 'web-build', lane: 'node', run: ensureWebApp },
-  { name: 'jest', lane: 'node', run: jest },
+  { name: 'jest', lane: 'node', needs: [ensurePostgres], run: jest },
   { name: 'playwright', lane: 'browser', needs: [ensurePostgres, ensureChromium], run: playwright },
 ];
