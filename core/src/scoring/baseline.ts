@@ -1,4 +1,4 @@
-import { RATING_KEYS, type Day, type HealthDay, type Rating, type RatingKey } from '../journal';
+import type { Day, HealthDay, Rating, RatingKey } from '../journal';
 
 export const BASELINE_DAYS = 28;
 export const MIN_HRV_DAYS = 7;
@@ -7,28 +7,56 @@ export function ratingOn(day: Day, key: RatingKey): Rating | null {
   return day.morning?.[key] ?? day.evening?.[key] ?? null;
 }
 
+/** The order of `DayRatings`, which is also the order that breaks ties between factors. */
+export const SCORED_KEYS = ['energy', 'sleep', 'recovery', 'mood', 'day'] as const;
+
+/**
+ * A day's ratings by position, with 0 for a missing one. Ten years are scored on an interpreter at start-up,
+ * where positions and plain loops are much quicker than names and iterators.
+ */
+export type DayRatings = readonly number[];
+
+export function ratingsOf({ morning, evening }: Day): DayRatings {
+  return [
+    morning?.energy ?? 0,
+    morning?.sleep ?? 0,
+    evening?.recovery ?? 0,
+    morning?.mood ?? 0,
+    evening?.day ?? 0,
+  ];
+}
+
+interface Seen {
+  number: number;
+  ratings: DayRatings;
+  health: HealthDay | undefined;
+}
+
 /** What is usual for a person: a window over the 28 days before the one being scored. */
 export class Baseline {
-  private readonly window: { number: number; day: Day }[] = [];
-  private readonly sums = { energy: 0, mood: 0, sleep: 0, day: 0, recovery: 0 };
-  private readonly counts = { ...this.sums };
+  private readonly seen: Seen[] = [];
+  private oldest = 0;
+  private readonly sums = SCORED_KEYS.map(() => 0);
+  private readonly counts = SCORED_KEYS.map(() => 0);
   /** Kept sorted. The two methods are different statistics, so each has its own median. */
   private readonly hrv: Record<HealthDay['hrvMethod'], number[]> = { rmssd: [], sdnn: [] };
 
   /** Days are added in date order. */
-  add(number: number, day: Day): void {
-    this.window.push({ number, day });
+  add(day: Seen): void {
+    this.seen.push(day);
     this.tally(day, 1);
   }
 
   moveTo(number: number): void {
-    while (this.window[0] && this.window[0].number < number - BASELINE_DAYS) {
-      this.tally(this.window.shift()!.day, -1);
+    const { seen } = this;
+    while (this.oldest < seen.length && seen[this.oldest]!.number < number - BASELINE_DAYS) {
+      this.tally(seen[this.oldest++]!, -1);
     }
   }
 
-  meanRating(key: RatingKey): number | null {
-    return this.counts[key] ? this.sums[key] / this.counts[key] : null;
+  meanRating(position: number): number | null {
+    const count = this.counts[position];
+    return count ? this.sums[position]! / count : null;
   }
 
   medianHrv(method: HealthDay['hrvMethod']): number | null {
@@ -37,19 +65,23 @@ export class Baseline {
     return (values[(values.length - 1) >> 1]! + values[values.length >> 1]!) / 2;
   }
 
-  private tally(day: Day, sign: 1 | -1): void {
-    for (const key of RATING_KEYS) {
-      const rating = ratingOn(day, key);
-      if (rating === null) continue;
-      this.sums[key] += sign * rating;
-      this.counts[key] += sign;
+  private tally({ ratings, health }: Seen, sign: 1 | -1): void {
+    const { sums, counts } = this;
+    for (let at = 0; at < ratings.length; at++) {
+      const rating = ratings[at];
+      if (!rating) continue;
+      sums[at]! += sign * rating;
+      counts[at]! += sign;
     }
-    const hrvMs = day.health?.hrvMs;
-    if (!day.health || !hrvMs) return;
-    const values = this.hrv[day.health.hrvMethod];
-    let at = 0;
-    while (at < values.length && values[at]! < hrvMs) at++;
-    if (sign > 0) values.splice(at, 0, hrvMs);
-    else values.splice(at, 1);
+    if (!health?.hrvMs) return;
+    const { hrvMs } = health;
+    const values = this.hrv[health.hrvMethod];
+    if (sign < 0) {
+      values.splice(values.indexOf(hrvMs), 1);
+      return;
+    }
+    let at = values.length;
+    for (; at > 0 && values[at - 1]! > hrvMs; at--) values[at] = values[at - 1]!;
+    values[at] = hrvMs;
   }
 }

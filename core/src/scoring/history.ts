@@ -1,7 +1,7 @@
 import { dayNumber, indexOfDate, type LocalDate } from '../calendar';
 import { hasCheckIn, type Day, type Factor, type Score, type Trend } from '../journal';
 import { bandOf } from './bands';
-import { BASELINE_DAYS, Baseline } from './baseline';
+import { BASELINE_DAYS, Baseline, ratingsOf } from './baseline';
 import { round } from './exact';
 import { strainOf } from './strain';
 import { trendOf, weekMeans } from './trend';
@@ -51,8 +51,9 @@ export function historyOf(days: readonly Day[], previous?: History): History {
     const day = days[at]!;
     const number = dayNumber(day.localDate);
     baseline.moveTo(number);
-    if (at >= same && hasCheckIn(day)) rate(rated, day, number, baseline);
-    baseline.add(number, day);
+    const ratings = ratingsOf(day);
+    if (at >= same && hasCheckIn(day)) rate(rated, day, number, strainOf(ratings, day.health, baseline));
+    baseline.add({ number, ratings, health: day.health });
   }
   return { days, rated };
 }
@@ -67,9 +68,13 @@ function ratedUpTo(rated: readonly RatedDay[], date: LocalDate): RatedDay[] {
   return rated.slice(0, countUpTo(rated, date));
 }
 
-function rate(rated: RatedDay[], day: Day, number: number, baseline: Baseline): void {
+function rate(
+  rated: RatedDay[],
+  day: Day,
+  number: number,
+  { strain, factors }: Pick<RatedDay, 'strain' | 'factors'>,
+): void {
   const before = rated[rated.length - 1];
-  const { strain, factors } = strainOf(day, baseline);
   const average = nextAverage(before?.average, strain);
   const checkIns = (before?.checkIns ?? 0) + (day.morning ? 1 : 0) + (day.evening ? 1 : 0);
   const value = checkIns >= CHECK_INS_FOR_A_SCORE ? round(average) : null;

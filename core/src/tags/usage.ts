@@ -5,8 +5,10 @@ import { EFFECT_WINDOW_DAYS } from './limits';
 /** How many of the days each tag was logged on, by tag id. */
 export function logCounts(days: readonly Day[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const { tagIds } of days) {
-    for (const id of tagIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  // Plain loops: this walks every log of ten years, and iterators are slow on a phone's interpreter.
+  for (let day = 0; day < days.length; day++) {
+    const ids = days[day]!.tagIds;
+    for (let at = 0; at < ids.length; at++) counts.set(ids[at]!, (counts.get(ids[at]!) ?? 0) + 1);
   }
   return counts;
 }
