@@ -17,12 +17,13 @@ test('a drainer with six days on each side and ten points between them matters, 
   const row = page.getByRole('button', { name: /^Late meeting/ });
   await expect(row).toContainText('Drainer · 6 logs');
   await expect(row).toContainText('Matters +10');
-  await expect(row).toContainText('Early sign · 6 days with, 6 without');
+  await expect(row).toContainText('Early sign');
+  await expect(row).toContainText('6 days with, 6 without');
   await expectAccessible(page);
 
   await row.click();
   await expect(
-    page.getByText('averaged 10 points higher after 6 days with “Late meeting” than after 6 days without'),
+    page.getByText('averaged 10 points higher after the 6 days with “Late meeting” than after the 6 without'),
   ).toBeVisible();
   await expect(page.getByText('Average 35')).toBeVisible();
   await expect(page.getByText('Average 25')).toBeVisible();

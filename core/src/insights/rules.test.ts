@@ -43,6 +43,10 @@ describe('the score', () => {
     ]);
   });
 
+  test('a return to normal after an easy week is no rise', () => {
+    expect(said('rising', [...times(28, strain(50)), ...calm(5), ...times(9, strain(50))])).toBeUndefined();
+  });
+
   test('seven days in the high band come first and point to a professional', () => {
     expect(findings(times(8, all(2)))[0].pattern).toMatch(/each of the last 7 days, at 75\. .* doctor/);
     expect(said('highWeek', times(7, all(2)))).toBeUndefined();

@@ -1,11 +1,11 @@
-import type { Insight } from '../journal';
+import type { Insight, Tag } from '../journal';
 
 export const PATTERN_TITLES = {
   highWeek: 'A week in the high band',
   lowSleep: 'A run of low sleep',
   drainer: 'A drainer to watch',
   rising: 'Strain is rising',
-  booster: 'A booster has lapsed',
+  booster: 'A booster that has lapsed',
   weekends: 'Weekends are restoring less',
   weekday: 'One day is harder',
   improvement: 'Things have eased',
@@ -27,4 +27,13 @@ export function kindOf({ topic }: Insight): PatternKind | null {
 export function tagIdOf(insight: Insight): string | null {
   const kind = kindOf(insight);
   return kind === 'drainer' || kind === 'booster' ? (insight.topic?.split(':')[1] ?? null) : null;
+}
+
+/** A card's heading. One about a tag leads with the tag's present name. */
+export function titleOf(insight: Insight, tags: readonly Tag[]): string {
+  const kind = kindOf(insight);
+  if (!kind) return 'A pattern in your days';
+  const tagId = tagIdOf(insight);
+  const tag = tags.find(({ id }) => id === tagId);
+  return tag ? `${tag.name}: ${PATTERN_TITLES[kind].toLowerCase()}` : PATTERN_TITLES[kind];
 }

@@ -1,6 +1,6 @@
 import { counted } from '../journal';
 import type { Evidence, TagEffect } from './effects';
-import { EFFECT_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE, MIN_DAYS_TO_CONFIRM } from './limits';
+import { EFFECT_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE } from './limits';
 
 export const EVIDENCE_NAMES: Record<Evidence, string> = { early: 'Early sign', confirmed: 'Confirmed' };
 
@@ -20,10 +20,11 @@ export function progressWords({ loggedDays, unloggedDays }: TagEffect): string |
 /** What the days show, in one sentence that claims no cause. */
 export function effectSentence(found: TagEffect): string {
   const { tag, effect, loggedDays, unloggedDays } = found;
-  if (effect === null) return `${progressWords(found)} before the two can be compared.`;
+  if (effect === null)
+    return `${progressWords(found)} for a comparison. Only the last ${EFFECT_WINDOW_DAYS} days count.`;
   const opening = `In the last ${EFFECT_WINDOW_DAYS} days, your`;
-  const withIt = `after ${loggedDays} days with “${tag.name}”`;
-  const without = `after ${unloggedDays} days without`;
+  const withIt = `after the ${loggedDays} days with “${tag.name}”`;
+  const without = `after the ${unloggedDays} without`;
   if (!found.matters) {
     return `${opening} average next-day strain ${withIt} and ${without} was less than ${MATTERS_POINTS} points apart.`;
   }
@@ -34,7 +35,7 @@ export function effectSentence(found: TagEffect): string {
 /** How far a tag that matters can be believed. Null for the others. */
 export function evidenceSentence({ evidence, test }: TagEffect): string | null {
   if (!evidence) return null;
-  if (!test) return `This may be chance: it takes ${MIN_DAYS_TO_CONFIRM} days to check, and there are fewer.`;
+  if (!test) return 'This may be chance: there are too few days yet to check it.';
   if (test.effect === null) {
     return 'This may be down to when it happens: it cannot yet be told apart from the weekday or from how that day already was.';
   }

@@ -21,7 +21,7 @@ describe('whether a tag matters', () => {
     const found = effectOf(followedBy('x.x.x.x.x.x.', ['X'], 35, 25));
     expect(found).toMatchObject({ logCount: 6, effect: 10, matters: true, evidence: 'early' });
     expect(effectSentence(found)).toBe(
-      'In the last 60 days, your next-day strain averaged 10 points higher after 6 days with “X” than after 6 days without.',
+      'In the last 60 days, your next-day strain averaged 10 points higher after the 6 days with “X” than after the 6 without.',
     );
   });
 

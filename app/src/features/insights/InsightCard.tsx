@@ -5,16 +5,16 @@ import {
   kindOf,
   suggestionById,
   tagIdOf,
+  titleOf,
 } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
 import { EVIDENCE_NAMES } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
-import { useJournalStore } from '../../data/journal';
+import { useJournal, useJournalStore } from '../../data/journal';
 import { Badge, Button, Inline, RADIUS, space, Stack, Text, toast, trySaving, useTheme } from '../../ui';
 import { GoalChip } from './GoalChip';
-import { titleOf } from './titles';
 import type { GoalChoice } from './use-goal-choice';
 
 const ANSWERED = {
@@ -34,7 +34,8 @@ export function InsightCard({
   const theme = useTheme();
   const navigation = useNavigation();
   const store = useJournalStore();
-  const title = titleOf(insight);
+  const { tags } = useJournal();
+  const title = titleOf(insight, tags);
   const tagId = tagIdOf(insight);
   const suggestion = suggestionById(insight.suggestionId);
   const answer = async (state: keyof typeof ANSWERED) => {

@@ -17,7 +17,7 @@ export function Insights() {
   const cards = cardsOnShow(insights, today);
   const goal = useGoalChoice(today, onDate(journal.days, today)?.goal);
   return (
-    <Screen full title="Insights" subtitle="Patterns in your own days, each with one thing to try.">
+    <Screen full title="Insights" subtitle="Your own patterns, and one thing to try.">
       <Columns
         left={
           <>

@@ -1,13 +1,13 @@
 import { longDate, type LocalDate } from '@burnout/core/calendar';
-import { answerChange } from '@burnout/core/insights';
+import { answerChange, titleOf } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
-import { useJournalStore } from '../../data/journal';
+import { useJournal, useJournalStore } from '../../data/journal';
 import { Button, Folded, Row, Section, space, Text, trySaving } from '../../ui';
-import { titleOf } from './titles';
 
 /** What was tried, and the cards that went unanswered until their numbers were old. */
 export function PastInsights({ insights, today }: { insights: readonly Insight[]; today: LocalDate }) {
   const store = useJournalStore();
+  const { tags } = useJournal();
   const groups = [
     { title: 'Tried', first: 2, items: insights.filter(({ state }) => state === 'tried') },
     { title: 'Earlier insights', first: 0, items: insights.filter(({ state }) => state === 'new') },
@@ -20,7 +20,7 @@ export function PastInsights({ insights, today }: { insights: readonly Insight[]
           {(insight) => (
             <Row key={insight.localDate} title={insight.suggestion}>
               <Text variant="small" tone="soft" style={{ marginTop: space.xs }}>
-                {`${titleOf(insight)}, as of ${longDate(insight.localDate, today)}. ${insight.pattern}`}
+                {`${titleOf(insight, tags)}, as of ${longDate(insight.localDate, today)}. ${insight.pattern}`}
               </Text>
               {insight.state === 'new' && (
                 <Button

@@ -13,7 +13,7 @@ export function Support() {
       <Section title="If it has been hard for a while">
         <Text>
           Talk to a doctor or another qualified professional, such as a counsellor or an occupational health
-          adviser. Tiredness and low mood have many causes, and they can look into what an app cannot.
+          adviser. Tiredness and low mood have many causes, which an app cannot tell apart.
         </Text>
         <Text>
           It helps to say how long it has gone on, how you are sleeping, and what has become hard to do.

@@ -22,7 +22,7 @@ export function DayList({ title, days, first, today }: Props) {
             key={localDate}
             title={longDate(localDate, today)}
             value={`Next day ${round(nextStrain)}`}
-            onPress={() => navigation.navigate('Breakdown', { localDate })}
+            onPress={() => navigation.navigate('Day', { localDate })}
           />
         )}
       </Folded>

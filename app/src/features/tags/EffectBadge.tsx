@@ -12,16 +12,12 @@ export function EffectBadge({ found }: { found: TagEffect }) {
       </Text>
     );
   }
-  const words = [
-    EVIDENCE_NAMES[evidence],
-    dayCountWords(found),
-    ...(againstKind ? [`Unexpected for a ${tag.kind}`] : []),
-  ];
   return (
     <Inline wrap style={{ marginTop: space.xs, rowGap: space.xs }}>
       <Badge text={`Matters ${signed(effect)}`} strong={evidence === 'confirmed'} />
+      <Text variant="small">{EVIDENCE_NAMES[evidence]}</Text>
       <Text variant="small" tone="soft">
-        {words.join(' · ')}
+        {`${dayCountWords(found)}${againstKind ? `. Unexpected for a ${tag.kind}.` : ''}`}
       </Text>
     </Inline>
   );

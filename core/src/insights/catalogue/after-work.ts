@@ -10,7 +10,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     bands: ANY_BAND,
     work: 'desk',
     answers: [],
-    guidance: 'mind',
+    guidance: 'foundation',
   },
   {
     id: 'easy-walk',
@@ -40,7 +40,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     moment: 'afterWork',
     bands: ANY_BAND,
     answers: ['booster'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'call-friend',
@@ -60,7 +60,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     moment: 'afterWork',
     bands: STRAINED,
     answers: ['rising'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'music',
@@ -70,7 +70,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     moment: 'afterWork',
     bands: ANY_BAND,
     answers: [],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'simple-supper',
@@ -80,7 +80,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     moment: 'afterWork',
     bands: UP_TO_ELEVATED,
     answers: [],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'plan-hard-day',
@@ -90,7 +90,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     moment: 'afterWork',
     bands: ANY_BAND,
     answers: ['weekday', 'drainer'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'can-change',

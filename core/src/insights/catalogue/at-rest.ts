@@ -101,7 +101,7 @@ export const AT_REST: readonly Suggestion[] = [
     moment: 'dayOff',
     bands: STRAINED,
     answers: ['highWeek'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'work-support',
@@ -111,7 +111,7 @@ export const AT_REST: readonly Suggestion[] = [
     moment: 'dayOff',
     bands: STRAINED,
     answers: ['highWeek'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'book-booster',
@@ -141,7 +141,7 @@ export const AT_REST: readonly Suggestion[] = [
     moment: 'dayOff',
     bands: ANY_BAND,
     answers: ['weekends'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'drop-plan',
@@ -151,7 +151,7 @@ export const AT_REST: readonly Suggestion[] = [
     moment: 'dayOff',
     bands: FROM_WATCH,
     answers: ['weekends'],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'book-leave',

@@ -112,7 +112,7 @@ export const AT_WORK: readonly Suggestion[] = [
     moment: 'duringWork',
     bands: ANY_BAND,
     answers: [],
-    guidance: 'nhsStress',
+    guidance: 'healthwatch',
   },
   {
     id: 'screen-break',
@@ -157,7 +157,7 @@ export const AT_WORK: readonly Suggestion[] = [
   },
   {
     id: 'colleague',
-    action: 'Have a drink with a colleague you like',
+    action: 'Share a tea break with a colleague you like',
     how: 'Talk about anything but the work.',
     minutes: 10,
     moment: 'duringWork',

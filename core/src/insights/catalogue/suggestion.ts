@@ -37,7 +37,7 @@ export interface Suggestion {
     | 'mind'
     | 'nhsBreathing'
     | 'nhsBusters'
-    | 'nhsStress'
+    | 'healthwatch'
     | 'nimh'
     | 'sleepReview';
 }

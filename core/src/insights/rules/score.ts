@@ -1,6 +1,6 @@
 import { mean } from 'jstat';
 import { addDays, between, datesEnding } from '../../calendar';
-import { atLeast, BAND_DETAILS, round, standingOn } from '../../scoring';
+import { atLeast, BAND_DETAILS, round, standingOn, TREND_POINTS } from '../../scoring';
 import { chanceOfGap } from '../chance';
 import type { Facts, Rule } from '../finding';
 
@@ -11,6 +11,7 @@ const USUAL_DAYS = 28;
 const MIN_USUAL_DAYS = 14;
 /** Strict, because the rules are asked again every evening. */
 const MAX_CHANCE = 0.001;
+const MAX_CHANCE_EARLY = 0.05;
 const IMPROVED = { days: 14, minDays: 10, points: 10 };
 
 /** The strains of the last `days` days, and of the four weeks before them. */
@@ -37,7 +38,11 @@ export const risingTrend: Rule = (facts) => {
   if (standing?.trend !== 'rising' || standing.oneHardDay || !standing.means) return [];
   const { recent, usual } = strainsOf(facts, WEEK);
   if (recent.length < MIN_DAYS_OF_A_WEEK) return [];
-  const standsOut = usual.length >= MIN_USUAL_DAYS && chanceOfGap(recent, usual, 'days') <= MAX_CHANCE;
+  const hasPassed = !atLeast(standing.value - standing.means.previous, TREND_POINTS);
+  // Noise alone reads as rising about one day in five. Without a past to tell it by, a rise is an early sign.
+  const chance = usual.length >= MIN_USUAL_DAYS ? chanceOfGap(recent, usual, 'days') : MAX_CHANCE_EARLY;
+  if (hasPassed || chance > MAX_CHANCE_EARLY) return [];
+  const standsOut = chance <= MAX_CHANCE;
   const pattern =
     `Your score averaged ${round(standing.means.recent)} over the last ${WEEK} days, up from ` +
     `${round(standing.means.previous)} the week before, and no single day accounts for it. ` +

@@ -3,6 +3,7 @@ import { hasCheckIn, type Day } from '../../journal';
 import {
   EFFECT_WINDOW_DAYS,
   effectSentence,
+  EVIDENCE_WINDOW_DAYS,
   evidenceSentence,
   MATTERS_POINTS,
   strongestFirst,
@@ -32,7 +33,9 @@ function hasLapsed(logs: readonly Day[], daysSince: number, window: readonly Day
 
 export const tagsThatMatter: Rule = ({ journal, history, today }) => {
   const window = between(journal.days, addDays(today, 1 - EFFECT_WINDOW_DAYS), today);
-  return tagEffects(journal, history, today)
+  // Older days would add only to the log counts, which no rule reads.
+  const days = between(journal.days, addDays(today, -EVIDENCE_WINDOW_DAYS), today);
+  return tagEffects({ ...journal, days }, history, today)
     .filter(isWorthAdvice)
     .sort(strongestFirst)
     .flatMap((found): Finding[] => {

@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+import * as v from 'valibot';
+import {
+  cardsOnShow,
+  MAX_SUGGESTION_MINUTES,
+  nextInsight,
+  PATTERN_TITLES,
+  suggestionFor,
+  SUGGESTIONS,
+  suggestionsIn,
+  tagInsightErasure,
+} from '.';
+import { addDays, daysBetween } from '../calendar';
+import { BANDS, ENTRY_SCHEMAS, LIMITS } from '../journal';
+import { followedBy, FIRST, IRREGULAR, person, strain, tag, times } from '../tags/testing/people';
+import { simulatePerson } from '../tags/testing/simulation';
+
+const sleepless = times(40, { ...strain(25), sleep: 1 });
+const TODAY = addDays(FIRST, 39);
+const made = (ago, more = {}) => ({
+  localDate: addDays(TODAY, -ago),
+  topic: `other-${ago}`,
+  state: 'new',
+  ...more,
+});
+const next = (insights, days = sleepless) => nextInsight(...person(days, { insights }));
+
+describe('the limits', () => {
+  test('an insight waits for the evening check-in, and a day has one', () => {
+    expect(next([])).toMatchObject({ localDate: TODAY, topic: 'lowSleep', state: 'new' });
+    expect(next([], [...sleepless.slice(1), { sleep: 1 }])).toBeNull();
+    expect(next([made(0)])).toBeNull();
+  });
+
+  test('any seven days in a row hold three, dismissed ones and those dated ahead included', () => {
+    expect(next([made(6, { state: 'dismissed' }), made(3), made(1)])).toBeNull();
+    expect(next([made(3), made(2), made(-1)])).toBeNull();
+    expect(next([made(7), made(3), made(1)])).not.toBeNull();
+  });
+
+  test.each([
+    ['dismissed', 14, (ago) => made(35, { state: 'dismissed', dismissedOn: addDays(TODAY, -ago) })],
+    ['on show', 14, (ago) => made(ago)],
+    ['tried', 28, (ago) => made(ago, { state: 'tried' })],
+  ])('a pattern that is %s stays quiet for %i days', (_, days, earlier) => {
+    expect(next([{ ...earlier(days), topic: 'lowSleep' }])).toBeNull();
+    expect(next([{ ...earlier(days + 1), topic: 'lowSleep' }])).not.toBeNull();
+  });
+
+  test('they hold over months of evenings, and every insight can be stored', () => {
+    fc.assert(
+      fc.property(fc.nat(10_000), (seed) => {
+        const simulated = simulatePerson(seed, { days: 120, real: [0, 1, 2, 3] });
+        const tags = simulated.journal.tags.map((each) => ({
+          ...each,
+          name: each.name.padEnd(LIMITS.tagName, 'w'),
+        }));
+        const journal = { ...simulated.journal, tags };
+        const insights = [];
+        for (const day of journal.days) {
+          day.insight = nextInsight(journal, simulated.history, day.localDate) ?? undefined;
+          if (day.insight) insights.push(v.parse(ENTRY_SCHEMAS.insights, day.insight));
+        }
+        expect(insights.length).toBeGreaterThan(0);
+        for (const { localDate, topic } of insights) {
+          const within = (days) =>
+            insights.filter(
+              (other) => other.localDate >= localDate && daysBetween(localDate, other.localDate) < days,
+            );
+          expect(within(7).length).toBeLessThanOrEqual(3);
+          expect(within(15).filter((other) => other.topic === topic)).toHaveLength(1);
+        }
+      }),
+      { seed: 1, numRuns: 8 },
+    );
+  }, 120_000);
+});
+
+test('a confirmed finding comes before a larger early one', () => {
+  const days = followedBy(IRREGULAR, ['Steady'], 40, 25).map((day, at) => ({
+    ...day,
+    ...(at % 7 === 0 && { energy: 1, mood: 1 }),
+    tagIds: at % 7 === 6 ? [...day.tagIds, 'Sundays'] : day.tagIds,
+  }));
+  const tags = [tag('Sundays'), tag('Steady')];
+  expect(nextInsight(...person(days, { tags }))).toMatchObject({
+    topic: 'drainer:Steady',
+    evidence: 'confirmed',
+  });
+});
+
+test('cards show a high week first and early signs last, and stale ones not at all', () => {
+  const insights = [made(0, { evidence: 'early' }), made(1), made(2, { topic: 'highWeek' }), made(15)];
+  expect(cardsOnShow(insights, TODAY)).toEqual([insights[2], insights[1], insights[0]]);
+});
+
+test('deleting a tag erases its name from insights', () => {
+  const insights = [made(1, { topic: 'drainer:X', pattern: 'About “X”' }), made(2, { topic: 'drainer:Y' })];
+  const changes = tagInsightErasure(person([], { insights })[0], 'X', TODAY);
+  expect(changes).toMatchObject([
+    { put: { pattern: 'About a tag that has been deleted.', state: 'dismissed' } },
+  ]);
+});
+
+describe('the catalogue', () => {
+  test('holds at least 40 short actions, each fit to be a goal and traced to guidance in the docs', () => {
+    const docs = readFileSync(`${__dirname}/../../../docs/scoring.md`, 'utf8');
+    expect(new Set(SUGGESTIONS.map(({ id }) => id)).size).toBe(SUGGESTIONS.length);
+    expect(SUGGESTIONS.length).toBeGreaterThanOrEqual(40);
+    for (const { action, minutes, guidance } of SUGGESTIONS) {
+      expect(minutes).toBeLessThanOrEqual(MAX_SUGGESTION_MINUTES);
+      expect(action.length).toBeLessThanOrEqual(LIMITS.goal);
+      expect(docs).toContain(`\`${guidance}\``);
+    }
+  });
+
+  test.each(BANDS)('answers every pattern in the %s band, whatever the work', (band) => {
+    const kinds = Object.keys(PATTERN_TITLES).filter((kind) => kind !== 'highWeek' || band === 'high');
+    const suitsAll = suggestionsIn(band).filter(({ work }) => !work);
+    expect(kinds.filter((kind) => !suitsAll.some(({ answers }) => answers.includes(kind)))).toEqual([]);
+    expect(suggestionsIn(band).filter(({ work, answers }) => work && answers.length)).toEqual([]);
+  });
+
+  test('offers a doctor for a high week, and something else when a pattern returns', () => {
+    expect(suggestionFor('highWeek', 'high', []).id).toBe('book-doctor');
+    const first = suggestionFor('lowSleep', 'watch', []);
+    expect(suggestionFor('lowSleep', 'watch', [{ suggestionId: first.id }])).not.toBe(first);
+  });
+});
