@@ -58,6 +58,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     rt::spawn(org::job::run_on_schedule(database.pool(1)));
     rt::spawn(sweep_expired(state.pool.clone()));
 
+    let stop = stop_requested()?;
     let workers = cores.min(MAX_WORKERS);
     let connections = (config.database_connections / workers as u32).max(1);
     let server = HttpServer::new(move || {
@@ -69,7 +70,10 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     })
     .workers(workers)
     .tcp_nodelay(true)
-    .shutdown_signal(stop_requested()?)
+    .shutdown_signal(async {
+        stop.await;
+        tracing::info!("stopping");
+    })
     .shutdown_timeout(SHUTDOWN_GRACE_SECONDS)
     .listen(listener)?
     .run();

@@ -1,0 +1,70 @@
+import { join } from 'node:path';
+import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
+
+const days = (from: string, count: number) => entriesFrom(run(from, Array(count).fill(all(4))));
+const cursorOf = async (api: Api) => (await api.post('/sync', { cursor: null })).cursor;
+const refusalOf = async (api: Api) => (await api.request('POST', '/sync', {})).body.error.code;
+
+test('after a restore, devices are told what to do and deleted accounts go again', async ({ startStack }) => {
+  const stack = await startStack();
+  const [person, leaver] = [await stack.api.register(), await stack.api.register()];
+  const refresh = async (refreshToken: string) =>
+    (await stack.api.post('/auth/refresh', { refreshToken })).refreshToken;
+  await person.api.push(days('2026-03-02', 1));
+  await leaver.api.push(days('2026-03-02', 1));
+  const beforeBackup = await cursorOf(person.api);
+
+  const backup = await stack.dump();
+  await person.api.push(days('2026-03-03', 1));
+  const afterBackup = await cursorOf(person.api);
+  const rotated = await refresh(await refresh(await refresh(person.refreshToken)));
+  await leaver.api.delete('/account');
+  const newcomer = await stack.api.register();
+  await stack.restore(backup);
+
+  await test.step('the deleted account is gone before any request', async () => {
+    expect(await stack.sql('SELECT id FROM users')).toEqual([{ id: person.userId }]);
+    expect(await stack.sql('SELECT DISTINCT user_id FROM entries')).toEqual([{ user_id: person.userId }]);
+    expect(await refusalOf(leaver.api)).toBe('account_deleted');
+  });
+
+  await test.step('an account made since is missing, not deleted', async () => {
+    expect(await refusalOf(newcomer.api)).toBe('session_ended');
+  });
+
+  await test.step('a session that has rotated since stays signed in', () => refresh(rotated));
+
+  await test.step('a cursor from after the backup is reset, even once the counter has passed it', async () => {
+    await person.api.push(days('2026-03-10', 5));
+    expect(await person.api.post('/sync', { cursor: beforeBackup })).toMatchObject({ reset: false });
+    const answer = await person.api.post('/sync', { cursor: afterBackup });
+    expect(answer.reset).toBe(true);
+    expect(answer.changes.checkins).toHaveLength(12);
+    expect(await person.api.post('/sync', { cursor: answer.cursor })).toMatchObject({ reset: false });
+  });
+});
+
+/** The commands of docs/operations.md, run as the database's plain owner. */
+async function ownersBackup(stack: Stack) {
+  const file = join(stack.dataDir, 'backup.dump');
+  await stack.postgresTool('pg_dump', '--format=custom', `--file=${file}`, stack.postgres.url);
+  const options = ['--clean', '--if-exists', '--single-transaction', '--no-owner', '--no-acl'];
+  return () => stack.postgresTool('pg_restore', ...options, `--dbname=${stack.postgres.url}`, file);
+}
+
+test('the owner can restore in place, and the same backup twice is noticed twice', async ({ startStack }) => {
+  const stack = await startStack();
+  const { api } = await stack.api.register();
+  const restore = await ownersBackup(stack);
+
+  for (let round = 0; round < 2; round++) {
+    await api.push(days('2026-03-02', 1));
+    const cursor = await cursorOf(api);
+    await stack.server.stop();
+    await restore();
+    await stack.server.start();
+    await api.push(days('2026-03-10', 2));
+    expect(await api.post('/sync', { cursor })).toMatchObject({ reset: true });
+    expect(await api.rows('checkins')).toHaveLength(4);
+  }
+});
