@@ -1,5 +1,6 @@
 export { all, entriesFrom, run } from '../../../core/src/journal/testing/builders';
 export * from './actions';
+export { phoneFiles } from './fakes/files';
 export { healthData } from './fakes/health-data';
 export { keychain } from './fakes/keychain';
 export { network } from './fakes/network';

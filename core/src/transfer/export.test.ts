@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { addDays } from '../calendar';
 import { cleanText, DEFAULT_SETTINGS, foldName, journalOf, NO_RATINGS } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
 import { countOf, exportFiles, planImport, RESTORED_TABLES, zipOf } from '.';
-import { noEntries, PROFILE, read } from './testing/files';
+import { longSpreadsheet, noEntries, PROFILE, read } from './testing/files';
 
 const NOW = '2026-06-01T10:00:00.000Z';
 const filesOf = async (entries) =>
@@ -98,7 +99,7 @@ test(
           settings: [{ ...DEFAULT_SETTINGS, ...settings, healthLinked: true }],
         };
         const files = await exportFiles(entries, PROFILE, NOW);
-        const reading = await read(zipOf(files));
+        const reading = await read(await zipOf(files));
         const plan = planImport(reading.entries, noEntries());
 
         expect([...reading.problems, ...reading.notes]).toEqual([]);
@@ -113,4 +114,13 @@ test(
       { seed: 11, numRuns: 60 },
     ),
   30_000,
+);
+
+test.each([0, 256 * 1024, 700_000])(
+  'a file of %i bytes is packed whole, however it falls into slices',
+  async (length) => {
+    const text = longSpreadsheet(700, '2026-03-04').slice(0, length);
+    expect(text).toHaveLength(length);
+    expect(strFromU8(unzipSync(await zipOf([{ name: 'a', text }])).a)).toBe(text);
+  },
 );

@@ -1,4 +1,3 @@
-import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
@@ -110,9 +109,4 @@ export async function exportFiles(
     { name: MANIFEST_FILE, text: `${JSON.stringify(manifest, null, 2)}\n` },
     { name: 'README.txt', text: DESCRIPTION },
   ];
-}
-
-/** Phones pack the files natively instead. */
-export function zipOf(files: readonly ExportFile[]): Uint8Array {
-  return zipSync(Object.fromEntries(files.map(({ name, text }) => [name, strToU8(text)])), { level: 3 });
 }

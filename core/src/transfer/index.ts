@@ -20,3 +20,4 @@ export * from './summary/comparison';
 export * from './summary/page';
 export * from './summary/summary';
 export * from './team-weeks';
+export * from './zip';

@@ -1,4 +1,5 @@
 import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
+import { locks } from '../locks';
 import type { Files } from './types';
 
 /** Safari reads a download's address some time after the click. */
@@ -33,8 +34,7 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  saveZip: async (name, contents) =>
-    download(name, zipOf(contents) as Uint8Array<ArrayBuffer>, 'application/zip'),
+  saveZip: async (name, contents) => download(name, await zipOf(contents, locks.pause), 'application/zip'),
 
   saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),
 

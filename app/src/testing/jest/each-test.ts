@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { Linking, NativeModules, Platform } from 'react-native';
-import { fileModules } from '../fakes/files';
+import { fileModules, phoneFiles } from '../fakes/files';
 import { HealthConnect } from '../fakes/health-connect';
 import { healthData } from '../fakes/health-data';
 import { keychain, RNKeychainManager } from '../fakes/keychain';
@@ -39,7 +39,8 @@ const REAL = [
 ].concat(['Immediate', 'Interval', 'Timeout'].flatMap((timer) => [`set${timer}`, `clear${timer}`]));
 
 beforeEach(() => {
-  for (const fake of [healthData, keychain, network, notificationCentre, storage, system]) fake.reset();
+  for (const fake of [healthData, keychain, network, notificationCentre, phoneFiles, storage, system])
+    fake.reset();
   Linking.openURL.mockReset().mockResolvedValue(true);
   Linking.openSettings.mockReset().mockResolvedValue();
   globalThis.setProcessZone('UTC');

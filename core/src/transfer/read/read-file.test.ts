@@ -23,7 +23,7 @@ test.each([
   ['a workbook', () => zipSync({ 'xl/workbook.xml': strToU8('<x/>') }), 'Save the sheet as'],
   ['a Daylio backup', () => zipSync({ 'backup.daylio': strToU8('e30=') }), 'export your entries as CSV'],
   ['one file of an export', async () => (await exported())[3].text, 'whole ZIP'],
-  ['half an export', async () => zipOf(await exported()).slice(0, 900), 'cut off'],
+  ['half an export', async () => (await zipOf(await exported())).slice(0, 900), 'cut off'],
   ['an export without its tags', async () => zipOf((await exported()).slice(1)), 'tags.json is missing'],
   [
     'a newer export',
@@ -48,7 +48,7 @@ test('an export that was unpacked and packed again in its folder still reads', a
     { name: `__MACOSX/export/._${name}`, text: '\0' },
     { name: `export/${name}`, text },
   ]);
-  expect((await entriesIn(zipOf(files))).checkins).toHaveLength(3);
+  expect((await entriesIn(await zipOf(files))).checkins).toHaveLength(3);
 });
 
 test('a wrong entry in an export is listed by file and line, and the rest is taken', async () => {
@@ -122,13 +122,13 @@ describe('fuzzing', () => {
   test('an export with damaged JSON or bytes never crashes or gives a bad entry', async () => {
     const files = await exported();
     const json = files.filter(({ name }) => name.endsWith('.json'));
-    const zip = Buffer.from(zipOf(json)).toString('latin1');
+    const zip = Buffer.from(await zipOf(json)).toString('latin1');
     await fc.assert(
       fc.asyncProperty(edits, fc.nat(json.length - 1), async (changes, which) => {
         const damaged = json.map((file, at) =>
           at === which ? { ...file, text: mutated(file.text, changes) } : file,
         );
-        await soundReading(zipOf(damaged));
+        await soundReading(await zipOf(damaged));
         const inPlace = changes.map(([at, , piece]) => [at, piece.length, piece]);
         await soundReading(Buffer.from(mutated(zip, inPlace), 'latin1'));
       }),

@@ -1,0 +1,27 @@
+import { all, entriesFrom, eventually, openScreen, phoneFiles, press, renderApp, run } from '../../testing';
+
+test('the summary is shared as a PDF with only the ticked reflection, and reaches no log', async () => {
+  await renderApp({
+    rows: {
+      ...entriesFrom(run('2026-03-02', [all(4), all(2)])),
+      reflections: [
+        { localDate: '2026-03-02', text: 'For my eyes only' },
+        { localDate: '2026-03-03', text: 'Headaches again' },
+      ],
+    },
+  });
+  await openScreen('Summary');
+  await press(/Headaches again/, 'checkbox');
+  phoneFiles.sharing = 'dismiss';
+  await press('Share as PDF');
+  await eventually(() => expect(phoneFiles.shared).toHaveLength(1));
+
+  expect(phoneFiles.shared).toMatchObject([
+    { name: 'wellbeing-summary-2026-03-04.pdf', type: 'application/pdf' },
+  ]);
+  const page = phoneFiles.shared[0].content.toString();
+  expect(page).toMatch(/40 on 3 March 2026[^]*Headaches again/);
+  expect(page).not.toContain('eyes only');
+  expect(phoneFiles.systemLog.join()).not.toContain('March');
+  await eventually(() => expect(phoneFiles.left()).toEqual([]));
+});
