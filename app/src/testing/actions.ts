@@ -13,8 +13,24 @@ export const seeText = (text) => screen.findByText(text);
 /** Retries an assertion, such as one on the server's rows, until it holds. */
 export const eventually = (assertion) => waitFor(assertion, { interval: 100 });
 
+const wordsIn = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(wordsIn));
+
+/** Finds a control by the whole of what a screen reader would say. */
+export function seeControl(name, role = 'button') {
+  const fits = (text) => (typeof name === 'string' ? text === name : name.test(text));
+  const nameOf = (node) =>
+    node.props.accessibilityLabel ?? node.props['aria-label'] ?? wordsIn(node).join(' ');
+  return eventually(() => {
+    const controls = screen.queryAllByRole(role);
+    // The last is the one on top, such as a dialog's.
+    const found = controls.findLast((node) => fits(nameOf(node)));
+    if (!found) throw new Error(`No ${role} ${name} among: ${controls.map(nameOf).join(' | ')}`);
+    return found;
+  });
+}
+
 export async function press(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
+  const target = await seeControl(name, role);
   await settle(() => fireEvent.press(target));
 }
 

@@ -12,6 +12,7 @@ import {
   renderApp,
   run,
   saveCheckIn,
+  seeControl,
   seeHeading,
   seeText,
   whileAway,
@@ -59,7 +60,7 @@ test('acceptance check 6: declining health access completes onboarding, scores, 
   await eventually(async () => expect(await account.api.rows('scores')).toMatchObject([{ value: 25 }]));
 
   await press('Settings');
-  await screen.findByRole('button', { name: /Health link.*Not linked/ });
+  await seeControl(/Health link.*Not linked/);
   expect(await account.api.rows('settings')).toMatchObject([{ onboarded: true, healthLinked: false }]);
   expect(await account.api.rows('healthdays')).toEqual([]);
 });
@@ -68,7 +69,7 @@ test('acceptance check 7: with the link active, 300 minutes of sleep shows "Shor
   healthData.sleep = [FIVE_HOURS];
   const account = await link();
   await press('Back');
-  await screen.findByRole('button', { name: 'Short sleep +8' });
+  await seeControl('Short sleep +8');
   await summaries(account, [{ localDate: '2026-03-04', sleepMinutes: 300, steps: null }]);
   await linkedOnServer(account, true);
 });
@@ -115,7 +116,7 @@ test('linking reads 28 days over several pages, so low HRV shows at once, with o
     dates.slice(2).map((localDate) => ({ localDate, hrvMethod, sleepMinutes: null })),
   );
   await press('Back');
-  await screen.findByRole('button', { name: /^Low H.* \+6$/i });
+  await seeControl(/^Low H.* \+6$/i);
 });
 
 test('a night that the watch hands over late is picked up on return', async () => {
@@ -178,7 +179,7 @@ test('removed health data stays removed, although the store still allows reading
   healthData.reads = 0;
   await relaunch();
   await press('Settings');
-  await screen.findByRole('button', { name: /Health link.*Not linked/ });
+  await seeControl(/Health link.*Not linked/);
   expect(healthData.reads).toBe(0);
 });
 
@@ -190,7 +191,7 @@ test('a phone with no health store is offered no link', async () => {
   await seeHeading('Join your organisation');
   await press('Skip');
   await press('Settings');
-  await screen.findByRole('button', { name: /^Reminders/ });
+  await seeControl(/^Reminders/);
   expect(screen.queryByText('Health link')).toBeNull();
 });
 

@@ -4,12 +4,10 @@ import notifee, { EventType, type Event } from 'react-native-notify-kit';
 
 let listener: ((slot: Slot) => void) | null = null;
 let waiting: Slot | null = null;
-let lastId: string | undefined;
 
 function tapped(id: string | undefined) {
   const slot = slotOfReminder(id ?? '');
   if (!slot) return;
-  lastId = id;
   if (listener) listener(slot);
   else waiting = slot;
 }
@@ -28,11 +26,12 @@ export function onTap(next: (slot: Slot) => void): () => void {
   const held = waiting;
   waiting = null;
   if (held) next(held);
-  // The tap that started the app may come this way, as an event, or both.
-  notifee.getInitialNotification().then(
-    (initial) => initial && initial.notification.id !== lastId && tapped(initial.notification.id),
-    () => {},
-  );
+  // On Android, the tap that started the app may come only this way.
+  else
+    notifee.getInitialNotification().then(
+      (initial) => tapped(initial?.notification.id),
+      () => undefined,
+    );
   return () => {
     listener = null;
   };

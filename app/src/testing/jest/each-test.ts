@@ -41,6 +41,8 @@ const REAL = [
 beforeEach(() => {
   for (const fake of [healthData, keychain, network, notificationCentre, phoneFiles, storage, system])
     fake.reset();
+  // Real requests and timers update the app at any moment, not only inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Linking.openURL.mockReset().mockResolvedValue(true);
   Linking.openSettings.mockReset().mockResolvedValue();
   globalThis.setProcessZone('UTC');
