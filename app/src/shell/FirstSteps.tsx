@@ -1,6 +1,7 @@
 import { useHealthAvailability } from '../data/phone/health';
 import { HealthStep } from '../features/health/HealthStep';
 import { Onboarding } from '../features/onboarding/Onboarding';
+import { JoinStep } from '../features/organisation/JoinStep';
 import { RemindersStep } from '../features/reminders/RemindersStep';
 import { Loading } from '../ui';
 
@@ -13,6 +14,7 @@ export function FirstSteps() {
       steps={[
         { title: 'Set your reminders', Step: RemindersStep },
         ...(health === 'absent' ? [] : [{ title: 'Add sleep and movement', Step: HealthStep }]),
+        { title: 'Join your organisation', Step: JoinStep },
       ]}
     />
   );
