@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 import { Platform } from 'react-native';
-import { emptyOutbox } from '../../platform/files/outbox';
+import { emptyOutbox, READING_MS } from '../../platform/files/outbox';
 import {
   all,
   entriesFrom,
@@ -25,14 +25,14 @@ const rows = {
   reflections: [{ localDate: '2026-03-03', text: TEXT }],
 };
 
-/** Holds back the minute that Android's receiving app is given. Returns a way to end it. */
-function holdMinute() {
+/** Holds back the time that Android's receiving app is given. Returns a way to end it. */
+function holdReadingTime() {
   const held = [];
   const { setTimeout } = globalThis;
   const spy = jest
     .spyOn(globalThis, 'setTimeout')
     .mockImplementation((task, ms, ...rest) =>
-      ms === 60_000 ? held.push(task) : setTimeout(task, ms, ...rest),
+      ms === READING_MS ? held.push(task) : setTimeout(task, ms, ...rest),
     );
   return async () => {
     spy.mockRestore();
@@ -48,7 +48,7 @@ async function openExport() {
 
 test('acceptance check 11: the shared ZIP holds check-ins, tags, tag logs, reflections, goals and scores', async () => {
   await openExport();
-  const endMinute = holdMinute();
+  const endReadingTime = holdReadingTime();
   await press('Share ZIP');
   await seeText('Shared: burnout-tracker-2026-03-04.zip');
 
@@ -67,7 +67,7 @@ test('acceptance check 11: the shared ZIP holds check-ins, tags, tag logs, refle
 
   // On Android the other app may still be reading for as long as it is in front.
   await leaveApp();
-  await endMinute();
+  await endReadingTime();
   expect(phoneFiles.left()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   await returnToApp();
   await eventually(() => expect(phoneFiles.left()).toEqual([]));

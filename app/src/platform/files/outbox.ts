@@ -4,7 +4,7 @@ import Share from 'react-native-share';
 
 // In the cache, which is private, is never backed up, and is where react-native-share may read on Android.
 const OUTBOX = `${CachesDirectoryPath}/outbox`;
-const READING_MS = 60_000;
+export const READING_MS = 120_000;
 let made = 0;
 
 async function remove(path: string): Promise<void> {

@@ -42,5 +42,7 @@ export async function phoneFetch(input, init) {
   if (isStray) network.strayRequests.push(request.url);
   if (isStray || !(isArranging || network.online)) throw new TypeError('Network request failed');
   if (!isArranging) request.headers.set('x-forwarded-for', network.address['x-forwarded-for']);
+  // The server drops a kept connection while a cold transform blocks this process, and the next request would fail.
+  request.headers.set('connection', 'close');
   return realFetch(request);
 }
