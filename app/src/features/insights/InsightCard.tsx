@@ -56,7 +56,7 @@ export function InsightCard({
       </Stack>
       <Stack gap="xs">
         <Text>{insight.pattern}</Text>
-        {tagId && (
+        {tagId && tags.some(({ id }) => id === tagId) && (
           <Button
             kind="quiet"
             label="See the days"

@@ -1,6 +1,7 @@
 import { countryFromCode, guessCountry, type Country } from '@burnout/core/support';
 import { useState } from 'react';
 import { useJournal, useJournalLoad, useJournalStore } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
 import { NotMedicalNotice, Screen, Section, Text, trySaving } from '../../ui';
 import { CrisisLines } from './CrisisLines';
 
@@ -27,6 +28,8 @@ export function Support() {
 function SavedCountry() {
   const { settings } = useJournal();
   const store = useJournalStore();
+  // Settings are one row. Saved before the first pull, this device's defaults would replace the real ones.
+  if (!useSyncStatus().pulledOnce) return <ChosenCountry saved={null} />;
   return (
     <ChosenCountry
       saved={settings.country}
