@@ -31,7 +31,9 @@ export default {
       displayName: 'node',
       roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.ts$': ['babel-jest', { presets }] },
+      transform: { '\\.(ts|mjs)$': ['babel-jest', { presets }] },
+      // It ships only as an ES module.
+      transformIgnorePatterns: ['node_modules/(?!d3-random/)'],
     },
     phone('android'),
     phone('ios'),

@@ -2,7 +2,7 @@ import { ensureServer } from '../build/server';
 import { ensureWebApp } from '../build/web';
 import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
-import type { Running } from '../system/process';
+import { start, succeed, type Running } from '../system/process';
 import { waitUntil } from '../system/wait';
 import { requireFree, urlOf, wantedAddress } from './address';
 import { openStore } from './data-folder';
@@ -55,13 +55,22 @@ export async function serve({ demo = false }): Promise<void> {
       HOST: host,
       PORT: String(port),
       BURNOUT_WEB_DIR: webDir,
+      // Made-up addresses must get no mail.
+      ...(demo && { BURNOUT_DEMO: 'true', SMTP_URL: '' }),
     };
     // Until it listens, what the server says is either routine or part of the failure's message.
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
+    const closeWeeks = () => succeed(start(program, ['close-weeks'], { env }), 'The weekly job failed.');
+    const signIns =
+      demo &&
+      (await (
+        await import('../demo')
+      ).ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks }));
 
     console.log(`\nBurnout Tracker is running at ${address}`);
     console.log(`Data: ${databaseUrl ? 'the database in DATABASE_URL, and ' : ''}${dataDir}`);
+    if (signIns) console.log(signIns);
     console.log('Press Ctrl-C to stop.');
     return Promise.race([
       failureOf('The server', server),
