@@ -4,7 +4,7 @@
 -- promoting a replica starts another postmaster; restoring a dump makes another table file.
 CREATE FUNCTION database_run() RETURNS bigint LANGUAGE sql STABLE AS $$
   SELECT hashtextextended(
-    current_database() || ':' || pg_relation_filenode('entries')::text,
+    current_database() || ':' || pg_relation_filenode('users')::text,
     (date_part('epoch', pg_postmaster_start_time()) * 1e6)::bigint
   )
 $$;

@@ -1,10 +1,11 @@
 //! The server of the burnout check-in app. `server::routes` lists everything that it answers.
 
-pub mod account;
+mod account;
 pub mod auth;
 pub mod config;
 pub mod database;
 mod error;
+mod housekeeping;
 mod http;
 pub mod logging;
 mod mail;

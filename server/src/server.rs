@@ -1,17 +1,16 @@
 //! Start-up, the list of routes, and shutdown.
 
-use std::{io::ErrorKind, net::TcpListener, num::NonZero, thread, time::Duration};
+use std::{io::ErrorKind, net::TcpListener, num::NonZero, thread};
 
 use actix_web::{App, HttpServer, middleware::from_fn, rt, web};
 use anyhow::anyhow;
-use sqlx::PgPool;
 
 use crate::{
     account::{self, DeletedAccounts},
     auth::{self, PasswordHasher, TokenKeys},
     config::{Config, Site},
     database::Database,
-    http,
+    housekeeping, http,
     mail::Mailer,
     openapi, org,
     secret::ServerSecret,
@@ -22,7 +21,6 @@ use crate::{
 /// Postgres does most of the work, so more threads would only split the connections more thinly.
 const MAX_WORKERS: usize = 4;
 const SHUTDOWN_GRACE_SECONDS: u64 = 10;
-const SWEEP_INTERVAL: Duration = Duration::from_secs(600);
 
 fn routes(config: &mut web::ServiceConfig) {
     config
@@ -54,9 +52,9 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         trusted_proxies: config.trusted_proxies,
         demo: config.demo,
     };
-    account::delete_restored(&state).await?;
+    housekeeping::run(&state).await?;
     rt::spawn(org::job::run_on_schedule(database.pool(1)));
-    rt::spawn(sweep_expired(state.pool.clone()));
+    rt::spawn(housekeeping::run_on_schedule(state.clone()));
 
     let stop = stop_requested()?;
     let workers = cores.min(MAX_WORKERS);
@@ -109,15 +107,4 @@ fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
 #[cfg(not(unix))]
 fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
     Ok(async { drop(rt::signal::ctrl_c().await) })
-}
-
-async fn sweep_expired(pool: PgPool) {
-    const SWEEP: &str =
-        "DELETE FROM rate_limits WHERE expires_at < now(); DELETE FROM signup_codes WHERE expires_at < now()";
-    loop {
-        rt::time::sleep(SWEEP_INTERVAL).await;
-        if let Err(cause) = sqlx::raw_sql(SWEEP).execute(&pool).await {
-            tracing::warn!(%cause, "could not remove expired rows");
-        }
-    }
 }

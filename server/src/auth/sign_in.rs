@@ -54,12 +54,14 @@ pub async fn check_password(
     password: String,
     stored: Option<String>,
 ) -> ApiResult<bool> {
+    // Guesses count against the password itself, so someone who has just reset theirs starts afresh.
+    let target = stored.as_deref().unwrap_or(email);
     // Counting inside the turn keeps a queue of right passwords from looking like a run of guesses.
     let turn = state.passwords.turn().await?;
     let mut attempt = Attempt::new(state);
     attempt.count_address(&limits::GUESSES_FROM_ADDRESS, address).await?;
-    attempt.count(&limits::PASSWORDS_FROM_ONE_PLACE, &format!("{address} {email}")).await?;
-    attempt.count(&limits::PASSWORDS_FOR_ACCOUNT, email).await?;
+    attempt.count(&limits::PASSWORDS_FROM_ONE_PLACE, &format!("{address} {target}")).await?;
+    attempt.count(&limits::PASSWORDS_FOR_ACCOUNT, target).await?;
     let right = turn.verify(password, stored).await?;
     if right {
         attempt.forgive().await?;

@@ -65,9 +65,11 @@ pub struct TokenKey {
 impl TokenKey {
     fn new(key: &[u8]) -> anyhow::Result<Self> {
         // Expiry is judged by the caller: an expired token must still learn that its account is deleted.
-        let mut validation = Validation::default();
-        validation.validate_exp = false;
-        validation.required_spec_claims.clear();
+        let validation = Validation {
+            validate_exp: false,
+            required_spec_claims: Default::default(),
+            ..Default::default()
+        };
         Ok(Self {
             encoding: EncodingKey::from_secret(key)?,
             decoding: DecodingKey::from_secret(key)?,

@@ -85,13 +85,15 @@ fn a_cursor_is_reset_only_if_the_database_never_held_what_it_saw() {
     let server = TestServer::start();
     let person = server.register();
     let before_backup = person.push(reflections(0..2, "kept"))["cursor"].clone();
-    server.database.execute(
-        "CREATE SCHEMA backup; CREATE TABLE backup.journals AS TABLE journals; CREATE TABLE backup.entries AS TABLE entries",
-    );
+    let for_each_table = |statement: &str| {
+        for table in ["users", "sessions", "journals", "journal_runs", "entries"] {
+            server.database.execute(&statement.replace("{table}", table));
+        }
+    };
+    for_each_table("CREATE TABLE saved_{table} AS TABLE {table}");
     let after_backup = person.push(reflections(2..4, "lost"))["cursor"].clone();
-    server.database.execute(
-        "TRUNCATE journals CASCADE; INSERT INTO journals TABLE backup.journals; INSERT INTO entries TABLE backup.entries",
-    );
+    server.database.execute("TRUNCATE users CASCADE");
+    for_each_table("INSERT INTO {table} TABLE saved_{table}");
     let resets =
         || [&before_backup, &after_backup].map(|cursor| person.sync(cursor, json!({}))["reset"].clone());
     assert_eq!(resets(), [false, true]);

@@ -70,6 +70,16 @@ fn a_reset_link_works_once_and_ends_every_session_and_other_link() {
 }
 
 #[test]
+fn someone_who_locked_themselves_out_can_sign_in_straight_after_a_reset() {
+    let server = TestServer::start();
+    let (person, client) = (server.register(), server.client());
+    assert!((0..11).any(|_| client.login(&person.email, "was it this one?").status == 429));
+    let token = reset_token(&server, &person.email);
+    client.post("/auth/reset", json!({ "token": token, "password": NEW_PASSWORD })).ok();
+    client.login(&person.email, NEW_PASSWORD).ok();
+}
+
+#[test]
 fn a_reset_link_expires() {
     let server = TestServer::start();
     let token = reset_token(&server, &server.register().email);

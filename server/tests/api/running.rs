@@ -58,3 +58,29 @@ fn a_database_restored_without_its_grants_works_after_a_start() {
     server.restart();
     server.sign_in(&person).push(rows::one_of_each());
 }
+
+#[test]
+fn expired_counts_are_removed_and_live_ones_kept() {
+    let mut server = TestServer::start();
+    server.database.execute(
+        "INSERT INTO rate_limits VALUES ('a', 1, now() - interval '1 second'), ('b', 2, now() + interval '1 hour')",
+    );
+    server.restart();
+    assert_eq!(server.database.query("SELECT used FROM rate_limits"), [json!({ "used": 2 })]);
+}
+
+#[test]
+fn entries_can_be_partitioned_with_no_change_to_the_server() {
+    let mut server = TestServer::start();
+    let person = server.register();
+    let cursor = person.push(rows::one_of_each())["cursor"].clone();
+    let script = include_str!("../../operations/partition-entries.sql");
+    server.database.execute(&format!("SET ROLE {}; {script}", server.database.name));
+    server.restart();
+
+    let person = server.sign_in(&person);
+    let answer = person.sync(&cursor, rows::one_of_each());
+    assert_eq!((&answer["reset"], &answer["changes"]), (&json!(false), &rows::one_of_each()));
+    person.delete("/account").ok();
+    assert!(server.database.query("SELECT key FROM entries").is_empty());
+}
