@@ -8,6 +8,8 @@ import { DeviceValues } from './journal/device-values';
 import { createQueryClient, persistenceIn } from './query-cache';
 import { inForeground, onWaking } from './wakings';
 
+const SETTLE_MS = 600;
+
 /** All that belongs to the signed-in person. Making it starts nothing. */
 export function createUserData(userId: string, api: Api) {
   const { name, ...database } = journalDatabase(userId);
@@ -15,6 +17,7 @@ export function createUserData(userId: string, api: Api) {
   const replica = new Replica({
     ...database,
     pause: locks.pause,
+    settle: () => new Promise((resolve) => setTimeout(resolve, SETTLE_MS)),
     now: () => Date.now(),
     newId,
     announce: () => locks.announce(name),

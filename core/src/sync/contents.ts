@@ -86,30 +86,36 @@ export class Contents {
     this.changedDates.add(date);
   }
 
-  journal(): Journal {
+  allDays(): Day[] {
+    return [...this.days.keys()].sort().flatMap((date) => this.days.get(date) ?? []);
+  }
+
+  /** Days before `from` are held back until it is asked for them. */
+  journal(from: LocalDate = ''): Journal {
     const tags = this.liveRowsOf('tags')
       .map((row) => row.entry)
       .sort((a, b) => (a.id < b.id ? -1 : 1));
     const [row] = this.rowsIn(SETTINGS_RECORD);
     this.built = {
-      days: this.changedDates.size > 0 ? this.mergeDays() : this.built.days,
+      days: this.mergeDays([...this.changedDates].filter((date) => date >= from)),
       tags: sameItems(tags, this.built.tags) ? this.built.tags : tags,
       settings: row?.table === 'settings' && !row.deleted ? row.entry : DEFAULT_SETTINGS,
     };
     return this.built;
   }
 
-  private mergeDays(): Day[] {
+  private mergeDays(dates: LocalDate[]): readonly Day[] {
     const old = this.built.days;
+    if (dates.length === 0) return old;
     const merged: Day[] = [];
     let at = 0;
-    for (const date of [...this.changedDates].sort()) {
+    for (const date of dates.sort()) {
+      this.changedDates.delete(date);
       while (at < old.length && old[at]!.localDate < date) merged.push(old[at++]!);
       if (old[at]?.localDate === date) at++;
       const day = this.days.get(date);
       if (day) merged.push(day);
     }
-    this.changedDates.clear();
     return merged.concat(old.slice(at));
   }
 }

@@ -17,6 +17,8 @@ export interface ReplicaHost {
   storage: KeyValueStore;
   lock: Lock;
   pause: Pause;
+  /** Waits for the first screen to finish drawing, before the older days load. */
+  settle: Pause;
   /** The device's clock in milliseconds, however wrong. */
   now(): number;
   newId(): string;

@@ -85,6 +85,7 @@ describe('ten years with full-length reflections', () => {
       const { value } = standingOn(replica.history(), TODAY);
       seen.push({ days: days.length, complete, value, unsent: replica.store.unsentCount() });
     });
+    replica.host.pause = () => replica.writeValue('draft', 'Typed while the rest loads');
     await replica.open();
     expect(seen).toEqual([
       { days: 200, complete: false, value: seen[1].value, unsent: 7300 },
@@ -100,13 +101,14 @@ describe('ten years with full-length reflections', () => {
   test('take a save to any date while they load, touching that date alone', async () => {
     let resume;
     const paused = new Promise((resolve) => (resume = resolve));
-    const replica = device.newReplica({ pause: () => paused });
+    const replica = device.newReplica({ settle: () => paused });
     const opened = replica.open();
     await replica.refresh();
     device.storage.reads = [];
     await replica.save([morning(dates[0], 5)]);
     expect(device.storage.reads).toEqual(['state', `day/${dates[0]}`]);
     expect(device.storage.writes.at(-1)).toEqual([`day/${dates[0]}`, 'state']);
+    expect(replica.journal.get().days).toHaveLength(200);
     resume();
     await opened;
     expect(replica.journal.get().days[0]).toMatchObject({ morning: { energy: 5 }, reflection: {} });

@@ -10,6 +10,7 @@ import type { Transaction } from './transaction';
 /** Enough for every window that looks back from today, and for the average to forget its start. */
 const FIRST_DAYS = 200;
 const FIRST_RATED_DAYS = 130;
+const DERIVE_SLICE = 400;
 const VALUE_PREFIX = 'value/';
 
 export interface LoadState {
@@ -30,6 +31,8 @@ export class Replica {
   private readonly reported = new Set<string>();
   private loading?: Promise<void>;
   private derived?: History;
+  /** The oldest of the first days. The screen hears of older ones once, when all are in. */
+  private firstDate?: string;
 
   constructor(readonly host: ReplicaHost) {
     this.store = new RecordStore(host);
@@ -133,12 +136,27 @@ export class Replica {
   private async loadAll(): Promise<void> {
     this.loadState.set({ ...this.loadState.get(), status: 'loading' });
     const older = await this.store.locked(() => this.loadNewest());
-    // The screen hears of the older days once, when all are in.
+    if (older.length === 0) return;
+    await this.host.settle();
     for (let at = 0; at < older.length; at += READ_SLICE) {
-      await this.host.pause();
       await this.store.locked(() => this.store.load(older.slice(at, at + READ_SLICE)));
+      await this.host.pause();
     }
-    if (older.length > 0) await this.locked(async () => (this.store.complete = true));
+    const history = await this.deriveInSlices();
+    await this.locked(async () => {
+      this.store.complete = true;
+      this.derived = history;
+    });
+  }
+
+  private async deriveInSlices(): Promise<History> {
+    const days = this.store.contents.allDays();
+    let history = historyOf([]);
+    while (history.days.length < days.length) {
+      history = historyOf(days.slice(0, history.days.length + DERIVE_SLICE), history);
+      await this.host.pause();
+    }
+    return history;
   }
 
   /** Returns the records that are left. */
@@ -160,6 +178,7 @@ export class Replica {
       rated += slice.filter(isRated).length;
     }
     store.complete = count === names.length;
+    this.firstDate = names[count - 1]?.slice(DAY_PREFIX.length);
     this.publish();
     return names.slice(count);
   }
@@ -167,7 +186,8 @@ export class Replica {
   private publish(): void {
     const { store } = this;
     for (const key of store.unrepaired()) this.reported.add(key);
-    this.journal.set({ ...store.contents.journal(), complete: store.complete });
+    const { complete } = store;
+    this.journal.set({ ...store.contents.journal(complete ? undefined : this.firstDate), complete });
     this.loadState.set({ status: 'ready', damaged: this.reported.size });
     this.revision.set({ number: store.state.revision });
   }

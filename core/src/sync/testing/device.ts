@@ -44,6 +44,7 @@ export class Device {
       storage: this.storage,
       lock: this.lock,
       pause: async () => undefined,
+      settle: async () => undefined,
       now: () => this.server.now() + this.skew,
       newId: this.newId,
       announce: () => undefined,
