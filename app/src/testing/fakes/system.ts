@@ -2,15 +2,16 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 
 const listeners = new Set<(state: string) => void>();
 
-/** The rest of the phone: whether the app is in front, its window, Back and Android's time picker. */
+/** The rest of the phone: whether the app is in front, its window, Back, the clipboard and Android's time picker. */
 export const system = {
   hiddenInTaskSwitcher: false,
   /** How often Back has left the app. */
   exits: 0,
   /** What the person picks in Android's time dialog: a Date, or null to dismiss it. */
   pickedTime: null,
+  clipboard: '',
   reset() {
-    Object.assign(this, { hiddenInTaskSwitcher: false, exits: 0, pickedTime: null });
+    Object.assign(this, { hiddenInTaskSwitcher: false, exits: 0, pickedTime: null, clipboard: '' });
     AppState.currentState = 'active';
     AppState.addEventListener = (type, listener) => {
       if (type === 'change') listeners.add(listener);
@@ -26,8 +27,15 @@ export const system = {
 
 const unusedPicker = { dismiss: async () => false };
 
+const RNCClipboard = {
+  setString: (text) => (system.clipboard = text),
+  addListener() {},
+  removeListeners() {},
+};
+
 export const systemModules = {
   android: {
+    RNCClipboard,
     SecureWindowAndroid: { setSecure: (secure) => (system.hiddenInTaskSwitcher = secure) },
     DeviceEventManager: { invokeDefaultBackPressHandler: () => (system.exits += 1) },
     RNCTimePicker: {
@@ -42,6 +50,7 @@ export const systemModules = {
     RNCMaterialTimePicker: unusedPicker,
   },
   ios: {
+    RNCClipboard,
     SettingsManager: {
       getConstants: () => ({ settings: {} }),
       setValues: ({ coverWhenInactive }) => (system.hiddenInTaskSwitcher = coverWhenInactive),
