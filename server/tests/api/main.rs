@@ -13,4 +13,5 @@ mod running;
 mod sessions;
 mod sign_up;
 mod support;
+mod teams;
 mod web_app;

@@ -1,0 +1,97 @@
+use serde_json::{Value, json};
+
+use super::{Team, WEEK, join, leave, score};
+use crate::support::side_by_side;
+
+#[test]
+fn a_code_names_its_organisation_before_anyone_joins_and_is_read_however_it_is_typed() {
+    let team = Team::found();
+    assert_eq!(team.code.len(), 8);
+    assert!(
+        team.code.chars().all(|c| c.is_ascii_alphanumeric() && !"01ILO".contains(c) && !c.is_lowercase())
+    );
+    let person = team.server.register();
+    let (front, back) = team.code.split_at(4);
+    for typed in [team.code.to_lowercase(), format!(" {front} {back}\n"), format!("{front}\u{2013}{back}")] {
+        let found = person.post("/org/lookup", json!({ "inviteCode": typed })).ok();
+        assert_eq!((&found["name"], &found["role"]), (&json!("Ward 7"), &json!("member")));
+    }
+    assert_eq!(person.get("/account").ok()["org"], Value::Null);
+    assert_eq!(person.get("/org").failure(), (404, "not_found"));
+
+    let joined = join(&person, &format!("{front}-{back}")).ok();
+    let account = person.get("/account").ok();
+    assert_eq!(account["org"], json!({ "id": joined["id"], "name": "Ward 7" }));
+    assert_eq!(account["role"], "member");
+    assert_eq!(person.get("/org").ok()["inviteCode"], Value::Null);
+    assert_eq!(team.admin.get("/account").ok()["role"], "admin");
+}
+
+#[test]
+fn a_regenerated_code_stops_the_old_one_and_keeps_the_members() {
+    let team = Team::found();
+    team.member();
+    let code = team.admin.post("/org/invite-code", json!({})).ok()["inviteCode"].clone();
+    assert_eq!(team.admin.get("/org").ok()["inviteCode"], code);
+
+    let person = team.server.register();
+    let refused = join(&person, &team.code);
+    assert_eq!(refused.failure(), (404, "not_found"));
+    assert_eq!(refused.body["error"]["message"], "Code not recognised.");
+    join(&person, code.as_str().unwrap()).ok();
+    assert_eq!(team.dashboard()["memberCount"], 3);
+}
+
+#[test]
+fn wrong_codes_run_out_across_both_routes_and_right_ones_cost_nothing() {
+    let team = Team::found();
+    let (guesser, other) = (team.server.register(), team.server.register());
+    for _ in 0..12 {
+        guesser.post("/org/lookup", json!({ "inviteCode": team.code })).ok();
+    }
+    let statuses = side_by_side(16, |index| {
+        let route = ["/org/lookup", "/org/join"][index % 2];
+        let guess = ["", "WRONG", "\0", "AAAA2222"][index / 4];
+        guesser.post(route, json!({ "inviteCode": guess })).status
+    });
+    assert_eq!(statuses.iter().filter(|&&status| status == 404).count(), 10, "{statuses:?}");
+    assert_eq!(join(&guesser, &team.code).failure(), (429, "rate_limited"));
+    join(&other, &team.code).ok();
+}
+
+#[test]
+fn a_person_is_in_one_organisation_at_a_time() {
+    let team = Team::found();
+    let founder = team.server.register();
+    founder.post("/org", json!({ "name": "Ward 8" })).ok();
+    assert_eq!(join(&founder, &team.code).failure(), (409, "already_in_org"));
+    assert_eq!(founder.post("/org", json!({ "name": "Ward 9" })).failure(), (409, "already_in_org"));
+    assert_eq!(team.server.database.query("SELECT FROM orgs").len(), 2);
+    assert_eq!(join(&team.admin, &team.code).ok()["role"], "admin");
+}
+
+#[test]
+fn a_name_is_one_trimmed_line_of_up_to_80_characters() {
+    let team = Team::found();
+    let person = team.server.register();
+    for name in [json!("  "), json!("é".repeat(81)), json!("two\nlines"), json!("\0"), json!(7), Value::Null]
+    {
+        let refused = person.post("/org", json!({ "name": name }));
+        assert_eq!((refused.failure(), refused.field()), ((400, "invalid_request"), &json!("name")));
+    }
+    let name = "🌿".repeat(80);
+    assert_eq!(person.post("/org", json!({ "name": format!(" {name} ") })).ok()["name"], name);
+}
+
+#[test]
+fn a_leaver_keeps_their_scores_and_stops_counting() {
+    let team = Team::found();
+    let person = team.member();
+    score(&person, WEEK, 40);
+    assert_eq!(team.seen(WEEK), (1, None));
+    leave(&person);
+    leave(&person);
+    assert_eq!(team.seen(WEEK), (0, None));
+    assert_eq!(person.rows("scores").len(), 1);
+    assert_eq!(person.get("/org/published").failure(), (403, "forbidden"));
+}
