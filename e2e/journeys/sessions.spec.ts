@@ -83,6 +83,17 @@ test('an account deleted on another device is wiped from this one', async ({ pag
   expect(await storedValues(page, account.userId)).toEqual({});
 });
 
+test('a device whose session had already ended is wiped too', async ({ page, account, api }) => {
+  await account.api.post('/auth/logout-all');
+  await page.reload();
+  await expect(page.getByText('Sign in again to save to your account.')).toBeVisible();
+  const { accessToken } = await api.post('/auth/login', { email: account.email, password: account.password });
+  await api.withToken(accessToken).delete('/account');
+  await page.reload();
+  await expect(welcome(page)).toBeVisible();
+  expect(await storedValues(page, account.userId)).toEqual({});
+});
+
 test('after an expiry, someone else neither sees nor sends the unsent entries, and their owner gets them back', async ({
   page,
   account,

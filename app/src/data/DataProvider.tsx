@@ -61,7 +61,11 @@ function SignedIn({ userId, expired, children }: { userId: string; expired: bool
 
   useEffect(() => data.open(), [data]);
   useEffect(() => {
-    if (expired) return;
+    if (expired) {
+      // Sync has stopped, and this device must still hear if the account has since been deleted.
+      data.api.GET('/account').catch(() => undefined);
+      return;
+    }
     data.loop.start();
     // After signing in again, what failed meanwhile is fetched.
     void data.queryClient.refetchQueries({ predicate: (query) => query.state.status === 'error' });

@@ -128,6 +128,18 @@ test('refused rows are listed, and the person can try them again', async () => {
   expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0, refused: [] });
 });
 
+test('a wait for the next run outlasts failures', async () => {
+  const { server, device, loop, tick } = await start();
+  device.line = offline;
+  const done = jest.fn();
+  void loop.nextRun().then(done);
+  await settle();
+  expect(done).not.toHaveBeenCalled();
+  device.line = server.transport;
+  await tick();
+  expect(done).toHaveBeenCalled();
+});
+
 test('once stopped it sends nothing, and still counts what is saved meanwhile', async () => {
   const { server, app, host, loop } = await start();
   loop.stop();

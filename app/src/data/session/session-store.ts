@@ -52,11 +52,11 @@ export class SessionStore {
     });
   }
 
-  /** The journal stays, and goes on saving. */
-  async expire(userId: string): Promise<void> {
+  /** While expired, the journal stays, and goes on saving. */
+  async setExpired(userId: string, expired: boolean): Promise<void> {
     await this.update((record) =>
-      record.user?.userId === userId && !record.user.expired
-        ? { ...record, user: { ...record.user, expired: true } }
+      record.user?.userId === userId && record.user.expired !== expired
+        ? { ...record, user: { ...record.user, expired } }
         : record,
     );
   }

@@ -89,7 +89,7 @@ export class Tokens {
   private async refresh(userId: string): Promise<string> {
     this.access = undefined;
     const { user } = await this.store.read();
-    if (user?.userId !== userId || user.expired) throw sessionEnded();
+    if (user?.userId !== userId) throw sessionEnded();
     try {
       // An entry that the keychain can no longer decrypt is as good as none.
       const refreshToken = (await secrets.read().catch(() => null)) ?? undefined;
@@ -97,9 +97,10 @@ export class Tokens {
       const issued = await answerOf(this.publicApi().POST('/auth/refresh', { body: { refreshToken } }));
       if (issued.userId !== userId) throw sessionEnded();
       await this.keep(issued);
+      await this.store.setExpired(userId, false);
       return issued.accessToken;
     } catch (error) {
-      if (hasCode(error, 'session_ended')) await this.store.expire(userId);
+      if (hasCode(error, 'session_ended')) await this.store.setExpired(userId, true);
       throw error;
     }
   }
