@@ -32,7 +32,7 @@ test('before the first score there is no line', () => {
 test('a first score is only itself', () => {
   expect(said([4, 4], 30)).toMatchObject({
     headline: 'Your score was 25, in the Low band',
-    trend: { headline: 'Too early for a trend' },
+    trend: 'Too early for a trend',
   });
 });
 
@@ -40,7 +40,7 @@ test('a week with no check-in is not called steady', () => {
   expect(said([...times(20, 3), ...times(8, 0)], 7)).toMatchObject({
     headline: 'No check-ins in these days',
     detail: 'Your score of 50 is carried over from 24 February.',
-    trend: { headline: 'No recent trend' },
+    trend: 'No recent trend',
   });
 });
 
@@ -78,7 +78,7 @@ test.each([7, 30, 90])('one all-1s day in a calm month leads the %i-day page as 
 });
 
 test('a hard week is called rising', () => {
-  expect(said([...times(23, 4), ...times(7, 2)], 30).trend.headline).toMatch(/^Rising/);
+  expect(said([...times(23, 4), ...times(7, 2)], 30).trend).toMatch(/^Rising/);
 });
 
 test('a hard day that began a hard month is not explained away afterwards', () => {

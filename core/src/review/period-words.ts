@@ -7,7 +7,6 @@ import {
   TREND_MIN_SCORED_DAYS,
   trendWords,
   type History,
-  type TrendWords,
 } from '../scoring';
 import { dateInWords, periodBefore, type Period, type Span } from './period';
 import { dayScores, tallyOf } from './scores';
@@ -16,7 +15,7 @@ export interface PeriodWords {
   headline: string;
   detail: string;
   /** Where the score is heading now. Only the newest page has it, unless the headline has already said it. */
-  trend: TrendWords | null;
+  trend: string | null;
 }
 
 /** What the line shows. Every figure in it can be read off the chart or its list. */
@@ -28,7 +27,7 @@ export function periodWords(history: History, period: Period, today: LocalDate):
   if (trend && standing.oneHardDay) {
     return { headline: trend.headline, detail: `${trend.detail} ${headline}.`, trend: null };
   }
-  return { headline, detail: rest.join(' '), trend };
+  return { headline, detail: rest.join(' '), trend: trend?.headline ?? null };
 }
 
 function sentencesOf(history: History, period: Period, today: LocalDate): [string, ...string[]] {

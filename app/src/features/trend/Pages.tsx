@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useJournal } from '../../data/journal';
-import { Button, Loading, Row, Section, Segmented, space, Stack, useWide } from '../../ui';
+import { Button, Loading, Row, Section, Segmented, space, Stack } from '../../ui';
 import { DayDetails } from './DayDetails';
 import { Pager } from './Pager';
 import { PeriodView } from './PeriodView';
@@ -20,11 +20,13 @@ const SPANS: { value: Span; label: string }[] = [
 
 /** How far back the scores are already right while older entries are still being read. */
 const READY_DAYS = 90;
+/** The window width that leaves room for the sidebar, the chart and the day. */
+const BESIDE_FROM = 1000;
 
 /** The whole history, a page at a time. The page is the one that holds the picked day. */
 export function Pages({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
-  const wide = useWide();
+  const wide = useWindowDimensions().width >= BESIDE_FROM;
   const { days, complete } = useJournal();
   const [span, setSpan] = useState<Span>(30);
   const [chosen, choose] = useState<LocalDate | null>(null);
@@ -38,8 +40,8 @@ export function Pages({ today }: { today: LocalDate }) {
   const after = periodAfter(period, newest);
   const hasEarlier = (date: LocalDate) => !complete || days[0]!.localDate < date;
   const ready = complete || daysBetween(first, newest) < READY_DAYS;
-  // The chart follows a finger at once, and the details catch up.
-  const detailed = useDeferredValue(picked);
+  // The chart is drawn first and follows a finger at once. The details catch up.
+  const detailed = useDeferredValue<LocalDate | null>(picked, null);
 
   const further = (
     <Section title="Look further" rows>
@@ -80,33 +82,35 @@ export function Pages({ today }: { today: LocalDate }) {
         {after && <Button kind="quiet" label="Back to today" onPress={() => choose(null)} />}
         {wide && further}
       </Stack>
-      {ready && (
-        <Stack gap="l" style={wide && styles.details}>
-          <Pager
-            heading
-            title={longDate(detailed, today)}
-            back={{
-              label: 'Day before',
-              disabled: picked === first && !hasEarlier(first),
-              onPress: () => pick(addDays(picked, -1)),
-            }}
-            forward={{
-              label: 'Day after',
-              disabled: picked === newest,
-              onPress: () => pick(addDays(picked, 1)),
-            }}
-          />
-          <DayDetails key={detailed} localDate={detailed} />
-        </Stack>
-      )}
-      {!wide && further}
+      <Stack gap="l" style={wide && styles.details}>
+        {ready && detailed && (
+          <>
+            <Pager
+              heading
+              title={longDate(detailed, today)}
+              back={{
+                label: 'Day before',
+                disabled: picked === first && !hasEarlier(first),
+                onPress: () => pick(addDays(picked, -1)),
+              }}
+              forward={{
+                label: 'Day after',
+                disabled: picked === newest,
+                onPress: () => pick(addDays(picked, 1)),
+              }}
+            />
+            <DayDetails key={detailed} localDate={detailed} />
+          </>
+        )}
+      </Stack>
+      {!wide && detailed && further}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', gap: space.xxl },
-  under: { gap: space.xl },
+  under: { gap: space.l },
   chart: { flex: 3, minWidth: 0 },
   details: { flex: 2, minWidth: 0 },
 });

@@ -1,8 +1,9 @@
-import { BANDS, counted } from '@burnout/core/journal';
+import { BANDS, counted, type Band } from '@burnout/core/journal';
 import { dayScores, periodWords, tallyOf } from '@burnout/core/review';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useHistory } from '../../data/journal';
-import { BandLabel, Inline, Row, Section, Stack, Text } from '../../ui';
+import { BandLabel, Inline, Stack, Text } from '../../ui';
 import { ScoreLine } from './ScoreLine';
 import type { PageProps } from './chart-points';
 import { Year } from './Year';
@@ -30,29 +31,39 @@ export function PeriodView(props: PageProps) {
             {words.detail}
           </Text>
         ) : null}
+        {words.trend && <Text variant="small">{`${words.trend}.`}</Text>}
       </Stack>
       {period.span === 'year' ? (
         <Year {...props} scores={scores} />
       ) : (
         <ScoreLine {...props} scores={scores} />
       )}
-      {tally.scoredDays > 0 && (
-        <Section title="Days in each band">
-          <Inline wrap spread>
-            {BANDS.map((band) => (
-              <Stack key={band} accessible gap="xs">
-                <BandLabel band={band} />
-                <Text variant="small">{counted(tally.bandDays[band], 'day')}</Text>
-              </Stack>
-            ))}
-          </Inline>
-        </Section>
-      )}
-      {words.trend && (
-        <Section title="This week" rows>
-          <Row title={words.trend.headline} detail={words.trend.detail} />
-        </Section>
-      )}
+      {tally.scoredDays > 0 && <BandDays days={tally.bandDays} />}
     </>
   );
 }
+
+/** In pairs, so that a narrow screen breaks them two and two. */
+function BandDays({ days }: { days: Record<Band, number> }) {
+  return (
+    <Inline wrap>
+      {[BANDS.slice(0, 2), BANDS.slice(2)].map((pair) => (
+        <Inline key={pair[0]} style={styles.pair}>
+          {pair.map((band) => (
+            <View key={band} accessible style={styles.band}>
+              <BandLabel band={band} />
+              <Text variant="small" tone="soft">
+                {counted(days[band], 'day')}
+              </Text>
+            </View>
+          ))}
+        </Inline>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap' },
+  band: { flexGrow: 1 },
+});

@@ -26,7 +26,7 @@ const NUMBERED_DAYS = [1, 8, 15, 22, 29];
 /** A row a month and a bar a day, whose height and colour are its band. A day with no check-in is a dash. */
 export function YearGrid({ label, months, scores, picked, point, onPick }: Props) {
   const theme = useTheme();
-  const { width, onLayout } = useWidth();
+  const [width, measured] = useWidth();
   const cell = width / COLUMNS;
   const rows = useMemo(
     () =>
@@ -62,7 +62,7 @@ export function YearGrid({ label, months, scores, picked, point, onPick }: Props
     return start + Math.min(length - 1, Math.max(0, atColumn));
   };
   return (
-    <View onLayout={onLayout} style={[styles.grid, { height: rows.length * ROW }]}>
+    <View {...measured} style={[styles.grid, { height: rows.length * ROW }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {rows.map(({ month }, at) => (
           <Text

@@ -1,5 +1,12 @@
-import { longDate, shortDate, weekdayName, type LocalDate } from '@burnout/core/calendar';
-import { dateInWords, type DayScore, type Period } from '@burnout/core/review';
+import {
+  daysBetween,
+  fullDate,
+  longDate,
+  shortDate,
+  weekdayName,
+  type LocalDate,
+} from '@burnout/core/calendar';
+import { type DayScore, type Period } from '@burnout/core/review';
 import type { ChartPoint } from '../../ui/charts';
 
 export interface PageProps {
@@ -19,12 +26,13 @@ export function pointOf(
   today: LocalDate,
   byWeekday = false,
 ): ChartPoint {
-  const carried = carriedFrom && `No check-in. Carried from ${dateInWords(carriedFrom, today)}`;
+  const since =
+    carriedFrom && (daysBetween(carriedFrom, localDate) < 365 ? shortDate : fullDate)(carriedFrom);
   return {
     name: longDate(localDate, today),
     tick: byWeekday ? weekdayName(localDate).slice(0, 3) : shortDate(localDate),
     value,
-    carried: !!carried,
-    note: value === null ? 'No score yet' : (carried ?? undefined),
+    carried: !!since,
+    note: value === null ? 'No score yet' : since ? `Carried over from ${since}` : undefined,
   };
 }

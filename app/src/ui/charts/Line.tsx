@@ -2,8 +2,9 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 // The package's index loads every kind of chart, and throws unless a native gradient module is installed.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
-import { MARGIN, type Geometry } from './geometry';
+import { MARGIN, xOf, yOf, type Geometry } from './geometry';
 import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
@@ -20,18 +21,21 @@ export const Line = memo(function Line({
 }) {
   const theme = useTheme();
   const { width, height, inset, step } = geometry;
-  // It clips dots that sit on its lowest value, so its scale starts below ours. It is given lengths, not scores.
+  // It clips a line that sits on its lowest value, so its scale starts below ours. It is given lengths, not scores.
   const data = useMemo(
     () =>
-      points.map(({ value, carried }) => ({
+      points.map(({ value }) => ({
         value: MARGIN + (height * (value ?? 0)) / 100,
-        hideDataPoint: value === null || carried,
         labelComponent: noLabel,
       })),
     [points, height],
   );
   const segments = brokenStretches(points).map(({ kind, ...ends }) =>
     kind === 'missing' ? { ...ends, color: 'transparent' } : { ...ends, ...CARRIED_STROKE },
+  );
+  // Each dot is a stroke with round ends and no length. The library's own are a touch target each, and slow to mount.
+  const dots = points.map(({ value, carried }, index) =>
+    value === null || carried ? '' : `M${xOf(geometry, index)} ${yOf(geometry, value)}h0.01`,
   );
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -46,8 +50,7 @@ export const Line = memo(function Line({
         endSpacing={0}
         color={theme.ink}
         thickness={step < 6 ? 1.5 : 2}
-        dataPointsColor={theme.ink}
-        dataPointsRadius={Math.min(4, Math.max(1.5, step / 3.5))}
+        hideDataPoints
         hideAxesAndRules
         yAxisLabelWidth={0}
         yAxisThickness={0}
@@ -56,6 +59,17 @@ export const Line = memo(function Line({
         disableScroll
         animationDuration={0}
       />
+      <Svg width={width} height={height + 2 * MARGIN} style={styles.dots}>
+        <Path
+          testID="dots"
+          d={dots.join('')}
+          stroke={theme.ink}
+          strokeWidth={Math.min(8, Math.max(3, step / 1.75))}
+          strokeLinecap="round"
+        />
+      </Svg>
     </View>
   );
 });
+
+const styles = StyleSheet.create({ dots: { position: 'absolute' } });

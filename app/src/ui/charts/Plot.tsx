@@ -22,12 +22,12 @@ const RING = 16;
 export function Plot({ label, points, picked, onPick }: Props) {
   const theme = useTheme();
   const height = useWide() ? 280 : 200;
-  const { width, onLayout } = useWidth();
+  const [width, measured] = useWidth();
   const geometry = useMemo(() => geometryOf(width, height, points.length), [width, height, points.length]);
   const point = points[picked]!;
   const x = xOf(geometry, picked);
   return (
-    <View onLayout={onLayout} style={{ marginLeft: GUTTER, height: height + 2 * MARGIN + TICK_ROW }}>
+    <View {...measured} style={{ marginLeft: GUTTER, height: height + 2 * MARGIN + TICK_ROW }}>
       {width > 0 && (
         <View aria-hidden testID="plot" style={[StyleSheet.absoluteFill, styles.untouchable]}>
           <Scale points={points} geometry={geometry} />

@@ -8,25 +8,23 @@ import type { ChartPoint } from './points';
 /** The picked point in words. It keeps one height, so that the picture under it holds still during a drag. */
 export function Readout({ point: { name, value, note } }: { point: ChartPoint }) {
   return (
-    <Inline aria-hidden gap="m" style={styles.readout}>
-      <View style={styles.words}>
+    <View aria-hidden>
+      <Inline spread style={styles.top}>
         <Text variant="strong">{name}</Text>
+        {value !== null && (
+          <Text variant="heading" style={styles.figure}>
+            {value}
+          </Text>
+        )}
+      </Inline>
+      <Inline spread>
         <Text variant="small" tone="soft">
           {note ?? '\u00a0'}
         </Text>
-      </View>
-      {value !== null && (
-        <View style={styles.figure}>
-          <Text variant="heading">{value}</Text>
-          <BandLabel band={bandOf(value)} />
-        </View>
-      )}
-    </Inline>
+        {value !== null && <BandLabel band={bandOf(value)} />}
+      </Inline>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  readout: { minHeight: 48 },
-  words: { flex: 1, minWidth: 0 },
-  figure: { alignItems: 'flex-end' },
-});
+const styles = StyleSheet.create({ top: { minHeight: 28 }, figure: { flexShrink: 0 } });

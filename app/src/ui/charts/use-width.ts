@@ -1,11 +1,14 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
-/** The width of the view that is given `onLayout`, or 0 until it is known. */
+/** The width of a view, and the props to give that view. It is known before the first paint. */
 export function useWidth() {
+  const ref = useRef<ComponentRef<typeof View>>(null);
   const [width, setWidth] = useState(0);
-  // A screen that another one covers has no width for a while.
-  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    layout.width > 0 && setWidth(layout.width);
-  return { width, onLayout };
+  useLayoutEffect(() => setWidth(Math.round(ref.current?.getBoundingClientRect().width ?? 0)), []);
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen that another one covers has no width for a while.
+    if (layout.width > 0) setWidth(Math.round(layout.width));
+  };
+  return [width, { ref, onLayout }] as const;
 }
