@@ -2,6 +2,7 @@ import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
 import { TimeZone } from '../features/reminders/TimeZone';
+import { TagsWarmUp } from '../features/tags/TagsWarmUp';
 import { usePreloadedScreens } from './deferred';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
@@ -10,6 +11,7 @@ export function Background() {
   return (
     <>
       <InsightMaker />
+      <TagsWarmUp />
       <ReminderSchedule />
       <HealthReader />
       <TimeZone />
