@@ -44,6 +44,12 @@ it('asks an employer to cut the load when strain is rising or already elevated',
   expect(first(49)).toBe('Protect breaks and evenings');
 });
 
+it('says how many people a median in progress stands on, not how many have come since', () => {
+  expect(medianNote(week({ closed: false, contributors: 8, nextMedianAt: 10 }))).toBe(
+    'So far, from 5 people',
+  );
+});
+
 it('gives the reason for each thing that is withheld', () => {
   expect(medianNote(week({ contributors: 1, medianScore: null }))).toBe(
     'Withheld: 1 contributor, fewer than 5',

@@ -7,7 +7,9 @@ const contributorsOf = (week: TeamWeek) => counted(week.contributors, 'contribut
 export function medianNote(week: TeamWeek): string {
   if (week.medianScore === null)
     return `Withheld: ${contributorsOf(week)}, fewer than ${CONTRIBUTORS_FOR_A_MEDIAN}`;
-  return week.closed ? contributorsOf(week) : `In progress: ${contributorsOf(week)} so far`;
+  if (week.nextMedianAt === null) return contributorsOf(week);
+  // More may have contributed since it was published.
+  return `So far, from ${week.nextMedianAt - CONTRIBUTORS_FOR_A_MEDIAN} people`;
 }
 
 /** Why a week has no band shares. Null if it has them. */

@@ -36,8 +36,8 @@ export function YourPart() {
   return (
     <Section title="Your part in the figures">
       <Text>
-        Your average score for the week feeds the team's figures, and nothing else does. If you have linked
-        health data, it can adjust that score.
+        Your average score for each week feeds the team's figures, starting with any week still in progress.
+        Nothing else of yours does. If you have linked health data, it can adjust that score.
       </Text>
       <Text>
         You can leave at any time and keep all your data. You then drop out of every week that has not closed,

@@ -18,7 +18,7 @@ interface CodeFormProps {
 
 export function CodeForm({
   label = 'Invite code',
-  hint = 'From your employer. You see what they would see before you join.',
+  hint = 'From your employer. Nothing is shared until you confirm.',
   onFound,
 }: CodeFormProps) {
   const { lookUp } = useOrgActions();

@@ -32,7 +32,7 @@ export function Code({ code, name, invitation, main }: Props) {
       <Text selectable variant="title" style={styles.code}>
         {code}
       </Text>
-      <Inline wrap>
+      <Inline wrap style={styles.buttons}>
         <Button
           kind={main ? 'main' : 'plain'}
           icon={Share}
@@ -51,4 +51,4 @@ export function Code({ code, name, invitation, main }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: 2 } });
+const styles = StyleSheet.create({ code: { letterSpacing: 2 }, buttons: { alignItems: 'stretch' } });

@@ -16,13 +16,15 @@ function Bar({ shares }: { shares: Shares }) {
   return (
     <View accessible role="img" aria-label={spoken} style={styles.bar}>
       {BANDS.filter((band) => shares[band] > 0).map((band) => (
-        <View key={band} style={[styles.part, { flex: shares[band], backgroundColor: theme.band[band] }]}>
+        <View
+          key={band}
+          style={[
+            styles.part,
+            { flex: shares[band], backgroundColor: theme.bandWash[band], borderColor: theme.band[band] },
+          ]}
+        >
           {shares[band] >= NARROWEST_NUMBERED && (
-            <Text
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={[styles.number, { color: theme.paper }]}
-            >
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.number}>
               {shares[band]}
             </Text>
           )}
@@ -38,7 +40,7 @@ function Latest({ week, shares }: { week: TeamWeek; shares: Shares }) {
       <Text variant="small" tone="soft">
         {`${weekName(week)}, ${counted(week.contributors, 'contributor')}`}
       </Text>
-      <Inline wrap gap="m">
+      <Inline wrap gap="xs">
         {BANDS.map((band) => (
           <View key={band} style={styles.share}>
             <Text variant="heading">{`${shares[band]}%`}</Text>
@@ -86,7 +88,7 @@ export function BandShares({ weeks }: { weeks: readonly TeamWeek[] }) {
 
 const styles = StyleSheet.create({
   bar: { flex: 1, flexDirection: 'row', gap: 2, minHeight: 20 },
-  part: { alignItems: 'center', justifyContent: 'center', borderRadius: 2, overflow: 'hidden' },
+  part: { alignItems: 'center', justifyContent: 'center', borderBottomWidth: 3, overflow: 'hidden' },
   number: { fontSize: 12, lineHeight: 20, fontWeight: '600' },
   date: { minWidth: 52, flexShrink: 0 },
   share: { flexGrow: 1, paddingBottom: space.xs },

@@ -29,6 +29,8 @@ export function ThisWeek({
   const week = weeks[weeks.length - 1];
   if (!week) return null;
   const missing = CONTRIBUTORS_FOR_A_MEDIAN - contributorsThisWeek;
+  const next = week.nextMedianAt ?? Infinity;
+  const inReach = next <= memberCount ? `${next} people have contributed or ` : '';
   const counting = `A new member counts once they have made ${CHECK_INS_FOR_A_SCORE} check-ins.`;
   return (
     <Section
@@ -52,7 +54,7 @@ export function ThisWeek({
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`The median holds still until ${week.nextMedianAt} people have contributed or the week closes, so that no one person's score shows in a change. ${counting}`}
+          {`The median holds still until ${inReach}the week closes, so that no one person's score shows in a change. ${counting}`}
         </Text>
       )}
     </Section>
@@ -60,6 +62,6 @@ export function ThisWeek({
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, rowGap: space.m },
-  figure: { flexGrow: 1, flexBasis: 'auto', maxWidth: '100%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.m },
+  figure: { flexGrow: 1, maxWidth: 240 },
 });

@@ -18,7 +18,7 @@ export function WeeklyMedians({ weeks }: { weeks: readonly TeamWeek[] }) {
   if (points.every((point) => point.value === null)) return null;
   const { headline, detail } = directionOf(weeks);
   return (
-    <Section title="Weekly median score" aside="12 weeks and this one">
+    <Section title="Weekly median score" aside="12 weeks">
       <Stack gap="xs">
         <Text variant="heading">{headline}</Text>
         <Text tone="soft">{detail}</Text>
