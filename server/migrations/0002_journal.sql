@@ -35,7 +35,9 @@ CREATE TABLE entries (
   body text COLLATE "C" NOT NULL,
   PRIMARY KEY (user_id, table_name, key)
 );
-CREATE INDEX entries_in_order ON entries (user_id, seq);
+-- The condition is always true. It keeps the index for pulls, which repeat it: while most journals
+-- are short the planner would use it for look-ups by key too, and walk a long one for every row.
+CREATE INDEX entries_in_order ON entries (user_id, seq) WHERE seq > 0;
 ALTER TABLE entries ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own ON entries USING (user_id = current_user_id());
 

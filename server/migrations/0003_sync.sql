@@ -42,7 +42,7 @@ BEGIN
 
   FOR i IN 1..total LOOP
     IF p_tags[i] IS NOT NULL THEN
-      PERFORM FROM entries WHERE user_id = p_user AND table_name = 'tags' AND key = p_tags[i] ORDER BY key;
+      PERFORM FROM entries WHERE user_id = p_user AND table_name = 'tags' AND key = p_tags[i];
       IF NOT FOUND THEN
         without_tag := without_tag || i;
         CONTINUE;
@@ -118,7 +118,8 @@ BEGIN
   page.more := false;
 
   FOR entry IN
-    SELECT seq, table_name, body FROM entries WHERE user_id = p_user AND seq > page.reached ORDER BY seq
+    SELECT seq, table_name, body FROM entries
+    WHERE user_id = p_user AND seq > 0 AND seq > page.reached ORDER BY seq
   LOOP
     page.more := cardinality(bodies) >= p_max_rows OR bytes >= p_max_bytes;
     EXIT WHEN page.more;

@@ -23,7 +23,7 @@ ALTER TABLE entries
   ADD PRIMARY KEY (user_id, table_name, key),
   ADD FOREIGN KEY (user_id) REFERENCES journals ON DELETE CASCADE,
   ENABLE ROW LEVEL SECURITY;
-CREATE INDEX entries_in_order ON entries (user_id, seq);
+CREATE INDEX entries_in_order ON entries (user_id, seq) WHERE seq > 0;
 CREATE POLICY own ON entries USING (user_id = current_user_id());
 ANALYZE entries;
 

@@ -58,6 +58,29 @@ fn a_page_of_long_rows_ends_early() {
 }
 
 #[test]
+fn a_long_journal_is_not_walked_for_each_row_when_most_are_short() {
+    let mut server = TestServer::start();
+    let person = server.register();
+    server.database.execute(
+        "ALTER TABLE entries SET (autovacuum_enabled = off);
+         SET session_replication_role = replica;
+         INSERT INTO entries SELECT gen_random_uuid(), 1, now(), true, 'settings', 'settings', '{}'
+         FROM generate_series(1, 1000);
+         ANALYZE entries",
+    );
+    person.push(reflections(0..500, "b wins the tie"));
+    person.push(reflections(0..500, "a loses it"));
+
+    // A connection reports its counts as it ends.
+    server.stop();
+    let others = "SELECT pid FROM pg_stat_activity WHERE usename = current_database()";
+    while !server.database.query(others).is_empty() {}
+    let read =
+        server.database.query("SELECT sum(idx_tup_read) FROM pg_stat_user_indexes WHERE relname = 'entries'");
+    assert!((1_000..10_000).contains(&read[0]["sum"].as_i64().unwrap()), "{read:?}");
+}
+
+#[test]
 fn a_device_that_pulls_during_other_devices_pushes_misses_nothing() {
     let server = TestServer::start();
     let person = server.register();
