@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
 
@@ -67,4 +69,30 @@ test('the owner can restore in place, and the same backup twice is noticed twice
     expect(await api.post('/sync', { cursor })).toMatchObject({ reset: true });
     expect(await api.rows('checkins')).toHaveLength(4);
   }
+});
+
+test('putting back a copy of the files of Postgres is noticed too', async ({ startStack }) => {
+  const stack = await startStack();
+  const { api } = await stack.api.register();
+  const [files, copy] = ['postgres', 'copy'].map((name) => join(stack.dataDir, name));
+  async function whileStopped(work: () => unknown) {
+    await stack.server.stop();
+    await stack.postgres.stop();
+    work();
+    await stack.postgres.start();
+    await stack.server.start();
+  }
+
+  const beforeBackup = await cursorOf(api);
+  await whileStopped(() => execFileSync('cp', ['-a', files, copy]));
+  await api.push(days('2026-03-02', 1));
+  const afterBackup = await cursorOf(api);
+  await whileStopped(() => {
+    rmSync(files, { recursive: true });
+    renameSync(copy, files);
+  });
+
+  await api.push(days('2026-03-10', 2));
+  expect(await api.post('/sync', { cursor: beforeBackup })).toMatchObject({ reset: false });
+  expect(await api.post('/sync', { cursor: afterBackup })).toMatchObject({ reset: true });
 });
