@@ -1,4 +1,9 @@
+import CRC32 from 'crc-32';
+
 export const EXPORT_FORMAT = 'burnout-tracker-export';
 export const EXPORT_VERSION = 1;
 export const MANIFEST_FILE = 'manifest.json';
 export const PROFILE_FILE = 'profile.json';
+
+/** The manifest holds each JSON file's own checksum, because fflate does not check those of a ZIP. */
+export const checksumOf = (text: string) => CRC32.str(text) >>> 0;

@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
 import type { Pause } from '../sync';
-import { EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
+import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
 import { RESTORED_TABLES } from './tables';
 
 export interface ExportFile {
@@ -86,12 +86,15 @@ export async function exportFiles(
 
   const files: ExportFile[] = [];
   const rows: Record<string, number> = {};
+  const crc32: Record<string, number> = {};
   for (const table of [...RESTORED_TABLES, 'scores'] as const) {
     const fields = fieldsOf(table);
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
     await pause();
-    files.push({ name: `${table}.json`, text: jsonOf(fields, oldestFirst<object>(tables[table])) });
+    const text = jsonOf(fields, oldestFirst<object>(tables[table]));
+    files.push({ name: `${table}.json`, text });
+    crc32[`${table}.json`] = checksumOf(text);
     await pause();
     files.push({
       name: `${table}.csv`,
@@ -101,7 +104,7 @@ export async function exportFiles(
 
   const account = { ...profile, ...(entries.settings[0] ?? DEFAULT_SETTINGS) };
   const accountFields = [...Object.keys(profile), ...Object.keys(DEFAULT_SETTINGS)];
-  const manifest = { format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt, rows };
+  const manifest = { format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt, rows, crc32 };
   return [
     ...files,
     { name: PROFILE_FILE, text: `${JSON.stringify(account, accountFields, 2)}\n` },

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { addDays } from '../../calendar';
 import { cleanText, ENTRY_SCHEMAS, foldName, type Entry, type Table } from '../../journal';
 import { forEachPausing } from '../../sync';
-import { EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
+import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
 import { keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';
 import { emptyReading, refuseIfTooLarge, UnreadableFile, type Reading, type ReadOptions } from './reading';
@@ -14,7 +14,7 @@ const MAX_ZIP_ENTRIES = 1000;
 const MANIFEST = v.object({
   format: v.literal(EXPORT_FORMAT),
   version: v.number(),
-  rows: v.optional(v.record(v.string(), v.number()), {}),
+  crc32: v.optional(v.record(v.string(), v.number()), {}),
 });
 
 const damaged = (what: string) =>
@@ -59,17 +59,18 @@ function openArchive(bytes: Uint8Array) {
   const paths = pathsIn(bytes);
   const manifestPath = paths.find((path) => `/${path}`.endsWith(`/${MANIFEST_FILE}`));
   if (!manifestPath) throw notAnExport(paths);
-  const json = (file: string): unknown => {
+  const open = (file: string): { text: string; json: unknown } => {
     const path = manifestPath.slice(0, -MANIFEST_FILE.length) + file;
     const content = unzip(bytes, ({ name }) => name === path)[path];
     if (!content) throw damaged(`${file} is missing`);
     try {
-      return JSON.parse(textOf(content));
+      const text = textOf(content);
+      return { text, json: JSON.parse(text) };
     } catch {
       throw damaged(`${file} cannot be read`);
     }
   };
-  const manifest = v.safeParse(MANIFEST, json(MANIFEST_FILE));
+  const manifest = v.safeParse(MANIFEST, open(MANIFEST_FILE).json);
   if (!manifest.success) throw notAnExport(paths);
   if (manifest.output.version !== EXPORT_VERSION) {
     throw new UnreadableFile(
@@ -77,7 +78,7 @@ function openArchive(bytes: Uint8Array) {
       `This export has format version ${manifest.output.version}, and this app reads version ${EXPORT_VERSION}. Update the app.`,
     );
   }
-  return { json, counts: manifest.output.rows };
+  return { open, checksums: manifest.output.crc32 };
 }
 
 const reasonOf = ([issue]: readonly v.BaseIssue<unknown>[]) =>
@@ -89,7 +90,7 @@ const isStorable = (value: unknown) => typeof value !== 'string' || cleanText(va
 
 /** Scores are not read: they follow from the entries. */
 export async function readArchive(bytes: Uint8Array, options: ReadOptions): Promise<Reading> {
-  const { json, counts } = openArchive(bytes);
+  const { open, checksums } = openArchive(bytes);
   const reading = emptyReading('export');
   // The export may come from a time zone where it is already tomorrow.
   const latest = options.today && addDays(options.today, 1);
@@ -116,18 +117,14 @@ export async function readArchive(bytes: Uint8Array, options: ReadOptions): Prom
   for (const table of RESTORED_TABLES) {
     await options.pause();
     const file = `${table}.json`;
-    const rows = json(file);
+    const { text, json: rows } = open(file);
     if (!Array.isArray(rows)) throw damaged(`${file} is not a list`);
     // An export has one entry a line, under the opening bracket.
     await forEachPausing(rows.entries(), options.pause, ([index, row]) => take(table, row, file, index + 2));
-    const missing = (counts[table] ?? 0) - rows.length;
-    if (missing > 0)
-      reading.notes.push({
-        file,
-        line: 1,
-        reason: `${missing} of its entries were removed after the export`,
-      });
+    if (checksums[file] !== checksumOf(text)) {
+      reading.notes.push({ file, line: 1, reason: 'this file has been edited or damaged since the export' });
+    }
   }
-  take('settings', json(PROFILE_FILE), PROFILE_FILE, 1);
+  take('settings', open(PROFILE_FILE).json, PROFILE_FILE, 1);
   return reading;
 }

@@ -39,7 +39,8 @@ export class TagCollector {
     };
     const name =
       written.length > LIMITS.tagName ? fitted(written, LIMITS.tagName, quoted(written), noteOnce) : written;
-    const key = foldName(name);
+    // A full stop after a name, or wide letters, are slips of typing and make no second tag.
+    const key = foldName(name.normalize('NFKC')).replace(/[.,;]+$/, '');
     let known = this.tags.get(key);
     if (!known) {
       known = { tag: { id: this.newId(), name, kind, archived: false }, dates: new Set() };

@@ -61,6 +61,15 @@ test('a wrong entry in an export is listed by file and line, and the rest is tak
   expect(reading.entries.checkins).toHaveLength(2);
 });
 
+test('a change that still reads as an entry is pointed out', async () => {
+  const { notes } = await read(
+    await edited('checkins.json', (text) => text.replace('"energy":4', '"energy":5')),
+  );
+  expect(notes).toMatchObject([
+    { file: 'checkins.json', reason: expect.stringContaining('edited or damaged') },
+  ]);
+});
+
 test('a long file gives the screen a turn every few hundred rows', async () => {
   const pause = jest.fn();
   await read(longSpreadsheet(1000, '2026-03-04'), { pause });

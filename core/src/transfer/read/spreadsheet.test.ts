@@ -80,6 +80,7 @@ test.each(
         [...row].reverse(),
       ),
     ),
+    'a tag typed another way': withCells((cell) => cell.replace('walk', 'ｗａｌｋ.')),
     'a row saved twice': csv([HEADER, ...ROWS, ROWS[0]]),
     'day-first dates': withDates('04/03/2026', '25/03/2026'),
     'month-first dates': withDates('3/4/26', '3/25/26'),
