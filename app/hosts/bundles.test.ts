@@ -12,15 +12,17 @@ const HERMESC = inPackage(
 );
 const BYTECODE_MAGIC = 'c61fbc03c103191f';
 
-test.each([
+// React Native ships no Hermes compiler for Linux on Arm.
+const HAS_HERMESC = process.platform === 'darwin' || process.arch === 'x64';
+
+describe.each([
   ['android', 'react-native-health-connect', '@kingstinct'],
   ['ios', '@kingstinct', 'react-native-health-connect'],
-])(
-  'the %s bundle holds only its own platform’s code, and compiles to Hermes bytecode',
-  async (platform, own, other) => {
-    const bundle = join(scratch, `${platform}.js`);
-    // Metro keeps each transformed file in the system's temporary folder, so only a first run is slow.
-    await reactNative(
+])('the %s bundle', (platform, own, other) => {
+  const bundle = join(scratch, `${platform}.js`);
+  // Metro keeps each transformed file in the system's temporary folder, so only a first run is slow.
+  beforeAll(() =>
+    reactNative(
       ...[
         'bundle',
         '--platform',
@@ -33,15 +35,22 @@ test.each([
         'false',
       ],
       ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
-    );
+    ),
+  );
+
+  test('holds only its own platform’s code', () => {
     const sources = JSON.parse(read(`${bundle}.map`)).sections.flatMap(({ map }) => map.sources);
     const matching = (part) => sources.filter((source) => source.includes(part));
     expect(matching(own)).not.toEqual([]);
     expect([other, 'react-native-web/', 'react-dom/', '/testing/', 'index.web.'].flatMap(matching)).toEqual(
       [],
     );
+  });
 
-    await run(HERMESC, '-emit-binary', '-w', '-O0', '-out', `${bundle}.hbc`, bundle);
-    expect(readFileSync(`${bundle}.hbc`).subarray(0, 8).toString('hex')).toBe(BYTECODE_MAGIC);
-  },
-);
+  if (HAS_HERMESC) {
+    test('compiles to Hermes bytecode', async () => {
+      await run(HERMESC, '-emit-binary', '-w', '-O0', '-out', `${bundle}.hbc`, bundle);
+      expect(readFileSync(`${bundle}.hbc`).subarray(0, 8).toString('hex')).toBe(BYTECODE_MAGIC);
+    });
+  }
+});

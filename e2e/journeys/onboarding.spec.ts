@@ -77,6 +77,7 @@ test('reminder times are changed in Settings, and one that a new day start stran
   await button(page, 'Back').click();
   await button(page, /^Day start/).click();
   await page.getByRole('checkbox', { name: /Nights/ }).click();
+  await expect(button(page, 'Change reminders')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, /^Reminders\s*Needs a new time/).click();
   await expect(page.getByRole('alert')).toContainText('open from 15:00 to 02:59');

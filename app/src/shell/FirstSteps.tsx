@@ -13,7 +13,7 @@ export function FirstSteps() {
     <Onboarding
       steps={[
         { title: 'Set your reminders', Step: RemindersStep },
-        ...(health === 'absent' ? [] : [{ title: 'Add sleep and movement', Step: HealthStep }]),
+        ...(health === 'absent' ? [] : [{ title: 'Link health data', Step: HealthStep }]),
         { title: 'Join your organisation', Step: JoinStep },
       ]}
     />

@@ -20,15 +20,22 @@ export async function allowReminders(): Promise<boolean> {
   return permission.current()?.status === 'granted';
 }
 
+/** Whether a new day start has left a reminder's time outside its window, where it does not ring. */
+export function useHasStrandedReminder(): boolean {
+  const { settings } = useJournal();
+  return CHECK_IN_KINDS.some((kind) => {
+    const time = settings[REMINDER_SETTING[kind]];
+    return time && reminderTimeProblem(kind, time, settings.dayStart);
+  });
+}
+
 /** A few words for the Settings list. */
 export function useReminderSummary(): string {
   const { settings } = useJournal();
   const allowed = useNotificationPermission();
-  const set = CHECK_IN_KINDS.flatMap((kind) => {
-    const time = settings[REMINDER_SETTING[kind]];
-    return time ? { time, fits: !reminderTimeProblem(kind, time, settings.dayStart) } : [];
-  });
-  if (set.length === 0) return 'Off';
+  const stranded = useHasStrandedReminder();
+  const times = CHECK_IN_KINDS.flatMap((kind) => settings[REMINDER_SETTING[kind]] ?? []);
+  if (times.length === 0) return 'Off';
   if (allowed && allowed.status !== 'granted') return 'Not allowed yet';
-  return set.every(({ fits }) => fits) ? set.map(({ time }) => time).join(', ') : 'Needs a new time';
+  return stranded ? 'Needs a new time' : times.join(', ');
 }

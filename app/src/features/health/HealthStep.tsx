@@ -2,7 +2,7 @@ import { useHealthLink } from '../../data/phone/health';
 import { healthStore } from '../../platform/health';
 import { Button, Stack, Text, toast } from '../../ui';
 import { LinkButton } from './LinkButton';
-import { WhatIsRead } from './WhatIsRead';
+import { HowItIsUsed } from './WhatIsRead';
 
 export function HealthStep({ onDone }: { onDone: () => void }) {
   const linked = useHealthLink().value?.state === 'linked';
@@ -14,8 +14,10 @@ export function HealthStep({ onDone }: { onDone: () => void }) {
   };
   return (
     <>
-      <Text>{`${store.name} can add what your phone or watch has measured. Everything works without it.`}</Text>
-      <WhatIsRead />
+      <Stack>
+        <Text>{`${store.name} can add your sleep, steps, exercise and heart rate variability. Everything works without it.`}</Text>
+        <HowItIsUsed />
+      </Stack>
       {linked ? (
         <Button kind="main" label="Continue" onPress={onDone} />
       ) : (

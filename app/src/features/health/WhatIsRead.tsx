@@ -26,10 +26,16 @@ export function WhatIsRead({ allowed }: { allowed?: HealthKind[] }) {
           />
         ))}
       </Section>
-      <Text variant="small" tone="soft">
-        Read only, and used only for your score and insights. One summary a day is saved to your account. It
-        is never shown to an employer, used for advertising or sold.
-      </Text>
+      <HowItIsUsed />
     </Stack>
+  );
+}
+
+export function HowItIsUsed() {
+  return (
+    <Text variant="small" tone="soft">
+      Read only, and used only for your score and insights. One summary a day is saved to your account. It is
+      never shown to an employer, used for advertising or sold.
+    </Text>
   );
 }

@@ -10,7 +10,7 @@ const SECTIONS = {
     'Your phone turns these into one summary a day, and only that summary goes to your account. It is used for your score and insights, and for nothing else. You can end access in the health store at any time, and remove the summaries in Settings.',
   ],
   'What an employer sees': [
-    'Nothing, unless you join their organisation. Then their dashboard shows how many people take part and figures for the whole team, and those only when at least five people contribute.',
+    'Nothing, unless you join their organisation. Then their dashboard shows how many people take part and, once at least five contribute, figures for the whole team. In a small team, a change in those figures can hint at how a newcomer is doing.',
     'It never shows a name, anyone’s own score, an entry or health data. Your score counts towards the team’s figures, including any points that health data added to it.',
   ],
   'What never happens': [

@@ -1,10 +1,10 @@
 import { windowOf, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
 import { reminderTimeProblem, suggestedReminderTime } from '@burnout/core/reminders';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { View } from 'react-native';
 import { useJournal } from '../../data/journal';
 import { useNotificationPermission } from '../../data/phone/reminders';
-import { Stack, SwitchRow } from '../../ui';
+import { SwitchRow } from '../../ui';
 import { ReminderTime } from './ReminderTime';
 
 const NAMES = { morning: 'Morning', evening: 'Evening' };
@@ -41,7 +41,7 @@ export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
   const { opens, closes } = windowOf(kind, dayStart);
   const on = time !== null && !denied;
   return (
-    <Stack gap={Platform.OS === 'web' ? 'm' : 'xs'}>
+    <View>
       <SwitchRow
         title={`${NAMES[kind]} reminder`}
         detail={`Any time from ${opens} to ${closes}`}
@@ -57,6 +57,6 @@ export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
           onChange={choose}
         />
       )}
-    </Stack>
+    </View>
   );
 }

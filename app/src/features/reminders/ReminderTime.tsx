@@ -1,8 +1,9 @@
 import type { ClockTime } from '@burnout/core/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { timePicker } from '../../platform/time-picker';
-import { Dialog, Row, Stack, Text, TimeField } from '../../ui';
+import { Dialog, Row, space, Stack, Text, TimeField } from '../../ui';
 
 interface Props {
   label: string;
@@ -16,7 +17,13 @@ interface Props {
 export function ReminderTime({ label, value, error, onChange }: Props) {
   const [turning, setTurning] = useState<ClockTime | null>(null);
   const picker = timePicker;
-  if (!picker) return <TimeField label={label} value={value} error={error} onChange={onChange} />;
+  if (!picker) {
+    return (
+      <View style={{ paddingTop: space.m }}>
+        <TimeField label={label} value={value} error={error} onChange={onChange} />
+      </View>
+    );
+  }
 
   const open = async () => {
     if (picker.kind === 'wheel') return setTurning(value);

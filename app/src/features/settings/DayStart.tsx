@@ -5,11 +5,15 @@ import {
   windowOf,
   type ClockTime,
 } from '@burnout/core/calendar';
+import { useNavigation } from '@react-navigation/native';
 import { useJournal, useJournalStore } from '../../data/journal';
+import { useHasStrandedReminder } from '../../data/phone/reminders';
 import {
+  Button,
   CHECK_IN_GLYPHS,
   Chip,
   Inline,
+  Note,
   Row,
   Screen,
   Section,
@@ -28,6 +32,8 @@ const PRESETS = [
 ];
 
 export function DayStart() {
+  const { navigate } = useNavigation();
+  const stranded = useHasStrandedReminder();
   const store = useJournalStore();
   const { settings } = useJournal();
   const choose = async (dayStart: ClockTime | null) => {
@@ -55,6 +61,14 @@ export function DayStart() {
         </Inline>
         <TimeField label="My day starts at" value={settings.dayStart} onChange={choose} />
       </Stack>
+      {stranded && (
+        <Note
+          problem
+          text="A reminder is now outside its check-in’s window, and won’t ring until you move it."
+        >
+          <Button kind="quiet" label="Change reminders" onPress={() => navigate('Reminders')} />
+        </Note>
+      )}
       <Section title="Your check-in windows" rows>
         {CHECK_IN_KINDS.map((kind) => {
           const { opens, closes } = windowOf(kind, settings.dayStart);

@@ -33,6 +33,7 @@ export const RNCNetInfo = {
 };
 
 const realFetch = globalThis.fetch;
+const underWay = new Set<Promise<unknown>>();
 
 export async function phoneFetch(input, init) {
   const request = new Request(input, init);
@@ -44,5 +45,18 @@ export async function phoneFetch(input, init) {
   if (!isArranging) request.headers.set('x-forwarded-for', network.address['x-forwarded-for']);
   // The server drops a kept connection while a cold transform blocks this process, and the next request would fail.
   request.headers.set('connection', 'close');
-  return realFetch(request);
+  const answer = realFetch(request);
+  // Reading a copy tells when the whole answer is in.
+  const done = answer.then((response) => response.clone().arrayBuffer()).catch(() => undefined);
+  underWay.add(done);
+  void done.then(() => underWay.delete(done));
+  return answer;
+}
+
+/** Waits until the app has its answers and has acted on them, so that none of its work outlives a test. */
+export async function requestsFinished() {
+  do {
+    await Promise.all(underWay);
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  } while (underWay.size > 0);
 }

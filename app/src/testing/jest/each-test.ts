@@ -1,10 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { Linking, NativeModules, Platform } from 'react-native';
 import { fileModules, phoneFiles } from '../fakes/files';
 import { HealthConnect } from '../fakes/health-connect';
 import { healthData } from '../fakes/health-data';
 import { keychain, RNKeychainManager } from '../fakes/keychain';
-import { network, phoneFetch, RNCNetInfo } from '../fakes/network';
+import { network, phoneFetch, requestsFinished, RNCNetInfo } from '../fakes/network';
 import { notificationCentre, NotifeeApiModule } from '../fakes/notify-kit';
 import { RNAsyncStorage, storage } from '../fakes/storage';
 import { system, systemModules } from '../fakes/system';
@@ -49,7 +49,9 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2026-03-04T09:00Z'), advanceTimers: true, doNotFake: REAL });
 });
 
-afterEach(() => {
+afterEach(async () => {
+  cleanup();
+  await requestsFinished();
   jest.useRealTimers();
   expect(network.strayRequests).toEqual([]);
 });
