@@ -2,7 +2,6 @@ import { isLocalDate, parseClockTime, type LocalDate } from '@burnout/core/calen
 import { RATINGS, type Rating } from '@burnout/core/journal';
 import { DATE_ORDERS } from '@burnout/core/transfer';
 import { Command, InvalidArgumentError, Option } from 'commander';
-import { resolve } from 'node:path';
 import { analysisOf, jsonOf } from './analysis';
 import { load, type LoadOptions } from './load';
 import { reportOf } from './report';
@@ -29,15 +28,9 @@ function parseMoods(text: string, earlier = new Map<string, Rating>()): Map<stri
   return new Map([...earlier, ...placed]);
 }
 
-/** npm runs a script in the package's folder, and keeps the folder that the person was in. */
-function pathOf(file: string): string {
-  const { npm_lifecycle_event: script, INIT_CWD: folder } = process.env;
-  return resolve((script === 'analyse' && folder) || '.', file);
-}
-
 /** Whether the file could be scored. */
 async function analyse(file: string, options: Options): Promise<boolean> {
-  const loaded = await load(pathOf(file), options);
+  const loaded = await load(file, options);
   const analysis = 'entries' in loaded ? analysisOf(loaded.entries, options.today) : null;
   if ('notes' in loaded) for (const note of loaded.notes) console.error(`${file}: note: ${note}`);
   if (analysis) {

@@ -30,7 +30,9 @@ function showLog({ level, text }: LogLine) {
 }
 
 async function failureOf(name: string, running: Running): Promise<never> {
-  throw new Problem(`${name} stopped unexpectedly (${await running.exited}). Start again to carry on.`);
+  const cause = await running.exited;
+  const lastWords = running.output().split('\n').slice(-3).join('\n');
+  throw new Problem(`${lastWords}\n${name} stopped unexpectedly (${cause}). Start again to carry on.`);
 }
 
 /** Runs the whole product until asked to stop, or until one of its parts ends. */
