@@ -1,0 +1,100 @@
+import { addDays } from '@burnout/core/calendar';
+import { BANDS } from '@burnout/core/journal';
+import { BAND_DETAILS } from '@burnout/core/scoring';
+import { readFile } from 'node:fs/promises';
+import { button, expect, expectAccessible, goTo, setClock, signIn } from '../support';
+import { storedValues } from '../support/device-storage';
+import { figure, NOW, scoreRow, test } from '../support/team';
+
+test('the dashboard reads the direction, says what is withheld and downloads as CSV', async ({
+  page,
+  teams,
+}) => {
+  const first = '2026-01-19';
+  await teams.setClock(`${first}T17:00:00Z`);
+  const { admin, inviteCode } = await teams.found('=Ward 7');
+  // Both edges of every band as core has them, which holds the server's bands to the app's.
+  const edges = [...BANDS.flatMap((band) => [BAND_DETAILS[band].from, BAND_DETAILS[band].to]), 60, 60];
+  const weeks = [
+    Array(10).fill(30),
+    Array(4).fill(30),
+    Array(6).fill(32),
+    edges,
+    edges,
+    edges,
+    Array(5).fill(61),
+  ];
+  for (let person = 0; person < 10; person++) {
+    const scores = weeks.flatMap((values, week) =>
+      person < values.length ? [scoreRow(addDays(first, 7 * week), values[person])] : [],
+    );
+    await teams.member(inviteCode, scores);
+  }
+  await teams.setClock(NOW);
+  await teams.stack.server.command('close-weeks');
+
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await signIn(page, admin);
+  await goTo(page, 'Team');
+  await expect(page.getByText('Strain in the team is rising')).toBeVisible();
+  await expect(page.getByText('Take something off the list')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Low 20%, Watch 20%, Elevated 40%, High 20%' })).toHaveCount(3);
+  await expect(page.getByText('Withheld: nearly everyone was in one band')).toBeVisible();
+  await button(page, 'Read as a list').click();
+  await expect(page.getByText('Withheld: 4 contributors, fewer than 5')).toBeVisible();
+  await expectAccessible(page);
+
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Download CSV').click();
+  const lines = (await readFile(await (await downloading).path(), 'utf8')).trim().split('\r\n');
+  expect(lines).toHaveLength(8);
+  expect(lines[2]).toMatch(/^"'=Ward 7",2026-01-26,closed,4,,,,,,"Withheld/);
+  expect(lines[4]).toBe(`"'=Ward 7",2026-02-09,closed,10,55,20,20,40,20,,`);
+  expect(lines[7]).toContain('2026-03-02,in progress,5,61,,,,,');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await expectAccessible(page);
+});
+
+test('the last figures stay, marked Offline, after a failed refetch and after a week away', async ({
+  page,
+  context,
+  teams,
+}) => {
+  const { admin, inviteCode } = await teams.found();
+  await teams.contributors(inviteCode, [10, 20, 30, 40, 50]);
+  const label = page.getByRole('main').getByText('Offline', { exact: true });
+  const median = figure(page, 'Median score so far');
+  const cache = async () => {
+    const values = Object.entries(await storedValues(page, admin.userId));
+    return values.find(([key]) => key.includes('query-cache'))?.[1] ?? '';
+  };
+  await setClock(page, NOW);
+  await signIn(page, admin);
+  await goTo(page, 'Team');
+  await expect(median).toHaveText(/^30/);
+  await expect(label).toBeHidden();
+
+  await context.setOffline(true);
+  await expect(label).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(page.getByText(/fetched on 4 March 2026 at 20:0\d. Can't reach the server/)).toBeVisible();
+  await expectAccessible(page);
+  await expect.poll(cache).toMatch(/"medianScore":30.*?"errorUpdateCount":1/);
+
+  // The page itself still loads, as it does on a phone or from the service worker.
+  await context.route(/\/(org|account|auth|sync)\b/, (route) => route.abort());
+  await context.setOffline(false);
+  await setClock(page, '2026-03-12T09:00:00Z');
+  await page.reload();
+  await expect(median).toHaveText(/^30/);
+  await expect(label).toBeVisible();
+  await expect(page.getByText(/fetched on 4 March 2026/)).toBeVisible();
+  await expect(page.getByText(inviteCode)).toBeVisible();
+
+  await teams.contributors(inviteCode, [90]);
+  await context.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(figure(page, 'Contributors this week')).toHaveText(/^6/);
+  await expect(label).toBeHidden();
+});

@@ -1,0 +1,50 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { button, dial, expect, expectAccessible, goTo, signIn, type Api } from '../support';
+import { test } from '../support/launcher';
+
+async function enter(api: Api, credentials: object) {
+  const { userId, accessToken } = await api.post('/auth/login', credentials);
+  return { userId, api: api.withToken(accessToken) };
+}
+
+test('the demo is whole, says that it is made up, and is made afresh on a later day', async ({
+  page,
+  npmStart,
+  dataDir,
+}) => {
+  test.slow();
+  const launch = npmStart({}, '--demo');
+  const api = await launch.ready();
+  const printed = launch.running.output();
+  const password = /Password for both: +(.+)/.exec(printed)![1];
+  const [person, admin] = printed.match(/\S+@\S+/g)!.map((email) => ({ email, password }));
+  expect(readdirSync(dataDir)).toEqual(['demo']);
+
+  const before = await enter(api, admin);
+  const { memberCount, weeks } = await before.api.get('/org/team-weeks');
+  expect(memberCount).toBe(30);
+  expect(weeks).toHaveLength(13);
+  for (const week of weeks.slice(0, 11))
+    expect(week).toMatchObject({
+      closed: true,
+      medianScore: expect.any(Number),
+      bandPct: expect.any(Object),
+    });
+
+  await signIn(page, { ...person, api });
+  await expect(page.getByRole('banner')).toHaveText('Demo: these people and figures are made up');
+  await expect(dial(page)).toHaveAccessibleName(/^Burnout score \d/);
+  await expectAccessible(page);
+  await goTo(page, 'Boosters & Drainers');
+  await expect(button(page, /^Worked late.*confirmed/i)).toBeVisible();
+  await page.close();
+
+  await launch.running.stop();
+  writeFileSync(join(dataDir, 'demo/made-for'), '2026-03-04 2026-03-04');
+  const later = await npmStart({}, '--demo').ready();
+  const after = await enter(later, admin);
+  expect(after.userId).not.toBe(before.userId);
+  expect((await after.api.get('/org/team-weeks')).memberCount).toBe(30);
+  expect((await before.api.at(later.url).request('GET', '/account')).body.error.code).toBe('account_deleted');
+});
