@@ -1,5 +1,5 @@
 import { cleanup, configure } from '@testing-library/react-native';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { Linking, NativeModules, Platform, View } from 'react-native';
 import { fileModules, phoneFiles } from '../fakes/files';
 import { HealthConnect } from '../fakes/health-connect';
 import { healthData } from '../fakes/health-data';
@@ -23,6 +23,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('../../../server.json', () => ({ development: process.env.PHONE_TEST_SERVER }));
+// A phone's views have this, and the preset's do not. With a width, charts are drawn.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 350, height: 200 });
 globalThis.fetch = phoneFetch;
 
 jest.setTimeout(120_000);
