@@ -47,10 +47,7 @@ test('a person checks in and reads the trend by keyboard, and a screen reader is
   const chart = page.getByRole('slider', { name: 'Score by day, 26 Feb to 4 Mar 2026' });
   await expect(chart).toHaveAttribute('aria-valuetext', 'Wednesday 4 March: 41, Watch');
   await press(page, chart, 'ArrowLeft', 'ArrowLeft');
-  await expect(chart).toHaveAttribute(
-    'aria-valuetext',
-    'Monday 2 March: 40, Watch. No check-in. Carried from 1 March',
-  );
+  await expect(chart).toHaveAttribute('aria-valuetext', 'Monday 2 March: 40, Watch. Carried over from 1 Mar');
   await press(page, chart, 'Home', 'ArrowLeft');
   await expect(chart).toHaveAttribute('aria-valuetext', 'Thursday 26 February: No score yet');
 
@@ -63,7 +60,7 @@ test('a person checks in and reads the trend by keyboard, and a screen reader is
       - listitem:
         - button "Tuesday 3 March 36, Watch"
       - listitem:
-        - button "Monday 2 March No check-in. Carried from 1 March 40, Watch"
+        - button "Monday 2 March Carried over from 1 Mar 40, Watch"
       - listitem:
         - button "Sunday 1 March 40, Watch"
       - listitem:

@@ -17,6 +17,7 @@ export * from './Row';
 export * from './Screen';
 export * from './Segmented';
 export * from './states';
+export * from './TagRows';
 export * from './Text';
 export * from './theme';
 export * from './TimeField';

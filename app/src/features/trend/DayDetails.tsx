@@ -8,7 +8,7 @@ import {
   type LocalDate,
   type Slot,
 } from '@burnout/core/calendar';
-import { TAG_KINDS, type Day, type HealthDay, type Tag } from '@burnout/core/journal';
+import { type Day, type HealthDay, type Tag } from '@burnout/core/journal';
 import { ALPHA, round } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -22,7 +22,7 @@ import {
   Section,
   space,
   Stack,
-  TAG_GLYPHS,
+  TagRows,
   Text,
 } from '../../ui';
 import { deletableEntries, ratingLines } from './day-entries';
@@ -93,15 +93,7 @@ function LoggedTags({ tags }: { tags: Tag[] }) {
   if (tags.length === 0) return null;
   return (
     <Section title="Boosters and drainers" rows>
-      {TAG_KINDS.map((kind) => {
-        const names = tags.filter((tag) => tag.kind === kind).map(({ name }) => name);
-        const detail = kind === 'booster' ? 'Boosters' : 'Drainers';
-        return (
-          names.length > 0 && (
-            <Row key={kind} icon={TAG_GLYPHS[kind]} title={names.join(', ')} detail={detail} />
-          )
-        );
-      })}
+      <TagRows tags={tags} />
     </Section>
   );
 }
