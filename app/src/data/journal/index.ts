@@ -36,6 +36,8 @@ export interface DeviceValue<T> {
   /** Null if none is stored, or if what is stored does not fit the schema. */
   value: T | null;
   loaded: boolean;
+  /** The value at this moment, which may be newer than the last render's. For work that outlasts a render. */
+  current(): T | null;
   set(value: T | null): Promise<void>;
 }
 
@@ -49,7 +51,10 @@ export function useDeviceValue<T>(name: string, schema: v.GenericSchema<unknown,
     [values, name],
   );
   return useMemo(() => {
-    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-    return { value: parsed.success ? parsed.output : null, loaded, set };
-  }, [schema, text, loaded, set]);
+    const valueOf = (stored: string | null) => {
+      const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), stored);
+      return parsed.success ? parsed.output : null;
+    };
+    return { value: valueOf(text), loaded, set, current: () => valueOf(values.named(name).get().text) };
+  }, [schema, text, loaded, set, values, name]);
 }

@@ -29,28 +29,29 @@ export function HealthReader() {
   const state = link.value?.state;
   useAccountLink();
 
-  const latest = useEffectEvent(() => ({ link, journal }));
-  const refresh = useEffectEvent(async (health: HealthStore, day: LocalDate, isWanted: () => boolean) => {
+  const latestJournal = useEffectEvent(() => journal);
+  const refresh = useEffectEvent(async (health: HealthStore, day: LocalDate, isNewest: () => boolean) => {
+    const isWanted = () => isNewest() && link.current()?.state === state;
     const note = (part: Partial<HealthLink>) => {
-      const { value, set } = latest().link;
-      return isWanted() && value ? set({ ...value, ...part }) : undefined;
+      const value = link.current();
+      return isWanted() && value ? link.set({ ...value, ...part }) : undefined;
     };
     try {
       // A store that is away, as during its own update, has revoked nothing.
       if ((await health.availability()) !== 'available') return await note({ failed: true });
       const allowed = await health.allowedKinds();
-      const before = latest().link.value;
+      const before = link.current();
       if (!before || !isWanted()) return;
       const checked = checkedLink(before, allowed);
       if (checked.state !== 'linked') {
         if (before.state === 'linked')
-          await store.save(healthRemovals(between(latest().journal.days, day, day)));
+          await store.save(healthRemovals(between(latestJournal().days, day, day)));
         return await note(checked);
       }
       const dates = datesToRead(day, checked.lastRead);
       const { readings, failed } = await readStore(health, checked.kinds, dates);
       if (!isWanted()) return;
-      const { days, settings } = latest().journal;
+      const { days, settings } = latestJournal();
       await store.save(healthChanges(summarise(readings, dates, settings.dayStart), days));
       await note({ ...checked, failed, lastRead: failed ? checked.lastRead : day });
     } catch {
@@ -78,14 +79,13 @@ function useAccountLink() {
   const isDue =
     accountHealthLinked(link.value, healthLinked) !== healthLinked || link.value?.announced === false;
 
-  const announce = useEffectEvent(async (current: boolean) => {
-    const wanted = accountHealthLinked(link.value, current);
-    if (wanted !== current) await settings.change({ healthLinked: wanted });
-    await markAnnounced(link.value?.state);
+  const announce = useEffectEvent(async (onAccount: boolean) => {
+    const told = link.current();
+    const wanted = accountHealthLinked(told, onAccount);
+    if (wanted !== onAccount) await settings.change({ healthLinked: wanted });
+    const now = link.current();
+    if (now && now.state === told?.state) await link.set({ ...now, announced: true });
   });
-  const markAnnounced = useEffectEvent((state?: HealthLink['state']) =>
-    link.value && link.value.state === state ? link.set({ ...link.value, announced: true }) : undefined,
-  );
   useEffect(() => {
     // After a failure it is still due, and the next launch tries again.
     if (isDue)
@@ -93,5 +93,5 @@ function useAccountLink() {
         .pulled()
         .then((pulled) => announce(pulled.healthLinked))
         .catch(() => undefined);
-  }, [isDue, link.value?.state, settings]);
+  }, [isDue, link.value?.state, link.value?.announced, settings]);
 }
