@@ -14,18 +14,21 @@ fn counts_move_but_no_new_median_appears_until_five_more_have_contributed() {
     assert_eq!(team.seen(WEEK), (5, Some(30)));
 
     let mut answers = vec![team.dashboard()];
-    let mut after = |(): ()| answers.push(team.dashboard());
-    let newcomer = team.member();
-    after(());
-    after(score(&newcomer, WEEK, 90));
-    after(score(&newcomer, WEEK, 0));
-    after(score(&first[0], "2026-03-03", 100));
-    after(score(&team.admin, WEEK, 0));
-    after(leave(&newcomer));
-    after(drop(join(&newcomer, &team.code).ok()));
-    after(drop(newcomer.delete("/account").ok()));
+    let mut after = |change: &dyn Fn()| {
+        change();
+        answers.push(team.dashboard());
+    };
+    let newcomer = team.server.register();
+    after(&|| drop(join(&newcomer, &team.code).ok()));
+    after(&|| score(&newcomer, WEEK, 90));
+    after(&|| score(&newcomer, WEEK, 0));
+    after(&|| score(&first[0], "2026-03-03", 100));
+    after(&|| score(&team.admin, WEEK, 0));
+    after(&|| leave(&newcomer));
+    after(&|| drop(join(&newcomer, &team.code).ok()));
+    after(&|| drop(newcomer.delete("/account").ok()));
     for _ in 0..4 {
-        after(drop(team.contributors(&[100])));
+        after(&|| drop(team.contributors(&[100])));
     }
 
     let counts: Vec<_> = answers.iter().map(|answer| answer["contributorsThisWeek"].clone()).collect();

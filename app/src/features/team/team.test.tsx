@@ -1,0 +1,40 @@
+import { act } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import {
+  eventually,
+  network,
+  phoneFiles,
+  press,
+  relaunch,
+  renderApp,
+  seeText,
+  serverApi,
+  system,
+} from '../../testing';
+
+test('an admin copies and shares the code, shares the CSV, and keeps the dashboard offline', async () => {
+  const admin = await renderApp();
+  const { inviteCode } = await admin.api.post('/org', { name: 'Ward 7' });
+  const [{ weekStart }] = (await admin.api.get('/org/team-weeks')).weeks;
+  for (const value of [10, 20, 30, 40, 50]) {
+    const { api } = await serverApi().register();
+    await api.post('/org/join', { inviteCode });
+    await api.push({ scores: [{ localDate: weekStart, value, band: 'low', trend: 'unknown', factors: [] }] });
+  }
+  await relaunch();
+  await press('Team');
+
+  await press('Copy the invite code');
+  expect(system.clipboard).toBe(inviteCode);
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await press('Share the invite code');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(`join Ward 7.*${inviteCode}$`) });
+
+  await press('Download CSV');
+  await eventually(() => expect(phoneFiles.shared).toMatchObject([{ type: 'text/csv' }]));
+  expect(phoneFiles.shared[0].content.toString()).toMatch(new RegExp(`Ward 7,${weekStart},[a-z ]+,5,30,`));
+
+  await act(async () => network.setOnline(false));
+  await seeText('Offline');
+  await seeText(inviteCode);
+});
