@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../data/session';
@@ -54,7 +54,7 @@ export function Frame({ open, children }: { open: string[]; children: ReactNode 
   );
 }
 
-function DestinationLink({
+const DestinationLink = memo(function DestinationLink({
   name,
   label,
   shortLabel,
@@ -86,7 +86,7 @@ function DestinationLink({
       </Text>
     </Touchable>
   );
-}
+});
 
 function SyncLine({ always }: { always?: boolean }) {
   const { level, sentence } = useSyncWords();

@@ -1,5 +1,6 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS, bandOf } from '@burnout/core/scoring';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { serif, useTheme } from './theme';
@@ -29,7 +30,7 @@ const TICKS = Array.from({ length: 21 }, (_, index) => {
 }).join('');
 
 /** The score on its scale of four bands. Without a value, the scale alone. */
-export function Dial({ value }: { value: number | null }) {
+export const Dial = memo(function Dial({ value }: { value: number | null }) {
   const theme = useTheme();
   const marker = value === null ? null : { ...pointAt(value, RADIUS), band: bandOf(value) };
   const label = marker
@@ -62,7 +63,7 @@ export function Dial({ value }: { value: number | null }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dial: { width: WIDTH, height: HEIGHT, alignSelf: 'center' },

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from './Text';
 import { useTheme } from './theme';
@@ -6,7 +7,7 @@ import { useTheme } from './theme';
 /** Import each from `lucide-react-native/icons/<name>`: Metro would bundle the whole index. */
 export type Glyph = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   tone = 'ink',
   size = 20,
@@ -20,4 +21,4 @@ export function Icon({
       <Drawing color={useTheme()[tone]} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
 import { typeScale, useTheme } from './theme';
 
@@ -12,7 +12,14 @@ interface Props extends ComponentProps<typeof NativeText> {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone = 'ink', center, level, style, ...rest }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  center,
+  level,
+  style,
+  ...rest
+}: Props) {
   const theme = useTheme();
   return (
     <NativeText
@@ -26,4 +33,4 @@ export function Text({ variant = 'body', tone = 'ink', center, level, style, ...
       ]}
     />
   );
-}
+});

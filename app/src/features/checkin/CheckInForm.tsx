@@ -56,8 +56,8 @@ export function CheckInForm({ slot }: { slot: Slot }) {
     : overLimit(values.text, limit) &&
       `Shorten the ${slot.kind === 'morning' ? 'goal' : 'reflection'} to save.`;
   const save = async () => {
-    setTriedToSave(true);
-    if (problem || saving.current) return;
+    if (problem) return setTriedToSave(true);
+    if (saving.current) return;
     saving.current = true;
     if (await trySaving(store.save(formChanges(draft, day, tags)))) {
       toast('Check-in saved');
