@@ -24,7 +24,7 @@ body {
 #root {
   display: flex;
 }
-#root :focus-visible {
+body :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
 }

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { match } from 'ts-pattern';
 import { DataProvider } from '../data/DataProvider';
 import { useAuth, useSession } from '../data/session';
 import { NoReminders } from '../features/reminders/background';
-import { Loading, Toasts, useTheme } from '../ui';
+import { Loading, Themed, Toasts, useTheme } from '../ui';
 import { DemoBanner } from './DemoBanner';
 import { ErrorBoundary, Failure } from './ErrorBoundary';
 import { Navigator } from './Navigator';
@@ -13,12 +13,21 @@ import { SIGNED_OUT_SCREENS } from './screens';
 import { SignedIn } from './SignedIn';
 
 export function App() {
+  return (
+    <Themed>
+      <Page />
+    </Themed>
+  );
+}
+
+function Page() {
+  const theme = useTheme();
   // Kept up here because the provider mounts its children afresh at each sign-in and sign-out.
   const wasSignedIn = useRef(false);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
-      <View style={{ flex: 1, backgroundColor: useTheme().paper }}>
+      <StatusBar barStyle={theme.statusBar} />
+      <View style={{ flex: 1, backgroundColor: theme.paper }}>
         <ErrorBoundary>
           <DataProvider>
             <DemoBanner />

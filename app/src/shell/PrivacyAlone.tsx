@@ -1,7 +1,7 @@
 import { BackHandler } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PrivacyPage } from '../features/privacy/Privacy';
-import { useAndroidBack } from '../ui';
+import { Themed, useAndroidBack } from '../ui';
 
 /** What Health Connect's "privacy policy" link opens, in an activity of its own. */
 export function PrivacyAlone() {
@@ -9,7 +9,9 @@ export function PrivacyAlone() {
   useAndroidBack(true, BackHandler.exitApp);
   return (
     <SafeAreaProvider>
-      <PrivacyPage onBack={BackHandler.exitApp} />
+      <Themed>
+        <PrivacyPage onBack={BackHandler.exitApp} />
+      </Themed>
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,8 @@
+import { createContext, createElement, useContext, type ReactNode } from 'react';
 import { Platform, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
+  statusBar: 'dark-content' as 'dark-content' | 'light-content',
   paper: '#FAF6EC',
   /** A note, a pressed row, the sidebar. */
   wash: '#F0EBDA',
@@ -24,6 +26,7 @@ const light = {
 export type Theme = typeof light;
 
 const dark: Theme = {
+  statusBar: 'light-content',
   paper: '#1B1C16',
   wash: '#272920',
   field: '#21231B',
@@ -40,8 +43,19 @@ const dark: Theme = {
   bandWash: { low: '#222E23', watch: '#322E1A', elevated: '#37281C', high: '#322430' },
 };
 
+const ThemeContext = createContext(light);
+const WideContext = createContext(false);
+const WIDE_FROM = 900;
+
+/** Watches the system's colours and the window once, for every control under it, so that they change together. */
+export function Themed({ children }: { children: ReactNode }) {
+  const theme = useColorScheme() === 'dark' ? dark : light;
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  return createElement(ThemeContext, { value: theme }, createElement(WideContext, { value: wide }, children));
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useContext(ThemeContext);
 }
 
 export const space = { xs: 4, s: 8, m: 12, l: 20, xl: 32, xxl: 48 } as const;
@@ -49,9 +63,9 @@ export type Space = keyof typeof space;
 export const RADIUS = 6;
 export const TOUCH_TARGET = 44;
 
-/** From this width the app has a sidebar and two columns. */
+/** A wide window has a sidebar and two columns. */
 export function useWide(): boolean {
-  return useWindowDimensions().width >= 900;
+  return useContext(WideContext);
 }
 
 export const serif: TextStyle = Platform.select({
