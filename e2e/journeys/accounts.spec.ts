@@ -130,3 +130,33 @@ test("without mail, the operator's link resets a password", async ({ page, start
   await submitWelcome(page, { ...account, password: NEW_PASSWORD });
   await expect(heading(page, 'Today')).toBeVisible();
 });
+
+test('with mail, an account is confirmed by a code and its password is reset by a link', async ({
+  page,
+  newDevice,
+  startStack,
+  mailbox,
+}) => {
+  const stack = await startStack(mailbox.env);
+  const email = newEmail();
+  await page.goto(stack.url);
+  await submitWelcome(page, { email, password: PASSWORD });
+  await button(page, 'Create account').click();
+  const code = await mailbox.nextCode(email);
+  await page.getByLabel('Code', { exact: true }).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expectAccessible(page);
+  await button(page, 'Confirm').click();
+  await expect(page.getByText(/^Step 1 of/)).toBeVisible();
+
+  const other = await newDevice();
+  await other.goto(stack.url);
+  await button(other, 'Forgot your password?').click();
+  await other.getByLabel('Send the link to').fill(email);
+  await button(other, 'Send reset link').click();
+  await expect(other.getByText('a link to choose a new password is on its way')).toBeVisible();
+  await other.goto(await mailbox.nextLink(email));
+  await other.getByLabel('New password').fill(NEW_PASSWORD);
+  await button(other, 'Change password').click();
+  await submitWelcome(other, { email, password: NEW_PASSWORD });
+  await expect(other.getByText(/^Step 1 of/)).toBeVisible();
+});

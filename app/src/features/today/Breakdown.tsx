@@ -1,15 +1,16 @@
 import { indexOfDate, longDate, onDate } from '@burnout/core/calendar';
 import { ALPHA, BASELINE_DAYS, round } from '@burnout/core/scoring';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useNow } from '../../data/clock';
 import { useHistory } from '../../data/journal';
-import { Empty, FactorList, Row, Screen, Section, Text } from '../../ui';
+import { Button, Empty, FactorList, Row, Screen, Section, Text } from '../../ui';
 
 const TITLE = 'What moved your score';
 
 export function Breakdown({ route }: StaticScreenProps<{ localDate: string }>) {
   const { localDate } = route.params;
+  const navigation = useNavigation();
   const today = useNow().localDate;
   const history = useHistory();
   const rated = onDate(history.rated, localDate);
@@ -39,6 +40,7 @@ export function Breakdown({ route }: StaticScreenProps<{ localDate: string }>) {
         <Row title="This day's strain" value={String(round(rated.strain))} />
         {rated.value !== null && <Row title="Score after" value={String(rated.value)} />}
       </Section>
+      <Button kind="quiet" label="How the score works" onPress={() => navigation.navigate('Method')} />
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { CHECK_IN_NAMES, type Slot } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDrafts } from '../../data/drafts';
 import { CHECK_IN_GLYPHS, Icon, RADIUS, Text, Touchable, useTheme } from '../../ui';
 
 export function DueCard({ slot }: { slot: Slot }) {
   const navigation = useNavigation();
+  const roomy = useWindowDimensions().width >= 360;
   const started = useDrafts().draftOf(slot);
   return (
     <Touchable
@@ -22,7 +23,7 @@ export function DueCard({ slot }: { slot: Slot }) {
           {started ? 'Due now. Your draft is waiting.' : 'Due now. About twenty seconds.'}
         </Text>
       </View>
-      <Icon glyph={ArrowRight} tone="onAccent" />
+      {roomy && <Icon glyph={ArrowRight} tone="onAccent" />}
     </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import { DailyGoal } from './DailyGoal';
 import { DueCard } from './DueCard';
 import { ScorePanel } from './ScorePanel';
 import { TodaysTags } from './TodaysTags';
+import { WaitingInsights } from './WaitingInsights';
 
 export function Today() {
   const now = useNow();
@@ -29,6 +30,7 @@ export function Today() {
         right={
           <>
             {wide && due}
+            <WaitingInsights today={now.localDate} />
             <DailyGoal localDate={now.localDate} goal={day?.goal} />
             <TodaysTags day={day} />
             <CheckIns now={now} />

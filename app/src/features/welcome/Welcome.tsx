@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -40,6 +41,12 @@ export function Welcome() {
           detail="No adverts or tracking. An employer sees team trends, never you."
         />
         <Row icon={ShieldCheck} title="Privacy" onPress={() => navigate('Privacy')} />
+        <Row
+          icon={HeartHandshake}
+          title="Support"
+          detail="Who to talk to, and crisis lines"
+          onPress={() => navigate('Support')}
+        />
       </Section>
       {wide && <NotMedicalNotice />}
     </View>
