@@ -38,7 +38,8 @@ test('a lost answer to a refresh signs nobody out', async ({ page, context, acco
     '**/auth/refresh',
     async (route) => {
       const { cookie } = await route.request().allHeaders();
-      expect((await account.api.request('POST', '/auth/refresh', {}, { cookie })).status).toBe(200);
+      const body = route.request().postDataJSON();
+      expect((await account.api.request('POST', '/auth/refresh', body, { cookie })).status).toBe(200);
       await route.abort();
     },
     { times: 1 },
@@ -55,7 +56,9 @@ test('signing out offline wipes every tab, and the cookie is revoked on reconnec
   api,
 }) => {
   const other = await context.newPage();
+  const refresh = other.waitForRequest('**/auth/refresh');
   await other.goto('/');
+  const { key } = (await refresh).postDataJSON();
   await expect(heading(other, 'Today')).toBeVisible();
   const [{ name, value }] = await context.cookies();
   await goTo(page, 'Settings', 'Password and sign-out', 'Sign out Clears');
@@ -68,12 +71,16 @@ test('signing out offline wipes every tab, and the cookie is revoked on reconnec
   await page.reload();
   await expect(welcome(page)).toBeVisible();
   expect(await storedValues(page, account.userId)).toEqual({});
+  expect(await context.cookies()).toHaveLength(1);
+  expect((await api.request('POST', '/auth/refresh', {}, { cookie: `${name}=${value}` })).status).toBe(401);
 
   await context.setOffline(true);
   await context.unrouteAll();
   await context.setOffline(false);
   await expect.poll(() => context.cookies()).toEqual([]);
-  expect((await api.request('POST', '/auth/refresh', {}, { cookie: `${name}=${value}` })).status).toBe(401);
+  expect((await api.request('POST', '/auth/refresh', { key }, { cookie: `${name}=${value}` })).status).toBe(
+    401,
+  );
 });
 
 test('an account deleted on another device is wiped from this one', async ({ page, account }) => {

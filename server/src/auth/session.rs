@@ -31,8 +31,24 @@ pub struct Tokens {
     refresh_token: Option<String>,
 }
 
-pub async fn start(transaction: &mut Transaction, user_id: Uuid) -> ApiResult<RefreshClaims> {
-    let claims = RefreshClaims { sub: user_id, sid: Uuid::new_v4(), generation: 0, secret: random_secret() };
+/// A browser cannot clear its HttpOnly cookie offline, but it can forget a key. The digest is inside
+/// the signed token, so moving the token from the cookie to the body does not get round it.
+pub fn key_digest(key: Option<&str>) -> Option<String> {
+    key.map(|key| stored_form(key).iter().map(|byte| format!("{byte:02x}")).collect())
+}
+
+pub async fn start(
+    transaction: &mut Transaction,
+    user_id: Uuid,
+    key: Option<&str>,
+) -> ApiResult<RefreshClaims> {
+    let claims = RefreshClaims {
+        sub: user_id,
+        sid: Uuid::new_v4(),
+        generation: 0,
+        secret: random_secret(),
+        key_digest: key_digest(key),
+    };
     sqlx::query(
         "WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
          INSERT INTO sessions (user_id, id, secret_hash) VALUES ($1, $2, $3)",

@@ -27,6 +27,8 @@ pub struct LoginRequest {
     password: String,
     /// Put the refresh token in an HttpOnly cookie instead of the body.
     cookie: Option<bool>,
+    /// A random secret. Every refresh of this session must then repeat it.
+    key: Option<String>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -35,6 +37,8 @@ pub struct LoginRequest {
 pub struct RefreshRequest {
     /// When absent, the cookie is used.
     refresh_token: Option<String>,
+    /// The key given at sign-in, if any. Logout does not need it.
+    key: Option<String>,
 }
 
 impl RefreshRequest {
@@ -95,7 +99,7 @@ pub async fn login(
         .fetch_optional(&mut *transaction)
         .await?
         .ok_or_else(refused)?;
-    let claims = session::start(&mut transaction, user.id).await?;
+    let claims = session::start(&mut transaction, user.id, body.key.as_deref()).await?;
     transaction.commit().await?;
     session::respond(&state, &claims, body.cookie == Some(true))
 }
@@ -108,7 +112,10 @@ pub async fn refresh(
     request: HttpRequest,
     Body(body): Body<RefreshRequest>,
 ) -> ApiResult<HttpResponse> {
-    let presented = body.claims(&state, &request).ok_or_else(ApiError::session_ended)?;
+    let presented = body
+        .claims(&state, &request)
+        .filter(|claims| claims.key_digest == session::key_digest(body.key.as_deref()))
+        .ok_or_else(ApiError::session_ended)?;
     session::respond(&state, &session::rotate(&state, presented).await?, body.refresh_token.is_none())
 }
 

@@ -32,6 +32,8 @@ pub struct RegisterRequest {
     password: NewPassword,
     /// Put the refresh token in an HttpOnly cookie instead of the body.
     cookie: Option<bool>,
+    /// A random secret. Every refresh of this session must then repeat it.
+    key: Option<String>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -43,6 +45,8 @@ pub struct ConfirmRequest {
     /// The six digits from the message. Spaces and dashes are ignored.
     code: String,
     cookie: Option<bool>,
+    /// A random secret. Every refresh of this session must then repeat it.
+    key: Option<String>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -97,7 +101,7 @@ pub async fn register(
 pub async fn confirm(
     state: State,
     address: ClientAddress,
-    Body(ConfirmRequest { email, password, code, cookie }): Body<ConfirmRequest>,
+    Body(ConfirmRequest { email, password, code, cookie, key }): Body<ConfirmRequest>,
 ) -> ApiResult<HttpResponse> {
     let mut attempt = Attempt::new(&state);
     attempt.count_address(&limits::GUESSES_FROM_ADDRESS, &address).await?;
@@ -112,7 +116,7 @@ pub async fn confirm(
         return Err(ApiError::new(ErrorCode::InvalidCode, "That code is wrong or has expired.").on("code"));
     }
     attempt.forgive().await?;
-    create_account(&state, RegisterRequest { email, password, cookie }, Some(digest)).await
+    create_account(&state, RegisterRequest { email, password, cookie, key }, Some(digest)).await
 }
 
 fn code_digest(state: &AppState, email: &Email, code: &str) -> Vec<u8> {
@@ -134,7 +138,7 @@ async fn create_account(
             .execute(&mut *transaction)
             .await?;
     }
-    let claims = session::start(&mut transaction, user_id).await?;
+    let claims = session::start(&mut transaction, user_id, body.key.as_deref()).await?;
     transaction.commit().await?;
     session::respond(state, &claims, body.cookie == Some(true))
 }

@@ -38,6 +38,9 @@ pub struct RefreshClaims {
     pub sid: Uuid,
     pub generation: i64,
     pub secret: String,
+    /// The digest of the key that must come with this token, if the sign-in named one.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub key_digest: Option<String>,
 }
 
 #[derive(Clone)]

@@ -122,6 +122,25 @@ fn a_browser_keeps_its_refresh_token_in_a_cookie_that_scripts_cannot_read() {
 }
 
 #[test]
+fn a_cookie_bound_to_a_key_refreshes_only_with_it_and_signs_out_without() {
+    let server = TestServer::start();
+    let body = json!({ "email": "ada@example.com", "password": PASSWORD, "cookie": true, "key": "right" });
+    let cookie_of = |answer: Answer| answer.header("set-cookie").split(';').next().unwrap().to_owned();
+    let browser = |cookie: &str| server.client().with_header("cookie", cookie);
+    let with_key = |cookie: &str| browser(cookie).post("/auth/refresh", json!({ "key": "right" }));
+    let first = cookie_of(server.client().post("/auth/register", body));
+    let cookie = cookie_of(with_key(&first));
+
+    let token = cookie.split_once('=').unwrap().1;
+    for body in [json!({}), json!({ "key": "wrong" }), json!({ "refreshToken": token })] {
+        assert_eq!(browser(&cookie).post("/auth/refresh", body).failure(), (401, "session_ended"));
+    }
+    with_key(&cookie).ok();
+    browser(&cookie).post("/auth/logout", json!({}));
+    assert_eq!(with_key(&cookie).failure(), (401, "session_ended"));
+}
+
+#[test]
 fn two_stores_on_one_host_do_not_share_a_cookie() {
     let other_secret = [("BURNOUT_TOKEN_SECRET", "the secret of another store, such as the demo")];
     let [one, other] = [TestServer::start(), TestServer::start_with(&other_secret)].map(|server| {

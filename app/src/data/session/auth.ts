@@ -27,22 +27,22 @@ export function createAuth(store: SessionStore, tokens: Tokens) {
 
   return {
     signIn: action(async (email: string, password: string) => {
-      await tokens.signIn(tidy(email), (api, cookie) =>
-        answerOf(api.POST('/auth/login', { body: { email, password, cookie } })),
+      await tokens.signIn(tidy(email), (api, delivery) =>
+        answerOf(api.POST('/auth/login', { body: { email, password, ...delivery } })),
       );
     }),
 
     register: action(async (email: string, password: string): Promise<'signedIn' | 'confirm'> => {
-      const signedIn = await tokens.signIn(tidy(email), async (api, cookie) => {
-        const answer = await answerOf(api.POST('/auth/register', { body: { email, password, cookie } }));
+      const signedIn = await tokens.signIn(tidy(email), async (api, delivery) => {
+        const answer = await answerOf(api.POST('/auth/register', { body: { email, password, ...delivery } }));
         return 'accessToken' in answer ? answer : null;
       });
       return signedIn ? 'signedIn' : 'confirm';
     }),
 
     confirm: action(async (email: string, password: string, code: string) => {
-      await tokens.signIn(tidy(email), (api, cookie) =>
-        answerOf(api.POST('/auth/confirm', { body: { email, password, code, cookie } })),
+      await tokens.signIn(tidy(email), (api, delivery) =>
+        answerOf(api.POST('/auth/confirm', { body: { email, password, code, ...delivery } })),
       );
     }),
 

@@ -19,11 +19,13 @@ const schema = v.object({
   toWipe: v.optional(v.string()),
   /** A refresh token is left to revoke. */
   toRevoke: v.optional(v.boolean()),
+  /** In a browser, the refresh cookie is useless without this. Signing out erases it, even offline. */
+  cookieKey: v.optional(v.string()),
   serverAddress: v.optional(v.string()),
 });
 const envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.number() }));
 
-/** Who is signed in on this device. It holds no secret. */
+/** Who is signed in on this device. It holds no token. */
 export type SessionRecord = v.InferOutput<typeof schema>;
 export type SessionUser = NonNullable<SessionRecord['user']>;
 

@@ -65,7 +65,7 @@ export class SessionStore {
   async end(userId: string, reason?: 'deleted'): Promise<void> {
     await this.update((record) =>
       record.user?.userId === userId
-        ? { ...record, user: null, reason, toWipe: userId, toRevoke: true }
+        ? { ...record, user: null, reason, toWipe: userId, toRevoke: true, cookieKey: undefined }
         : record,
     );
   }

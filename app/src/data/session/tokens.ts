@@ -11,6 +11,12 @@ interface Issued {
   refreshToken?: string | null;
 }
 
+/** How a sign-in asks for its refresh token. */
+interface Delivery {
+  cookie: boolean;
+  key?: string;
+}
+
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');
 
 /** Holds the access token in memory, and the refresh token in the keychain or a cookie. */
@@ -38,16 +44,18 @@ export class Tokens {
   }
 
   /** Returns false if the server issued no tokens, as when it wants the address confirmed. */
-  signIn(email: string, request: (api: Api, cookie: boolean) => Promise<Issued | null>): Promise<boolean> {
+  signIn(email: string, request: (api: Api, delivery: Delivery) => Promise<Issued | null>): Promise<boolean> {
     return this.lock(async () => {
       await this.revokeIfDue();
-      const issued = await request(this.publicApi(), secrets.inCookie);
+      const cookieKey = secrets.inCookie ? newId() : undefined;
+      const issued = await request(this.publicApi(), { cookie: secrets.inCookie, key: cookieKey });
       if (!issued) return false;
       await this.keep(issued);
       const { userId } = issued;
       // The journal of a person whose session expired stays, unread, until they sign in again.
       await this.store.update(({ user, serverAddress }) => ({
         user: { userId, email, expired: false, stay: user?.userId === userId ? user.stay : newId() },
+        cookieKey,
         serverAddress,
       }));
       return true;
@@ -88,13 +96,15 @@ export class Tokens {
 
   private async refresh(userId: string): Promise<string> {
     this.access = undefined;
-    const { user } = await this.store.read();
+    const { user, cookieKey } = await this.store.read();
     if (user?.userId !== userId) throw sessionEnded();
     try {
       // An entry that the keychain can no longer decrypt is as good as none.
       const refreshToken = (await secrets.read().catch(() => null)) ?? undefined;
       if (!refreshToken && !secrets.inCookie) throw sessionEnded();
-      const issued = await answerOf(this.publicApi().POST('/auth/refresh', { body: { refreshToken } }));
+      const issued = await answerOf(
+        this.publicApi().POST('/auth/refresh', { body: { refreshToken, key: cookieKey } }),
+      );
       if (issued.userId !== userId) throw sessionEnded();
       await this.keep(issued);
       await this.store.setExpired(userId, false);
