@@ -78,12 +78,21 @@ test('a stalled save, a kill and two offline launches leave exactly one row', as
   context,
   account,
 }) => {
+  // The server gets the request, and the answer never comes. The page itself withholds it, because a request
+  // that is held by a route can be let go as the page closes.
+  await page.addInitScript(() => {
+    const send = window.fetch;
+    window.fetch = async (...request) => {
+      const answer = await send(...request);
+      return window.stalled ? new Promise(() => {}) : answer;
+    };
+  });
   await signIn(page, account);
   await expect(saved(page)).toBeVisible();
-  // The server gets the request, and the answer never comes.
-  await context.route('**/sync', (route) => route.fetch());
+  await expect.poll(() => account.api.rows('settings')).toMatchObject([{ timezone: 'UTC' }]);
+  await page.evaluate(() => (window.stalled = true));
   await checkIn(page, 'Evening check-in', { day: 2 });
-  await expect.poll(() => account.api.rows('checkins')).toHaveLength(1);
+  await expect.poll(() => account.api.rows('checkins'), { timeout: 40_000 }).toHaveLength(1);
   const rows = await account.api.rows('checkins');
   await context.route('**/{sync,auth/*}', (route) => route.abort());
   await page.close();
