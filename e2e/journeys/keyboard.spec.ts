@@ -1,20 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
-import { all, entriesFrom, expect, run, setClock, signIn, test } from '../support';
-
-/** Presses Tab until the target has the focus. Nothing in this file clicks. */
-async function tabTo(page: Page, target: Locator) {
-  await expect(target).toBeVisible();
-  for (let presses = 0; presses < 60; presses++) {
-    if (await target.evaluate((element) => element === document.activeElement)) return;
-    await page.keyboard.press('Tab');
-  }
-  throw new Error(`Tab never reached ${target}`);
-}
-
-async function press(page: Page, target: Locator, ...keys: string[]) {
-  await tabTo(page, target);
-  for (const key of keys) await page.keyboard.press(key);
-}
+import { all, entriesFrom, expect, press, run, setClock, signIn, test } from '../support';
 
 test('a person checks in and reads the trend by keyboard, and a screen reader is told each value', async ({
   page,
