@@ -10,7 +10,7 @@ export function insightsOf(journal: Journal): Insight[] {
   return insights.reverse();
 }
 
-export function isOnShow(insight: Insight, today: LocalDate): boolean {
+function isOnShow(insight: Insight, today: LocalDate): boolean {
   return insight.state === 'new' && daysBetween(insight.localDate, today) <= DAYS_ON_SHOW;
 }
 

@@ -10,8 +10,9 @@ import {
   SUGGESTIONS,
   suggestionsIn,
   tagInsightErasure,
+  titleOf,
 } from '.';
-import { addDays, daysBetween } from '../calendar';
+import { addDays, daysBetween, instantOf } from '../calendar';
 import { BANDS, ENTRY_SCHEMAS, LIMITS } from '../journal';
 import { followedBy, FIRST, IRREGULAR, person, strain, tag, times } from '../tags/testing/people';
 import { simulatePerson } from '../tags/testing/simulation';
@@ -31,6 +32,17 @@ describe('the limits', () => {
     expect(next([])).toMatchObject({ localDate: TODAY, topic: 'lowSleep', state: 'new' });
     expect(next([], [...sleepless.slice(1), { sleep: 1 }])).toBeNull();
     expect(next([made(0)])).toBeNull();
+  });
+
+  test.each([
+    ['yesterday, filled in this morning', 1, { date: TODAY, minutes: 7 * 60 }, TODAY],
+    ['two days ago, filled in this morning', 2, { date: TODAY, minutes: 7 * 60 }, TODAY],
+    ['yesterday, entered before the day began', 1, { date: TODAY, minutes: 3 * 60 }, undefined],
+    ['last week, imported this morning', 7, { date: TODAY, minutes: 7 * 60 }, undefined],
+  ])('the evening of %s', (_, ago, clock, dated) => {
+    const [journal, history] = person([...sleepless.slice(1), { sleep: 1 }]);
+    journal.days.at(-1 - ago).evening.createdAt = instantOf(clock).toISOString();
+    expect(nextInsight(journal, history, TODAY)?.localDate).toBe(dated);
   });
 
   test('any seven days in a row hold three, dismissed ones and those dated ahead included', () => {
@@ -93,6 +105,11 @@ test('a confirmed finding comes before a larger early one', () => {
 test('cards show a high week first and early signs last, and stale ones not at all', () => {
   const insights = [made(0, { evidence: 'early' }), made(1), made(2, { topic: 'highWeek' }), made(15)];
   expect(cardsOnShow(insights, TODAY)).toEqual([insights[2], insights[1], insights[0]]);
+});
+
+test('the heading of an early rise claims no more than its text', () => {
+  expect(titleOf({ topic: 'rising', evidence: 'early' }, [])).toBe('Strain may be rising');
+  expect(titleOf({ topic: 'rising', evidence: 'confirmed' }, [])).toBe('Strain is rising');
 });
 
 test('deleting a tag erases its name from insights', () => {

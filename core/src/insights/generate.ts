@@ -1,9 +1,9 @@
-import { addDays, between, onDate, type LocalDate } from '../calendar';
+import type { LocalDate } from '../calendar';
 import type { Insight, Journal } from '../journal';
 import { standingOn, type History } from '../scoring';
 import { insightsOf, silencesTopic } from './cards';
+import { isInsightDue } from './due';
 import type { Finding, Rule } from './finding';
-import { INSIGHTS_A_WEEK } from './limits';
 import { highWeek, improvement, risingTrend } from './rules/score';
 import { lowSleep } from './rules/sleep';
 import { tagsThatMatter } from './rules/tags';
@@ -29,17 +29,9 @@ export function findingsOn(journal: Journal, history: History, today: LocalDate)
   );
 }
 
-function isDue({ days }: Journal, today: LocalDate): boolean {
-  const day = onDate(days, today);
-  if (!day?.evening || day.insight) return false;
-  // Later dates count too: after a flight west, tomorrow's insight may already exist.
-  const nearby = between(days, addDays(today, -6), addDays(today, 6));
-  return nearby.filter((other) => other.insight).length < INSIGHTS_A_WEEK;
-}
-
 /** The day's insight, or null when the limits allow none or no pattern is new. The same on every device. */
 export function nextInsight(journal: Journal, history: History, today: LocalDate): Insight | null {
-  if (!isDue(journal, today)) return null;
+  if (!isInsightDue(journal, today)) return null;
   const earlier = insightsOf(journal);
   const silenced = new Set(
     earlier.filter((insight) => silencesTopic(insight, today)).map(({ topic }) => topic),

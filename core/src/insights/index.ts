@@ -1,5 +1,6 @@
 export * from './cards';
 export * from './catalogue';
+export * from './due';
 export * from './generate';
 export * from './limits';
 export * from './suggestions';

@@ -39,7 +39,7 @@ describe('the score', () => {
       'Your score averaged 42 over the last 7 days, up from 25 the week before, and no single day accounts for it. That is beyond your usual ups and downs.',
     );
     expect(findings([...calm(7), ...times(7, strain(35))])).toMatchObject([
-      { kind: 'rising', evidence: 'early' },
+      { kind: 'rising', evidence: 'early', pattern: expect.stringContaining('often do this too, so it may pass') },
     ]);
   });
 
@@ -78,7 +78,7 @@ describe('the week', () => {
   test('weekends that have become as hard as weekdays are named, and easier weekdays are not', () => {
     const before = weeks(8, [50, 50, 50, 50, 50, 30, 30]);
     expect(said('weekends', [...before, ...times(28, strain(50))])).toBe(
-      'Your weekends may no longer be restoring you. Strain on the last 4 averaged 50, against 50 on weekdays. In 8 earlier weeks it was 30, against 50.',
+      'Strain on your last 4 weekends averaged 50, against 50 from Monday to Friday. In 8 earlier weeks it was 30, against 50. If Saturday and Sunday are your days off, they may be restoring you less.',
     );
     expect(said('weekends', [...before, ...times(28, strain(30))])).toBeUndefined();
   });

@@ -6,7 +6,7 @@ export const PATTERN_TITLES = {
   drainer: 'A drainer to watch',
   rising: 'Strain is rising',
   booster: 'A booster that has lapsed',
-  weekends: 'Weekends are restoring less',
+  weekends: 'Weekends have been harder',
   weekday: 'One day is harder',
   improvement: 'Things have eased',
 } as const;
@@ -33,6 +33,7 @@ export function tagIdOf(insight: Insight): string | null {
 export function titleOf(insight: Insight, tags: readonly Tag[]): string {
   const kind = kindOf(insight);
   if (!kind) return 'A pattern in your days';
+  if (kind === 'rising' && insight.evidence === 'early') return 'Strain may be rising';
   const tagId = tagIdOf(insight);
   const tag = tags.find(({ id }) => id === tagId);
   return tag ? `${tag.name}: ${PATTERN_TITLES[kind].toLowerCase()}` : PATTERN_TITLES[kind];

@@ -1,7 +1,7 @@
 import type { Day, HealthDay, Rating, RatingKey } from '../journal';
 
 export const BASELINE_DAYS = 28;
-export const MIN_HRV_DAYS = 7;
+const MIN_HRV_DAYS = 7;
 
 export function ratingOn(day: Day, key: RatingKey): Rating | null {
   return day.morning?.[key] ?? day.evening?.[key] ?? null;

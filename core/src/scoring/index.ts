@@ -1,5 +1,5 @@
 export * from './bands';
-export { BASELINE_DAYS, MIN_HRV_DAYS, ratingOn } from './baseline';
+export { BASELINE_DAYS, ratingOn } from './baseline';
 export * from './exact';
 export * from './factors';
 export {

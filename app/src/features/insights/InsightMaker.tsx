@@ -1,4 +1,4 @@
-import { onDate } from '@burnout/core/calendar';
+import { isInsightDue } from '@burnout/core/insights';
 import { useEffect } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal, useJournalStore } from '../../data/journal';
@@ -7,7 +7,7 @@ import { useSyncStatus } from '../../data/sync';
 /** Long enough for a saved check-in to be back on Today first. */
 const SETTLE_MS = 700;
 
-/** Makes the day's insight once the evening check-in is in. It draws nothing. */
+/** Makes the day's insight once an evening check-in is in. It draws nothing. */
 export function InsightMaker() {
   const journal = useJournal();
   const history = useHistory();
@@ -17,8 +17,7 @@ export function InsightMaker() {
   const { pulledOnce } = useSyncStatus();
 
   useEffect(() => {
-    const day = onDate(journal.days, today);
-    if (!pulledOnce || !day?.evening || day.insight) return;
+    if (!pulledOnce || !isInsightDue(journal, today)) return;
     let current = true;
     const make = async () => {
       const { nextInsight } = await import('./next-insight');

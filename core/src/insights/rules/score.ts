@@ -46,7 +46,9 @@ export const risingTrend: Rule = (facts) => {
   const pattern =
     `Your score averaged ${round(standing.means.recent)} over the last ${WEEK} days, up from ` +
     `${round(standing.means.previous)} the week before, and no single day accounts for it. ` +
-    (standsOut ? 'That is beyond your usual ups and downs.' : 'It may be an ordinary swing that passes.');
+    (standsOut
+      ? 'That is beyond your usual ups and downs.'
+      : 'Ordinary ups and downs often do this too, so it may pass by itself.');
   return [{ kind: 'rising', pattern, evidence: standsOut ? 'confirmed' : 'early' }];
 };
 

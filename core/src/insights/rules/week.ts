@@ -88,8 +88,10 @@ export const weekendsNotRestoring: Rule = (facts) => {
 
   const figures = (pairs: Pair[]) =>
     `${round(meanOf(pairs, 'own'))}, against ${round(meanOf(pairs, 'weekdays'))}`;
+  // The app does not know which days a person works, and a new rota would give the same figures.
   const pattern =
-    `Your weekends may no longer be restoring you. Strain on the last ${lately.length} averaged ` +
-    `${figures(lately)} on weekdays. In ${before.length} earlier weeks it was ${figures(before)}.`;
+    `Strain on your last ${lately.length} weekends averaged ${figures(lately)} from Monday to Friday. ` +
+    `In ${before.length} earlier weeks it was ${figures(before)}. ` +
+    'If Saturday and Sunday are your days off, they may be restoring you less.';
   return [{ kind: 'weekends', pattern, evidence: 'early' }];
 };
