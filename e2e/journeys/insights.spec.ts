@@ -37,6 +37,14 @@ test('the evening check-in brings one insight, which stays findable once tried',
   await expect(page.getByText('Take ten quiet minutes after the draining part. Step away')).toBeVisible();
 });
 
+test('an evening that is filled in the next morning brings an insight', async ({ page, account }) => {
+  const { checkins } = daysUpTo(TODAY, [{ sleep: 1 }, { sleep: 1, day: 3 }, { sleep: 1 }]);
+  await account.api.push({ checkins: checkins.map((row) => ({ ...row, createdAt: `${TODAY}T07:00:00Z` })) });
+  await signIn(page, account);
+  await goTo(page, 'Insights');
+  await expect(page.getByRole('article', { name: 'A run of low sleep' })).toContainText('As of Wednesday 4 March');
+});
+
 test("a dismissal holds when another device makes the same day's insight", async ({
   page,
   account,

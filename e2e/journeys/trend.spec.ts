@@ -3,29 +3,27 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import {
   all,
-  entriesFrom,
+  button,
   expect,
   expectAccessible,
-  run,
+  goTo,
+  heading,
+  nextStamp,
   setClock,
   signIn,
   test,
   type Account,
 } from '../support';
+import { daysUpTo, times } from '../support/history';
 
 const TODAY = '2026-03-04';
-const times = (count: number, rating: number) => Array(count).fill(rating);
 /** Ratings for the days up to today. A 0 is a day with no check-in. */
 const ending = (ratings: number[]) =>
-  entriesFrom(
-    run(
-      addDays(TODAY, 1 - ratings.length),
-      ratings.map((rating) => rating && all(rating)),
-    ),
+  daysUpTo(
+    TODAY,
+    ratings.map((rating) => rating && all(rating)),
   );
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const chartOf = (page: Page) => page.getByRole('slider', { name: / by day/ });
 const expectPicked = (page: Page, spoken: string | RegExp) =>
@@ -37,7 +35,7 @@ async function start(page: Page, account: Account) {
 }
 
 async function openTrend(page: Page) {
-  await page.getByRole('navigation').getByRole('button', { name: 'Trend' }).click();
+  await goTo(page, 'Trend');
   await expect(heading(page, 'Trend')).toBeVisible();
 }
 
@@ -189,6 +187,30 @@ test('a day shows all that was entered, and can be edited while open and deleted
     })
     .toEqual([0, 0, 0, 0, 1]);
 });
+
+for (const healthLinked of [false, true]) {
+  test(`a day's health summary is deleted with its points, on an account ${healthLinked ? 'with' : 'without'} a link`, async ({
+    page,
+    account,
+  }) => {
+    const [settings] = await account.api.rows('settings');
+    await account.api.push({
+      ...daysUpTo(TODAY, [all(4), all(4), { ...all(4), health: { sleepMinutes: 120 } }]),
+      settings: [{ ...settings, healthLinked, updatedAt: nextStamp() }],
+    });
+    await start(page, account);
+    await openTrend(page);
+    await expectPicked(page, 'Wednesday 4 March: 27, Low');
+    await button(page, 'Delete an entry').click();
+    await page.getByRole('checkbox', { name: /^Health summary/ }).click();
+    await button(page, 'Delete 1 entry').click();
+    await expectPicked(page, 'Wednesday 4 March: 25, Low');
+    await expect(heading(page, 'Health')).toHaveCount(0);
+    await expect
+      .poll(() => account.api.rows('healthdays'))
+      .toMatchObject(healthLinked ? [{ localDate: TODAY, sleepMinutes: null }] : []);
+  });
+}
 
 test('paging reaches the first entry and no further, and a year lists its months and their days', async ({
   page,

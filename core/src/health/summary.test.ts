@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { instantOf, minutesOf } from '../calendar';
 import { daysFrom, NO_HEALTH } from '../journal/testing/builders';
-import { datesToRead, healthChanges, healthRemovals, spanToRead, summarise } from '.';
+import { datesToRead, healthChanges, healthDeletion, healthRemovals, spanToRead, summarise } from '.';
 import { lengthOf, subtract, union } from './spans';
 
 /** `3 23:00` is 23:00 on 3 February 2026, on the local clock. */
@@ -133,6 +133,11 @@ describe('what is saved', () => {
       hrvMs: 50,
       hrvMethod: 'rmssd',
     });
+  });
+
+  test('is nothing for a day whose summary the person deleted while linked', () => {
+    const days = daysFrom({ '2026-02-04': { health: healthDeletion('2026-02-04', true).put } });
+    expect(healthChanges(fresh({ sleepMinutes: 200 }), days)).toEqual([]);
   });
 
   test('can be removed, leaving other entries', () => {

@@ -48,13 +48,27 @@ export function summarise(readings: Readings, dates: readonly LocalDate[], daySt
 
 const MEASURES = ['sleepMinutes', 'steps', 'exerciseMinutes', 'hrvMs'] as const;
 
+/** Whether a day has a summary, and not only the blank that `healthDeletion` leaves. */
+export function hasHealth({ health }: Day): boolean {
+  return !!health && MEASURES.some((key) => health[key] !== null);
+}
+
+/** Deletes one day's summary. A linked phone would read a missing day again, so there a blank takes its place. */
+export function healthDeletion(localDate: LocalDate, healthLinked: boolean): Change {
+  if (!healthLinked) return { table: 'healthdays', remove: { localDate } };
+  const blank = { sleepMinutes: null, steps: null, exerciseMinutes: null, hrvMs: null };
+  return { table: 'healthdays', put: { localDate, ...blank, hrvMethod: 'rmssd' } };
+}
+
 /**
  * The changes that bring the journal up to date with fresh summaries. A blank never erases a stored value:
  * that may have come from another phone or an import, and on iOS a refused read looks like no data.
  */
 export function healthChanges(summaries: readonly HealthDay[], days: readonly Day[]): Change[] {
   return summaries.flatMap((fresh): Change[] => {
-    const stored = onDate(days, fresh.localDate)?.health;
+    const day = onDate(days, fresh.localDate);
+    const stored = day?.health;
+    if (stored && !hasHealth(day)) return [];
     const put = { ...fresh };
     for (const key of MEASURES) put[key] = fresh[key] ?? stored?.[key] ?? null;
     if (fresh.hrvMs === null && stored) put.hrvMethod = stored.hrvMethod;

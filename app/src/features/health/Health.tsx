@@ -1,5 +1,5 @@
 import { between } from '@burnout/core/calendar';
-import { healthRemovals, newLink } from '@burnout/core/health';
+import { hasHealth, healthRemovals, newLink } from '@burnout/core/health';
 import { counted } from '@burnout/core/journal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
@@ -67,7 +67,7 @@ function ThisPhone({ store }: { store: HealthStore }) {
 function StoredData() {
   const link = useHealthLink();
   const store = useJournalStore();
-  const count = useJournal().days.filter((day) => day.health).length;
+  const count = useJournal().days.filter(hasHealth).length;
   const [asking, setAsking] = useState(false);
   if (count === 0) return null;
 

@@ -31,10 +31,11 @@ import { DeleteEntries } from './DeleteEntries';
 /** All that was entered on a date, and what the score made of it. */
 export const DayDetails = memo(function DayDetails({ localDate }: { localDate: LocalDate }) {
   const now = useNow();
-  const { days, tags } = useJournal();
+  const journal = useJournal();
+  const { days, tags } = journal;
   const rated = onDate(useHistory().rated, localDate);
   const day = onDate(days, localDate) ?? { localDate, tagIds: [] };
-  const entries = deletableEntries(day, tags);
+  const entries = deletableEntries(day, journal);
   return (
     <Stack gap="xl">
       <CheckIns day={day} now={now} />

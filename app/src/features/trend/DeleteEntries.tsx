@@ -42,7 +42,7 @@ function Question({ date, entries, onClose }: Props & { onClose: () => void }) {
   return (
     <Dialog
       title={`Delete from ${date}?`}
-      text="What you tick is deleted on all your devices, and cannot be brought back. Deleting a check-in changes the scores from that day on."
+      text="What you tick is deleted on all your devices, and cannot be brought back. Deleting a check-in or a health summary changes the scores from that day on."
       action={{ label: chosen.length ? `Delete ${count}` : 'Delete', kind: 'final', onPress: remove }}
       cancelLabel="Keep everything"
       onCancel={onClose}

@@ -1,4 +1,5 @@
 import { CHECK_IN_KINDS, CHECK_IN_NAMES } from '@burnout/core/calendar';
+import { hasHealth, healthDeletion } from '@burnout/core/health';
 import {
   RATING_NAMES,
   RATINGS_OF,
@@ -6,7 +7,7 @@ import {
   type Change,
   type CheckIn,
   type Day,
-  type Tag,
+  type Journal,
 } from '@burnout/core/journal';
 import { tagLogChange } from '@burnout/core/tags';
 
@@ -27,8 +28,8 @@ export interface Deletable {
   removal: Change;
 }
 
-/** What the person entered on a day, and can therefore delete. A health summary would only be read again. */
-export function deletableEntries(day: Day, tags: readonly Tag[]): Deletable[] {
+/** What a day holds that the person can delete. */
+export function deletableEntries(day: Day, { tags, settings }: Journal): Deletable[] {
   const { localDate } = day;
   const checkIns = CHECK_IN_KINDS.filter((kind) => day[kind]).map((kind): Deletable => ({
     key: kind,
@@ -42,6 +43,14 @@ export function deletableEntries(day: Day, tags: readonly Tag[]): Deletable[] {
       key: 'reflection',
       name: 'Reflection',
       removal: { table: 'reflections', remove: { localDate } },
+    });
+  }
+  if (hasHealth(day)) {
+    notes.push({
+      key: 'health',
+      name: 'Health summary',
+      detail: 'The records in your health store stay',
+      removal: healthDeletion(localDate, settings.healthLinked),
     });
   }
   const logs = tags
