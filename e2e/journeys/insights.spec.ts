@@ -42,7 +42,9 @@ test('an evening that is filled in the next morning brings an insight', async ({
   await account.api.push({ checkins: checkins.map((row) => ({ ...row, createdAt: `${TODAY}T07:00:00Z` })) });
   await signIn(page, account);
   await goTo(page, 'Insights');
-  await expect(page.getByRole('article', { name: 'A run of low sleep' })).toContainText('As of Wednesday 4 March');
+  await expect(page.getByRole('article', { name: 'A run of low sleep' })).toContainText(
+    'As of Wednesday 4 March',
+  );
 });
 
 test("a dismissal holds when another device makes the same day's insight", async ({

@@ -1,4 +1,17 @@
-import { all, entriesFrom, expect, press, run, setClock, signIn, test } from '../support';
+import {
+  all,
+  button,
+  entriesFrom,
+  expect,
+  expectAccessible,
+  heading,
+  press,
+  run,
+  setClock,
+  signIn,
+  test,
+} from '../support';
+import { daysUpTo, followedBy, IRREGULAR, newTag, times } from '../support/history';
 
 test('a person checks in and reads the trend by keyboard, and a screen reader is told each value', async ({
   page,
@@ -63,4 +76,63 @@ test('a person checks in and reads the trend by keyboard, and a screen reader is
   await expect(evening).toBeChecked();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Delete an entry' })).toBeFocused();
+});
+
+const TODAY = '2026-03-04';
+
+test('the year, a search and the method page work by keyboard', async ({ page, account }) => {
+  const reflections = [{ localDate: '2026-02-10', text: 'Rain all day.' }];
+  await account.api.push({ ...daysUpTo(TODAY, times(40, all(4))), reflections });
+  await setClock(page, `${TODAY}T20:00:00Z`);
+  await signIn(page, account);
+
+  await press(page, page.getByRole('navigation').getByRole('button', { name: 'Trend' }), 'Enter');
+  await press(page, page.getByRole('radio', { name: 'Year' }), 'Space');
+  await press(page, page.getByRole('slider', { name: /^Band by day/ }), 'ArrowUp', 'ArrowRight');
+  await expect(heading(page, 'Thursday 5 February')).toBeVisible();
+
+  await press(page, button(page, 'Search reflections'), 'Enter');
+  await press(page, page.getByRole('textbox', { name: 'Search' }), ...'rain');
+  await press(page, button(page, 'Tuesday 10 February Rain all day.'), 'Enter');
+  await expect(page.getByRole('heading', { name: 'Tuesday 10 February', level: 1 })).toBeFocused();
+
+  await page.goto('/app/method');
+  await expect(heading(page, 'How the score works')).toBeFocused();
+  await page.keyboard.press('End');
+  await expect(heading(page, 'What it is not')).toBeInViewport();
+});
+
+test('a tag is logged, read and renamed, and its insight answered, by keyboard', async ({
+  page,
+  account,
+}) => {
+  const tag = newTag('Late meeting');
+  await account.api.push({ tags: [tag], ...daysUpTo(TODAY, followedBy(IRREGULAR, [tag.id], 40, 25)) });
+  await setClock(page, `${TODAY}T20:00:00Z`);
+  await signIn(page, account);
+  const tab = (name: string) => page.getByRole('navigation').getByRole('button', { name });
+
+  await press(page, tab('Boosters & Drainers'), 'Enter');
+  const log = page.getByRole('checkbox', { name: 'Log Late meeting for today' });
+  await press(page, log, 'Space');
+  await expect(log).toBeChecked();
+  await expectAccessible(page);
+
+  await press(page, tab('Insights'), 'Enter');
+  await press(page, button(page, 'See the days'), 'Enter');
+  await expect(heading(page, 'Late meeting')).toBeFocused();
+  await expectAccessible(page);
+  await press(page, button(page, 'Rename or change kind'), 'Enter');
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toBeFocused();
+  await page.keyboard.press('End');
+  await page.keyboard.type('s\n');
+  await expect(heading(page, 'Late meetings')).toBeVisible();
+  await press(page, button(page, 'Back'), 'Enter');
+
+  const card = page.getByRole('article', { name: /^Late meetings/ });
+  await press(page, card.getByRole('checkbox'), 'Space');
+  await expect(card.getByRole('checkbox')).toBeChecked();
+  await press(page, card.getByRole('button', { name: 'Tried it' }), 'Enter');
+  await expect(heading(page, 'Tried')).toBeVisible();
+  await expectAccessible(page);
 });

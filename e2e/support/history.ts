@@ -2,7 +2,7 @@ import { addDays } from '@burnout/core/calendar';
 import { randomUUID } from 'node:crypto';
 import { entriesFrom, run } from '../../core/src/journal/testing/builders';
 
-export { followedBy, strain, times } from '../../core/src/tags/testing/people';
+export { followedBy, IRREGULAR, strain, times } from '../../core/src/tags/testing/people';
 
 export const newTag = (name: string, kind = 'drainer') => ({ id: randomUUID(), name, kind, archived: false });
 

@@ -39,7 +39,11 @@ describe('the score', () => {
       'Your score averaged 42 over the last 7 days, up from 25 the week before, and no single day accounts for it. That is beyond your usual ups and downs.',
     );
     expect(findings([...calm(7), ...times(7, strain(35))])).toMatchObject([
-      { kind: 'rising', evidence: 'early', pattern: expect.stringContaining('often do this too, so it may pass') },
+      {
+        kind: 'rising',
+        evidence: 'early',
+        pattern: expect.stringContaining('often do this too, so it may pass'),
+      },
     ]);
   });
 
