@@ -63,8 +63,10 @@ function runInstall() {
   // An npm that is packing or installing this project passes its own options down.
   flags.push('--global=false', '--dry-run=false', '--json=false');
   // All of npm's output goes to stderr, because stdout is for the command's result.
-  const { status } = spawnSync('npm', [...command, ...flags], { cwd: root, stdio: ['ignore', 2, 2] });
-  return status === 0;
+  const npm = (...args) =>
+    spawnSync('npm', [...args, ...flags], { cwd: root, stdio: ['ignore', 2, 2] }).status === 0;
+  // Of all the install scripts only the app's own is run, which applies its patches.
+  return npm(...command) && npm('run', 'postinstall', '--workspace=app');
 }
 
 requireNode();

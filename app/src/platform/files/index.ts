@@ -11,9 +11,6 @@ import type { Files } from './types';
 /** A4 in points. iOS ignores the page's own margins and takes `padding`; Android does the reverse. */
 const PAPER = { width: 595, height: 842, padding: 40, bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
 
-/** The PDF library writes its input to Android's log, which keeps a line's first 4 kB. These are all that it gets. */
-const LOG_FILLER = ' '.repeat(4096);
-
 async function choose() {
   try {
     return (await pick())[0];
@@ -53,7 +50,8 @@ export const files: Files = {
 
   async printPage(name, html) {
     await shareFile(`${name}.pdf`, 'application/pdf', async (path) => {
-      const { filePath } = await generatePDF({ html: LOG_FILLER + html, fileName: name, ...PAPER });
+      // As published, this library logs the page on Android. The patch in app/patches takes that out.
+      const { filePath } = await generatePDF({ html, fileName: name, ...PAPER });
       await moveFile(filePath, path);
     });
   },

@@ -3,7 +3,6 @@ import { posix } from 'node:path';
 import { Platform } from 'react-native';
 
 const CACHE = '/cache';
-const ANDROID_LOG_LINE_BYTES = 4068;
 
 /** The app's own storage, and what the person does in the share sheet and the file picker. */
 export const phoneFiles = {
@@ -17,11 +16,10 @@ export const phoneFiles = {
   /** `{ name, content }`, or null to back out of the picker. */
   toPick: null,
   diskFull: false,
-  systemLog: [],
   /** Every file that the app has left on the phone. */
   left: () => [...phoneFiles.stored].filter(([, content]) => content).map(([path]) => path),
   reset() {
-    Object.assign(this, { shared: [], sharing: 'accept', toPick: null, diskFull: false, systemLog: [] });
+    Object.assign(this, { shared: [], sharing: 'accept', toPick: null, diskFull: false });
     this.stored = new Map([CACHE, '/tmp', '/tmp/Inbox'].map((folder) => [folder, null]));
     this.provided = new Map();
   },
@@ -112,7 +110,6 @@ const HtmlToPdf = {
   /** The "PDF" is the page itself. */
   async convert(options) {
     const android = Platform.OS === 'android';
-    if (android) phoneFiles.systemLog.push(JSON.stringify(options).slice(0, ANDROID_LOG_LINE_BYTES));
     const filePath = android ? `${CACHE}/${options.fileName}8231.pdf` : `/tmp/${options.fileName}.pdf`;
     write(filePath, options.html);
     return { filePath, numberOfPages: 1 };
