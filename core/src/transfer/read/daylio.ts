@@ -57,15 +57,8 @@ function aligned({ cells }: Row, at: Columns, width: number): string[] {
   if (at.time > 1 && time === at.time + 1) row.splice(at.time - 1, 1);
   if (at.time > 1 && time === at.time - 1) row.splice(time, 0, '');
   if (row.length < width && at.scales >= 0) row.splice(at.scales, 0, '');
-  return row.length > width
-    ? [
-        ...row.slice(0, width - 1),
-        row
-          .slice(width - 1)
-          .filter(Boolean)
-          .join(','),
-      ]
-    : row;
+  const lastCells = row.splice(width - 1).filter(Boolean);
+  return [...row, lastCells.join(',')];
 }
 
 /** The oldest layout has no full date: only `June 22`, and the year beside it. */

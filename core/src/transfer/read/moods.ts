@@ -1,4 +1,5 @@
-import type { Slot } from '../../calendar';
+import { groupBy } from 'es-toolkit/array';
+import { meanBy } from 'es-toolkit/math';
 import { foldName, journalOf, NO_RATINGS, RATINGS } from '../../journal';
 import type { CheckIn, Entries, Rating, Tag } from '../../journal';
 import { historyOf, round } from '../../scoring';
@@ -25,21 +26,12 @@ export function placeMoods(moods: readonly Mood[], placed: ReadonlyMap<string, R
 
 function checkInsOf(logs: Reading['moodLogs'], moods: readonly Mood[]): CheckIn[] {
   const ratings = new Map(moods.map(({ name, rating }) => [name, rating]));
-  const slots = new Map<string, Slot & { sum: number; count: number }>();
-  for (const { localDate, kind, mood } of logs) {
-    const rating = ratings.get(mood);
-    if (!rating) continue;
-    const slot = slots.get(localDate + kind) ?? { localDate, kind, sum: 0, count: 0 };
-    slots.set(localDate + kind, slot);
-    slot.sum += rating;
-    slot.count++;
-  }
-  return [...slots.values()].map(({ localDate, kind, sum, count }) => ({
-    localDate,
-    kind,
-    ...NO_RATINGS,
-    [kind === 'morning' ? 'mood' : 'day']: round(sum / count),
-  }));
+  const placed = logs.filter(({ mood }) => ratings.get(mood));
+  return Object.values(groupBy(placed, ({ localDate, kind }) => localDate + kind)).map((inSlot) => {
+    const { localDate, kind } = inSlot[0]!;
+    const rating = round(meanBy(inSlot, ({ mood }) => ratings.get(mood)!));
+    return { localDate, kind, ...NO_RATINGS, [kind === 'morning' ? 'mood' : 'day']: rating };
+  });
 }
 
 /**
@@ -48,7 +40,7 @@ function checkInsOf(logs: Reading['moodLogs'], moods: readonly Mood[]): CheckIn[
  */
 function withSuggestedKinds({ tags, taglogs }: Entries, checkins: CheckIn[]): Tag[] {
   const { rated } = historyOf(journalOf({ checkins }).days);
-  const mean = rated.reduce((sum, day) => sum + day.strain, 0) / rated.length;
+  const mean = meanBy(rated, (day) => day.strain);
   const excess = new Map(
     rated.map((day, index) => {
       const next = rated[index + 1];

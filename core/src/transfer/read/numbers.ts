@@ -25,9 +25,12 @@ function groupedOf(figure: string): number {
   return parts ? Number(`${parts[1]!.replace(/\D/g, '')}.${parts[3] ?? 0}`) : NaN;
 }
 
+/** NaN unless the cell holds a plain number. */
+export const numberIn = (text: string) => decimalOf(figureIn(text.trim()));
+
 export function ratingIn(text: string, column: number): Rating | null {
   if (NO_VALUE.test(text)) return null;
-  const value = decimalOf(figureIn(text));
+  const value = numberIn(text);
   const rating = RATINGS.find((stop) => stop === value);
   if (!rating) throw new BadCell(column, `${quoted(text)} is not a whole number from 1 to 5`);
   return rating;

@@ -4,6 +4,7 @@ import type { CheckIn, HealthDay } from '../../journal';
 import { fitted, namesIn, TagCollector } from './collect';
 import { dateReader, outOfRange } from './dates';
 import { countIn, measureIn, ratingIn, sleepMinutesIn } from './numbers';
+import { holdsWeekdays, refuseIfAnotherScale } from './rating-columns';
 import { BadCell, emptyReading, type Reading, type ReadOptions } from './reading';
 import { columnsOf, isBlank, refuseIfCutOff, notesFor, takeRows, type Row, type Table } from './table';
 
@@ -54,6 +55,8 @@ function healthOf(cell: CellOf, localDate: LocalDate): HealthDay | null {
 export async function readSpreadsheet(table: Table, options: ReadOptions): Promise<Reading> {
   const at = columnsOf(table, COLUMNS);
   refuseIfCutOff(table);
+  if (holdsWeekdays(table, at.day)) at.day = -1;
+  for (const key of RATING_KEYS) refuseIfAnotherScale(table, at[key]);
   const reading = emptyReading('spreadsheet');
   const { entries } = reading;
   const note = notesFor(table, reading);

@@ -102,7 +102,7 @@ export function columnsOf<Name extends string>(table: Table, names: readonly Nam
   return Object.fromEntries(found) as Record<Name, number>;
 }
 
-function remarkAt({ header }: Table, line: number, index: number | undefined, reason: string): Remark {
+export function remarkAt({ header }: Table, line: number, index: number | undefined, reason: string): Remark {
   const name = index === undefined ? undefined : header.cells[index];
   if (index === undefined || name === undefined) return { line, reason };
   return { line, column: { number: index + 1, name: quoted(name.trim()).slice(1, -1) }, reason };
