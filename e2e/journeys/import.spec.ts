@@ -86,6 +86,17 @@ test('undo removes what the import added, and keeps what was edited or logged si
   await expect(button(page, 'Undo this import')).toBeHidden();
 });
 
+test('undo takes away the insight that was made from the import', async ({ page, account }) => {
+  await openImport(page, account);
+  await chooseFile(page, `date,sleep,day\n2026-03-02,1,4\n2026-03-03,1,4\n${TODAY},1,4\n`);
+  await confirmImport(page);
+  await expect.poll(() => account.api.rows('insights')).toMatchObject([{ topic: 'lowSleep' }]);
+
+  await button(page, 'Undo this import').click();
+  await button(page, 'Undo import').click();
+  await expect.poll(() => account.api.rows('insights')).toEqual([]);
+});
+
 test('the app asks whether day or month comes first', async ({ page, account }) => {
   await openImport(page, account);
   await chooseFile(page, 'date;mood\r\n01/02/2026;3,0\r\n01/03/2026;4,0\r\n');

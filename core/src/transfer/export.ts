@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
@@ -60,10 +61,8 @@ function fieldsOf(table: Table): string[] {
   return table === 'scores' ? fields : [...fields, 'updatedAt'];
 }
 
-function oldestFirst<T extends object>(rows: readonly T[]): T[] {
-  const dateOf = (row: T) => ('localDate' in row ? String(row.localDate) : '');
-  return [...rows].sort((a, b) => (dateOf(a) < dateOf(b) ? -1 : dateOf(a) > dateOf(b) ? 1 : 0));
-}
+const oldestFirst = (rows: readonly object[]) =>
+  sortBy(rows, [(row) => ('localDate' in row ? row.localDate : '')]);
 
 /** Scores are derived here, because the stored ones wait for a complete sync. */
 export async function exportFiles(
@@ -92,7 +91,7 @@ export async function exportFiles(
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
     await pause();
-    const text = jsonOf(fields, oldestFirst<object>(tables[table]));
+    const text = jsonOf(fields, oldestFirst(tables[table]));
     files.push({ name: `${table}.json`, text });
     crc32[`${table}.json`] = checksumOf(text);
     await pause();

@@ -15,9 +15,10 @@ export {
   type Remark,
 } from './read/reading';
 export * from './receipt';
-export { RESTORED_TABLES, type RestoredTable } from './tables';
+export { RESTORED_TABLES, TABLE_NAMES } from './tables';
 export * from './summary/comparison';
 export * from './summary/page';
 export * from './summary/summary';
 export * from './team-weeks';
+export * from './undo';
 export * from './zip';

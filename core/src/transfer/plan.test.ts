@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DEFAULT_SETTINGS } from '../journal';
+import { DEFAULT_SETTINGS, journalOf } from '../journal';
 import {
   changesOf,
   countOf,
@@ -77,12 +77,15 @@ describe('the receipt', () => {
     const receipt = v.parse(RECEIPT, JSON.parse(JSON.stringify(receiptOf(additions, 'a.csv', '2026-03-06'))));
     const keys = (changes) =>
       changes.map(({ table, put, remove }) => `${table} ${keyOf(table, put ?? remove)}`).sort();
-    expect(keys([...entryRemovals(receipt), ...tagRemovals(receipt, { taglogs: [] })])).toEqual(
+    expect(keys([...entryRemovals(receipt), ...tagRemovals(receipt, journalOf({}))])).toEqual(
       keys(changesOf(additions)),
     );
 
     const [walk, ...others] = additions.tags;
-    const removed = tagRemovals(receipt, { taglogs: [{ localDate: '2026-03-06', tagId: walk.id }] });
+    const removed = tagRemovals(
+      receipt,
+      journalOf({ taglogs: [{ localDate: '2026-03-06', tagId: walk.id }] }),
+    );
     expect(removed.map(({ remove }) => remove.id)).toEqual(others.map(({ id }) => id));
   });
 

@@ -1,6 +1,7 @@
+import { countBy, groupBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { DEFAULT_SETTINGS, foldName } from '../journal';
-import type { Change, Entries, Entry, Settings, Tag, TagKind } from '../journal';
+import type { Change, Entries, Settings, Tag, TagKind } from '../journal';
 import { DATED_TABLES, keyOf, RESTORED_TABLES, type DatedTable, type RestoredTable } from './tables';
 
 /** What the person decided for a new tag, by its id. */
@@ -72,8 +73,7 @@ export function planImport(incoming: Entries, existing: Entries): ImportPlan {
     ...Object.fromEntries(DATED_TABLES.map((table) => [table, missing(table)])),
   } as Additions;
 
-  const logCounts = new Map<string, number>();
-  for (const { tagId } of additions.taglogs) logCounts.set(tagId, (logCounts.get(tagId) ?? 0) + 1);
+  const logCounts = countBy(additions.taglogs, ({ tagId }) => tagId);
   const alreadyThere = RESTORED_TABLES.map((table) => [
     table,
     incoming[table].length - additions[table].length,
@@ -83,7 +83,7 @@ export function planImport(incoming: Entries, existing: Entries): ImportPlan {
     alreadyThere: Object.fromEntries(alreadyThere) as ImportPlan['alreadyThere'],
     span: spanOf(incoming),
     newTags: unmatched
-      .map((tag) => ({ tag, logCount: logCounts.get(tag.id) ?? 0 }))
+      .map((tag) => ({ tag, logCount: logCounts[tag.id] ?? 0 }))
       .sort((a, b) => b.logCount - a.logCount),
     settings: settingsToRestore(incoming, existing),
   };
@@ -104,18 +104,12 @@ export function countOf(additions: Additions): number {
   return RESTORED_TABLES.reduce((sum, table) => sum + additions[table].length, 0);
 }
 
-/** Tags, then oldest first: a batch then touches few stored months, and scores are worked out only once. */
+/** Tags, then oldest first: each day is then stored once, and scores are worked out only once. */
 export function changesOf(additions: Additions): Change[] {
-  const byDate = new Map<LocalDate, Change[]>();
-  for (const table of DATED_TABLES) {
-    for (const put of additions[table] as Entry<DatedTable>[]) {
-      const changes = byDate.get(put.localDate) ?? [];
-      byDate.set(put.localDate, changes);
-      changes.push({ table, put } as Change);
-    }
-  }
-  return [
-    ...additions.tags.map((put): Change => ({ table: 'tags', put })),
-    ...[...byDate.keys()].sort().flatMap((date) => byDate.get(date)!),
-  ];
+  const dated = DATED_TABLES.flatMap((table) => additions[table].map((put) => ({ table, put })));
+  const byDate = groupBy(dated, ({ put }) => put.localDate);
+  const oldestFirst = Object.keys(byDate)
+    .sort()
+    .flatMap((date) => byDate[date]!);
+  return [...additions.tags.map((put) => ({ table: 'tags', put })), ...oldestFirst] as Change[];
 }

@@ -1,7 +1,6 @@
 import { wallClockAt } from '@burnout/core/calendar';
 import type { Day, Journal } from '@burnout/core/journal';
-import { exportFiles } from '@burnout/core/transfer';
-import Check from 'lucide-react-native/icons/check';
+import { exportFiles, TABLE_NAMES } from '@burnout/core/transfer';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
@@ -17,16 +16,16 @@ function contentsOf({ days, tags }: Journal, scores: number): [name: string, cou
   const total = (count: (day: Day) => number | boolean) =>
     days.reduce((sum, day) => sum + Number(count(day)), 0);
   const tagIds = new Set(tags.map((tag) => tag.id));
-  return [
-    ['Check-ins', total((day) => !!day.morning) + total((day) => !!day.evening)],
-    ['Scores', scores],
-    ['Boosters and drainers', tags.length],
-    ['Times you logged them', total((day) => day.tagIds.filter((id) => tagIds.has(id)).length)],
-    ['Reflections', total((day) => !!day.reflection)],
-    ['Goals', total((day) => !!day.goal)],
-    ['Days of health data', total((day) => !!day.health)],
-    ['Insights', total((day) => !!day.insight)],
-  ];
+  const counts = {
+    checkins: total((day) => !!day.morning) + total((day) => !!day.evening),
+    tags: tags.length,
+    taglogs: total((day) => day.tagIds.filter((id) => tagIds.has(id)).length),
+    reflections: total((day) => !!day.reflection),
+    goals: total((day) => !!day.goal),
+    healthdays: total((day) => !!day.health),
+    insights: total((day) => !!day.insight),
+  };
+  return [...TABLE_NAMES.map(([table, name]): [string, number] => [name, counts[table]]), ['Scores', scores]];
 }
 
 type Outcome = { state: 'idle' | 'working' | 'failed' } | { state: 'done'; name: string };
@@ -75,7 +74,12 @@ export function Export() {
             />
           )}
           {outcome.state === 'done' && (
-            <Note icon={Check} text={`${shares ? 'Shared' : 'Sent to your downloads'}: ${outcome.name}`} />
+            <Text
+              variant="small"
+              tone="soft"
+              center
+              role="status"
+            >{`${shares ? 'Shared' : 'Sent to your downloads'}: ${outcome.name}`}</Text>
           )}
           <Button
             kind="main"

@@ -1,7 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { match } from 'ts-pattern';
-import { Button, Empty, Loading, Progress, Screen, Stack, Text } from '../../ui';
+import { Button, Empty, Loading, Progress, Screen, Stack, Text, useAndroidBack } from '../../ui';
 import { entryCount } from './figures';
 import { LastImport } from './LastImport';
 import { Preview } from './Preview';
@@ -12,6 +12,7 @@ export function Import() {
   const navigation = useNavigation();
   const { step, receipt, choose, read, confirm, undo, restart } = useImport();
   const lastImport = receipt && <LastImport receipt={receipt} onUndo={undo} />;
+  useAndroidBack(useIsFocused() && (step.at === 'preview' || step.at === 'askingDates'), restart);
 
   return match(step)
     .with({ at: 'start' }, ({ problem }) => (

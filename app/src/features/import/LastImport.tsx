@@ -16,7 +16,7 @@ export function LastImport({ receipt, onUndo }: { receipt: Receipt; onUndo: (rec
       {asking && (
         <Dialog
           title="Undo this import?"
-          text="This removes what it added, on all your devices. What you have entered or edited yourself stays, and so does any booster or drainer that you have logged since."
+          text="This removes what it added and the insights made from that, on all your devices. What you have entered or edited yourself stays, and so does any booster or drainer that you have logged since."
           action={{ label: 'Undo import', onPress: () => onUndo(receipt) }}
           cancelLabel="Keep it"
           onCancel={() => setAsking(false)}

@@ -1,7 +1,14 @@
 import { fullDate } from '@burnout/core/calendar';
 import { counted, type Entries, type Rating } from '@burnout/core/journal';
-import { countOf, entriesOf, placeMoods, planImport, withTagChoices } from '@burnout/core/transfer';
-import type { ImportPlan, RestoredTable, TagChoices } from '@burnout/core/transfer';
+import {
+  countOf,
+  entriesOf,
+  placeMoods,
+  planImport,
+  TABLE_NAMES,
+  withTagChoices,
+} from '@burnout/core/transfer';
+import type { ImportPlan, TagChoices } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { entryCount, figure } from './figures';
@@ -15,15 +22,6 @@ const FORMAT_NAMES = {
   spreadsheet: 'A spreadsheet',
   daylio: 'A Daylio diary',
 };
-const TABLE_NAMES: [RestoredTable, string][] = [
-  ['checkins', 'Check-ins'],
-  ['tags', 'Boosters and drainers'],
-  ['taglogs', 'Times you logged them'],
-  ['reflections', 'Reflections'],
-  ['goals', 'Goals'],
-  ['healthdays', 'Days of health data'],
-  ['insights', 'Insights'],
-];
 
 function Span({ span }: Pick<ImportPlan, 'span'>) {
   if (!span) return null;

@@ -1,5 +1,11 @@
 import type { Change, Settings } from '@burnout/core/journal';
-import { changesOf, entryRemovals, settingsReverted, tagRemovals } from '@burnout/core/transfer';
+import {
+  changesOf,
+  entryRemovals,
+  insightRemovals,
+  settingsReverted,
+  tagRemovals,
+} from '@burnout/core/transfer';
 import type { Additions, Receipt } from '@burnout/core/transfer';
 import type { JournalStore } from '../../data/journal';
 import { locks } from '../../platform/locks';
@@ -44,7 +50,11 @@ export function applyImport(
 export function undoImport(store: JournalStore, receipt: Receipt, onProgress: OnProgress) {
   return oneAtATime(async () => {
     await inBatches(entryRemovals(receipt), store.removeWeak, onProgress);
-    await store.removeWeak(tagRemovals(receipt, await store.rows()));
-    await store.save(settingsReverted(receipt, (await store.whenComplete()).settings));
+    await store.removeWeak(tagRemovals(receipt, await store.whenComplete()));
+    const remaining = await store.whenComplete();
+    await store.save([
+      ...insightRemovals(receipt, remaining),
+      ...settingsReverted(receipt, remaining.settings),
+    ]);
   });
 }

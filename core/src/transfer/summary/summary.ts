@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { addDays, between, type LocalDate } from '../../calendar';
 import { RATING_KEYS, type Day, type Journal, type RatingKey } from '../../journal';
 import { isShortSleep, ratingOn, standingOn, type History, type Standing } from '../../scoring';
@@ -33,7 +34,7 @@ export interface Summary {
 
 function meanOf(values: (number | null)[]): number | null {
   const known = values.filter((value) => value !== null);
-  return known.length ? known.reduce((sum, value) => sum + value) / known.length : null;
+  return known.length ? mean(known) : null;
 }
 
 function periodOf(allDays: readonly Day[], history: History, last: LocalDate, length: number): Period {
