@@ -4,12 +4,14 @@ import { dirname, join, relative } from 'node:path';
 
 const TEST_CODE = /\.test\.tsx?$|(^|\/)testing\//;
 
+/** A file itself, or every file under a folder. */
 export function filesIn(path: string): string[] {
   if (!existsSync(path)) return [];
   if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => filesIn(join(path, name)));
+  return readdirSync(path, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => join(parentPath, name))
+    .sort();
 }
 
 /** By content, because a checkout or a copy changes every file's time and nothing else. */

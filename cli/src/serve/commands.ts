@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { inProject } from '../project';
 import { operate } from './operate';
 import { serve } from './serve';
 
@@ -9,13 +10,15 @@ Environment:
   BURNOUT_DATA_DIR      where the data is kept (your user's data folder)
   DATABASE_URL          a PostgreSQL database to use instead of a private one
   BURNOUT_POSTGRES_BIN  the folder of PostgreSQL's programs, if it is not found
-  BURNOUT_SERVER_BIN    a server that is already built, to skip cargo`;
+  BURNOUT_SERVER_BIN    a server that is already built, to skip cargo
+
+Mail, a public address and the server's other settings are in ${inProject('docs/operations.md')}.`;
 
 type StoreOptions = { demo?: boolean };
 
 export function serveCommand(): Command {
   return new Command('serve')
-    .description('start the database and the server, and serve the web app')
+    .description('start the database and the server, and serve the web app (the default)')
     .option('--demo', 'use a separate store with a made-up person and team')
     .addHelpText('after', ENVIRONMENT)
     .action((options: StoreOptions) => serve(options));

@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { Problem } from '../system/problem';
 import { connectTo, socketFolder } from '../system/sockets';
+import { waitUntil } from '../system/wait';
 
 const ANSWER_LIMIT_MS = 10_000;
+const STOPPING_LIMIT_MS = 30_000;
 const SUSPENDED =
   'Another start has this data folder and does not answer. If it was suspended with Ctrl-Z, resume it with fg.';
 
@@ -16,14 +18,21 @@ export interface Holder {
   stopping?: boolean;
 }
 
-/**
- * Takes a data folder for this process, or says who has it. The lock is a listening socket: unlike a file with
- * a process id, it stops answering the moment that its holder dies.
- */
-export async function lockFolder(
-  dataDir: string,
-  describe: () => Omit<Holder, 'pid'>,
-): Promise<{ release(): void } | { holder: Holder }> {
+type Describe = () => Omit<Holder, 'pid'>;
+type Lock = { release(): void } | { holder: Holder };
+
+/** Takes a data folder for this process, or says who has it. A holder that is about to end is waited for. */
+export async function lockFolder(dataDir: string, describe: Describe): Promise<Lock> {
+  let lock!: Lock;
+  await waitUntil(async () => {
+    lock = await tryLock(dataDir, describe);
+    return !('holder' in lock && lock.holder.stopping);
+  }, STOPPING_LIMIT_MS);
+  return lock;
+}
+
+/** The lock is a listening socket: unlike a file with a process id, it goes quiet the moment its holder dies. */
+async function tryLock(dataDir: string, describe: Describe): Promise<Lock> {
   const sockets = socketFolder(dataDir);
   const path = join(sockets.path, 'launcher.sock');
   const server = createServer((socket) => {

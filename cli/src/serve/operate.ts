@@ -11,9 +11,13 @@ import { serverEnvironment } from './server';
 export async function operate(args: string[], { demo = false }): Promise<void> {
   const { dataDir, databaseUrl } = openStore(demo);
   const cluster = new Cluster(dataDir);
+  // These commands end in a moment, so whoever comes next waits for them.
   const lock = await lockFolder(dataDir, () => ({ stopping: true }));
   try {
-    if (!databaseUrl && !cluster.exists) throw new Problem(`There is no data in ${dataDir} yet.`);
+    if (!databaseUrl && !cluster.exists)
+      throw new Problem(
+        `There is no data in ${dataDir}. Give the BURNOUT_DATA_DIR or DATABASE_URL that the server runs with.`,
+      );
     const program = await ensureServer();
     if (!databaseUrl && 'release' in lock) await cluster.start();
     const address = ('holder' in lock && lock.holder.address) || urlOf(wantedAddress());

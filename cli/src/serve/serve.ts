@@ -3,23 +3,15 @@ import { ensureWebApp } from '../build/web';
 import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
 import { start, succeed, type Running } from '../system/process';
-import { waitUntil } from '../system/wait';
 import { requireFree, urlOf, wantedAddress } from './address';
 import { openStore } from './data-folder';
 import { lockFolder, type Holder } from './lock';
 import { serverEnvironment, startServer, type LogLine } from './server';
 import { watchForStop } from './stop-request';
 
-async function takeFolder(dataDir: string, describe: () => Omit<Holder, 'pid'>) {
-  let lock = await lockFolder(dataDir, describe);
-  await waitUntil(async () => {
-    if ('holder' in lock && lock.holder.stopping) lock = await lockFolder(dataDir, describe);
-    return !('holder' in lock && lock.holder.stopping);
-  }, 30_000);
-  if ('release' in lock) return lock;
-  const { address, pid } = lock.holder;
-  throw new Problem(
-    `Burnout Tracker is already ${address ? `running at ${address}` : 'starting'} (process ${pid}) ` +
+function inUse({ address, pid }: Holder, dataDir: string): Problem {
+  return new Problem(
+    `Burnout Score Tracker is already ${address ? `running at ${address}` : 'starting'} (process ${pid}) ` +
       `with the data in ${dataDir}. Stop it first, or name another folder in BURNOUT_DATA_DIR.`,
   );
 }
@@ -42,7 +34,8 @@ export async function serve({ demo = false }): Promise<void> {
   const stop = watchForStop();
   let address: string | undefined;
   let ending = false;
-  const lock = await takeFolder(dataDir, () => ({ address, stopping: ending || stop.isMade() }));
+  const lock = await lockFolder(dataDir, () => ({ address, stopping: ending || stop.isMade() }));
+  if ('holder' in lock) throw inUse(lock.holder, dataDir);
   const cluster = new Cluster(dataDir);
   let server: Awaited<ReturnType<typeof startServer>> | undefined;
 
@@ -64,13 +57,10 @@ export async function serve({ demo = false }): Promise<void> {
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
     const closeWeeks = () => succeed(start(program, ['close-weeks'], { env }), 'The weekly job failed.');
-    const signIns =
-      demo &&
-      (await (
-        await import('../demo')
-      ).ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks }));
+    const demoMaker = demo ? await import('../demo') : undefined;
+    const signIns = await demoMaker?.ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks });
 
-    console.log(`\nBurnout Tracker is running at ${address}`);
+    console.log(`\nBurnout Score Tracker is running at ${address}`);
     console.log(`Data: ${databaseUrl ? 'the database in DATABASE_URL, and ' : ''}${dataDir}`);
     if (signIns) console.log(signIns);
     console.log('Press Ctrl-C to stop.');
