@@ -6,8 +6,8 @@ import { HOUR_MS, lengthOf, subtract, union, type Span } from './spans';
 const LONGEST_BREAK_MS = 3 * HOUR_MS;
 /** Waking this long before the day starts begins that day: from midnight, when the day starts at 04:00. */
 const EARLY_WAKING_MINUTES = 4 * 60;
-/** A nap is short, and begins between 08:00 and 20:00 when the day starts at 04:00. */
-const NAP = { underMs: 3 * HOUR_MS, fromMinute: 4 * 60, toMinute: 16 * 60 };
+/** A nap is short, and lies between 08:00 and midnight when the day starts at 04:00. */
+const NAP = { underMs: 3 * HOUR_MS, fromMinute: 4 * 60 };
 
 /** One night or nap, from first falling asleep to last waking. */
 export interface Sleep extends Span {
@@ -16,11 +16,15 @@ export interface Sleep extends Span {
   isNap: boolean;
 }
 
+/** The date at this instant, for days that turn over `offset` minutes after the day start. */
+function dateAt(instant: number, dayStart: ClockTime, offset: number): LocalDate {
+  const { date, minutes } = wallClockAt(new Date(instant));
+  return addDays(date, Math.floor((minutes - minutesOf(dayStart) - offset) / MINUTES_A_DAY));
+}
+
 /** The day that someone who wakes at this instant wakes to. */
 export function wakingDate(instant: number, dayStart: ClockTime): LocalDate {
-  const { date, minutes } = wallClockAt(new Date(instant));
-  const sinceStart = minutes + EARLY_WAKING_MINUTES - minutesOf(dayStart);
-  return addDays(date, Math.floor(sinceStart / MINUTES_A_DAY));
+  return dateAt(instant, dayStart, -EARLY_WAKING_MINUTES);
 }
 
 /** Groups samples from any number of apps into nights and naps, counting each moment once. */
@@ -30,9 +34,8 @@ export function sleepsOf(samples: readonly SleepSample[], dayStart: ClockTime): 
 
   return union(asleep, LONGEST_BREAK_MS).map(({ start, end }) => {
     const asleepMs = lengthOf(asleep.filter((part) => part.start >= start && part.end <= end));
-    const intoDay =
-      (wallClockAt(new Date(start)).minutes - minutesOf(dayStart) + MINUTES_A_DAY) % MINUTES_A_DAY;
-    const isNap = asleepMs < NAP.underMs && intoDay >= NAP.fromMinute && intoDay < NAP.toMinute;
-    return { start, end, localDate: wakingDate(end, dayStart), asleepMs, isNap };
+    const localDate = wakingDate(end, dayStart);
+    const isNap = asleepMs < NAP.underMs && dateAt(start, dayStart, NAP.fromMinute) === localDate;
+    return { start, end, localDate, asleepMs, isNap };
   });
 }

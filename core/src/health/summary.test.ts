@@ -49,6 +49,14 @@ describe('sleep', () => {
     expect(slept(sleep)).toEqual([null, 370, null]);
   });
 
+  test('on the sofa, before a night with the watch on its charger, is not a short night', () => {
+    expect(slept([sample('4 20:30', '4 21:15')])).toEqual([null, null, null]);
+  });
+
+  test('of two hours from just before midnight is a short night', () => {
+    expect(slept([sample('3 23:30', '4 01:30')])).toEqual([null, 120, null]);
+  });
+
   test('of two hours in the night is a short night', () => {
     expect(slept([sample('4 03:00', '4 05:00')])[1]).toBe(120);
   });

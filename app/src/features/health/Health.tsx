@@ -3,6 +3,7 @@ import { hasHealth, healthRemovals, newLink } from '@burnout/core/health';
 import { counted } from '@burnout/core/journal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
+import { match } from 'ts-pattern';
 import { useNow } from '../../data/clock';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { useHealthAvailability, useHealthLink, useHealthStatus } from '../../data/phone/health';
@@ -43,20 +44,22 @@ function ThisPhone({ store }: { store: HealthStore }) {
   };
   return (
     <Stack gap="s">
-      {state === 'revoked' && (
-        <Note
-          text={`${store.name} has stopped sharing, so your score now uses check-ins only. Past days stay as they were.`}
-        />
-      )}
-      {!state && settings.healthLinked && (
-        <Note text="Your account was linked on another phone, or before you signed in here. This phone reads nothing until you link it." />
-      )}
-      {state === 'linked' && link.value?.failed && (
-        <Note
-          problem
-          text={`The last read from ${store.name} didn’t finish. It is tried again each time you open the app.`}
-        />
-      )}
+      {match({ state, failed: link.value?.failed, onAccount: settings.healthLinked })
+        .with({ state: 'revoked' }, () => (
+          <Note
+            text={`${store.name} has stopped sharing, so your score now uses check-ins only. Past days stay as they were.`}
+          />
+        ))
+        .with({ state: undefined, onAccount: true }, () => (
+          <Note text="Your account was linked on another phone, or before you signed in here. This phone reads nothing until you link it." />
+        ))
+        .with({ state: 'linked', failed: true }, () => (
+          <Note
+            problem
+            text={`The last read from ${store.name} didn’t finish. It is tried again each time you open the app.`}
+          />
+        ))
+        .otherwise(() => null)}
       {state !== 'linked' && <LinkButton store={store} />}
       {!outdated && <Button label={`Open ${store.name}`} onPress={() => openStore(store)} />}
       {state === 'linked' && <Button label="Unlink this phone" onPress={() => trySaving(unlink())} />}

@@ -98,6 +98,17 @@ test('split, doubled and missing records become true summaries, and an unworn wa
   expect(screen.queryByText(/Short sleep/)).toBeNull();
 });
 
+test('a walk across midnight counts on one day', async () => {
+  healthData.steps = [
+    span('3 23:50', '4 00:10', { count: 1500 }),
+    span('4 07:00', '4 08:00', { count: 900 }),
+  ];
+  await summaries(await link(), [
+    { localDate: '2026-03-03', steps: 1500 },
+    { localDate: '2026-03-04', steps: 900 },
+  ]);
+});
+
 test('linking reads 28 days over several pages, so low HRV shows at once, with only HRV shared', async () => {
   healthData.answer = ['hrv'];
   healthData.sleep = [FIVE_HOURS];

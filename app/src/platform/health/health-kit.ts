@@ -19,8 +19,9 @@ const HRV = 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN';
 const ACCESS = { toRead: [SLEEP, STEPS, 'HKWorkoutTypeIdentifier', HRV] } as const;
 const NOT_SLEEP: number[] = [CategoryValueSleepAnalysis.inBed, CategoryValueSleepAnalysis.awake];
 
+/** Without a strict start, a sample that crosses midnight matches on both of its days. */
 function filterOf({ start, end }: Span) {
-  return { date: { startDate: new Date(start), endDate: new Date(end) } };
+  return { date: { startDate: new Date(start), endDate: new Date(end), strictStartDate: true } };
 }
 
 /** A limit of 0 asks for every sample. */

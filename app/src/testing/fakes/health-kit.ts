@@ -13,7 +13,7 @@ const KINDS = {
 const dates = ({ start, end = start }) => ({ startDate: new Date(start), endDate: new Date(end) });
 const seconds = ({ start, end }) => (timeOf(end) - timeOf(start)) / 1000;
 
-/** Samples match by overlap, and a refused kind looks exactly like one with no data. */
+/** Samples match by overlap unless the start is strict, and a refused kind looks exactly like one with no data. */
 function matching(identifier, { filter: { date }, limit = 0 }) {
   const kind = KINDS[identifier];
   if (!healthData.asked) throw new Error('Authorization not determined');
@@ -21,7 +21,8 @@ function matching(identifier, { filter: { date }, limit = 0 }) {
   if (!healthData.allowed.includes(kind)) return [];
   healthData.reads += 1;
   return healthData[kind]
-    .filter(({ start, end = start }) => new Date(end) >= date.startDate && new Date(start) < date.endDate)
+    .filter(({ start, end = start }) => new Date(date.strictStartDate ? start : end) >= date.startDate)
+    .filter(({ start }) => new Date(start) < date.endDate)
     .slice(0, limit > 0 ? limit : undefined);
 }
 
