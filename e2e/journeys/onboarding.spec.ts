@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import {
   all,
+  button,
   entriesFrom,
   expect,
   expectAccessible,
+  heading,
   run,
   setClock,
   signIn,
@@ -11,8 +13,6 @@ import {
   test,
 } from '../support';
 
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const settingsOf = (account) => expect.poll(async () => (await account.api.rows('settings'))[0]);
 
 async function enterTime(page: Page, label: string, typed: string) {

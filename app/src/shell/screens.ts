@@ -59,6 +59,8 @@ export const SIGNED_IN_SCREENS: Screens = {
 
 export const ONBOARDING_SCREENS: Screens = {
   Onboarding: deferred(async () => (await import('./FirstSteps')).FirstSteps),
+  DayStart: SIGNED_IN_SCREENS.DayStart,
+  Reminders: SIGNED_IN_SCREENS.Reminders,
   DeleteAccount: SIGNED_IN_SCREENS.DeleteAccount,
   ...OPEN_TO_ALL,
 };

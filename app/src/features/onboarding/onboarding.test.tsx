@@ -57,6 +57,21 @@ test('skipping asks the system for nothing, and Back returns a step at a time', 
   }
 });
 
+test('a night worker moves the day start from the first step, and is offered times that suit it', async () => {
+  const account = await renderApp({ onboarded: false });
+  await pickTime(/Morning time/, '07:15');
+  await press('I work shifts or nights');
+  await press(/^Nights/, 'checkbox');
+  await seeText('15:00 to 02:59');
+  await press('Back');
+  await press('Save reminders');
+  await eventually(async () =>
+    expect(await account.api.rows('settings')).toMatchObject([
+      { dayStart: '15:00', morningReminder: '19:00', eveningReminder: '08:00' },
+    ]),
+  );
+});
+
 test('refusing notifications is explained, and onboarding goes on', async () => {
   notificationCentre.answer = 'denied';
   await renderApp({ onboarded: false });

@@ -1,5 +1,6 @@
 import { CHECK_IN_KINDS, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
 import { REMINDER_SETTING, suggestedReminderTime } from '@burnout/core/reminders';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useJournal } from '../../data/journal';
 import { allowReminders, useNotificationPermission } from '../../data/phone/reminders';
@@ -10,19 +11,25 @@ import { PermissionNote } from './PermissionNote';
 import { ReminderControl } from './ReminderControl';
 
 export function RemindersStep({ onDone }: { onDone: () => void }) {
+  // Times picked under another day start may lie outside the new windows.
+  return <Times key={useJournal().settings.dayStart} onDone={onDone} />;
+}
+
+function Times({ onDone }: { onDone: () => void }) {
+  const { navigate } = useNavigation();
   const { settings } = useJournal();
   const store = useSettingsStore();
   const denied = useNotificationPermission()?.status === 'denied';
-  const [times, setTimes] = useState(() => {
-    const cameBack = settings.morningReminder ?? settings.eveningReminder;
-    const first = (kind: CheckInKind) =>
-      cameBack ? settings[REMINDER_SETTING[kind]] : suggestedReminderTime(kind, settings.dayStart);
-    return { morning: first('morning'), evening: first('evening') };
-  });
+  const [picked, setPicked] = useState<Partial<Record<CheckInKind, ClockTime | null>>>({});
   const [refused, setRefused] = useState({ morning: false, evening: false });
 
+  const anySaved = settings.morningReminder ?? settings.eveningReminder;
+  const offered = (kind: CheckInKind) =>
+    anySaved ? settings[REMINDER_SETTING[kind]] : suggestedReminderTime(kind, settings.dayStart);
+  const times = { morning: offered('morning'), evening: offered('evening'), ...picked };
+
   const choose = (kind: CheckInKind, time: ClockTime | null) => {
-    setTimes((others) => ({ ...others, [kind]: time }));
+    setPicked((others) => ({ ...others, [kind]: time }));
     setRefused((others) => ({ ...others, [kind]: false }));
   };
   const save = async () => {
@@ -49,6 +56,7 @@ export function RemindersStep({ onDone }: { onDone: () => void }) {
             onRefuse={() => setRefused((others) => ({ ...others, [kind]: true }))}
           />
         ))}
+        <Button kind="quiet" label="I work shifts or nights" onPress={() => navigate('DayStart')} />
         <PermissionNote anySaved={false} />
       </Stack>
       <Stack gap="s">

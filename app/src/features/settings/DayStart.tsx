@@ -6,8 +6,9 @@ import {
   type ClockTime,
 } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
-import { useJournal, useJournalStore } from '../../data/journal';
+import { useJournal } from '../../data/journal';
 import { useHasStrandedReminder } from '../../data/phone/reminders';
+import { useSettingsStore } from '../../data/settings';
 import {
   Button,
   CHECK_IN_GLYPHS,
@@ -34,13 +35,11 @@ const PRESETS = [
 export function DayStart() {
   const { navigate } = useNavigation();
   const stranded = useHasStrandedReminder();
-  const store = useJournalStore();
+  const store = useSettingsStore();
   const { settings } = useJournal();
   const choose = async (dayStart: ClockTime | null) => {
     if (!dayStart || dayStart === settings.dayStart) return;
-    if (await trySaving(store.save([{ table: 'settings', put: { ...settings, dayStart } }]))) {
-      toast(`Your day now starts at ${dayStart}`);
-    }
+    if (await trySaving(store.change({ dayStart }))) toast(`Your day now starts at ${dayStart}`);
   };
   return (
     <Screen title="Day start">

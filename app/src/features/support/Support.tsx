@@ -1,6 +1,7 @@
 import { countryFromCode, guessCountry, type Country } from '@burnout/core/support';
 import { useState } from 'react';
-import { useJournal, useJournalLoad, useJournalStore } from '../../data/journal';
+import { useJournal, useJournalLoad } from '../../data/journal';
+import { useSettingsStore } from '../../data/settings';
 import { useSyncStatus } from '../../data/sync';
 import { NotMedicalNotice, Screen, Section, Text, trySaving } from '../../ui';
 import { CrisisLines } from './CrisisLines';
@@ -27,14 +28,11 @@ export function Support() {
 
 function SavedCountry() {
   const { settings } = useJournal();
-  const store = useJournalStore();
+  const store = useSettingsStore();
   // Settings are one row. Saved before the first pull, this device's defaults would replace the real ones.
   if (!useSyncStatus().pulledOnce) return <ChosenCountry saved={null} />;
   return (
-    <ChosenCountry
-      saved={settings.country}
-      onChoose={(country) => trySaving(store.save([{ table: 'settings', put: { ...settings, country } }]))}
-    />
+    <ChosenCountry saved={settings.country} onChoose={(country) => trySaving(store.change({ country }))} />
   );
 }
 
