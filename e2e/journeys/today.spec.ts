@@ -100,7 +100,10 @@ test('the evening offers the most used tags first and makes a new one in place',
   await setClock(page, '2026-03-04T21:00:00Z');
   await signIn(page, account);
   await button(page, /^Evening check-in/).click();
-  await expect(page.getByRole('checkbox')).toHaveText(['Walk', 'Bath']);
+  await expect(page.getByRole('checkbox')).toHaveText([
+    ...['Walk', 'Bath', 'Exercise', 'Proper break'],
+    ...['Worked late', 'Back-to-back meetings', 'Night shift', 'Short-staffed'],
+  ]);
 
   await rate(page, { day: 3 });
   await page.getByRole('checkbox', { name: 'Walk' }).click();
@@ -117,6 +120,25 @@ test('the evening offers the most used tags first and makes a new one in place',
   await expect(page.getByText('Late meeting', { exact: true })).toBeVisible();
   await expect.poll(() => account.api.rows('taglogs')).toHaveLength(3);
   expect(await account.api.rows('reflections')).toMatchObject([{ text: '<b>Long</b> day' }]);
+});
+
+test('a first evening offers starters, each one tap, and keeps only those that were used', async ({
+  page,
+  account,
+}) => {
+  await setClock(page, '2026-03-04T21:00:00Z');
+  await signIn(page, account);
+  await button(page, /^Evening check-in/).click();
+  const chips = page.getByRole('checkbox');
+  await expect(chips).toHaveCount(8);
+  const offered = await chips.allTextContents();
+  await page.getByRole('checkbox', { name: 'Time outside' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Time outside']);
+  await expect(chips).toHaveText(offered);
+  await rate(page, { day: 4 });
+  await saveCheckIn(page);
+  await expect.poll(() => account.api.rows('taglogs')).toHaveLength(1);
+  expect(await account.api.rows('tags')).toMatchObject([{ name: 'Time outside', kind: 'booster' }]);
 });
 
 test('the day start takes a time as people type it', async ({ page, account }) => {

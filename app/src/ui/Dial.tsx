@@ -58,9 +58,22 @@ export const Dial = memo(function Dial({ value }: { value: number | null }) {
           {value ?? '–'}
         </Text>
         <Text allowFontScaling={false} style={[styles.scale, { color: theme.soft }]}>
-          out of 100
+          Burnout score
         </Text>
       </View>
+      {[0, 100].map((end) => (
+        <Text
+          key={end}
+          allowFontScaling={false}
+          style={[
+            styles.scale,
+            styles.end,
+            { left: pointAt(end, RADIUS).x + (end ? -40 : 8), color: theme.soft },
+          ]}
+        >
+          {end}
+        </Text>
+      ))}
     </View>
   );
 });
@@ -70,4 +83,5 @@ const styles = StyleSheet.create({
   centre: { position: 'absolute', left: 0, right: 0, top: 62, alignItems: 'center' },
   figure: { ...serif, fontSize: 64, lineHeight: 72 },
   scale: { fontSize: 13 },
+  end: { position: 'absolute', bottom: 0, width: 32, textAlign: 'center' },
 });

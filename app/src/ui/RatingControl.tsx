@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   rates: RatingKey;
+  hint?: string;
   value: Rating | null;
   onChange: (value: Rating | null) => void;
 }
@@ -16,7 +17,7 @@ const DRAG_POINTS = 10;
 const nearest = (position: number) => Math.min(5, Math.max(1, position)) as Rating;
 
 /** Five stops, each one tap. It also drags, takes arrow and number keys, and is a slider to a screen reader. */
-export function RatingControl({ rates, value, onChange }: Props) {
+export function RatingControl({ rates, hint, value, onChange }: Props) {
   const theme = useTheme();
   const name = RATING_NAMES[rates];
   const track = useRef<ComponentRef<typeof View>>(null);
@@ -61,6 +62,11 @@ export function RatingControl({ rates, value, onChange }: Props) {
           </Touchable>
         )}
       </Inline>
+      {hint ? (
+        <Text variant="small" tone="soft">
+          {hint}
+        </Text>
+      ) : null}
       <View
         ref={track}
         accessible

@@ -91,6 +91,7 @@ export function CheckInForm({ slot }: { slot: Slot }) {
         <RatingControl
           key={key}
           rates={key}
+          hint={key === 'recovery' ? 'How far did you switch off and recharge?' : undefined}
           value={values.ratings[key]}
           onChange={(rating) => change({ ratings: { ...draft.ratings, [key]: rating } })}
         />

@@ -7,6 +7,7 @@ import { newId, useJournal, useJournalStore } from '../../data/journal';
 import { Chip, Dialog, Field, Inline, Section, trySaving } from '../../ui';
 
 const CHIPS_SHOWN = 8;
+const FEWEST_CHIPS = 4;
 const TITLES = { booster: 'What lifted you?', drainer: 'What drained you?' };
 
 interface Props {
@@ -15,20 +16,37 @@ interface Props {
   onChange: (tagId: string, logged: boolean) => void;
 }
 
+/** Starters to fill a row that the person's own tags would leave nearly empty. A tap makes one their own. */
+function startersFor(tags: readonly Tag[]): Tag[] {
+  return TAG_KINDS.flatMap((kind) => {
+    const own = tags.filter((tag) => tag.kind === kind).length;
+    return startersLeft(tags)
+      .filter((starter) => starter.kind === kind)
+      .slice(0, Math.max(0, FEWEST_CHIPS - own))
+      .map((starter) => ({ ...starter, id: newId(), archived: false }));
+  });
+}
+
 /** The most used tags as chips. The rest, and new ones, are one tap further. */
 export function TagPicker({ today, isLogged, onChange }: Props) {
   const journal = useJournal();
   const store = useJournalStore();
   const [adding, setAdding] = useState<TagKind | null>(null);
   const [touched, setTouched] = useState<string[]>([]);
-  const tags = [...byUse(journal, today), ...journal.tags.filter((tag) => tag.archived && isLogged(tag.id))];
+  const [starters] = useState(() => startersFor(journal.tags));
+  const own = [...byUse(journal, today), ...journal.tags.filter((tag) => tag.archived && isLogged(tag.id))];
+  // A starter keeps its place once it is tapped, and goes if its name arrives in some other way.
+  const tags = [
+    ...own.filter(({ id }) => !starters.some((starter) => starter.id === id)),
+    ...starters.filter(({ id, name }) => !checkTagName(name, journal.tags, id).problem),
+  ];
 
   const toggle = (id: string, logged: boolean) => {
     setTouched([...touched, id]);
     onChange(id, logged);
   };
   const pick = async (tag: Tag) => {
-    const usable = journal.tags.includes(tag) && !tag.archived;
+    const usable = journal.tags.some(({ id, archived }) => id === tag.id && !archived);
     if (!usable && !(await trySaving(store.save([{ table: 'tags', put: { ...tag, archived: false } }]))))
       return;
     toggle(tag.id, true);
@@ -45,12 +63,12 @@ export function TagPicker({ today, isLogged, onChange }: Props) {
         return (
           <Section key={kind} title={TITLES[kind]} aside="Optional">
             <Inline wrap>
-              {shown.map(({ id, name }) => (
+              {shown.map((tag) => (
                 <Chip
-                  key={id}
-                  label={name}
-                  checked={isLogged(id)}
-                  onPress={() => toggle(id, !isLogged(id))}
+                  key={tag.id}
+                  label={tag.name}
+                  checked={isLogged(tag.id)}
+                  onPress={() => (isLogged(tag.id) ? toggle(tag.id, false) : pick(tag))}
                 />
               ))}
               <Chip
@@ -65,7 +83,7 @@ export function TagPicker({ today, isLogged, onChange }: Props) {
       {adding && (
         <FindOrAdd
           kind={adding}
-          unlogged={tags.filter((tag) => !isLogged(tag.id))}
+          unlogged={own.filter((tag) => !isLogged(tag.id))}
           onPick={pick}
           onCancel={() => setAdding(null)}
         />

@@ -118,7 +118,7 @@ function OneDay({ day, today, withFactors }: { day: RatedDay; today: LocalDate; 
   );
   if (!withFactors) return strain;
   return (
-    <Section title={`What moved it ${when}`}>
+    <Section title={`What moved it ${when}`} aside="Plus is more strain">
       <Inline wrap>
         {leadingFactors(day.factors).map(({ key, points }) => (
           <Chip
