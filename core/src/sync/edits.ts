@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Change, Table } from '../journal';
-import { parseEntry, sameEntry, tombstoneOf, type Address, type Marks, type Row } from './rows';
+import { parseEntry, replacing, sameEntry, tombstoneOf, type Address, type Marks, type Row } from './rows';
 import { enteredMarks, isWeak, nextMarks } from './stamps';
 import type { Transaction } from './transaction';
 
@@ -58,7 +58,7 @@ export function applyChange(transaction: Transaction, change: Change, edit: Edit
   const marks = marksFor(transaction, change.table, replaced, edit);
 
   if ('remove' in change) {
-    if (live) transaction.set(tombstoneOf(address, marks));
+    if (live) transaction.set(replacing(live, tombstoneOf(address, marks)));
     return;
   }
   const entry = completed(address, live?.entry, edit);

@@ -1,5 +1,5 @@
 import { forEachPausing, type Pause } from './host';
-import { sameVersion, type Row } from './rows';
+import { replacing, sameVersion, type Row } from './rows';
 import type { Transaction } from './transaction';
 import type { Answer } from './wire';
 
@@ -13,7 +13,7 @@ function acknowledge(transaction: Transaction, sent: Row, refused: string | unde
 /** The server alone decides merges. An unsent row waits for its verdict, which comes back once it is sent. */
 export function takeRow(transaction: Transaction, pulled: Row): void {
   const row = transaction.get(pulled);
-  if (!row || (!row.unsent && !sameVersion(row, pulled))) transaction.set(pulled);
+  if (!row || (!row.unsent && !sameVersion(row, pulled))) transaction.set(replacing(row, pulled));
 }
 
 /** For when the server may have lost rows, and cannot say which. */

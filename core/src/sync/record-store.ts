@@ -9,12 +9,6 @@ import { Transaction } from './transaction';
 export const READ_SLICE = 50;
 export const UNDATED_RECORDS = [SETTINGS_RECORD, ...TAG_RECORDS];
 
-export class WipedError extends Error {
-  constructor() {
-    super('The entries of this account have been removed from this device.');
-  }
-}
-
 const countUnsent = (rows: readonly Row[]) =>
   rows.filter((row) => row.unsent && row.table !== 'scores').length;
 
@@ -92,7 +86,8 @@ export class RecordStore {
       this.state = value ?? (await this.create());
       return;
     }
-    if (value?.instance !== this.state.instance) throw new WipedError();
+    if (value?.instance !== this.state.instance)
+      throw new Error('The entries of this account have been removed from this device.');
     if (value.revision === this.state.revision) return;
     const written = writtenSince(value, this.state.revision);
     await this.read(written ?? [...UNDATED_RECORDS, ...(await this.dayRecords())]);

@@ -1,18 +1,12 @@
 import * as v from 'valibot';
-import { TABLES } from '../journal';
+import { ENTRY_SCHEMAS, TABLES } from '../journal';
 import type { KeyValueStore } from './host';
 import { parseEntry, recordOf, type Row } from './rows';
 
-export const STORAGE_VERSION = 1;
-
-export class NewerFormatError extends Error {
-  constructor() {
-    super('The entries on this device were saved by a newer version of the app.');
-  }
-}
+const STORAGE_VERSION = 1;
 
 /** What could be read of a stored value. */
-export interface Decoded<T> {
+interface Decoded<T> {
   value: T;
   intact: boolean;
 }
@@ -38,7 +32,8 @@ const envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.nu
 export function openEnvelope(text: string): Record<string, unknown> | null {
   const parsed = v.safeParse(envelope, text);
   if (!parsed.success) return null;
-  if (parsed.output.version > STORAGE_VERSION) throw new NewerFormatError();
+  if (parsed.output.version > STORAGE_VERSION)
+    throw new Error('The entries on this device were saved by a newer version of the app.');
   return parsed.output;
 }
 
@@ -49,6 +44,7 @@ const storedRow = v.object({
   entry: v.unknown(),
   deleted: flag,
   mergedInto: v.optional(v.string()),
+  was: v.optional(ENTRY_SCHEMAS.tags),
   stamp,
   weak: flag,
   unsent: flag,

@@ -5,6 +5,7 @@ import { forEachPausing, type ReplicaHost } from './host';
 import { Observable } from './observable';
 import { READ_SLICE, RecordStore, UNDATED_RECORDS } from './record-store';
 import { DAY_PREFIX, idOf, recordOf } from './rows';
+import { clearDeletedTags } from './tidy-tags';
 import type { Transaction } from './transaction';
 
 /** Enough for every window that looks back from today, and for the average to forget its start. */
@@ -57,17 +58,22 @@ export class Replica {
   }
 
   /** Atomic, and durable once it resolves. A weak change never touches a live row that was entered. */
-  save = (changes: Change[], { weak = false } = {}): Promise<void> =>
-    this.locked(async () => {
+  save = async (changes: Change[], { weak = false } = {}): Promise<void> => {
+    const deletesTag = changes.some((change) => change.table === 'tags' && 'remove' in change);
+    // Its logs go in the same write, and may be on any date.
+    if (deletesTag) await this.open();
+    await this.locked(async () => {
       const { pause, newId } = this.host;
       const names = new Set(UNDATED_RECORDS);
       for (const change of changes) names.add(recordOf(addressOf(change)));
       await this.store.load(names);
       const edit = { weak, now: this.now(), newId };
-      await this.store.write((transaction) =>
-        forEachPausing(changes, pause, (change) => applyChange(transaction, change, edit)),
-      );
+      await this.store.write(async (transaction) => {
+        await forEachPausing(changes, pause, (change) => applyChange(transaction, change, edit));
+        if (deletesTag) clearDeletedTags(transaction);
+      });
     });
+  };
 
   /** Undoes a weak save, given its changes or their removals. Rows edited since then stay. */
   removeWeak = (changes: Change[]): Promise<void> =>

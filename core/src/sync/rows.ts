@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ENTRY_SCHEMAS, KEY_FIELDS, TABLES, type Entry, type Key, type Table } from '../journal';
+import { ENTRY_SCHEMAS, KEY_FIELDS, TABLES, type Entry, type Key, type Table, type Tag } from '../journal';
 
 /** What a device knows of a row besides its content. */
 export interface Marks {
@@ -15,7 +15,14 @@ export interface Marks {
 }
 
 export type LiveRow<T extends Table> = Marks & { table: T; entry: Entry<T>; deleted?: undefined };
-type Tombstone<T extends Table> = Marks & { table: T; entry: Key<T>; deleted: true; mergedInto?: string };
+type Tombstone<T extends Table> = Marks & {
+  table: T;
+  entry: Key<T>;
+  deleted: true;
+  mergedInto?: string;
+  /** A deleted tag as it was. It stays on the device until the next tidy, which may have to bring it back. */
+  was?: Tag;
+};
 export type RowOf<T extends Table> = LiveRow<T> | Tombstone<T>;
 export type Row = { [T in Table]: RowOf<T> }[Table];
 
@@ -62,6 +69,12 @@ export function sameVersion(a: Row, b: Row): boolean {
 
 export function tombstoneOf(address: Address, marks: Marks): Row {
   return { table: address.table, entry: keyOf(address), deleted: true, ...marks } as Row;
+}
+
+/** The row that replaces another, remembering a tag that it deletes. */
+export function replacing(replaced: Row | undefined, row: Row): Row {
+  if (!row.deleted || replaced?.table !== 'tags') return row;
+  return { ...row, was: replaced.deleted ? replaced.was : replaced.entry };
 }
 
 function keySchema(table: Table): v.GenericSchema<unknown, object> {

@@ -37,6 +37,49 @@ describe('tags of one name', () => {
   });
 });
 
+describe('a tag that is deleted while a namesake is merged into it', () => {
+  const stored = (app) => [...app.device.storage.values.values()].join();
+  beforeEach(async () => {
+    await a.save([tag(tagId(1), 'Walk'), log(tagId(1), DATES[0])]);
+    await a.sync();
+    await b.save([tag(tagId(2), 'Walk'), log(tagId(2), DATES[1])]);
+    server.advance(1000);
+  });
+  function expectOnlyTheNamesakesLog() {
+    expect(server.rows('tags')).toMatchObject([{ name: 'Walk' }]);
+    expect(logs()).toEqual([`${DATES[1]} 1`]);
+  }
+
+  test('keeps the namesake’s logs when the merge arrives first, and its device never returns', async () => {
+    await a.save([untag(tagId(1))]);
+    await b.sync();
+    await (await a.device.launch()).sync();
+    expectOnlyTheNamesakesLog();
+  });
+
+  test('keeps them when the deletion arrives first, and its device never returns', async () => {
+    b.device.line = async (request) => {
+      if (request.changes.tags?.some((row) => row.mergedInto)) throw new Error('Offline');
+      return server.transport(request);
+    };
+    await expect(b.sync()).rejects.toThrow('Offline');
+    await a.save([untag(tagId(1))]);
+    await a.sync();
+    b.device.line = server.transport;
+    await b.sync();
+    expectOnlyTheNamesakesLog();
+  });
+
+  test('goes with all its logs, and its name, if the person had seen the merge', async () => {
+    await syncAll(b, a);
+    await a.save([untag(tagId(1))]);
+    await b.save([log(tagId(1), DATES[2])]);
+    await syncAll(a, b);
+    expect([server.rows('tags'), logs()]).toEqual([[], []]);
+    expect(stored(a) + stored(b)).not.toContain('Walk');
+  });
+});
+
 test('a deleted tag’s logs leave the export at once, and the server on the next sync', async () => {
   await a.save([tag(tagId(1), 'Walk'), log(tagId(1), DATES[0])]);
   await a.sync();

@@ -30,6 +30,8 @@ class Simulation {
   /** Names whose deletion was tried, and tags whose deletion was saved. */
   deletedNames = new Set();
   deleted = new Map();
+  /** Tags that a device knew of as it deleted one of their name. */
+  doomed = new Set();
   delayed = [];
   apps = [];
   restore;
@@ -125,6 +127,8 @@ class Simulation {
     if (roll < 19) return this.change(app, log(known.id, date), false);
     if (this.below(2) === 0) return;
     this.deletedNames.add(foldName(name));
+    for (const { entry } of app.store.contents.rowsOf('tags'))
+      if (this.names.get(entry.id) === foldName(name)) this.doomed.add(entry.id);
     await app.save([untag(known.id)]);
     this.deleted.set(known.id, foldName(name));
   }
@@ -175,11 +179,10 @@ class Simulation {
       const namesakes = [...this.names].filter(([, other]) => other === name).map(([id]) => id);
       if (table !== 'taglogs' || (namesakes.length === 1 && !this.deletedNames.has(name))) {
         this.ledger.check(key, find(key), this.steady);
-      } else if (!this.deletedNames.has(name)) {
+      } else if (!this.doomed.has(tagId)) {
         const logs = namesakes.map((id) => `taglogs/${localDate}/${id}`);
-        const unlogged = this.ledger
-          .keys()
-          .some((other) => logs.includes(other) && this.ledger.wasRemoved(other));
+        const removed = (other) => this.ledger.wasRemoved(other) || this.doomed.has(other.split('/')[2]);
+        const unlogged = this.ledger.keys().some((other) => logs.includes(other) && removed(other));
         assert.ok(unlogged || find(`taglogs/${localDate}/${survivors.get(name)}`), `A merge lost ${key}`);
       }
     }
