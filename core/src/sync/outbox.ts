@@ -3,12 +3,12 @@ import { idOf, type Row } from './rows';
 import { isWeak } from './stamps';
 
 /** Well inside the server's limits, and small enough to go up a poor line within the timeout. */
-export const MAX_PAGE_ROWS = 1000;
+const MAX_PAGE_ROWS = 1000;
 const MIN_PAGE_ROWS = 8;
 /** A page's JSON is held to this many characters for each row that it may have. */
 const CHARACTERS_A_ROW = 250;
 
-/** Chooses what to push next. */
+/** Chooses what to push next, and how much the line can take. */
 export class Outbox {
   private pageRows = MAX_PAGE_ROWS;
   /** Refused since the app was opened, and not tried again until it next is. */
@@ -38,6 +38,11 @@ export class Outbox {
       room -= JSON.stringify(row.entry).length;
     }
     return page;
+  }
+
+  /** The most rows to ask for: none on a good line, and otherwise room for news beside those just pushed. */
+  pullLimit(): number | undefined {
+    return this.pageRows < MAX_PAGE_ROWS ? 2 * this.pageRows : undefined;
   }
 
   delivered(refused: Iterable<Row>): void {

@@ -84,6 +84,23 @@ describe('pushing', () => {
     expect(texts(server)).toHaveLength(100);
   });
 
+  test('a new device on a poor line gets the history, and sends what was entered meanwhile', async () => {
+    server = new ModelServer();
+    a = await signedIn(server);
+    await a.save(datesEnding(TODAY, 300).map((date) => reflect(date, 'Hm')));
+    await a.sync();
+    const fresh = await new Device(server).launch();
+    await fresh.save([morning(TODAY)]);
+    fresh.device.line = async (request) => {
+      const answer = await server.transport(request);
+      if (answer.changes.reflections?.length > 100) throw new Error('Timed out');
+      return answer;
+    };
+    for (let tries = 0; tries < 20; tries++) await fresh.sync().catch(() => undefined);
+    expect(fresh.journal.get().days).toHaveLength(300);
+    expect(server.rows('checkins')).toHaveLength(1);
+  });
+
   test('a refused row is kept, holds up no other, and is tried again on the next launch', async () => {
     server.refuse = (_table, row) => row.text === 'Odd' && 'text: is odd';
     await a.save([reflect('2026-03-09', 'Odd'), reflect(TODAY, 'Fine')]);

@@ -58,7 +58,6 @@ export class Synchroniser {
     const pushed = await this.sealPage(scores);
     const { days } = replica.journal.get();
     const answer = await this.ask(replica.store.state.cursor, pushed).catch(async (error: unknown) => {
-      if (pushed.length > 0) this.outbox.failed();
       if (v.is(cursorRefused, error)) await this.startOver();
       throw error;
     });
@@ -68,7 +67,6 @@ export class Synchroniser {
       if (pushed.length > 0 || answer.rows.length > 0)
         transaction.update({ lastSavedAt: replica.host.now() });
     });
-    this.outbox.delivered(answer.refused.keys());
     this.onProgress({ received: answer.rows.length, busy: answer.more || answer.rows.length > 0 });
     return { more: answer.more, changed: answer.reset || days !== replica.journal.get().days };
   }
@@ -99,10 +97,16 @@ export class Synchroniser {
   private async ask(cursor: string | null, pushed: Row[]): Promise<Answer> {
     const { now, pause } = this.replica.host;
     const sentAt = now();
-    const body = await this.transport(requestOf(cursor, pushed));
+    const body = await this.transport(requestOf(cursor, pushed, this.outbox.pullLimit())).catch(
+      (error: unknown) => {
+        this.outbox.failed();
+        throw error;
+      },
+    );
     const at = now();
     const answer = await readAnswer(body, pushed, pause);
     this.reading = { at, offset: clockOffset(answer.serverTime, sentAt, at) };
+    this.outbox.delivered(answer.refused.keys());
     return answer;
   }
 

@@ -7,6 +7,7 @@ type WireRow<T extends Table> = { updatedAt: string } & (Entry<T> | (Key<T> & { 
 
 export interface SyncRequest {
   cursor: string | null;
+  limit?: number;
   changes: { [T in Table]?: WireRow<T>[] };
 }
 
@@ -55,10 +56,10 @@ function fromWire(table: Table, fields: unknown): Row | null {
   return (deleted ? { ...row, deleted, mergedInto: mergedInto ?? undefined } : row) as Row;
 }
 
-export function requestOf(cursor: string | null, pushed: readonly Row[]): SyncRequest {
+export function requestOf(cursor: string | null, pushed: readonly Row[], limit?: number): SyncRequest {
   const changes: Partial<Record<Table, object[]>> = {};
   for (const row of pushed) (changes[row.table] ??= []).push(toWire(row));
-  return { cursor, changes: changes as SyncRequest['changes'] };
+  return { cursor, limit, changes: changes as SyncRequest['changes'] };
 }
 
 /**

@@ -26,7 +26,7 @@ export class ModelServer {
   advance = (ms) => void (this.time += ms);
 
   transport = async (request) => {
-    const { cursor, changes } = JSON.parse(JSON.stringify(request));
+    const { cursor, changes, limit = Infinity } = JSON.parse(JSON.stringify(request));
     this.requests.push({ cursor, changes });
     const [reached, head, mark] = cursor === null ? [0, 0, 0] : cursor.split('.').map(Number);
     if (mark === undefined) throw Object.assign(new Error('Bad cursor'), { field: 'cursor' });
@@ -42,7 +42,7 @@ export class ModelServer {
       }
 
     const waiting = [...this.stored.values()].filter(({ step }) => step > (reset ? 0 : reached));
-    const page = waiting.sort((a, b) => a.step - b.step).slice(0, this.pageRows);
+    const page = waiting.sort((a, b) => a.step - b.step).slice(0, Math.min(limit, this.pageRows));
     const more = waiting.length > page.length;
     const last = this.steps.length - 1;
     const pulled = {};
