@@ -94,12 +94,12 @@ test('after a change of password, another device keeps its entries and sends the
   await expect(heading(page, 'Your account')).toBeVisible();
 
   await checkIn(other, 'Evening check-in', { day: 2 });
-  await button(other, 'Sign in again to save to your account.').click();
+  await button(other, /^Sign in again to save to your account. \d changes? waiting.$/).click();
   await expectAccessible(other);
   await button(other, 'Sign in again').click();
   await expectAccessible(other);
   await submitWelcome(other, { ...account, password: NEW_PASSWORD });
-  await expect(other.getByText('Saved', { exact: true })).toBeVisible();
+  await expect(other.getByText('Everything is saved to your account.')).toBeVisible();
   const { accessToken } = await api.post('/auth/login', { email: account.email, password: NEW_PASSWORD });
   expect(await api.withToken(accessToken).rows('checkins')).toMatchObject([{ day: 2 }]);
 });

@@ -22,6 +22,7 @@ test.beforeEach(async ({ page, account }) => {
   await setClock(page, '2026-03-04T21:00:00Z');
   await account.api.push(entriesFrom(run('2026-03-02', [all(4), all(4)])));
   await signIn(page, account);
+  await expect.poll(() => account.api.rows('settings')).toMatchObject([{ timezone: 'UTC' }]);
   await expect(saved(page)).toBeVisible();
 });
 
@@ -90,13 +91,19 @@ test('an account deleted on another device is wiped from this one', async ({ pag
   expect(await storedValues(page, account.userId)).toEqual({});
 });
 
-test('a device whose session had already ended is wiped too', async ({ page, account, api }) => {
+test('a device whose session had already ended is wiped when it next connects', async ({
+  page,
+  context,
+  account,
+  api,
+}) => {
   await account.api.post('/auth/logout-all');
   await page.reload();
   await expect(page.getByText('Sign in again to save to your account.')).toBeVisible();
   const { accessToken } = await api.post('/auth/login', { email: account.email, password: account.password });
+  await context.setOffline(true);
   await api.withToken(accessToken).delete('/account');
-  await page.reload();
+  await context.setOffline(false);
   await expect(welcome(page)).toBeVisible();
   expect(await storedValues(page, account.userId)).toEqual({});
 });
@@ -120,6 +127,7 @@ test('after an expiry, someone else neither sees nor sends the unsent entries, a
   await expect(page.getByText('0 of 3 so far')).toBeVisible();
   await expect(saved(page)).toBeVisible();
   expect(await other.api.rows('checkins')).toEqual([]);
+  expect(Object.keys(await storedValues(page, account.userId)).sort()).toEqual(['day/2026-03-04', 'state']);
 
   await signInAgain(account);
   await expect(dial(page)).toHaveAccessibleName(/^Burnout score/);
@@ -127,9 +135,40 @@ test('after an expiry, someone else neither sees nor sends the unsent entries, a
   await expect.poll(() => api.withToken(accessToken).rows('checkins')).toHaveLength(5);
 });
 
-test('an account that is merely missing wipes nothing', async ({ page, account, sql }) => {
+test('someone else’s sign-in is warned of, and leaves nothing of a journal that was all sent', async ({
+  page,
+  account,
+  api,
+}) => {
+  await account.api.post('/auth/logout-all');
+  const other = await api.register();
+  await page.goto('/app/sign-in');
+  await page.getByLabel('Email').fill(other.email);
+  await expect(page.getByText(`clears the journal of ${account.email}`)).toBeVisible();
+  await submitWelcome(page, other);
+  await expect(page.getByText('0 of 3 so far')).toBeVisible();
+  expect(await storedValues(page, account.userId)).toEqual({});
+});
+
+test('an account that is merely missing wipes nothing, even once its address has a new one', async ({
+  page,
+  account,
+  api,
+  sql,
+}) => {
   await sql('DELETE FROM users WHERE id = $1', [account.userId]);
   await page.reload();
   await expect(page.getByText('Sign in again to save to your account.')).toBeVisible();
   await expect(dial(page)).toHaveAccessibleName(/^Burnout score/);
+
+  await api.register({ email: account.email });
+  await page.goto('/app/sign-in');
+  await submitWelcome(page, account);
+  await expect(page.getByRole('alert')).toContainText('export it first');
+  await page.goto('/');
+  await expect(dial(page)).toHaveAccessibleName(/^Burnout score/);
+  await goTo(page, 'Settings', 'Password and sign-out', 'Sign out Clears');
+  await expect(page.getByRole('dialog')).toContainText(
+    'cannot check that your account still has your journal',
+  );
 });

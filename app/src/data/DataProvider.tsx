@@ -63,8 +63,9 @@ function SignedIn({ userId, expired, children }: { userId: string; expired: bool
   useEffect(() => {
     if (expired) {
       // Sync has stopped, and this device must still hear if the account has since been deleted.
-      data.api.GET('/account').catch(() => undefined);
-      return;
+      const ask = () => void data.api.GET('/account').catch(() => undefined);
+      ask();
+      return onWaking(ask);
     }
     data.loop.start();
     // After signing in again, what failed meanwhile is fetched.

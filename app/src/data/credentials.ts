@@ -1,7 +1,7 @@
 import { characterCount } from '@burnout/core/journal';
 import { ApiError } from './api';
 
-export const PASSWORD_LENGTH = { min: 12, max: 256 };
+const PASSWORD_LENGTH = { min: 12, max: 256 };
 export const PASSWORD_HINT = `At least ${PASSWORD_LENGTH.min} characters. A few ordinary words work well.`;
 
 /** Refuses, in the server's own error shape, what is not worth a request. */
@@ -14,6 +14,7 @@ export function checkEmail(typed: string): void {
 export function checkPassword(typed: string, field = 'password'): void {
   const { min, max } = PASSWORD_LENGTH;
   const length = characterCount(typed);
+  if (length === 0) throw new ApiError('invalid_request', 'Enter a password.', field);
   if (length < min || length > max) {
     throw new ApiError(
       'invalid_request',

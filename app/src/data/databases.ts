@@ -1,6 +1,9 @@
 import { locks } from '../platform/locks';
 import { storage } from '../platform/storage';
 
+/** The name of the drafts among a journal's values. Unlike the others, they are something that was entered. */
+export const DRAFTS = 'drafts';
+
 /** Holds the session record, and nothing that anyone entered. */
 export const appDatabase = () => storage.open('burnout');
 

@@ -2,7 +2,7 @@ import { counted } from '@burnout/core/journal';
 import { useJournalLoad } from './journal';
 import { useSyncStatus } from './sync';
 
-export interface SyncWords {
+interface SyncWords {
   level: 'saved' | 'working' | 'offline' | 'problem';
   short: string;
   sentence: string;
@@ -14,8 +14,14 @@ export function useSyncWords(): SyncWords {
   const { damaged } = useJournalLoad();
   const waiting = `${counted(unsent, 'change')} saved on this device only`;
 
-  if (state === 'expired')
-    return { level: 'problem', short: 'Signed out', sentence: 'Sign in again to save to your account.' };
+  if (state === 'expired') {
+    const count = unsent ? ` ${counted(unsent, 'change')} waiting.` : '';
+    return {
+      level: 'problem',
+      short: 'Signed out',
+      sentence: `Sign in again to save to your account.${count}`,
+    };
+  }
   if (damaged > 0) {
     return {
       level: 'problem',
@@ -23,11 +29,11 @@ export function useSyncWords(): SyncWords {
       sentence: `${counted(damaged, 'stored record')} could not be read.`,
     };
   }
-  if (refused.length > 0) {
+  if (refused > 0) {
     return {
       level: 'problem',
       short: 'Check',
-      sentence: `${counted(refused.length, 'entry', 'entries')} could not be saved to your account.`,
+      sentence: `${counted(refused, 'entry', 'entries')} could not be saved to your account.`,
     };
   }
   if (state === 'offline') {

@@ -62,5 +62,6 @@ export const ONBOARDING_SCREENS: Screens = {
   DayStart: SIGNED_IN_SCREENS.DayStart,
   Reminders: SIGNED_IN_SCREENS.Reminders,
   DeleteAccount: SIGNED_IN_SCREENS.DeleteAccount,
+  SignInAgain,
   ...OPEN_TO_ALL,
 };

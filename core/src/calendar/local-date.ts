@@ -8,8 +8,13 @@ export function dayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+/** The date in UTC at a time in milliseconds. */
+export function utcDateAt(time: number): LocalDate {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
 export function fromDayNumber(day: number): LocalDate {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+  return utcDateAt(day * DAY_MS);
 }
 
 export function isLocalDate(text: string): boolean {

@@ -1,4 +1,4 @@
-import { fromDayNumber, type LocalDate } from './local-date';
+import { utcDateAt, type LocalDate } from './local-date';
 
 /** A time of day as `HH:mm`. */
 export type ClockTime = string;
@@ -29,7 +29,7 @@ export function clockTimeOf(minutes: number): ClockTime {
 export function wallClockAt(instant: Date): WallClock {
   const midnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
   return {
-    date: fromDayNumber(midnight / 86_400_000),
+    date: utcDateAt(midnight),
     minutes: instant.getHours() * 60 + instant.getMinutes(),
   };
 }

@@ -10,6 +10,7 @@ import {
   type Row,
   type RowOf,
 } from './rows';
+import { isUnsentEntry } from './unsent';
 
 const NO_ROWS: readonly Row[] = [];
 const DAY_ENTRIES = ['morning', 'evening', 'goal', 'reflection', 'health', 'insight'] as const;
@@ -62,9 +63,8 @@ export class Contents {
     return this.rowsOf(table).filter((row): row is LiveRow<T> => !row.deleted);
   }
 
-  /** Scores are derived, so the person is never asked to worry about them. */
   unsentEntries(): Row[] {
-    return [...this.unsent.values()].filter((row) => row.table !== 'scores');
+    return [...this.unsent.values()].filter(isUnsentEntry);
   }
 
   dayOn(date: LocalDate): Day | undefined {

@@ -7,7 +7,9 @@ export {
   type ReplicaHost,
 } from './host';
 export { Observable } from './observable';
-export { Replica, wipeReplica, type LoadState, type StampedEntries } from './replica';
-export { SyncLoop, type Refusal, type SyncStatus } from './sync-loop';
+export { Replica, type LoadState, type StampedEntries } from './replica';
+export { SyncLoop, type SyncStatus } from './sync-loop';
 export { Synchroniser } from './synchroniser';
+export type { Unsent } from './unsent';
+export { wipeReplica, wipeSent } from './wipe';
 export type { SyncRequest, Transport } from './wire';

@@ -1,13 +1,16 @@
 import { forEachPausing, type Pause } from './host';
 import { replacing, sameVersion, type Row } from './rows';
 import type { Transaction } from './transaction';
+import { isDiscarded } from './unsent';
 import type { Answer } from './wire';
 
 /** The mark clears only if the row is unchanged since it was sent. */
 function acknowledge(transaction: Transaction, sent: Row, refused: string | undefined): void {
   const row = transaction.get(sent);
   if (!row?.unsent || !sameVersion(row, sent)) return;
-  transaction.set({ ...row, refused, unsent: refused === undefined ? undefined : true });
+  // If even the key of a discarded row is refused, the account has no version to fetch.
+  const done = refused === undefined || isDiscarded(row);
+  transaction.set(done ? { ...row, refused: undefined, unsent: undefined } : { ...row, refused });
 }
 
 /** The server alone decides merges. An unsent row waits for its verdict, which comes back once it is sent. */

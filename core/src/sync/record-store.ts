@@ -4,13 +4,15 @@ import { decodeRows, encode, readRecords, SUCCESSOR } from './records';
 import { afterWrite, newState, readState, writtenSince, type ReplicaState } from './replica-state';
 import { DAY_PREFIX, SETTINGS_RECORD, TAG_RECORDS, type Row } from './rows';
 import { Transaction } from './transaction';
+import { isUnsentEntry } from './unsent';
 
 /** Records read between two pauses. */
 export const READ_SLICE = 50;
 export const UNDATED_RECORDS = [SETTINGS_RECORD, ...TAG_RECORDS];
 
-const countUnsent = (rows: readonly Row[]) =>
-  rows.filter((row) => row.unsent && row.table !== 'scores').length;
+export const isDayRecord = (key: string) => key.startsWith(DAY_PREFIX) && !key.endsWith(SUCCESSOR);
+
+const countUnsent = (rows: readonly Row[]) => rows.filter(isUnsentEntry).length;
 
 /** Keeps the rows in memory equal to those in storage, which other tabs write to as well. */
 export class RecordStore {
@@ -35,11 +37,7 @@ export class RecordStore {
 
   /** Newest first. */
   async dayRecords(): Promise<string[]> {
-    const keys = await this.host.storage.getAllKeys();
-    return keys
-      .filter((key) => key.startsWith(DAY_PREFIX) && !key.endsWith(SUCCESSOR))
-      .sort()
-      .reverse();
+    return (await this.host.storage.getAllKeys()).filter(isDayRecord).sort().reverse();
   }
 
   /** Call it under the lock. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { KeyValueStore } from './host';
 import { openEnvelope, readRecords, type Stored } from './records';
 
-const STATE_RECORD = 'state';
+export const STATE_RECORD = 'state';
 const MAX_RECENT_WRITES = 16;
 const MAX_RECENT_NAMES = 1000;
 

@@ -4,15 +4,15 @@ import { addressOf, applyChange } from './edits';
 import { forEachPausing, type ReplicaHost } from './host';
 import { Observable } from './observable';
 import { READ_SLICE, RecordStore, UNDATED_RECORDS } from './record-store';
-import { DAY_PREFIX, idOf, recordOf } from './rows';
+import { DAY_PREFIX, idOf, recordOf, VALUE_PREFIX } from './rows';
 import { clearDeletedTags } from './tidy-tags';
 import type { Transaction } from './transaction';
+import { describeUnsent, discardRefused, type Unsent } from './unsent';
 
 /** Enough for every window that looks back from today, and for the average to forget its start. */
 const FIRST_DAYS = 200;
 const FIRST_RATED_DAYS = 130;
 const DERIVE_SLICE = 400;
-const VALUE_PREFIX = 'value/';
 
 export interface LoadState {
   status: 'loading' | 'ready' | 'failed';
@@ -81,6 +81,12 @@ export class Replica {
       changes.map((change) => ({ table: change.table, remove: addressOf(change).entry }) as Change),
       { weak: true },
     );
+
+  unsentChanges = (): Unsent[] => this.store.contents.unsentEntries().map(describeUnsent);
+
+  /** Gives up changes that the server refused. One that has been edited or accepted since stays. */
+  discard = (refused: readonly Unsent[]): Promise<void> =>
+    this.transact((transaction) => refused.forEach((change) => discardRefused(transaction, change)));
 
   whenComplete = async (): Promise<Journal> => {
     await this.open();
@@ -197,9 +203,4 @@ export class Replica {
     this.loadState.set({ status: 'ready', damaged: this.reported.size });
     this.revision.set({ number: store.state.revision });
   }
-}
-
-/** Removes a person's journal and values. Replicas that are still open refuse to write afterwards. */
-export function wipeReplica({ lock, storage }: Pick<ReplicaHost, 'lock' | 'storage'>): Promise<void> {
-  return lock(() => storage.clear());
 }

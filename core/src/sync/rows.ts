@@ -45,6 +45,7 @@ export function keyOf(address: Address): Record<string, string> {
 }
 
 export const DAY_PREFIX = 'day/';
+export const VALUE_PREFIX = 'value/';
 const TAGS_PREFIX = 'tags/';
 export const SETTINGS_RECORD = 'settings';
 /** Tags are spread by the first digit of their id, which keeps each record small. */

@@ -1,9 +1,9 @@
 import type { Marks } from './rows';
 
 /** Entered rows are stamped from here on, and weak rows from the Unix epoch. */
-export const EARLIEST_ENTERED = Date.UTC(2000, 0, 1);
+const EARLIEST_ENTERED = Date.UTC(2000, 0, 1);
 /** Weak versions step by 1 ms, so an edit also beats a run of them that it has not seen. */
-export const EDIT_STEP_MS = 50;
+const EDIT_STEP_MS = 50;
 
 export function isWeak(row: Marks): boolean {
   return row.weak === true || row.stamp < EARLIEST_ENTERED;

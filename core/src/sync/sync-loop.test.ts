@@ -112,20 +112,24 @@ test('refused rows are listed, and the person can try them again', async () => {
   server.refuse = () => 'localDate: is in the future';
   await app.save([morning(TODAY)]);
   await settle();
-  expect(loop.status.get()).toMatchObject({
-    unsent: 1,
-    refused: [
-      {
-        table: 'checkins',
-        key: { localDate: TODAY, kind: 'morning' },
-        reason: 'localDate: is in the future',
-      },
-    ],
-  });
+  expect(loop.status.get()).toMatchObject({ unsent: 1, refused: 1, lastSavedAt: null });
+  expect(app.unsentChanges()).toMatchObject([
+    { table: 'checkins', key: { localDate: TODAY, kind: 'morning' }, refused: 'localDate: is in the future' },
+  ]);
   server.refuse = () => undefined;
   loop.syncNow();
   await settle();
-  expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0, refused: [] });
+  expect(loop.status.get()).toMatchObject({ state: 'saved', unsent: 0, refused: 0 });
+});
+
+test('a try that the person asks for shows while it lasts, also when it fails', async () => {
+  const { device, loop, statuses, tick } = await start();
+  device.line = offline;
+  await tick();
+  statuses.length = 0;
+  loop.syncNow();
+  await settle();
+  expect(statuses.map(({ state }) => state)).toEqual(['syncing', 'offline']);
 });
 
 test('a wait for the next run outlasts failures', async () => {

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
-import type { Table } from '../journal';
 import type { Lock } from './host';
 import { Observable } from './observable';
 import type { Replica } from './replica';
-import { keyOf } from './rows';
 import { Synchroniser } from './synchroniser';
 import type { Transport } from './wire';
 
@@ -22,18 +20,11 @@ export interface LoopHost {
   inForeground(): boolean;
 }
 
-export interface Refusal {
-  table: Table;
-  /** The fields on which the row merges, such as `localDate` and `kind`. */
-  key: Record<string, string>;
-  reason: string;
-}
-
 export interface SyncStatus {
   state: 'saved' | 'syncing' | 'offline';
   /** Entries that the server does not have, refused ones included. */
   unsent: number;
-  refused: readonly Refusal[];
+  refused: number;
   pulledOnce: boolean;
   /** Rows pulled since the app was opened. */
   received: number;
@@ -54,7 +45,6 @@ export class SyncLoop {
   private busy = true;
   private failures = 0;
   private received = 0;
-  private refused: readonly Refusal[] = [];
   private readonly awaitingRun: (() => void)[] = [];
 
   constructor(
@@ -93,9 +83,12 @@ export class SyncLoop {
     else void this.run();
   };
 
-  /** The person's own request, which also tries refused rows again. */
+  /** The person's own request, which shows as `syncing` and also tries refused rows again. */
   syncNow = (): void => {
     this.synchroniser.outbox.retryRefused();
+    this.failures = 0;
+    this.busy = true;
+    this.publish();
     this.wake();
   };
 
@@ -151,19 +144,13 @@ export class SyncLoop {
   private currentStatus(): SyncStatus {
     const { store } = this.replica;
     const { pulledOnce, lastSavedAt } = store.state;
-    const refused = store.contents
-      .unsentEntries()
-      .flatMap((row) =>
-        row.refused === undefined ? [] : { table: row.table, key: keyOf(row), reason: row.refused },
-      );
-    if (JSON.stringify(refused) !== JSON.stringify(this.refused)) this.refused = refused;
     // Once there is something to send, the run counts as busy until its scores have gone too.
     this.busy ||= this.running && this.hasWaiting();
     const syncing = this.busy || !pulledOnce || this.hasWaiting();
     return {
       state: this.failures > 0 ? 'offline' : syncing ? 'syncing' : 'saved',
       unsent: store.unsentCount(),
-      refused: this.refused,
+      refused: store.contents.unsentEntries().filter((row) => row.refused !== undefined).length,
       pulledOnce,
       received: this.received,
       lastSavedAt,

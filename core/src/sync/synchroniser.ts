@@ -64,7 +64,7 @@ export class Synchroniser {
     await replica.transact(async (transaction) => {
       await mergeAnswer(transaction, pushed, answer, replica.host.pause);
       transaction.update({ clockOffset: this.reading?.offset ?? 0 });
-      if (pushed.length > 0 || answer.rows.length > 0)
+      if (pushed.length > answer.refused.size || answer.rows.length > 0)
         transaction.update({ lastSavedAt: replica.host.now() });
     });
     this.onProgress({ received: answer.rows.length, busy: answer.more || answer.rows.length > 0 });

@@ -1,11 +1,10 @@
-import { addDays, fromDayNumber, type LocalDate } from '../calendar';
+import { addDays, utcDateAt, type LocalDate } from '../calendar';
 import type { Score } from '../journal';
 import { scoresOf, type History } from '../scoring';
 import { tombstoneOf } from './rows';
 import { enteredMarks } from './stamps';
 import type { Transaction } from './transaction';
 
-const DAY_MS = 86_400_000;
 /** The server refuses later dates. */
 const DAYS_AHEAD = 2;
 
@@ -29,7 +28,7 @@ export function tidyScores(
   settled: ReadonlySet<LocalDate>,
   now: number,
 ): LocalDate[] {
-  const lastDate = addDays(fromDayNumber(Math.floor(now / DAY_MS)), DAYS_AHEAD);
+  const lastDate = addDays(utcDateAt(now), DAYS_AHEAD);
   const stored = new Map(transaction.contents.liveRowsOf('scores').map((row) => [row.entry.localDate, row]));
   const written: LocalDate[] = [];
 

@@ -17,6 +17,8 @@ const schema = v.object({
   reason: v.optional(v.literal('deleted')),
   /** Whose journal is to be wiped. It is noted first, so that a crash cannot leave the journal behind. */
   toWipe: v.optional(v.string()),
+  /** Likewise, whose journal is to be cut down to what is unsent, now that someone else has signed in. */
+  toWipeSent: v.optional(v.string()),
   /** A refresh token is left to revoke. */
   toRevoke: v.optional(v.boolean()),
   /** In a browser, the refresh cookie is useless without this. Signing out erases it, even offline. */

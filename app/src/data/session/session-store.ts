@@ -1,8 +1,9 @@
-import { Observable, wipeReplica } from '@burnout/core/sync';
+import { Observable, wipeReplica, wipeSent } from '@burnout/core/sync';
 import { locks } from '../../platform/locks';
 import { network } from '../../platform/network';
+import { newId } from '../../platform/random';
 import { secrets } from '../../platform/secrets';
-import { journalDatabase } from '../databases';
+import { DRAFTS, journalDatabase } from '../databases';
 import {
   readSessionRecord,
   writeSessionRecord,
@@ -52,6 +53,19 @@ export class SessionStore {
     });
   }
 
+  /** Whoever was signed in before keeps only their unsent entries here, unseen, until they return. */
+  async begin(userId: string, email: string, cookieKey: string | undefined): Promise<void> {
+    await this.update(({ user, serverAddress }) => {
+      const same = user?.userId === userId;
+      return {
+        user: { userId, email, expired: false, stay: same ? user.stay : newId() },
+        toWipeSent: same ? undefined : user?.userId,
+        cookieKey,
+        serverAddress,
+      };
+    });
+  }
+
   /** While expired, the journal stays, and goes on saving. */
   async setExpired(userId: string, expired: boolean): Promise<void> {
     await this.update((record) =>
@@ -79,9 +93,11 @@ export class SessionStore {
   }
 
   private async wipeIfDue(record: SessionRecord): Promise<SessionRecord> {
-    const { toWipe, ...wiped } = record;
-    if (!toWipe) return record;
-    await wipeReplica(journalDatabase(toWipe));
+    const { toWipe, toWipeSent, ...wiped } = record;
+    if (!toWipe && !toWipeSent) return record;
+    if (toWipe) await wipeReplica(journalDatabase(toWipe));
+    // A journal that cannot be read may hold unsent entries. It stays, and must not lock the next person out.
+    if (toWipeSent) await wipeSent(journalDatabase(toWipeSent), [DRAFTS], newId).catch(() => undefined);
     await writeSessionRecord(wiped);
     return wiped;
   }

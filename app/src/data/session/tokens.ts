@@ -18,6 +18,11 @@ interface Delivery {
 }
 
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');
+const accountReplaced = () =>
+  new ApiError(
+    'account_replaced',
+    'This address now has a new account, and the journal on this device is from the earlier one. To keep it, export it first. Then sign out, sign in and import it.',
+  );
 
 /** Holds the access token in memory, and the refresh token in the keychain or a cookie. */
 export class Tokens {
@@ -50,14 +55,11 @@ export class Tokens {
       const cookieKey = secrets.inCookie ? newId() : undefined;
       const issued = await request(this.publicApi(), { cookie: secrets.inCookie, key: cookieKey });
       if (!issued) return false;
+      const { user } = await this.store.read();
+      // The earlier account may have been lost in a restore, which leaves this device with the only copy.
+      if (user?.email === email && user.userId !== issued.userId) throw accountReplaced();
       await this.keep(issued);
-      const { userId } = issued;
-      // The journal of a person whose session expired stays, unread, until they sign in again.
-      await this.store.update(({ user, serverAddress }) => ({
-        user: { userId, email, expired: false, stay: user?.userId === userId ? user.stay : newId() },
-        cookieKey,
-        serverAddress,
-      }));
+      await this.store.begin(issued.userId, email, cookieKey);
       return true;
     });
   }

@@ -4,6 +4,7 @@ import { checkPassword, PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
 import { useAuth } from '../../data/session';
 import { Button, PasswordField, Problem, Screen, toast } from '../../ui';
+import { SessionEnded } from './SessionEnded';
 
 export function ChangePassword() {
   const navigation = useNavigation();
@@ -11,6 +12,7 @@ export function ChangePassword() {
   const [current, setCurrent] = useState('');
   const [next, setNext] = useState('');
   const change = useServerAction(async () => {
+    checkPassword(current, 'currentPassword');
     checkPassword(next, 'newPassword');
     await auth.changePassword(current, next);
     toast('Password changed');
@@ -18,10 +20,12 @@ export function ChangePassword() {
   });
   return (
     <Screen title="Change password" subtitle="Your other devices will ask you to sign in again.">
+      <SessionEnded />
       <PasswordField
         label="Current password"
         value={current}
         onChangeText={setCurrent}
+        onSubmitEditing={() => change.run()}
         error={change.errorAt('currentPassword')}
       />
       <PasswordField

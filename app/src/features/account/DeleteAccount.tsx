@@ -6,6 +6,7 @@ import { useServerAction } from '../../data/server-action';
 import { useAuth, useSession } from '../../data/session';
 import { useAdminWarning } from '../../data/team';
 import { Button, Field, Note, Problem, Screen, Stack, Text } from '../../ui';
+import { SessionEnded } from './SessionEnded';
 
 const WORD = 'DELETE';
 
@@ -20,6 +21,8 @@ export function DeleteAccount() {
       throw new ApiError('invalid_request', `Type ${WORD} in capitals to go ahead.`, 'word');
     await auth.deleteAccount();
   });
+  // An account that is still being set up has nothing to export, and no screen for it.
+  const canExport = navigation.getState()?.routeNames.includes('Export');
   const failure = deletion.errorAt();
   return (
     <Screen title="Delete account" subtitle={session.status === 'signedIn' ? session.email : undefined}>
@@ -30,8 +33,11 @@ export function DeleteAccount() {
           connect.
         </Text>
         <Text variant="strong">It cannot be undone.</Text>
-        <Button kind="quiet" label="Export a copy first" onPress={() => navigation.navigate('Export')} />
+        {canExport && (
+          <Button kind="quiet" label="Export a copy first" onPress={() => navigation.navigate('Export')} />
+        )}
       </Stack>
+      <SessionEnded />
       {warning && <Note {...warning} />}
       <Field
         label={`Type ${WORD} to confirm`}

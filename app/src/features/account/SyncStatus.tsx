@@ -1,50 +1,45 @@
-import { fullDate, clockTimeOf, wallClockAt } from '@burnout/core/calendar';
-import { counted, type Table } from '@burnout/core/journal';
+import { clockTimeOf, fullDate, wallClockAt } from '@burnout/core/calendar';
+import { counted } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useEffect, useRef } from 'react';
+import { useDrafts } from '../../data/drafts';
 import { useJournalLoad } from '../../data/journal';
-import { useSyncStatus, type Refusal } from '../../data/sync';
+import { useSyncStatus } from '../../data/sync';
 import { useSyncWords } from '../../data/sync-words';
-import { Button, Empty, Note, Row, Screen, Section, SYNC_GLYPHS } from '../../ui';
-
-const REFUSALS_SHOWN = 50;
-const ROW_NAMES: Record<Table, string> = {
-  checkins: 'Check-in',
-  goals: 'Goal',
-  reflections: 'Reflection',
-  tags: 'Booster or drainer',
-  taglogs: 'Booster or drainer log',
-  healthdays: 'Health summary',
-  scores: 'Score',
-  insights: 'Insight',
-  settings: 'Settings',
-};
-
-function nameOf({ table, key }: Refusal): string {
-  return key.localDate ? `${ROW_NAMES[table]}, ${fullDate(key.localDate)}` : ROW_NAMES[table];
-}
+import { Button, Empty, Note, Screen, SYNC_GLYPHS, Text, toast } from '../../ui';
+import { UnsentChanges } from './UnsentChanges';
 
 function timeOf(instant: number): string {
   const { date, minutes } = wallClockAt(new Date(instant));
-  return `${fullDate(date)}, ${clockTimeOf(minutes)}`;
+  return `${fullDate(date)} at ${clockTimeOf(minutes)}`;
 }
 
 export function SyncStatus() {
   const navigation = useNavigation();
-  const { state, unsent, refused, lastSavedAt, syncNow } = useSyncStatus();
+  const { state, lastSavedAt } = useSyncStatus();
   const { damaged } = useJournalLoad();
+  const { drafts } = useDrafts();
   const { level, sentence } = useSyncWords();
   return (
     <Screen title="Sync">
       <Empty
         icon={SYNC_GLYPHS[level]}
         title={sentence}
-        text="Entries are saved on this device first, and sent to your account whenever there is a connection."
+        text={
+          state === 'expired'
+            ? 'Your session has ended, as it does after a change of password. You can still check in: entries wait on this device.'
+            : 'Entries are saved on this device first, and sent to your account whenever there is a connection.'
+        }
       >
         {state === 'expired' ? (
           <Button kind="main" label="Sign in again" onPress={() => navigation.navigate('SignInAgain')} />
         ) : (
-          <Button icon={RefreshCw} label="Sync now" busy={state === 'syncing'} onPress={syncNow} />
+          <SyncNow />
+        )}
+        {lastSavedAt !== null && (
+          <Text variant="small" tone="soft" center>{`Last change synced on ${timeOf(lastSavedAt)}`}</Text>
         )}
       </Empty>
       {damaged > 0 && (
@@ -53,18 +48,29 @@ export function SyncStatus() {
           text="The rest of your journal is fine, and the damaged records are left untouched. Whatever had reached your account is fetched again."
         />
       )}
-      <Section title="This device" rows>
-        <Row title="Waiting to be sent" value={unsent ? counted(unsent, 'change') : 'Nothing'} />
-        {lastSavedAt !== null && <Row title="Last synced" value={timeOf(lastSavedAt)} />}
-      </Section>
-      {refused.length > 0 && (
-        <Section title="Refused by the server" aside="Kept here, and tried again at each start" rows>
-          {refused.slice(0, REFUSALS_SHOWN).map((refusal, index) => (
-            <Row key={index} title={nameOf(refusal)} detail={refusal.reason} />
-          ))}
-          {refused.length > REFUSALS_SHOWN && <Row title={`And ${refused.length - REFUSALS_SHOWN} more`} />}
-        </Section>
+      <UnsentChanges />
+      {drafts.length > 0 && (
+        <Note
+          icon={PencilLine}
+          text={`This device also has ${counted(drafts.length, 'unfinished check-in')}. A draft is not sent until you open it from Today and save it.`}
+        />
       )}
     </Screen>
   );
+}
+
+/** A try can be over in an instant and change nothing on the screen, so it says how it went. */
+function SyncNow() {
+  const { state, syncNow } = useSyncStatus();
+  const asked = useRef(false);
+  useEffect(() => {
+    if (!asked.current || state === 'syncing') return;
+    asked.current = false;
+    toast(state === 'offline' ? "Can't reach the server yet. The app keeps trying." : 'Sync finished');
+  }, [state]);
+  const ask = () => {
+    asked.current = true;
+    syncNow();
+  };
+  return <Button icon={RefreshCw} label="Sync now" busy={state === 'syncing'} onPress={ask} />;
 }

@@ -1,4 +1,5 @@
 import { hasCheckIn } from '@burnout/core/journal';
+import { useState } from 'react';
 import { useJournal } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
 
@@ -6,8 +7,11 @@ import { useSyncStatus } from '../../data/sync';
 export function useOnboardingStage(): 'unknown' | 'due' | 'past' {
   const { settings, days } = useJournal();
   const { pulledOnce, state } = useSyncStatus();
+  // Remembered, so that a line which comes and goes does not take an open form away each time.
+  const [cutOff, setCutOff] = useState(false);
+  if (!cutOff && !pulledOnce && state !== 'syncing') setCutOff(true);
   if (settings.onboarded || days.some(hasCheckIn)) return 'past';
   if (pulledOnce) return 'due';
   // With no connection, checking in matters more than setting up.
-  return state === 'syncing' ? 'unknown' : 'past';
+  return cutOff ? 'past' : 'unknown';
 }

@@ -38,6 +38,9 @@ export function ScorePanel({ today }: { today: LocalDate }) {
   const latest = standing?.source ?? newest ?? history.rated[history.rated.length - 1];
   return (
     <Stack gap="l">
+      {!pulledOnce && (
+        <Note text="Your history and settings may not all have arrived on this device yet, so what you see here can change." />
+      )}
       <Dial value={standing?.value ?? null} />
       {standing ? (
         <Reading standing={standing} today={today} />

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
 import { ApiError } from '../../data/api';
 import { checkEmail, checkPassword, PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
@@ -10,6 +11,7 @@ import { NewAccount } from './NewAccount';
 interface Props {
   /** An address without an account leads to a new one. */
   offersAccount?: boolean;
+  /** Whose journal is on this device. */
   knownEmail?: string;
   onSignedIn?: () => void;
 }
@@ -21,6 +23,8 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
   const [email, setEmail] = useState(knownEmail);
   const [password, setPassword] = useState('');
   const [asking, setAsking] = useState<'create' | 'reset' | null>(null);
+  const passwordField = useRef<ComponentRef<typeof TextInput>>(null);
+  const someoneElse = knownEmail && email.trim().toLowerCase() !== knownEmail;
 
   const signIn = useServerAction(async () => {
     checkEmail(email);
@@ -50,7 +54,13 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
         label="Email"
         value={email}
         onChangeText={edit(setEmail)}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => (password ? submit() : passwordField.current?.focus())}
+        returnKeyType="next"
+        hint={
+          someoneElse
+            ? `Signing in as someone else clears the journal of ${knownEmail} from this device. Whatever is not yet sent stays, hidden, until they sign in again.`
+            : undefined
+        }
         error={signIn.errorAt('email')}
         inputMode="email"
         autoComplete="email"
@@ -58,6 +68,7 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
         autoCorrect={false}
       />
       <PasswordField
+        ref={passwordField}
         label="Password"
         value={password}
         onChangeText={edit(setPassword)}

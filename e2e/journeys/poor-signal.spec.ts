@@ -1,0 +1,41 @@
+import { button, checkIn, expect, expectAccessible, heading, setClock, signIn, test } from '../support';
+
+test('the Sync screen names what is waiting, and says how a try went', async ({ page, context, account }) => {
+  await setClock(page, '2026-03-04T21:00:00Z');
+  await signIn(page, account);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.route('**/sync', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await checkIn(page, 'Backfill Yesterday morning', { energy: 2 });
+  await button(page, /^Offline: /).click();
+  const sync = page.getByRole('main');
+  await expect(sync).toContainText(/Waiting to be sent.*Morning check-inTuesday 3 March/);
+  await button(page, 'Sync now').click();
+  await expect(page.getByText("Can't reach the server yet.")).toBeVisible();
+  await expectAccessible(page);
+
+  await context.unrouteAll();
+  await button(page, 'Sync now').click();
+  await expect(sync).toContainText('Everything is saved to your account.');
+  await expect(heading(page, 'Waiting to be sent')).toBeHidden();
+});
+
+test('a check-in made with the clock years ahead is refused, and can be discarded', async ({
+  page,
+  account,
+}) => {
+  await setClock(page, '2060-03-04T21:00:00Z');
+  await signIn(page, account);
+  await checkIn(page, 'Evening check-in', { day: 2 });
+  await button(page, '1 entry could not be saved to your account.').click();
+  await expect(page.getByText('The date is more than two days ahead.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Discard Evening check-in Thursday 4 March 2060').click();
+  await expectAccessible(page);
+  await button(page, 'Discard').click();
+  await expect(page.getByText('Everything is saved to your account.')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('0 of 3 so far')).toBeVisible();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+});
