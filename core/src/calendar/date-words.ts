@@ -42,10 +42,14 @@ export function fullDate(date: LocalDate): string {
   return `${Number(date.slice(8))} ${monthName(date)} ${date.slice(0, 4)}`;
 }
 
-/** `Wednesday 4 March`, with the year when that is not today's. */
+/** `4 March`, with the year when that is not today's. */
+export function dateInWords(date: LocalDate, today: LocalDate): string {
+  return date.slice(0, 4) === today.slice(0, 4) ? fullDate(date).slice(0, -5) : fullDate(date);
+}
+
+/** The same after its weekday: `Wednesday 4 March`. */
 export function longDate(date: LocalDate, today: LocalDate): string {
-  const full = `${weekdayName(date)} ${fullDate(date)}`;
-  return date.slice(0, 4) === today.slice(0, 4) ? full.slice(0, -5) : full;
+  return `${weekdayName(date)} ${dateInWords(date, today)}`;
 }
 
 /** `today`, `yesterday` or `12 days ago`. */

@@ -1,3 +1,4 @@
+import { match } from 'ts-pattern';
 import { daysBetween, type LocalDate } from '../calendar';
 import type { Change, Insight, Journal } from '../journal';
 import { DAYS_ON_SHOW, DAYS_QUIET_AFTER_DISMISSAL, DAYS_QUIET_WHEN_TRIED } from './limits';
@@ -26,7 +27,10 @@ export function silencesTopic(insight: Insight, today: LocalDate): boolean {
 /** The cards that wait for an answer: a week in the high band first, early signs last, equals newest first. */
 export function cardsOnShow(insights: readonly Insight[], today: LocalDate): Insight[] {
   const rank = (insight: Insight) =>
-    kindOf(insight) === 'highWeek' ? 0 : insight.evidence === 'early' ? 2 : 1;
+    match({ kind: kindOf(insight), evidence: insight.evidence })
+      .with({ kind: 'highWeek' }, () => 0)
+      .with({ evidence: 'early' }, () => 2)
+      .otherwise(() => 1);
   return insights.filter((insight) => isOnShow(insight, today)).sort((a, b) => rank(a) - rank(b));
 }
 

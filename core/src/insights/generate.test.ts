@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import * as v from 'valibot';
 import {
   cardsOnShow,
-  MAX_SUGGESTION_MINUTES,
   nextInsight,
   PATTERN_TITLES,
   suggestionFor,
@@ -126,7 +125,7 @@ describe('the catalogue', () => {
     expect(new Set(SUGGESTIONS.map(({ id }) => id)).size).toBe(SUGGESTIONS.length);
     expect(SUGGESTIONS.length).toBeGreaterThanOrEqual(40);
     for (const { action, minutes, guidance } of SUGGESTIONS) {
-      expect(minutes).toBeLessThanOrEqual(MAX_SUGGESTION_MINUTES);
+      expect(minutes).toBeLessThanOrEqual(30);
       expect(action.length).toBeLessThanOrEqual(LIMITS.goal);
       expect(docs).toContain(`\`${guidance}\``);
     }

@@ -1,3 +1,4 @@
+import { match, P } from 'ts-pattern';
 import type { Insight, Tag } from '../journal';
 
 export const PATTERN_TITLES = {
@@ -31,10 +32,15 @@ export function tagIdOf(insight: Insight): string | null {
 
 /** A card's heading. One about a tag leads with the tag's present name. */
 export function titleOf(insight: Insight, tags: readonly Tag[]): string {
-  const kind = kindOf(insight);
-  if (!kind) return 'A pattern in your days';
-  if (kind === 'rising' && insight.evidence === 'early') return 'Strain may be rising';
   const tagId = tagIdOf(insight);
   const tag = tags.find(({ id }) => id === tagId);
-  return tag ? `${tag.name}: ${PATTERN_TITLES[kind].toLowerCase()}` : PATTERN_TITLES[kind];
+  return match({ kind: kindOf(insight), evidence: insight.evidence, name: tag?.name })
+    .with({ kind: 'rising', evidence: 'early' }, () => 'Strain may be rising')
+    .with(
+      { kind: P.string, name: P.string },
+      ({ kind, name }) => `${name}: ${PATTERN_TITLES[kind].toLowerCase()}`,
+    )
+    .with({ kind: P.string }, ({ kind }) => PATTERN_TITLES[kind])
+    .with({ kind: null }, () => 'A pattern in your days')
+    .exhaustive();
 }

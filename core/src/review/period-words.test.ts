@@ -32,7 +32,7 @@ test('before the first score there is no line', () => {
 test('a first score is only itself', () => {
   expect(said([4, 4], 30)).toMatchObject({
     headline: 'Your score was 25, in the Low band',
-    trend: 'Too early for a trend',
+    trend: 'Too early for a trend. It appears after 9 more days with a check-in.',
   });
 });
 
@@ -40,7 +40,7 @@ test('a week with no check-in is not called steady', () => {
   expect(said([...times(20, 3), ...times(8, 0)], 7)).toMatchObject({
     headline: 'No check-ins in these days',
     detail: 'Your score of 50 is carried over from 24 February.',
-    trend: 'No recent trend',
+    trend: 'No recent trend. There has been no check-in in the last 7 days.',
   });
 });
 
@@ -79,6 +79,30 @@ test.each([7, 30, 90])('one all-1s day in a calm month leads the %i-day page as 
 
 test('a hard week is called rising', () => {
   expect(said([...times(23, 4), ...times(7, 2)], 30).trend).toMatch(/^Rising/);
+});
+
+test('a score that lags is called worse, not more strained, and its averages explain a falling line', () => {
+  expect(said([...times(20, 4), ...times(3, 1), ...times(7, 3)], 7)).toMatchObject({
+    headline: 'Your score went from 67 to 52',
+    trend:
+      'Rising: a worse score than the week before. Your score averaged 57 over the last 7 days, and 41 the week before.',
+  });
+});
+
+test('a week with no check-in is not spoken of as if it were known', () => {
+  expect(said([...times(20, 4), ...times(7, 0), ...times(7, 4)], 7).trend).toBe(
+    'Steady: much like before the gap. Your score averaged 25 over the last 7 days, and was 25 before a gap in your check-ins.',
+  );
+});
+
+test('a steady trend whose averages round to 5 apart says why it is steady', () => {
+  expect(said([...times(20, 4), 2, 4, 4], 7).trend).toBe(
+    'Steady: much like the week before. Your score averaged 30 over the last 7 days, and 25 the week before. That is just short of a rise.',
+  );
+});
+
+test('a peak is dated to a day with a check-in', () => {
+  expect(said([2, 2, 0, 4, 4, 5, 5, 5, 3], 7).detail).toContain('highest 75, carried over from 25 February.');
 });
 
 test('a hard day that began a hard month is not explained away afterwards', () => {

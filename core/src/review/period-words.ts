@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { dateInWords, type LocalDate } from '../calendar';
 import { counted } from '../journal';
 import {
   BAND_DETAILS,
@@ -8,7 +8,7 @@ import {
   trendWords,
   type History,
 } from '../scoring';
-import { dateInWords, periodBefore, type Period, type Span } from './period';
+import { periodBefore, type Period, type Span } from './period';
 import { dayScores, tallyOf } from './scores';
 
 export interface PeriodWords {
@@ -27,7 +27,7 @@ export function periodWords(history: History, period: Period, today: LocalDate):
   if (trend && standing.oneHardDay) {
     return { headline: trend.headline, detail: `${trend.detail} ${headline}.`, trend: null };
   }
-  return { headline, detail: rest.join(' '), trend: trend?.headline ?? null };
+  return { headline, detail: rest.join(' '), trend: trend && `${trend.headline}. ${trend.detail}` };
 }
 
 function sentencesOf(history: History, period: Period, today: LocalDate): [string, ...string[]] {
@@ -53,7 +53,8 @@ function sentencesOf(history: History, period: Period, today: LocalDate): [strin
   const gaps = carried ? [`On ${counted(carried, 'day')} with no check-in, it was carried over.`] : [];
   if (peak.value === trough.value) return [`Your score stayed at ${inBand(end.value)}`, ...gaps];
 
-  const range = `Its lowest was ${trough.value} and its highest ${peak.value}, on ${on(peak.localDate)}.`;
+  const when = on(peak.carriedFrom ?? peak.localDate);
+  const range = `Its lowest was ${trough.value} and its highest ${peak.value}, ${peak.carriedFrom ? 'carried over from' : 'on'} ${when}.`;
   if (scoredDays >= TREND_MIN_SCORED_DAYS) {
     const earlier = tallyOf(history, periodBefore(period, today > period.last ? today : period.last));
     const comparison =

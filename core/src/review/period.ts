@@ -1,4 +1,4 @@
-import { addDays, daysBetween, fullDate, monthName, shortDate, type LocalDate } from '../calendar';
+import { addDays, daysBetween, monthName, shortDate, type LocalDate } from '../calendar';
 
 /** A number of days, one calendar month, or twelve of them. */
 export type Span = 7 | 30 | 90 | 'month' | 'year';
@@ -55,9 +55,4 @@ export function periodName({ span, first, last }: Period): string {
   if (span === 'month') return `${monthName(first)} ${firstYear}`;
   const short = (date: LocalDate) => (span === 'year' ? monthName(date).slice(0, 3) : shortDate(date));
   return `${short(first)}${firstYear === lastYear ? '' : ` ${firstYear}`} to ${short(last)} ${lastYear}`;
-}
-
-/** `4 March`, with the year when that is not today's. */
-export function dateInWords(date: LocalDate, today: LocalDate): string {
-  return date.slice(0, 4) === today.slice(0, 4) ? fullDate(date).slice(0, -5) : fullDate(date);
 }

@@ -1,4 +1,4 @@
-import { dayNumber, type LocalDate } from '../calendar';
+import { addDays, between, dayNumber, type LocalDate } from '../calendar';
 import type { Band, Trend } from '../journal';
 import { bandOf } from './bands';
 import { round } from './exact';
@@ -15,6 +15,8 @@ export interface Standing {
   age: number;
   trend: Trend;
   means: WeekMeans | null;
+  /** The earlier of the two weeks had no check-in, so its mean is only a carried value. */
+  afterGap: boolean;
   /** The one day without which a rising trend would not be rising. */
   oneHardDay: LocalDate | null;
 }
@@ -34,6 +36,7 @@ export function standingOn({ rated }: History, date: LocalDate): Standing | null
     age: day - source.dayNumber,
     trend,
     means,
+    afterGap: between(rated, addDays(date, 1 - 2 * TREND_WEEK), addDays(date, -TREND_WEEK)).length === 0,
     oneHardDay: trend === 'rising' ? oneHardDay(rated, last, day) : null,
   };
 }

@@ -2,15 +2,15 @@ import { weekdayName, shortDate } from '../calendar';
 import { counted } from '../journal';
 import { round } from './exact';
 import type { Standing } from './standing';
-import { TREND_MIN_SCORED_DAYS, TREND_WEEK } from './trend';
+import { TREND_MIN_SCORED_DAYS, TREND_POINTS, TREND_WEEK } from './trend';
 
 export interface TrendWords {
   headline: string;
   detail: string;
 }
 
-/** The trend in words. A higher score is worse, so they speak of strain. */
-export function trendWords({ trend, means, oneHardDay, source, age }: Standing): TrendWords {
+/** The trend in words. They speak of the score, which lags: it can rise in a week whose own days were easier. */
+export function trendWords({ trend, means, afterGap, oneHardDay, source, age }: Standing): TrendWords {
   if (trend === 'unknown' || !means) {
     const missing = counted(TREND_MIN_SCORED_DAYS - source.scoredDays, 'more day');
     return { headline: 'Too early for a trend', detail: `It appears after ${missing} with a check-in.` };
@@ -24,13 +24,18 @@ export function trendWords({ trend, means, oneHardDay, source, age }: Standing):
       detail: `Without ${weekdayName(oneHardDay)} ${shortDate(oneHardDay)}, your score would not be rising.`,
     };
   }
+  const before = afterGap ? 'before the gap' : 'the week before';
   const headlines = {
-    rising: 'Rising: more strain than the week before',
-    falling: 'Falling: less strain than the week before',
-    steady: 'Steady: much like the week before',
+    rising: `Rising: a worse score than ${before}`,
+    falling: `Falling: a better score than ${before}`,
+    steady: `Steady: much like ${before}`,
   };
+  const [recent, previous] = [round(means.recent), round(means.previous)];
+  const earlier = afterGap ? `was ${previous} before a gap in your check-ins` : `${previous} ${before}`;
+  const onlyByRounding = trend === 'steady' && Math.abs(recent - previous) >= TREND_POINTS;
+  const nearMiss = onlyByRounding ? ` That is just short of a ${recent > previous ? 'rise' : 'fall'}.` : '';
   return {
     headline: headlines[trend],
-    detail: `Your score averaged ${round(means.recent)} over the last 7 days, and ${round(means.previous)} before that.`,
+    detail: `Your score averaged ${recent} over the last 7 days, and ${earlier}.${nearMiss}`,
   };
 }

@@ -1,5 +1,4 @@
-import { isLocalDate, longDate, onDate, type LocalDate } from '@burnout/core/calendar';
-import { dateInWords } from '@burnout/core/review';
+import { dateInWords, isLocalDate, longDate, onDate, type LocalDate } from '@burnout/core/calendar';
 import { standingOn } from '@burnout/core/scoring';
 import type { StaticScreenProps } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';

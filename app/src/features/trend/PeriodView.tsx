@@ -31,7 +31,7 @@ export function PeriodView(props: PageProps) {
             {words.detail}
           </Text>
         ) : null}
-        {words.trend && <Text variant="small">{`${words.trend}.`}</Text>}
+        {words.trend && <Text variant="small">{words.trend}</Text>}
       </Stack>
       {period.span === 'year' ? (
         <Year {...props} scores={scores} />

@@ -3,6 +3,6 @@ import { AT_REST } from './at-rest';
 import { AT_WORK } from './at-work';
 import type { Suggestion } from './suggestion';
 
-export { MAX_SUGGESTION_MINUTES, MOMENT_NAMES, WORK_NAMES, type Moment, type Suggestion } from './suggestion';
+export { MOMENT_NAMES, WORK_NAMES, type Suggestion } from './suggestion';
 
 export const SUGGESTIONS: readonly Suggestion[] = [...AT_WORK, ...AFTER_WORK, ...AT_REST];

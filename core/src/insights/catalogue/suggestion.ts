@@ -1,8 +1,6 @@
 import { BANDS, type Band } from '../../journal';
 import type { PatternKind } from '../topics';
 
-export const MAX_SUGGESTION_MINUTES = 30;
-
 /** Named by the work and not by the clock, so that they fit a night shift too. */
 export const MOMENT_NAMES = {
   beforeWork: 'Before work',
@@ -21,6 +19,7 @@ export interface Suggestion {
   /** Short enough to be a daily goal. */
   action: string;
   how: string;
+  /** At most 30. */
   minutes: number;
   moment: Moment;
   bands: readonly Band[];

@@ -3,7 +3,7 @@ import { patternRates, SHIFTS } from './simulation';
 
 // Prints the simulation figures of docs/scoring.md.
 const percent = (value) => Number(value.toFixed(1));
-const cases = { none: [], ...REAL_TAGS, 'three random': [0, 3, 6] };
+const cases = { none: [], ...REAL_TAGS, 'three random': [0, 3, 6], 'one of each': [0, 1, 2] };
 
 console.log('Tags of 2,000 people, by which tags have a true effect (%)');
 console.table(
