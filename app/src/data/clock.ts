@@ -1,7 +1,7 @@
 import { isSameSlot, slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
 import { useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useJournal } from './journal';
+import { useFromJournal } from './journal';
 
 const TICK_MS = 15_000;
 
@@ -17,7 +17,7 @@ function watchClock(onChange: () => void): () => void {
 
 /** Today's date and the check-in that is due. It follows the clock and the person's day start. */
 export function useNow(): Slot {
-  const { dayStart } = useJournal().settings;
+  const dayStart = useFromJournal(({ settings }) => settings.dayStart);
   const last = useRef<Slot>(null);
   return useSyncExternalStore(watchClock, () => {
     const now = slotAt(wallClockAt(new Date()), dayStart);

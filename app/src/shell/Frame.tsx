@@ -44,8 +44,14 @@ export function Frame({ open, children }: { open: string[]; children: ReactNode 
         </View>
       )}
       <View style={styles.fill}>{children}</View>
-      {!wide && isDestination(open[open.length - 1]) && (
-        <View role="navigation" style={{ backgroundColor: theme.wash, paddingBottom: insets.bottom }}>
+      {!wide && (
+        <View
+          role="navigation"
+          style={[
+            { backgroundColor: theme.wash, paddingBottom: insets.bottom },
+            !isDestination(open[open.length - 1]) && styles.away,
+          ]}
+        >
           <SyncLine />
           <View style={[styles.tabs, { borderColor: theme.rule }]}>{links}</View>
         </View>
@@ -117,6 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: RADIUS,
   },
+  away: { display: 'none' },
   strip: { justifyContent: 'center' },
   tabs: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {

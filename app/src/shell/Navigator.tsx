@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useMemo, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IsDestination, useTheme } from '../ui';
 import { isDestination } from './destinations';
@@ -20,10 +20,8 @@ interface Props {
   Frame?: ComponentType<{ open: string[]; children: ReactNode }>;
 }
 
-export function Navigator({ screens, home, fromHome, Frame }: Props) {
+export const Navigator = memo(function Navigator({ screens, home, fromHome, Frame }: Props) {
   const theme = useTheme();
-  const [open, setOpen] = useState<string[]>([]);
-  const noteOpen = () => setOpen(navigation.getRootState()?.routes.map((route) => route.name) ?? []);
 
   const { linking, stack } = useMemo(() => {
     const names = Object.keys(screens) as RouteName[];
@@ -39,6 +37,10 @@ export function Navigator({ screens, home, fromHome, Frame }: Props) {
     const stack = (
       <Stack.Navigator
         initialRouteName={home}
+        layout={
+          Frame &&
+          (({ state, children }) => <Frame open={state.routes.map(({ name }) => name)}>{children}</Frame>)
+        }
         screenOptions={({ route }) => ({
           headerShown: false,
           animation: isDestination(route.name) ? 'none' : 'default',
@@ -55,7 +57,7 @@ export function Navigator({ screens, home, fromHome, Frame }: Props) {
       </Stack.Navigator>
     );
     return { linking, stack };
-  }, [screens, home]);
+  }, [screens, home, Frame]);
 
   const colours = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.paper } }),
@@ -68,10 +70,8 @@ export function Navigator({ screens, home, fromHome, Frame }: Props) {
       linking={linking}
       initialState={fromHome ? { routes: [{ name: home }] } : undefined}
       documentTitle={{ enabled: false }}
-      onReady={noteOpen}
-      onStateChange={noteOpen}
     >
-      {Frame ? <Frame open={open}>{stack}</Frame> : stack}
+      {stack}
     </NavigationContainer>
   );
-}
+});

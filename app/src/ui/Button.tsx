@@ -1,7 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text, type Tone } from './Text';
-import { RADIUS, space, useTheme } from './theme';
+import { RADIUS, space, themedStyles, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -21,6 +21,7 @@ const TONES = { main: 'onAccent', plain: 'accent', quiet: 'accent', final: 'erro
 
 export function Button({ label, onPress, kind = 'plain', icon, busy, disabled, spoken }: Props) {
   const theme = useTheme();
+  const styles = useStyles();
   const tone = TONES[kind];
   return (
     <Touchable
@@ -28,13 +29,7 @@ export function Button({ label, onPress, kind = 'plain', icon, busy, disabled, s
       disabled={disabled}
       aria-busy={busy}
       aria-label={spoken}
-      style={[
-        styles.button,
-        kind === 'quiet'
-          ? styles.quiet
-          : [styles.boxed, { borderColor: kind === 'final' ? theme.error : theme.accent }],
-        kind === 'main' && { backgroundColor: theme.accent, minHeight: 52 },
-      ]}
+      style={[styles.button, kind !== 'quiet' && styles.boxed, styles[kind]]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={theme[tone]} />
@@ -60,13 +55,13 @@ interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> 
 
 export function IconButton({ label, icon, tone = 'accent', ...rest }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} {...rest} style={styles.button}>
+    <Touchable aria-label={label} {...rest} style={useStyles().button}>
       <Icon glyph={icon} tone={tone} size={24} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,6 +71,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   boxed: { borderWidth: 1, paddingHorizontal: space.l, paddingVertical: space.s },
+  main: { borderColor: theme.accent, backgroundColor: theme.accent, minHeight: 52 },
+  plain: { borderColor: theme.accent },
+  final: { borderColor: theme.error },
   quiet: { alignSelf: 'flex-start' },
   link: { textDecorationLine: 'underline' },
-});
+}));

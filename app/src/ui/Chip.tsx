@@ -1,8 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { RADIUS, space, useTheme } from './theme';
+import { RADIUS, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -15,7 +14,7 @@ interface Props {
 }
 
 export function Chip({ label, onPress, icon, checked, spoken }: Props) {
-  const theme = useTheme();
+  const styles = useStyles();
   const glyph = checked ? Check : icon;
   return (
     <Touchable
@@ -23,12 +22,7 @@ export function Chip({ label, onPress, icon, checked, spoken }: Props) {
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       aria-label={spoken}
-      style={[
-        styles.chip,
-        checked
-          ? { borderColor: theme.accent, backgroundColor: theme.accentWash }
-          : { borderColor: theme.edge },
-      ]}
+      style={[styles.chip, checked && styles.checked]}
     >
       {glyph && <Icon glyph={glyph} size={16} tone={checked ? 'accent' : 'soft'} />}
       <Text variant="small">{label}</Text>
@@ -36,7 +30,7 @@ export function Chip({ label, onPress, icon, checked, spoken }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,5 +41,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: RADIUS,
+    borderColor: theme.edge,
   },
-});
+  checked: { borderColor: theme.accent, backgroundColor: theme.accentWash },
+}));

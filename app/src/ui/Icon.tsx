@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from './Text';
 import { useTheme } from './theme';
 
@@ -16,9 +16,7 @@ export const Icon = memo(function Icon({
   tone?: Tone;
   size?: number;
 }) {
-  return (
-    <View aria-hidden>
-      <Drawing color={useTheme()[tone]} size={size} strokeWidth={1.75} />
-    </View>
-  );
+  return <Drawing aria-hidden color={useTheme()[tone]} size={size} strokeWidth={1.75} style={styles.whole} />;
 });
+
+const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

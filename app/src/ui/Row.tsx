@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { space, useTheme } from './theme';
+import { space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface Wording {
@@ -15,7 +15,7 @@ interface Wording {
 
 function Words({ title, detail, children }: Wording & { children?: ReactNode }) {
   return (
-    <View style={styles.words}>
+    <View style={useStyles().words}>
       <Text>{title}</Text>
       {detail ? (
         <Text variant="small" tone="soft">
@@ -42,7 +42,7 @@ interface RowProps extends Wording {
 
 /** One ruled line of a list. With `onPress` it leads somewhere. */
 export function Row({ icon, value, onPress, expanded, control, ...words }: RowProps) {
-  const theme = useTheme();
+  const styles = useStyles();
   const content = (
     <>
       {icon && <Icon glyph={icon} tone="soft" />}
@@ -56,7 +56,7 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
     </>
   );
   return (
-    <View style={[styles.ruled, { borderColor: theme.rule }]}>
+    <View style={styles.ruled}>
       {onPress ? (
         <Touchable onPress={onPress} aria-expanded={expanded} style={styles.row}>
           {content}
@@ -86,8 +86,9 @@ function ToggleRow({
   control,
   children,
 }: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }) {
+  const styles = useStyles();
   return (
-    <View style={[styles.ruled, { borderColor: useTheme().rule }]}>
+    <View style={styles.ruled}>
       <Touchable
         role={role}
         aria-checked={checked}
@@ -103,28 +104,22 @@ function ToggleRow({
 }
 
 export function SwitchRow(props: ToggleProps) {
-  const theme = useTheme();
-  const track = props.checked
-    ? ({ backgroundColor: theme.accent, borderColor: theme.accent, alignItems: 'flex-end' } as const)
-    : { borderColor: theme.edge };
+  const styles = useStyles();
   return (
     <ToggleRow role="switch" {...props}>
       <Words title={props.title} detail={props.detail} />
-      <View style={[styles.track, track]}>
-        <View style={[styles.thumb, { backgroundColor: props.checked ? theme.onAccent : theme.edge }]} />
+      <View style={[styles.track, props.checked && [styles.filled, styles.trackOn]]}>
+        <View style={[styles.thumb, props.checked && styles.thumbOn]} />
       </View>
     </ToggleRow>
   );
 }
 
 export function CheckRow(props: ToggleProps) {
-  const theme = useTheme();
-  const box = props.checked
-    ? { backgroundColor: theme.accent, borderColor: theme.accent }
-    : { borderColor: theme.edge };
+  const styles = useStyles();
   return (
     <ToggleRow role="checkbox" {...props}>
-      <View style={[styles.box, box]}>
+      <View style={[styles.box, props.checked && styles.filled]}>
         {props.checked && <Icon glyph={Check} tone="onAccent" size={18} />}
       </View>
       <Words title={props.title} detail={props.detail} />
@@ -132,8 +127,14 @@ export function CheckRow(props: ToggleProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  ruled: { flexDirection: 'row', alignItems: 'center', gap: space.s, borderBottomWidth: 1 },
+const useStyles = themedStyles((theme) => ({
+  ruled: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    borderBottomWidth: 1,
+    borderColor: theme.rule,
+  },
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -144,14 +145,26 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, minWidth: 0 },
   value: { maxWidth: '45%', textAlign: 'right' },
-  track: { width: 48, height: 28, borderRadius: 14, borderWidth: 1.5, padding: 3, justifyContent: 'center' },
-  thumb: { width: 19, height: 19, borderRadius: 10 },
+  track: {
+    width: 48,
+    height: 28,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: theme.edge,
+    padding: 3,
+    justifyContent: 'center',
+  },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 19, height: 19, borderRadius: 10, backgroundColor: theme.edge },
+  thumbOn: { backgroundColor: theme.onAccent },
   box: {
     width: 24,
     height: 24,
     borderRadius: 4,
     borderWidth: 1.5,
+    borderColor: theme.edge,
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+  filled: { backgroundColor: theme.accent, borderColor: theme.accent },
+}));

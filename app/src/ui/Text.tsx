@@ -1,6 +1,6 @@
 import { memo, type ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
-import { typeScale, useTheme } from './theme';
+import { themedStyles, typeScale } from './theme';
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';
 
@@ -20,17 +20,22 @@ export const Text = memo(function Text({
   style,
   ...rest
 }: Props) {
-  const theme = useTheme();
+  const styles = useStyles();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        typeScale[variant],
-        { color: theme[tone], flexShrink: 1 },
-        center && { textAlign: 'center' },
-        style,
-      ]}
+      style={[typeScale[variant], styles.text, styles[tone], center && styles.center, style]}
     />
   );
 });
+
+const useStyles = themedStyles((theme) => ({
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  ink: { color: theme.ink },
+  soft: { color: theme.soft },
+  accent: { color: theme.accent },
+  onAccent: { color: theme.onAccent },
+  error: { color: theme.error },
+}));

@@ -1,5 +1,5 @@
 import { useState, type ComponentProps } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from './theme';
 
 interface Props extends Omit<ComponentProps<typeof Pressable>, 'style'> {
@@ -16,10 +16,17 @@ export function Touchable({ style, role = 'button', ...rest }: Props) {
       onHoverOut={() => setHovered(false)}
       {...rest}
       style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+        styles.target,
         style,
-        { opacity: rest.disabled ? 0.45 : pressed ? 0.6 : hovered ? 0.92 : 1 },
+        rest.disabled ? styles.disabled : pressed ? styles.pressed : hovered && styles.hovered,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.6 },
+  hovered: { opacity: 0.92 },
+});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './Text';
-import { space, useTheme, useWide, type Space } from './theme';
+import { space, themedStyles, useWide, type Space } from './theme';
 
 export function Stack({ gap = 'm', style, ...rest }: ViewProps & { gap?: Space }) {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+  return <View {...rest} style={[gaps[gap], style]} />;
 }
 
 /** Side by side. With `wrap`, it runs onto further lines; with `spread`, the ends go to the edges. */
@@ -16,24 +16,16 @@ export function Inline({
   ...rest
 }: ViewProps & { gap?: Space; wrap?: boolean; spread?: boolean }) {
   return (
-    <View
-      {...rest}
-      style={[
-        { flexDirection: 'row', alignItems: 'center', gap: space[gap] },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-    />
+    <View {...rest} style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
 
 /** Two columns on a wide window, one on a phone. */
 export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) {
   const wide = useWide();
-  const column = wide && { flex: 1, minWidth: 0 };
+  const column = wide && styles.column;
   return (
-    <View style={wide ? { flexDirection: 'row', gap: space.xxl } : { gap: space.xl }}>
+    <View style={wide ? styles.columns : gaps.xl}>
       <Stack gap="xl" style={column}>
         {left}
       </Stack>
@@ -55,10 +47,9 @@ interface SectionProps {
 
 /** A small heading over a ruled line. */
 export function Section({ title, aside, rows, children }: SectionProps) {
-  const theme = useTheme();
   return (
-    <View style={!rows && { gap: space.m }}>
-      <Inline spread wrap style={{ borderBottomWidth: 1, borderColor: theme.edge, paddingBottom: space.s }}>
+    <View style={!rows && gaps.m}>
+      <Inline spread wrap style={useRules().heading}>
         <Text variant="label" tone="soft" level={2}>
           {title}
         </Text>
@@ -72,3 +63,17 @@ export function Section({ title, aside, rows, children }: SectionProps) {
     </View>
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', gap: space.xxl },
+  column: { flex: 1, minWidth: 0 },
+});
+const useRules = themedStyles((theme) => ({
+  heading: { borderBottomWidth: 1, borderColor: theme.edge, paddingBottom: space.s },
+}));

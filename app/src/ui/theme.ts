@@ -1,5 +1,5 @@
 import { createContext, createElement, useContext, type ReactNode } from 'react';
-import { Platform, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   statusBar: 'dark-content' as 'dark-content' | 'light-content',
@@ -58,6 +58,17 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
+/**
+ * A hook for styles that hold the theme's colours. In a browser a style sheet becomes classes, once, where an
+ * inline style is parsed again for every element. Parts that a screen repeats use this.
+ */
+export function themedStyles<Styles extends Record<string, TextStyle>>(of: (theme: Theme) => Styles) {
+  const sheets = new Map([light, dark].map((theme) => [theme, StyleSheet.create(of(theme))]));
+  return function useStyles() {
+    return sheets.get(useTheme())!;
+  };
+}
+
 export const space = { xs: 4, s: 8, m: 12, l: 20, xl: 32, xxl: 48 } as const;
 export type Space = keyof typeof space;
 export const RADIUS = 6;
@@ -79,7 +90,7 @@ const scalable = (points: number) =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 const size = (font: number, line: number) => ({ fontSize: scalable(font), lineHeight: scalable(line) });
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   figure: { ...serif, ...size(40, 46) },
   title: { ...serif, ...size(30, 36) },
   heading: { ...serif, ...size(21, 28) },
@@ -87,4 +98,4 @@ export const typeScale = {
   strong: { ...size(16, 24), fontWeight: '600' },
   small: size(14, 20),
   label: { ...size(13, 18), fontWeight: '600', letterSpacing: 0.4 },
-} satisfies Record<string, TextStyle>;
+});

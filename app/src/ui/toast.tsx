@@ -5,7 +5,9 @@ import { Text } from './Text';
 import { RADIUS, space, useTheme } from './theme';
 
 export function toast(text: string): void {
-  Toast.show({ type: 'line', text1: text, visibilityTime: Math.max(2500, text.length * 70) });
+  const visibilityTime = Math.max(2500, text.length * 70);
+  // What the toast reports is painted first.
+  requestAnimationFrame(() => setTimeout(() => Toast.show({ type: 'line', text1: text, visibilityTime })));
   AccessibilityInfo.announceForAccessibility(text);
 }
 

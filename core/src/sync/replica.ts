@@ -20,6 +20,13 @@ export interface LoadState {
   damaged: number;
 }
 
+interface SaveOptions {
+  /** A weak change never touches a live row that was entered. */
+  weak?: boolean;
+  /** Runs in the same turn as the new journal is published, so that a screen can draw both as one change. */
+  onSaved?: () => void;
+}
+
 export type StampedEntries = { [T in Table]: (Entry<T> & { updatedAt: string })[] };
 
 /** One person's journal on one device. */
@@ -57,8 +64,8 @@ export class Replica {
     return Math.round(this.host.now() + this.store.state.clockOffset);
   }
 
-  /** Atomic, and durable once it resolves. A weak change never touches a live row that was entered. */
-  save = async (changes: Change[], { weak = false } = {}): Promise<void> => {
+  /** Atomic, and durable once it resolves. */
+  save = async (changes: Change[], { weak = false, onSaved }: SaveOptions = {}): Promise<void> => {
     const deletesTag = changes.some((change) => change.table === 'tags' && 'remove' in change);
     // Its logs go in the same write, and may be on any date.
     if (deletesTag) await this.open();
@@ -72,6 +79,9 @@ export class Replica {
         await forEachPausing(changes, pause, (change) => applyChange(transaction, change, edit));
         if (deletesTag) clearDeletedTags(transaction);
       });
+      if (!onSaved) return;
+      this.publish();
+      onSaved();
     });
   };
 

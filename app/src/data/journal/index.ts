@@ -23,6 +23,12 @@ export function useJournal(): Journal & { complete: boolean } {
   return useObservable(useUserData().replica.journal);
 }
 
+/** One part of the journal, for what should not be drawn again at every entry. `pick` makes no new object. */
+export function useFromJournal<T>(pick: (journal: Journal) => T): T {
+  const { journal } = useUserData().replica;
+  return useSyncExternalStore(journal.subscribe, () => pick(journal.get()));
+}
+
 export function useHistory(): History {
   const { replica } = useUserData();
   return useSyncExternalStore(replica.journal.subscribe, replica.history);

@@ -59,10 +59,9 @@ export function CheckInForm({ slot }: { slot: Slot }) {
     if (problem) return setTriedToSave(true);
     if (saving.current) return;
     saving.current = true;
-    if (await trySaving(store.save(formChanges(draft, day, tags)))) {
+    if (await trySaving(store.save(formChanges(draft, day, tags), { onSaved: leave })))
       toast('Check-in saved');
-      leave();
-    } else saving.current = false;
+    else saving.current = false;
   };
 
   const date = longDate(slot.localDate, now.localDate);

@@ -8,14 +8,16 @@ import {
   openSlots,
   weekdayName,
   windowOf,
+  type LocalDate,
   type Slot,
 } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useDrafts } from '../../data/drafts';
-import { useJournal } from '../../data/journal';
+import { useFromJournal, useJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../ui';
 
 /** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
@@ -55,28 +57,34 @@ export function CheckIns({ now }: { now: Slot }) {
             onPress={() => open(draft)}
           />
         ))}
-      {earlierDates.map((localDate) => {
-        const name = daysBetween(localDate, now.localDate) === 1 ? 'Yesterday' : weekdayName(localDate);
-        return (
-          <Inline key={localDate} spread wrap style={{ paddingTop: space.m }}>
-            <Text>{name}</Text>
-            <Inline wrap style={{ flexShrink: 1 }}>
-              {CHECK_IN_KINDS.map((kind) => {
-                const done = isDone({ localDate, kind });
-                return (
-                  <Chip
-                    key={kind}
-                    icon={done ? Check : Plus}
-                    label={kind === 'morning' ? 'Morning' : 'Evening'}
-                    spoken={`${done ? 'Edit' : 'Backfill'} ${name} ${kind}`}
-                    onPress={() => open({ localDate, kind })}
-                  />
-                );
-              })}
-            </Inline>
-          </Inline>
-        );
-      })}
+      {earlierDates.map((localDate) => (
+        <EarlierDay
+          key={localDate}
+          localDate={localDate}
+          name={daysBetween(localDate, now.localDate) === 1 ? 'Yesterday' : weekdayName(localDate)}
+        />
+      ))}
     </Section>
   );
 }
+
+const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {
+  const navigation = useNavigation();
+  const day = useFromJournal(({ days }) => onDate(days, localDate));
+  return (
+    <Inline spread wrap style={{ paddingTop: space.m }}>
+      <Text>{name}</Text>
+      <Inline wrap style={{ flexShrink: 1 }}>
+        {CHECK_IN_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            icon={day?.[kind] ? Check : Plus}
+            label={kind === 'morning' ? 'Morning' : 'Evening'}
+            spoken={`${day?.[kind] ? 'Edit' : 'Backfill'} ${name} ${kind}`}
+            onPress={() => navigation.navigate('CheckIn', { localDate, kind })}
+          />
+        ))}
+      </Inline>
+    </Inline>
+  );
+});

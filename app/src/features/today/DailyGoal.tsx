@@ -2,11 +2,17 @@ import type { LocalDate } from '@burnout/core/calendar';
 import { goalChanges, LIMITS, type Goal } from '@burnout/core/journal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useJournalStore } from '../../data/journal';
 import { Button, CheckRow, Dialog, Field, IconButton, overLimit, Section, trySaving } from '../../ui';
 
-export function DailyGoal({ localDate, goal }: { localDate: LocalDate; goal: Goal | undefined }) {
+export const DailyGoal = memo(function DailyGoal({
+  localDate,
+  goal,
+}: {
+  localDate: LocalDate;
+  goal: Goal | undefined;
+}) {
   const store = useJournalStore();
   // The date is fixed when the form opens, so a goal typed across the day's start stays on its day.
   const [form, setForm] = useState<{ localDate: LocalDate; goal: Goal | undefined; text: string } | null>(
@@ -49,4 +55,4 @@ export function DailyGoal({ localDate, goal }: { localDate: LocalDate; goal: Goa
       )}
     </Section>
   );
-}
+});
