@@ -166,12 +166,14 @@ test('with the day starting at 15:00, a night shift has both check-ins due on on
 
   await page.goto('/app/today');
   await due(page, 'Morning').click();
-  await expect(shown(page, 'Tuesday 3 March')).toBeVisible();
+  await expect(shown(page, 'Tuesday 3 March, from 15:00')).toBeVisible();
   await rateAndSave(page, 'energy-4');
 
   await page.clock.fastForward('15:00:00');
+  await expect(shown(page, 'Tuesday 3 March, from 15:00')).toBeVisible();
+  await expect(button(page, 'Backfill Monday evening')).toBeVisible();
   await due(page, 'Evening').click();
-  await expect(shown(page, 'Tuesday 3 March')).toBeVisible();
+  await expect(shown(page, 'Tuesday 3 March, from 15:00')).toBeVisible();
   await rateAndSave(page, 'day-3');
   await expect
     .poll(async () => slotsOf(await account.api.rows('checkins')))

@@ -1,4 +1,6 @@
 import { dayNumber, daysBetween, weekdayOf, type LocalDate } from './local-date';
+import { DEFAULT_DAY_START } from './slots';
+import type { ClockTime } from './wall-clock';
 
 export const WEEKDAY_NAMES = [
   'Monday',
@@ -50,6 +52,11 @@ export function dateInWords(date: LocalDate, today: LocalDate): string {
 /** The same after its weekday: `Wednesday 4 March`. */
 export function longDate(date: LocalDate, today: LocalDate): string {
   return `${weekdayName(date)} ${dateInWords(date, today)}`;
+}
+
+/** As `longDate`, and `Wednesday 4 March, from 15:00` for a shift worker, whose clock may by now show Thursday. */
+export function dayName(date: LocalDate, today: LocalDate, dayStart: ClockTime): string {
+  return longDate(date, today) + (dayStart === DEFAULT_DAY_START ? '' : `, from ${dayStart}`);
 }
 
 /** `today`, `yesterday` or `12 days ago`. */

@@ -1,4 +1,4 @@
-import { CHECK_IN_NAMES, isSameSlot, longDate, onDate, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, dayName, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
 import { RATINGS_OF } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -25,7 +25,7 @@ export function CheckInForm({ slot }: { slot: Slot }) {
   const navigation = useNavigation();
   const now = useNow();
   const store = useJournalStore();
-  const { days, tags } = useJournal();
+  const { days, tags, settings } = useJournal();
   const drafts = useDrafts();
   const day = onDate(days, slot.localDate);
 
@@ -64,7 +64,7 @@ export function CheckInForm({ slot }: { slot: Slot }) {
     else saving.current = false;
   };
 
-  const date = longDate(slot.localDate, now.localDate);
+  const date = dayName(slot.localDate, now.localDate, settings.dayStart);
   const text = { value: values.text, limit, onChangeText: (typed: string) => change({ text: typed }) };
   return (
     <Screen

@@ -2,6 +2,7 @@ import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
   daysBetween,
+  DEFAULT_DAY_START,
   isSameSlot,
   longDate,
   onDate,
@@ -28,6 +29,9 @@ export function CheckIns({ now }: { now: Slot }) {
   const slots = openSlots(now);
   const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
   const open = ({ localDate, kind }: Slot) => navigation.navigate('CheckIn', { localDate, kind });
+  // To someone coming off a night shift, "yesterday" is the day that they are still in.
+  const isYesterday = (date: string) =>
+    daysBetween(date, now.localDate) === 1 && settings.dayStart === DEFAULT_DAY_START;
   const earlierDates = [...new Set(slots.map((slot) => slot.localDate))].slice(1);
 
   return (
@@ -61,7 +65,7 @@ export function CheckIns({ now }: { now: Slot }) {
         <EarlierDay
           key={localDate}
           localDate={localDate}
-          name={daysBetween(localDate, now.localDate) === 1 ? 'Yesterday' : weekdayName(localDate)}
+          name={isYesterday(localDate) ? 'Yesterday' : weekdayName(localDate)}
         />
       ))}
     </Section>

@@ -1,4 +1,4 @@
-import { longDate, onDate } from '@burnout/core/calendar';
+import { dayName, onDate } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
@@ -14,14 +14,15 @@ import { WaitingInsights } from './WaitingInsights';
 export function Today() {
   const now = useNow();
   const wide = useWide();
-  const day = onDate(useJournal().days, now.localDate);
+  const { days, settings } = useJournal();
+  const day = onDate(days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
   const due = !day?.[now.kind] && <DueCard slot={now} />;
   return (
     <Screen
       full
       title="Today"
-      subtitle={longDate(now.localDate, now.localDate)}
+      subtitle={dayName(now.localDate, now.localDate, settings.dayStart)}
       actions={!wide && <SyncMark />}
     >
       {!wide && due}
