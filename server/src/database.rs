@@ -48,6 +48,11 @@ impl Database {
         Ok(Self { options: options.options([("role", REQUEST_ROLE)]) })
     }
 
+    /// Postgres then gives up on a statement whose request has, and frees its connection and locks.
+    pub fn with_statement_limit(self, limit: Duration) -> Self {
+        Self { options: self.options.options([("statement_timeout", limit.as_millis())]) }
+    }
+
     pub fn pool(&self, connections: u32) -> PgPool {
         PgPoolOptions::new()
             .max_connections(connections)

@@ -137,7 +137,7 @@ impl ResponseError for ApiError {
 }
 
 /// SQLSTATE prefixes that mean "not now": connection, read-only replica, login, missing database,
-/// deadlock, resources, shutdown, disk, and tables or functions that a restore has yet to make.
+/// deadlock, resources, time limit, shutdown, disk, and tables or functions that a restore has yet to make.
 const PASSING_STATES: [&str; 11] =
     ["08", "25006", "28", "3D", "40", "53", "55", "57", "58", "42P01", "42883"];
 

@@ -12,6 +12,7 @@ use crate::{
     auth::Email,
     config::MailConfig,
     error::{ApiError, ApiResult},
+    http::separate_wait,
 };
 
 /// Under the ten seconds for which the app waits.
@@ -78,7 +79,7 @@ impl Mailer {
             .header(ContentType::TEXT_PLAIN)
             .body(text)
             .map_err(|_| Email::undeliverable())?;
-        match tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await {
+        match separate_wait(SEND_TIMEOUT, self.transport.send(message)).await {
             Ok(Ok(_)) => Ok(()),
             // A mail server's reply tends to quote the recipient, so only its code is logged.
             Ok(Err(error)) => Err(match error.status() {

@@ -59,9 +59,11 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     let stop = stop_requested()?;
     let workers = cores.min(MAX_WORKERS);
     let connections = (config.database_connections / workers as u32).max(1);
+    let for_requests = database.with_statement_limit(http::TIME_LIMIT);
     let server = HttpServer::new(move || {
         App::new()
-            .app_data(web::Data::new(AppState { pool: database.pool(connections), ..state.clone() }))
+            .app_data(web::Data::new(AppState { pool: for_requests.pool(connections), ..state.clone() }))
+            .wrap(from_fn(http::limit_time))
             .wrap(from_fn(http::finish_response))
             .configure(routes)
             .configure(|config| web_app::routes(config, web_dir.as_deref()))

@@ -15,6 +15,7 @@ use utoipa::ToSchema;
 
 use crate::{
     error::{ApiError, ApiResult},
+    http::separate_wait,
     secret::random_secret,
 };
 
@@ -53,7 +54,7 @@ impl PasswordHasher {
     }
 
     pub async fn turn(&self) -> ApiResult<HashingTurn> {
-        match tokio::time::timeout(QUEUE_TIMEOUT, self.turns.clone().acquire_owned()).await {
+        match separate_wait(QUEUE_TIMEOUT, self.turns.clone().acquire_owned()).await {
             Ok(Ok(permit)) => Ok(HashingTurn { permit, decoy: self.decoy.clone() }),
             _ => Err(ApiError::unavailable("too many passwords are waiting to be hashed")),
         }

@@ -10,6 +10,7 @@ use actix_web::{
 use garde::Validate;
 use serde::{Deserialize, de::DeserializeOwned};
 
+use super::separate_wait;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_BODY_BYTES: usize = 16 * 1024;
@@ -40,7 +41,7 @@ pub async fn read_body(request: &HttpRequest, payload: Payload, limit: usize) ->
     if declared.is_some_and(|length: usize| length > limit) {
         return Err(too_large());
     }
-    match tokio::time::timeout(READ_TIMEOUT, payload.to_bytes_limited(limit)).await {
+    match separate_wait(READ_TIMEOUT, payload.to_bytes_limited(limit)).await {
         Ok(Ok(Ok(bytes))) if bytes.is_empty() => Ok(Bytes::from_static(b"{}")),
         Ok(Ok(Ok(bytes))) => Ok(bytes),
         Ok(Err(_)) => Err(too_large()),

@@ -2,6 +2,7 @@
 
 mod body;
 mod client_address;
+mod time_limit;
 
 use std::time::Instant;
 
@@ -18,6 +19,7 @@ use actix_web::{
 
 pub use body::{Body, Fault, parse, parse_valid, plain_text, read_body};
 pub use client_address::ClientAddress;
+pub use time_limit::{TIME_LIMIT, limit_time, separate_wait};
 
 use crate::error::{ApiError, ErrorCode};
 
