@@ -1,6 +1,7 @@
 import { useJournalLoad } from '../data/journal';
 import { LockGate } from '../features/lock/LockGate';
 import { useOnboardingStage } from '../features/onboarding/stage';
+import { OrganisationEnded } from '../features/organisation/Ended';
 import { ReminderTaps } from '../features/reminders/background';
 import { Loading } from '../ui';
 import { Background } from './Background';
@@ -40,6 +41,7 @@ function ByStage({ fromHome }: { fromHome: boolean }) {
     <>
       <Navigator screens={SIGNED_IN_SCREENS} home="Today" fromHome={fromHome} Frame={Frame} />
       <ReminderTaps open={(slot) => navigation.navigate('CheckIn', slot)} />
+      <OrganisationEnded />
     </>
   );
 }

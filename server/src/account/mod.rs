@@ -40,6 +40,8 @@ struct Account {
     role: Role,
     #[schema(required)]
     org: Option<OrgName>,
+    /// The person's organisation has ended, and they have yet to be told. `DELETE /org/ended` clears it.
+    org_ended: bool,
 }
 
 /// The signed-in person.
@@ -47,8 +49,8 @@ struct Account {
     responses((status = 200, description = "The account.", body = Account)))]
 async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> {
     let mut transaction = caller.begin(&state).await?;
-    let (email, created_at): (String, DateTime<Utc>) =
-        sqlx::query_as("SELECT email, created_at FROM users WHERE id = $1")
+    let (email, created_at, org_ended): (String, DateTime<Utc>, bool) =
+        sqlx::query_as("SELECT email, created_at, org_ended FROM users WHERE id = $1")
             .bind(caller.user_id)
             .fetch_optional(&mut *transaction)
             .await?
@@ -56,7 +58,7 @@ async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> 
     let own = Membership::find(&mut transaction).await?;
     transaction.commit().await?;
     let (role, org) = own.map_or((Role::Member, None), |own| (own.role, Some(own.org)));
-    Ok(Json(Account { user_id: caller.user_id, email, created_at: created_at.into(), role, org }))
+    Ok(Json(Account { user_id: caller.user_id, email, created_at: created_at.into(), role, org, org_ended }))
 }
 
 /// Deletes the account and everything in it, in one transaction.

@@ -131,3 +131,13 @@ pub async fn leave_org(state: State, caller: Caller) -> ApiResult<HttpResponse> 
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
+
+/// Records that the caller has been told that their organisation ended.
+#[utoipa::path(delete, path = "/org/ended", security(("bearer" = [])),
+    responses((status = 204, description = "Recorded, now or earlier.")))]
+pub async fn forget_ended_org(state: State, caller: Caller) -> ApiResult<HttpResponse> {
+    let mut transaction = caller.begin(&state).await?;
+    Membership::forget_ended(&mut transaction).await?;
+    transaction.commit().await?;
+    Ok(HttpResponse::NoContent().finish())
+}

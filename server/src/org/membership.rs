@@ -70,6 +70,14 @@ impl Membership {
             let message = "You are already in an organisation. Leave it first.";
             return Err(ApiError::new(ErrorCode::AlreadyInOrg, message));
         }
-        Ok(())
+        Ok(Self::forget_ended(transaction).await?)
+    }
+
+    /// The caller no longer needs to be told that an earlier organisation has ended.
+    pub async fn forget_ended(transaction: &mut Transaction) -> sqlx::Result<()> {
+        sqlx::query("UPDATE users SET org_ended = false WHERE id = current_user_id() AND org_ended")
+            .execute(&mut **transaction)
+            .await
+            .map(drop)
     }
 }

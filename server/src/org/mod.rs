@@ -22,6 +22,7 @@ pub(crate) use membership::{Membership, OrgName, Role};
     joining::look_up_code,
     joining::join_org,
     joining::leave_org,
+    joining::forget_ended_org,
     figures::team_weeks,
     figures::published_figures,
 ))]
@@ -35,6 +36,7 @@ pub(crate) fn routes(config: &mut web::ServiceConfig) {
         .service(resource("/org/lookup").post(joining::look_up_code))
         .service(resource("/org/join").post(joining::join_org))
         .service(resource("/org/leave").post(joining::leave_org))
+        .service(resource("/org/ended").delete(joining::forget_ended_org))
         .service(resource("/org/team-weeks").get(figures::team_weeks))
         .service(resource("/org/published").get(figures::published_figures));
 }

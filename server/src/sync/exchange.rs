@@ -69,7 +69,7 @@ pub async fn sync(
     payload: Payload,
 ) -> ApiResult<Json<SyncResponse>> {
     let body = read_body(&request, payload, MAX_REQUEST_BYTES).await?;
-    let SyncRequest { cursor, changes } = parse(&body)?;
+    let SyncRequest { cursor, limit, changes } = parse(&body)?;
     let pushed = changes.unwrap_or_default();
     if pushed.has_too_many_rows() {
         let message = format!("A request may hold at most {MAX_REQUEST_ROWS} rows.");
@@ -78,7 +78,8 @@ pub async fn sync(
     let batch = Batch::read(pushed, caller.user_id, &Clock { now: Utc::now().into() });
     drop(body);
 
-    let outcome = exchange(&state, caller, cursor.unwrap_or_default(), &batch).await?;
+    let page_rows = limit.map_or(MAX_PAGE_ROWS, |limit| limit.get().min(MAX_PAGE_ROWS as u64) as i32);
+    let outcome = exchange(&state, caller, cursor.unwrap_or_default(), page_rows, &batch).await?;
     Ok(Json(SyncResponse {
         cursor: Cursor { reached: outcome.reached, head: outcome.head, run: outcome.run },
         more: outcome.more,
@@ -89,7 +90,13 @@ pub async fn sync(
     }))
 }
 
-async fn exchange(state: &AppState, caller: Caller, cursor: Cursor, batch: &Batch) -> sqlx::Result<Outcome> {
+async fn exchange(
+    state: &AppState,
+    caller: Caller,
+    cursor: Cursor,
+    page_rows: i32,
+    batch: &Batch,
+) -> sqlx::Result<Outcome> {
     let versions = || batch.entries.values().map(|entry| &entry.version);
     // `fetch_all` reads to the end of the answer, which comes after the commit.
     let mut outcomes = sqlx::query_as(
@@ -100,7 +107,7 @@ async fn exchange(state: &AppState, caller: Caller, cursor: Cursor, batch: &Batc
     .bind(cursor.reached)
     .bind(cursor.head)
     .bind(cursor.run)
-    .bind(MAX_PAGE_ROWS)
+    .bind(page_rows)
     .bind(PAGE_BYTES)
     .bind(MAX_ACCOUNT_ROWS)
     .bind(batch.entries.keys().map(|(table, _)| table.name()).collect::<Vec<_>>())

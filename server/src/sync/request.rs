@@ -1,6 +1,6 @@
 //! The body of `POST /sync`. Rows stay unparsed here, so that a bad one can be refused alone.
 
-use std::{collections::BTreeMap, fmt};
+use std::{collections::BTreeMap, fmt, num::NonZeroU64};
 
 use serde::{
     Deserialize, Deserializer,
@@ -19,6 +19,9 @@ pub struct SyncRequest<'a> {
     /// The last one received, or null at first.
     #[schema(value_type = Option<String>)]
     pub cursor: Option<Cursor>,
+    /// The most rows wanted in this page, for a slow connection. A page never holds over 2,000.
+    #[schema(value_type = Option<u64>, minimum = 1)]
+    pub limit: Option<NonZeroU64>,
     #[serde(borrow)]
     #[schema(schema_with = schema::changes_input, required = false)]
     pub changes: Option<Pushed<'a>>,

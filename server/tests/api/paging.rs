@@ -129,3 +129,25 @@ fn a_cursor_is_reset_only_if_the_database_never_held_what_it_saw() {
     assert_eq!(dates(&restarted["changes"]["reflections"]).len(), 14);
     assert_eq!(person.sync(&restarted["cursor"], json!({}))["reset"], false);
 }
+
+#[test]
+fn a_device_can_ask_for_smaller_pages_but_not_for_larger_ones() {
+    let server = TestServer::start();
+    let person = server.register();
+    person.push(rows::reflections(0..2_000, "first"));
+    person.push(rows::reflections(2_000..2_004, "more"));
+    let page =
+        |cursor: &Value, limit: Value| person.post("/sync", json!({ "cursor": cursor, "limit": limit }));
+    let size =
+        |page: &Value| (page["changes"]["reflections"].as_array().unwrap().len(), page["more"] == true);
+
+    let first = page(&Value::Null, json!(3)).ok();
+    assert_eq!(size(&first), (3, true));
+    let second = page(&first["cursor"], json!(u64::MAX)).ok();
+    assert_eq!(size(&second), (2_000, true));
+    assert_eq!(size(&page(&second["cursor"], json!(1)).ok()), (1, false));
+    for limit in [json!(0), json!(-1), json!(1.5), json!("3")] {
+        let refused = page(&Value::Null, limit);
+        assert_eq!((refused.failure(), refused.field()), ((400, "invalid_request"), &json!("limit")));
+    }
+}

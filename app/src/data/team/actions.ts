@@ -19,7 +19,7 @@ export function useOrgActions() {
     const org = joined && { id: joined.id, name: joined.name };
     queries.setQueryData<Account>(
       ACCOUNT_QUERY,
-      (account) => account && { ...account, org, role: joined?.role ?? 'member' },
+      (account) => account && { ...account, org, orgEnded: false, role: joined?.role ?? 'member' },
     );
     void queries.invalidateQueries({ queryKey: ACCOUNT_QUERY });
     if (joined) void queries.invalidateQueries({ queryKey: [ORG_QUERIES, joined.id] });
@@ -39,6 +39,11 @@ export function useOrgActions() {
 
     async leave() {
       await api.POST('/org/leave');
+      await belongTo(null);
+    },
+
+    async forgetEnded() {
+      await api.DELETE('/org/ended');
       await belongTo(null);
     },
 

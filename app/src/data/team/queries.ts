@@ -11,13 +11,14 @@ export const ORG_QUERIES = 'org';
 const REFRESH_MS = 60_000;
 
 /** Keyed by the organisation, so that what is cached for one never shows under another's name. */
-function useOrgQuery<T>(name: string, fetchIt: () => Promise<T>, refetchInterval?: number) {
+function useOrgQuery<T>(name: string, fetchIt: () => Promise<T>) {
   const queries = useQueryClient();
   const orgId = useAccount().data?.org?.id;
   return useQuery({
     queryKey: [ORG_QUERIES, orgId, name],
     enabled: orgId !== undefined,
-    refetchInterval,
+    // Another admin can change the code, and people join while the dashboard is open.
+    refetchInterval: REFRESH_MS,
     queryFn: () =>
       fetchIt().catch(async (error: unknown) => {
         // The person has left on another device, or the organisation has ended.
@@ -59,10 +60,8 @@ export function useTeamFigures() {
   const api = useApi();
   const admin = useAccount().data?.role === 'admin';
   const online = useSyncExternalStore(onConnectionChange, () => onlineManager.isOnline());
-  const { data, error, dataUpdatedAt, isFetching, refetch } = useOrgQuery<TeamFigures>(
-    'figures',
-    () => answerOf(api.GET(admin ? '/org/team-weeks' : '/org/published')),
-    REFRESH_MS,
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useOrgQuery<TeamFigures>('figures', () =>
+    answerOf(api.GET(admin ? '/org/team-weeks' : '/org/published')),
   );
   return {
     figures: data,

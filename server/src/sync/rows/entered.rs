@@ -81,19 +81,6 @@ pub struct Goal {
     done: bool,
 }
 
-impl Row for Goal {
-    type Key = DateKey;
-
-    fn key(&self) -> Result<DateKey, Fault> {
-        Ok(DateKey { local_date: self.local_date })
-    }
-
-    fn complete(&mut self, defaults: &Defaults) -> Result<(), Fault> {
-        self.id.get_or_insert_with(|| defaults.id());
-        Ok(())
-    }
-}
-
 #[derive(Deserialize, Serialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[garde(context(Clock))]
@@ -108,18 +95,26 @@ pub struct Reflection {
     text: String,
 }
 
-impl Row for Reflection {
-    type Key = DateKey;
+/// A row with an `id`, of which a day has one.
+macro_rules! one_a_day {
+    ($row:ty) => {
+        impl Row for $row {
+            type Key = DateKey;
 
-    fn key(&self) -> Result<DateKey, Fault> {
-        Ok(DateKey { local_date: self.local_date })
-    }
+            fn key(&self) -> Result<DateKey, Fault> {
+                Ok(DateKey { local_date: self.local_date })
+            }
 
-    fn complete(&mut self, defaults: &Defaults) -> Result<(), Fault> {
-        self.id.get_or_insert_with(|| defaults.id());
-        Ok(())
-    }
+            fn complete(&mut self, defaults: &Defaults) -> Result<(), Fault> {
+                self.id.get_or_insert_with(|| defaults.id());
+                Ok(())
+            }
+        }
+    };
 }
+
+one_a_day!(Goal);
+one_a_day!(Reflection);
 
 #[derive(Deserialize, Serialize, ToSchema)]
 #[serde(rename_all = "lowercase")]

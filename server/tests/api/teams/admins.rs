@@ -7,6 +7,10 @@ fn is_last_admin(person: &Person) -> bool {
     person.get("/org").ok()["lastAdmin"].as_bool().unwrap()
 }
 
+fn is_told_of_ending(person: &Person) -> bool {
+    person.get("/account").ok()["orgEnded"].as_bool().unwrap()
+}
+
 #[test]
 fn an_admin_code_works_for_one_person_even_when_several_try_at_once() {
     let team = Team::found();
@@ -61,11 +65,27 @@ fn ends_when(go: fn(&Person)) {
 
     go(&team.admin);
     assert!(!team.server.database.tables_holding(org_id.as_str().unwrap()).is_empty());
+    assert!(!is_told_of_ending(&members[0]));
     go(&second);
+    assert!(members.iter().all(is_told_of_ending));
     assert!(team.server.database.tables_holding(org_id.as_str().unwrap()).is_empty());
     assert_eq!(members[0].get("/account").ok()["org"], Value::Null);
     assert_eq!(members[0].rows("scores").len(), 1);
     assert_eq!(join(&members[0], &team.code).status, 404);
+}
+
+#[test]
+fn only_those_left_behind_are_told_of_the_ending_until_they_have_read_it_or_moved_on() {
+    let team = Team::found();
+    let [reader, mover, leaver] = [team.member(), team.member(), team.member()];
+    leave(&leaver);
+    leave(&team.admin);
+    assert_eq!([&reader, &mover, &leaver, &team.admin].map(is_told_of_ending), [true, true, false, false]);
+
+    reader.delete("/org/ended").ok();
+    assert_eq!([&reader, &mover].map(is_told_of_ending), [false, true]);
+    mover.post("/org", json!({ "name": "Ward 8" })).ok();
+    assert!(!is_told_of_ending(&mover));
 }
 
 #[test]
