@@ -38,4 +38,5 @@ test('four contributors give the message, and the fifth a median straight away',
   await expect(figure(page, 'Median score so far')).toHaveText(/^40Watch/);
   await expect(figure(page, 'Contributors this week')).toHaveText(/^5/);
   await expect(page.getByText(MESSAGE)).toBeHidden();
+  await expect(page.getByText(/holds still until 10 people have contributed/)).toBeVisible();
 });

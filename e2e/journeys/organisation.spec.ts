@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, goTo, heading, signIn, submitWelcome } from '../support';
+import { button, expect, expectAccessible, goTo, heading, press, signIn, submitWelcome } from '../support';
 import { figure, test } from '../support/team';
 
 test('a member sees who is asking before joining, then what the employer sees, and can leave', async ({
@@ -99,4 +99,67 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   // This browser has yet to hear that its person has left.
   await button(other, /^Team dashboard/).click();
   await expect(other.getByText('The dashboard is for admins')).toBeVisible();
+});
+
+test('a member is told once, on one device, that the organisation has ended', async ({
+  page,
+  api,
+  account,
+  newDevice,
+}) => {
+  const admin = await api.register();
+  const { inviteCode } = await admin.api.post('/org', { name: 'Ward 7' });
+  await account.api.post('/org/join', { inviteCode });
+  await signIn(page, account);
+  await admin.api.delete('/account');
+
+  await page.reload();
+  await expect(page.getByRole('dialog', { name: 'Your organisation has ended' })).toContainText(
+    'All your own data is kept',
+  );
+  await expectAccessible(page);
+  await press(page, button(page, 'OK'), 'Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(() => account.api.get('/account')).toMatchObject({ org: null, orgEnded: false });
+
+  const other = await newDevice();
+  await signIn(other, account);
+  await goTo(other, 'Settings', 'Organisation');
+  await expect(other.getByLabel('Invite code')).toBeVisible();
+  await expect(other.getByRole('dialog')).toBeHidden();
+});
+
+test('a member joins, reads what is shared and kept, and leaves by keyboard', async ({ page, teams }) => {
+  const { inviteCode } = await teams.found();
+  await teams.contributors(inviteCode, [10, 20, 30, 40, 50]);
+  const enter = (name: string | RegExp) => press(page, button(page, name), 'Enter');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, await teams.stack.api.register());
+
+  await enter('Settings');
+  await enter('Privacy');
+  await expect(heading(page, 'Privacy')).toBeFocused();
+  await expect(page.getByText(/fake accounts/)).toBeVisible();
+  await expectAccessible(page);
+  await enter('Back');
+
+  await enter(/^Organisation/);
+  await press(page, page.getByLabel('Invite code'), ...inviteCode, 'Enter');
+  await enter('Join');
+  await enter(/^What my employer sees/);
+  await expect(heading(page, 'What my employer sees')).toBeFocused();
+  await enter('Read as a list');
+  await expect(page.getByRole('listitem')).toContainText('So far, from 5 people');
+  await enter('Back');
+
+  await enter('I have an admin code');
+  await expect(page.getByLabel('Admin code')).toBeFocused();
+  await press(page, page.getByLabel('Admin code'), ...inviteCode, 'Enter');
+  await expect(page.getByRole('alert')).toHaveText('That is an invite code. An admin code is longer.');
+  await expectAccessible(page);
+
+  await enter('Leave organisation');
+  await enter('Leave');
+  await expect(page.getByLabel('Invite code')).toBeVisible();
+  await expect(heading(page, 'Organisation')).toBeFocused();
 });

@@ -2,7 +2,7 @@ import { addDays } from '@burnout/core/calendar';
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { readFile } from 'node:fs/promises';
-import { button, expect, expectAccessible, goTo, setClock, signIn } from '../support';
+import { button, expect, expectAccessible, goTo, heading, press, setClock, signIn } from '../support';
 import { storedValues } from '../support/device-storage';
 import { figure, NOW, scoreRow, test } from '../support/team';
 
@@ -50,7 +50,7 @@ test('the dashboard reads the direction, says what is withheld and downloads as 
   expect(lines).toHaveLength(8);
   expect(lines[2]).toMatch(/^"'=Ward 7",2026-01-26,closed,4,,,,,,"Withheld/);
   expect(lines[4]).toBe(`"'=Ward 7",2026-02-09,closed,10,55,20,20,40,20,,`);
-  expect(lines[7]).toContain('2026-03-02,in progress,5,61,,,,,');
+  expect(lines[7]).toContain('2026-03-02,in progress,5,61,,,,,"So far, from 5 people"');
 
   await page.setViewportSize({ width: 320, height: 640 });
   await expectAccessible(page);
@@ -97,4 +97,58 @@ test('the last figures stay, marked Offline, after a failed refetch and after a 
   await button(page, 'Try again').click();
   await expect(figure(page, 'Contributors this week')).toHaveText(/^6/);
   await expect(label).toBeHidden();
+});
+
+test('an admin creates an organisation and works the dashboard by keyboard', async ({
+  page,
+  context,
+  teams,
+}) => {
+  const admin = await teams.stack.api.register();
+  const enter = (name: string | RegExp) => press(page, button(page, name), 'Enter');
+  const currentCode = async () => (await admin.api.get('/org')).inviteCode;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await signIn(page, admin);
+
+  await enter('Settings');
+  await enter(/^Organisation/);
+  await press(page, page.getByLabel('Organisation name'), ...'Ward 7', 'Enter');
+  await expect(heading(page, 'Team')).toBeFocused();
+  const first = await currentCode();
+  await enter('Regenerate code');
+  await expectAccessible(page);
+  await enter('Regenerate');
+  await expect(page.getByText(first)).toBeHidden();
+  await expect(button(page, 'Regenerate code')).toBeFocused();
+  await enter('Share the invite code');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(await currentCode());
+
+  await teams.contributors(await currentCode(), [10, 20, 30, 40, 50]);
+  await page.reload();
+  const chart = page.getByRole('slider', { name: 'Weekly median score' });
+  await press(page, chart, 'End');
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Week of 2 March 2026: 30, Watch/);
+  const downloading = page.waitForEvent('download');
+  await enter('Download CSV');
+  expect((await downloading).suggestedFilename()).toBe('team-weeks-2026-03-02.csv');
+  await enter('Make a one-time admin code');
+  await expect(page.getByText(/^[A-Z2-9]{12}$/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('an admin whose account cannot be fetched is told that, and can try again', async ({
+  page,
+  account,
+}) => {
+  await account.api.post('/org', { name: 'Ward 7' });
+  await page.route('/account', (route) => route.abort());
+  await signIn(page, account);
+  await page.goto('/app/team');
+  await expect(page.getByText("Couldn't fetch your organisation")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(figure(page, 'Members')).toHaveText(/^1/);
 });

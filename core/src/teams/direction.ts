@@ -40,6 +40,6 @@ export function directionOf(weeks: readonly TeamWeek[]): Direction {
   return {
     trend,
     headline: HEADLINES[trend],
-    detail: `The median averaged ${round(recent)} over the last ${side} closed weeks, and ${round(earlier)} over the ${side} before. Higher means more strain.`,
+    detail: `The median averaged ${round(recent)} over the last ${side} closed weeks, and ${round(earlier)} over the ${side} before.`,
   };
 }

@@ -21,7 +21,7 @@ export function teamWeeksCsv(organisation: string, weeks: readonly TeamWeek[]): 
     ...Object.fromEntries(BANDS.map((band, at) => [SHARES[at], week.bandPct?.[band]])),
     organisation,
     status: week.closed ? 'closed' : 'in progress',
-    medianNote: week.medianScore === null ? medianNote(week) : null,
+    medianNote: week.closed && week.medianScore !== null ? null : medianNote(week),
     sharesNote: whyNoShares(week),
   }));
   return csvOf(FIELDS, rows);

@@ -20,7 +20,10 @@ export function CreateForm({ onCreated }: { onCreated: () => void }) {
         label="Organisation name"
         hint="People see it before they join."
         value={name}
-        onChangeText={setName}
+        onChangeText={(typed) => {
+          setName(typed);
+          if (creation.error) creation.reset();
+        }}
         onSubmitEditing={() => creation.run()}
         error={creation.error?.message}
         autoComplete="off"

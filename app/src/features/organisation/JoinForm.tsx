@@ -11,27 +11,32 @@ export interface Offer extends Invitation {
 }
 
 interface CodeFormProps {
-  label?: string;
-  hint?: string;
+  /** For someone who is already a member, and so has no use for an invite code. */
+  forAdmin?: boolean;
   onFound: (offer: Offer) => void;
 }
 
-export function CodeForm({
-  label = 'Invite code',
-  hint = 'From your employer. Nothing is shared until you confirm.',
-  onFound,
-}: CodeFormProps) {
+export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
   const { lookUp } = useOrgActions();
   const [code, setCode] = useState('');
   const lookup = useServerAction(async () => {
     if (!code.trim()) throw new ApiError('invalid_request', 'Enter the code that you were given.');
-    onFound({ ...(await lookUp(code)), code });
+    const invitation = await lookUp(code);
+    if (forAdmin && invitation.role !== 'admin')
+      throw new ApiError('invalid_request', 'That is an invite code. An admin code is longer.');
+    onFound({ ...invitation, code });
   });
   return (
     <Stack>
       <Field
-        label={label}
-        hint={hint}
+        label={forAdmin ? 'Admin code' : 'Invite code'}
+        hint={
+          forAdmin
+            ? 'A one-time code from one of your admins.'
+            : 'From your employer. Nothing is shared until you confirm.'
+        }
+        // The row that opened the form has gone, and would take the focus with it.
+        autoFocus={forAdmin}
         value={code}
         onChangeText={(typed) => {
           setCode(typed);

@@ -25,6 +25,9 @@ export function JoinStep({ onDone }: { onDone: () => void }) {
         <CodeForm onFound={setOffer} />
         <Button label="Skip" onPress={onDone} />
       </Stack>
+      <Text variant="small" tone="soft">
+        Setting this up for your team? Skip this step, then open Settings and choose Organisation.
+      </Text>
     </Stack>
   );
 }

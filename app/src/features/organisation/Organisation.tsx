@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useAccount } from '../../data/session';
-import { Button, Empty, Loading, Row, Screen, Section, Stack, Text } from '../../ui';
+import { Button, Row, Screen, Section, Stack, Text } from '../../ui';
+import { Awaited } from '../../ui/team';
 import { Contribution } from './Contribution';
 import { CreateForm } from './CreateForm';
 import { CodeForm, Consent, type Offer } from './JoinForm';
@@ -29,20 +29,14 @@ export function Organisation() {
   if (!account) {
     return (
       <Screen title={TITLE}>
-        {error ? (
-          <Empty icon={CloudOff} title="This needs the server" text={error.message}>
-            <Button label="Try again" busy={isFetching} onPress={() => refetch()} />
-          </Empty>
-        ) : (
-          <Loading />
-        )}
+        <Awaited name="your organisation" problem={error?.message} fetching={isFetching} retry={refetch} />
       </Screen>
     );
   }
   if (account.org)
     return <Current name={account.org.name} admin={account.role === 'admin'} onOffer={setOffer} />;
   return (
-    <Screen title={TITLE} subtitle="You are not in one. The app works just the same without.">
+    <Screen title={TITLE} subtitle="You are not in an organisation. The app works just the same without one.">
       <Section title="Join your team">
         <CodeForm onFound={setOffer} />
         <Button kind="quiet" label="What would my employer see?" onPress={() => navigate('EmployerView')} />
@@ -87,9 +81,7 @@ function Current({
           !hasCode && <Row icon={KeyRound} title="I have an admin code" onPress={() => setHasCode(true)} />
         )}
       </Section>
-      {hasCode && (
-        <CodeForm label="Admin code" hint="A one-time code from one of your admins." onFound={onOffer} />
-      )}
+      {hasCode && <CodeForm forAdmin onFound={onOffer} />}
       <Leave name={name} />
     </Screen>
   );

@@ -5,19 +5,19 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useAccount } from '../../data/session';
 import { useOrg, useTeamFigures } from '../../data/team';
-import { Button, Columns, Empty, Loading, Row, Screen, Section, toast } from '../../ui';
-import { BandShares, Freshness, ThisWeek, Thresholds, WeeklyMedians } from '../../ui/team';
+import { Button, Columns, Empty, Row, Screen, Section, toast } from '../../ui';
+import { Awaited, BandShares, Freshness, ThisWeek, Thresholds, WeeklyMedians } from '../../ui/team';
 import { Admins } from './Admins';
 import { InviteCode } from './InviteCode';
 
 export function Team() {
   const { navigate } = useNavigation();
-  const { data: account, isPending } = useAccount();
+  const { data: account, error, isFetching, refetch } = useAccount();
   if (account?.role === 'admin' && account.org) return <Dashboard name={account.org.name} />;
   return (
     <Screen title="Team">
-      {isPending ? (
-        <Loading />
+      {!account ? (
+        <Awaited name="your organisation" problem={error?.message} fetching={isFetching} retry={refetch} />
       ) : (
         <Empty
           icon={Users}
@@ -50,12 +50,6 @@ function Dashboard({ name }: { name: string }) {
   const query = useTeamFigures();
   const { figures } = query;
   const hasTrend = figures?.weeks.some((week) => week.medianScore !== null);
-  const access = org && (
-    <>
-      <InviteCode org={org} first={!hasTrend} />
-      <Admins org={org} />
-    </>
-  );
 
   return (
     <Screen
@@ -79,13 +73,17 @@ function Dashboard({ name }: { name: string }) {
         <>
           <ThisWeek figures={figures} />
           <WeeklyMedians weeks={figures.weeks} />
-          {hasTrend && (
-            <Columns left={<BandShares weeks={figures.weeks} />} right={<Actions weeks={figures.weeks} />} />
-          )}
           <Columns
-            left={access}
+            left={
+              <>
+                {hasTrend && <BandShares weeks={figures.weeks} />}
+                {org && <InviteCode org={org} first={!hasTrend} />}
+                {org && <Admins org={org} />}
+              </>
+            }
             right={
               <>
+                {hasTrend && <Actions weeks={figures.weeks} />}
                 <Thresholds />
                 <Section title="For members" rows>
                   <Row

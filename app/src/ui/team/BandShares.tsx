@@ -64,9 +64,15 @@ export function BandShares({ weeks }: { weeks: readonly TeamWeek[] }) {
         <Stack gap="s" role="list">
           {closed.map((week) => (
             <Inline key={week.weekStart} role="listitem">
-              <Text variant="small" tone="soft" style={styles.date}>
-                {shortDate(week.weekStart)}
-              </Text>
+              <View>
+                {/* The widest date, unseen, so that the bars line up at any text size. */}
+                <Text variant="small" aria-hidden style={styles.spacer}>
+                  30 May
+                </Text>
+                <Text variant="small" tone="soft">
+                  {shortDate(week.weekStart)}
+                </Text>
+              </View>
               {week.bandPct ? (
                 <Bar shares={week.bandPct} />
               ) : (
@@ -90,6 +96,6 @@ const styles = StyleSheet.create({
   bar: { flex: 1, flexDirection: 'row', gap: 2, minHeight: 20 },
   part: { alignItems: 'center', justifyContent: 'center', borderBottomWidth: 3, overflow: 'hidden' },
   number: { fontSize: 12, lineHeight: 20, fontWeight: '600' },
-  date: { minWidth: 52, flexShrink: 0 },
+  spacer: { height: 0, opacity: 0, paddingRight: space.xs },
   share: { flexGrow: 1, paddingBottom: space.xs },
 });

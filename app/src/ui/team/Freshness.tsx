@@ -1,6 +1,7 @@
 import { clockTimeOf, fullDate, wallClockAt } from '@burnout/core/calendar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Button, Empty, Loading, Note } from '..';
+import { Button, Note } from '..';
+import { Awaited } from './Awaited';
 
 interface Props {
   figures: object | undefined;
@@ -13,21 +14,13 @@ interface Props {
 
 /** Says so when the figures are still on their way, could not be fetched, or are a kept copy. */
 export function Freshness({ figures, problem, offline, fetchedAt, fetching, retry }: Props) {
-  const again = { label: 'Try again', busy: fetching, onPress: retry };
-  if (!figures) {
-    if (!problem) return <Loading text="Fetching the team's figures…" />;
-    return (
-      <Empty icon={CloudOff} title="No figures on this device yet" text={problem}>
-        <Button {...again} />
-      </Empty>
-    );
-  }
+  if (!figures) return <Awaited name="the team's figures" {...{ problem, fetching, retry }} />;
   if (!offline) return null;
   const { date, minutes } = wallClockAt(new Date(fetchedAt));
   const age = `These figures were fetched on ${fullDate(date)} at ${clockTimeOf(minutes)}.`;
   return (
     <Note icon={CloudOff} title="Offline" text={problem ? `${age} ${problem}` : age}>
-      <Button kind="quiet" {...again} />
+      <Button kind="quiet" label="Try again" busy={fetching} onPress={retry} />
     </Note>
   );
 }

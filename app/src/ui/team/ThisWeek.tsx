@@ -29,9 +29,8 @@ export function ThisWeek({
   const week = weeks[weeks.length - 1];
   if (!week) return null;
   const missing = CONTRIBUTORS_FOR_A_MEDIAN - contributorsThisWeek;
-  const next = week.nextMedianAt ?? Infinity;
-  const inReach = next <= memberCount ? `${next} people have contributed or ` : '';
   const counting = `A new member counts once they have made ${CHECK_INS_FOR_A_SCORE} check-ins.`;
+  const earlier = weeks.some(({ medianScore }) => medianScore !== null) ? ' Earlier weeks are below.' : '';
   return (
     <Section
       title="This week"
@@ -50,11 +49,11 @@ export function ThisWeek({
         <Note
           icon={EyeOff}
           title="Not enough participants to display trends."
-          text={`This week's median needs ${counted(missing, 'more contributor')}, so that nobody can be picked out. ${counting}`}
+          text={`This week's median needs ${counted(missing, 'more contributor')}, so that nobody can be picked out. ${counting}${earlier}`}
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`The median holds still until ${inReach}the week closes, so that no one person's score shows in a change. ${counting}`}
+          {`The median holds still until ${week.nextMedianAt} people have contributed or the week closes, so that no one person's score shows in a change. ${counting}`}
         </Text>
       )}
     </Section>

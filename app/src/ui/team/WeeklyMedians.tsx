@@ -1,8 +1,10 @@
 import { shortDate } from '@burnout/core/calendar';
 import { directionOf, medianNote, weekName, type TeamWeek } from '@burnout/core/teams';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Section, Stack, Text } from '..';
 import { BandChart, type ChartPoint } from '../charts';
+
+const EARLIER_WEEKS = 12;
 
 export function WeeklyMedians({ weeks }: { weeks: readonly TeamWeek[] }) {
   const points = useMemo(
@@ -15,15 +17,23 @@ export function WeeklyMedians({ weeks }: { weeks: readonly TeamWeek[] }) {
       })),
     [weeks],
   );
-  if (points.every((point) => point.value === null)) return null;
+  const [picked, setPicked] = useState<number | null>(null);
+  // Early in each week the newest point is withheld, and the one before it says more.
+  const latest = points.map((point) => point.value !== null).lastIndexOf(true);
+  if (latest < 0) return null;
   const { headline, detail } = directionOf(weeks);
   return (
-    <Section title="Weekly median score" aside="12 weeks">
+    <Section
+      title="Weekly median score"
+      aside={
+        weeks.length > EARLIER_WEEKS ? `${EARLIER_WEEKS} weeks and this one` : `Since ${points[0]!.tick}`
+      }
+    >
       <Stack gap="xs">
         <Text variant="heading">{headline}</Text>
-        <Text tone="soft">{detail}</Text>
+        <Text tone="soft">{`${detail} Scores run from 0 to 100, and higher means more strain.`}</Text>
       </Stack>
-      <BandChart label="Weekly median score" points={points} />
+      <BandChart label="Weekly median score" points={points} picked={picked ?? latest} onPick={setPicked} />
     </Section>
   );
 }
