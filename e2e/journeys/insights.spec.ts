@@ -34,7 +34,8 @@ test('the evening check-in brings one insight, which stays findable once tried',
     .toMatchObject([{ localDate: TODAY, state: 'tried', topic: `drainer:${tag.id}` }]);
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Tried' })).toBeVisible();
-  await expect(page.getByText('Take ten quiet minutes after the draining part. Step away')).toBeVisible();
+  await button(page, /^Take ten quiet minutes after the draining part. Step away/).click();
+  await expect(page.getByText('10 points higher after the 6 days')).toBeVisible();
 });
 
 test('an evening that is filled in the next morning brings an insight', async ({ page, account }) => {
@@ -45,6 +46,18 @@ test('an evening that is filled in the next morning brings an insight', async ({
   await expect(page.getByRole('article', { name: 'A run of low sleep' })).toContainText(
     'As of Wednesday 4 March',
   );
+});
+
+test('a card that went unanswered for a fortnight can still be marked as tried', async ({
+  page,
+  account,
+}) => {
+  const insight = { localDate: '2026-02-01', pattern: 'Poor sleep.', suggestion: 'Rest.', state: 'new' };
+  await account.api.push({ insights: [insight] });
+  await signIn(page, account);
+  await goTo(page, 'Insights', 'Show 1: earlier insights', 'Rest', 'Tried it');
+  await expect(page.getByRole('heading', { name: 'Tried' })).toBeVisible();
+  await expect.poll(() => account.api.rows('insights')).toMatchObject([{ state: 'tried' }]);
 });
 
 test("a dismissal holds when another device makes the same day's insight", async ({

@@ -70,3 +70,14 @@ test('among 150 tags the most used lead, any can be found, and a new one is in v
   await expect(logs).toHaveCount(12);
   await expect(logs.first()).toHaveAccessibleName('Log Zumba for today');
 });
+
+test('a tag that was never logged shows no progress, however many days went without it', async ({
+  page,
+  account,
+}) => {
+  await account.api.push({ tags: [newTag('Conflict')], ...daysUpTo(TODAY, times(8, all(4))) });
+  await signIn(page, account);
+  await goTo(page, 'Boosters & Drainers', 'Conflict');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '0');
+  await expectAccessible(page);
+});

@@ -89,10 +89,13 @@ export const serif: TextStyle = Platform.select({
 const scalable = (points: number) =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 const size = (font: number, line: number) => ({ fontSize: scalable(font), lineHeight: scalable(line) });
+// At 200% text on a narrow window, a title stops growing before a word like "Wednesday" has to break.
+const fittedTitle =
+  Platform.OS === 'web' && ({ fontSize: 'min(1.875rem, 14vw)', lineHeight: 'min(2.25rem, 17vw)' } as object);
 
 export const typeScale = StyleSheet.create({
   figure: { ...serif, ...size(40, 46) },
-  title: { ...serif, ...size(30, 36) },
+  title: { ...serif, ...size(30, 36), ...fittedTitle },
   heading: { ...serif, ...size(21, 28) },
   body: size(16, 24),
   strong: { ...size(16, 24), fontWeight: '600' },

@@ -102,7 +102,7 @@ export function Method() {
 
       <Section title="Insights">
         <Text>
-          {`Fixed rules look for a pattern after your evening check-in. You get at most one a day and ${INSIGHTS_A_WEEK} a week, and one that you dismiss stays away for ${DAYS_QUIET_AFTER_DISMISSAL} days.`}
+          {`Fixed rules look for a pattern after an evening check-in. You get at most one a day and ${INSIGHTS_A_WEEK} a week, and one that you dismiss stays away for ${DAYS_QUIET_AFTER_DISMISSAL} days.`}
         </Text>
       </Section>
 

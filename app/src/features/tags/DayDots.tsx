@@ -1,7 +1,7 @@
 import { round } from '@burnout/core/scoring';
 import type { CountedDay } from '@burnout/core/tags';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Stack, Text, useTheme } from '../../ui';
+import { Inline, space, Stack, Text, useTheme } from '../../ui';
 
 const DOT = 7;
 const POINTS_A_PILE = 2.5;
@@ -20,7 +20,7 @@ export function DayDots({ title, days, mean }: { title: string; days: readonly C
   const highest = Math.max(...piles.values());
   const step = Math.min(DOT + 1, TALLEST / highest);
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={{ marginBottom: space.s }}>
       <Inline spread wrap>
         <Text>{title}</Text>
         <Text variant="strong">{`Average ${round(mean * 10) / 10}`}</Text>

@@ -28,7 +28,7 @@ export function DayList({ title, days, first, today }: Props) {
       </Folded>
       {days.length === 0 && (
         <Text tone="soft" style={{ paddingTop: space.m }}>
-          None counts yet.
+          None so far.
         </Text>
       )}
     </Section>

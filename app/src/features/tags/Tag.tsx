@@ -70,7 +70,7 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
             <DayList title="Days with it" days={logged} first={5} today={today} />
             <DayList title="Days without" days={unlogged} first={3} today={today} />
             <Text variant="small" tone="soft">
-              {`These are from the last ${EFFECT_WINDOW_DAYS} days. A day counts when you entered something on it and checked in the day after.`}
+              {`Each figure is the next day's strain. These are from the last ${EFFECT_WINDOW_DAYS} days, and a day counts when you entered something on it and checked in the day after.`}
             </Text>
             <Manage found={found} />
           </>
@@ -81,14 +81,13 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
 }
 
 function Reading({ found }: { found: TagEffect }) {
-  const have =
-    Math.min(MIN_DAYS_EACH_SIDE, found.loggedDays) + Math.min(MIN_DAYS_EACH_SIDE, found.unloggedDays);
+  const share = Math.min(found.loggedDays, found.unloggedDays) / MIN_DAYS_EACH_SIDE;
   const notes = [againstKindSentence(found), evidenceSentence(found)].filter((note) => note !== null);
   return (
     <Stack>
       {found.matters && <EffectBadge found={found} />}
       <Text variant="heading">{effectSentence(found)}</Text>
-      {!found.means && <Progress label="Days towards a comparison" share={have / (2 * MIN_DAYS_EACH_SIDE)} />}
+      {!found.means && <Progress label="Days towards a comparison" share={share} />}
       {found.matters && <Text tone="soft">{`${notes.join(' ')} A link is not proof of a cause.`}</Text>}
     </Stack>
   );

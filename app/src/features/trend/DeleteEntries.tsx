@@ -1,5 +1,5 @@
 import { counted } from '@burnout/core/journal';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useJournalStore } from '../../data/journal';

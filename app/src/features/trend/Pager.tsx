@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { IconButton, Inline, Text } from '../../ui';
+import { IconButton, Inline, space, Text } from '../../ui';
 
 interface Step {
   label: string;
@@ -18,9 +18,9 @@ interface Props {
 
 export function Pager({ title, heading, back, forward }: Props) {
   return (
-    <Inline spread gap="xs">
+    <Inline spread gap="xs" style={{ marginHorizontal: -space.m }}>
       <IconButton icon={ChevronLeft} {...back} />
-      <Text center {...(heading ? { variant: 'heading', level: 2 } : { 'aria-live': 'polite' })}>
+      <Text center {...(heading ? { variant: 'strong', level: 2 } : { 'aria-live': 'polite' })}>
         {title}
       </Text>
       <IconButton icon={ChevronRight} {...forward} />

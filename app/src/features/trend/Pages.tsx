@@ -28,7 +28,8 @@ export function Pages({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const wide = useWindowDimensions().width >= BESIDE_FROM;
   const { days, complete } = useJournal();
-  const [span, setSpan] = useState<Span>(30);
+  // A first week would be a scribble in the corner of a month.
+  const [span, setSpan] = useState<Span>(complete && daysBetween(days[0]!.localDate, today) < 7 ? 7 : 30);
   const [chosen, choose] = useState<LocalDate | null>(null);
 
   // After a flight west, the newest entry can be dated tomorrow.

@@ -49,7 +49,7 @@ export function deletableEntries(day: Day, { tags, settings }: Journal): Deletab
     notes.push({
       key: 'health',
       name: 'Health summary',
-      detail: 'The records in your health store stay',
+      detail: "Your phone's own records stay",
       removal: healthDeletion(localDate, settings.healthLinked),
     });
   }
