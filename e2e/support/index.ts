@@ -3,6 +3,6 @@ export { entriesFrom, all, run } from '../../core/src/journal/testing/builders';
 export { Api, newEmail, nextStamp, PASSWORD, type Account, type Rows } from './api';
 export { expectAccessible, setClock, setZone, signIn, submitWelcome } from './browser';
 export { test } from './fixtures';
-export { press } from './keyboard';
+export { expectKeyboardReach, press } from './keyboard';
 export { Server, Stack } from './stack';
 export { button, checkIn, dial, goTo, heading, rate, saveCheckIn } from './check-in';

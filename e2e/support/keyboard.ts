@@ -15,3 +15,27 @@ export async function press(page: Page, target: Locator, ...keys: string[]) {
   await tabTo(page, target);
   for (const key of keys) await page.keyboard.press(key);
 }
+
+const CONTROLS = ['button', 'checkbox', 'radio', 'slider', 'switch', 'textbox'] as const;
+
+/** Tab reaches every enabled control on show, and a ring marks each as it does. */
+export async function expectKeyboardReach(page: Page) {
+  const controls = CONTROLS.map((role) => page.getByRole(role, { disabled: false }))
+    .reduce((others, next) => others.or(next))
+    // A rating is cleared with Backspace on its slider.
+    .filter({ hasNotText: /^Clear$/ });
+  const left = await controls.evaluateAll((elements) => {
+    const unreached = (globalThis.unreached = new Set(elements));
+    document.body.onkeyup = () => {
+      const focused = document.activeElement;
+      if (getComputedStyle(focused).outlineStyle !== 'none') unreached.delete(focused);
+    };
+    return unreached.size;
+  });
+  expect(left).toBeGreaterThan(0);
+  // A few presses go to the scrolling page and to the browser's own bar.
+  for (let tabs = 0; tabs < left + 4; tabs++) await page.keyboard.press('Tab');
+  expect(await page.evaluate(() => [...globalThis.unreached].map((element) => element.outerHTML))).toEqual(
+    [],
+  );
+}

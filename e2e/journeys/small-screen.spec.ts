@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import {
+  all,
+  button,
+  expect,
+  expectAccessible,
+  expectKeyboardReach,
+  goTo,
+  heading,
+  setClock,
+  signIn,
+  submitWelcome,
+  test,
+} from '../support';
+import { daysUpTo, newTag } from '../support/history';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test.beforeEach(async ({ page }) => {
+  await setClock(page, '2026-03-04T21:00:00Z');
+  await page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
+});
+
+/** The screen passes axe, Tab reaches all of it, and its words are whole. */
+async function expectUsable(page: Page, title: string) {
+  await expect(heading(page, title).first()).toBeVisible();
+  await expectAccessible(page);
+  await expectKeyboardReach(page);
+  expect(await page.getByRole('main').evaluate(spoiltWords), title).toEqual([]);
+}
+
+/** Words that run off the side, and those of ordinary length that are split between lines. */
+function spoiltWords(main: Element) {
+  const spoilt = [];
+  const texts = document.createTreeWalker(main, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.textContent.matchAll(/\w+/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      const { left, right } = range.getBoundingClientRect();
+      const isSplit = word.length <= 12 && range.getClientRects().length > 1;
+      if (isSplit || left < 0 || right > innerWidth) spoilt.push(word);
+    }
+  }
+  return spoilt;
+}
+
+test.describe('at 320 px and 200% text, a new account', () => {
+  test.use({ onboarded: false });
+
+  test('can use onboarding and an empty Today', async ({ page, account }) => {
+    await page.goto('/');
+    await submitWelcome(page, account);
+    for (const title of ['Set your reminders', 'Join your organisation']) {
+      await expectUsable(page, title);
+      await button(page, 'Skip').click();
+    }
+    await expectUsable(page, 'Today');
+  });
+});
+
+test('at 320 px and 200% text, Today and both forms hold many tags with long names', async ({
+  page,
+  account,
+}) => {
+  const tags = Array.from({ length: 20 }, (_, n) =>
+    newTag(`Quarterlyplanningmeetingwiththeboard${n}`, n % 2 ? 'booster' : 'drainer'),
+  );
+  const today = { energy: 1, health: { sleepMinutes: 300 }, tagIds: tags.slice(0, 4).map(({ id }) => id) };
+  await account.api.push({ tags, ...daysUpTo('2026-03-04', [all(2), all(1), today]) });
+  await signIn(page, account);
+  await expect(button(page, 'Find support')).toBeVisible();
+  await expectUsable(page, 'Today');
+  for (const title of ['Morning check-in', 'Evening check-in']) {
+    await button(page, new RegExp(`^${title}`)).click();
+    await expectUsable(page, title);
+    await button(page, 'Back').click();
+  }
+});
+
+test('at 320 px and 200% text, Settings and its screens can be used', async ({ page, account }) => {
+  await signIn(page, account);
+  await goTo(page, 'Settings');
+  await expectUsable(page, 'Settings');
+  for (const title of [
+    'Reminders',
+    'Day start',
+    'Health link',
+    'Support',
+    'How the score works',
+    'Privacy',
+  ]) {
+    await goTo(page, 'Settings', title);
+    await expectUsable(page, title);
+    await button(page, 'Back').click();
+  }
+});
