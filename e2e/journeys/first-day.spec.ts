@@ -29,6 +29,7 @@ test('a new account is set up, closes its first day and changes its settings by 
   await expect(walk).toBeChecked();
   await write('Reflection', 'A long day');
   await activate('Save');
+  await expect(page.getByText('Checked in. Next: morning, from 04:00.')).toBeVisible();
   await activate('Set a goal for today');
   await write('Goal', 'Bed by eleven');
   await page.keyboard.press('Enter');

@@ -36,7 +36,7 @@ function spoiltWords(main: Element) {
   const spoilt = [];
   const texts = document.createTreeWalker(main, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
-    for (const { 0: word, index } of texts.currentNode.textContent.matchAll(/\w+/g)) {
+    for (const { 0: word, index } of texts.currentNode.textContent.matchAll(/[\w@.]+/g)) {
       const range = new Range();
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);

@@ -10,16 +10,18 @@ interface Props {
   icon?: Glyph;
   /** Given, the chip is a checkbox. */
   checked?: boolean;
+  /** It is one choice of a radio group instead. */
+  radio?: boolean;
   spoken?: string;
 }
 
-export function Chip({ label, onPress, icon, checked, spoken }: Props) {
+export function Chip({ label, onPress, icon, checked, radio, spoken }: Props) {
   const styles = useStyles();
   const glyph = checked ? Check : icon;
   return (
     <Touchable
       onPress={onPress}
-      role={checked === undefined ? 'button' : 'checkbox'}
+      role={checked === undefined ? 'button' : radio ? 'radio' : 'checkbox'}
       aria-checked={checked}
       aria-label={spoken}
       style={[styles.chip, checked && styles.checked]}

@@ -3,7 +3,7 @@ import { useId, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
-import { RADIUS, space, typeScale, useTheme } from './theme';
+import { RADIUS, space, textWidth, typeScale, useTheme } from './theme';
 
 export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'style' | 'maxLength'> {
   label: string;
@@ -14,6 +14,8 @@ export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'styl
   limit?: number;
   /** A button beside the input. */
   control?: ReactNode;
+  /** For a few characters, such as a time: the input sits beside its label. */
+  short?: boolean;
 }
 
 const MAX_TYPED = 50_000;
@@ -22,7 +24,7 @@ export function overLimit(text: string, limit: number): boolean {
   return characterCount(text.trim()) > limit;
 }
 
-export function Field({ label, hint, error, limit, control, ...input }: FieldProps) {
+export function Field({ label, hint, error, limit, control, short, ...input }: FieldProps) {
   const theme = useTheme();
   const noteId = useId();
   const count = characterCount(input.value.trim());
@@ -31,7 +33,7 @@ export function Field({ label, hint, error, limit, control, ...input }: FieldPro
     (limit && count > limit ? `This holds ${limit} characters. Shorten it by ${count - limit}.` : null);
   const note = problem ?? hint;
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={short && styles.sideBySide}>
       <Inline spread>
         <Text variant="strong" aria-hidden>
           {label}
@@ -40,7 +42,7 @@ export function Field({ label, hint, error, limit, control, ...input }: FieldPro
           <Text variant="small" tone="soft">{`${count} of ${limit}`}</Text>
         ) : null}
       </Inline>
-      <Inline>
+      <Inline style={short && styles.short}>
         <View style={styles.grow}>
           <TextInput
             aria-label={label}
@@ -67,6 +69,7 @@ export function Field({ label, hint, error, limit, control, ...input }: FieldPro
         <Text
           key={problem ? 'problem' : 'hint'}
           id={noteId}
+          style={short && styles.below}
           variant="small"
           tone={problem ? 'error' : 'soft'}
           role={problem ? 'alert' : undefined}
@@ -80,6 +83,14 @@ export function Field({ label, hint, error, limit, control, ...input }: FieldPro
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  sideBySide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  short: { width: textWidth(104) },
+  below: { width: '100%' },
   input: {
     minHeight: 48,
     paddingHorizontal: space.m,

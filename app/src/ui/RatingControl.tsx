@@ -122,7 +122,7 @@ export function RatingControl({ rates, hint, value, onChange }: Props) {
                     variant="label"
                     tone={chosen ? 'ink' : 'soft'}
                     center
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={1.15}
                     style={[styles.word, !chosen && styles.unchosen]}
                   >
                     {ratingWord(rates, stop)}

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { space, themedStyles } from './theme';
+import { space, textWidth, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 interface Wording {
@@ -13,9 +13,9 @@ interface Wording {
   detail?: string;
 }
 
-function Words({ title, detail, children }: Wording & { children?: ReactNode }) {
+function Words({ title, detail, style, children }: Wording & Pick<ViewProps, 'style' | 'children'>) {
   return (
-    <View style={useStyles().words}>
+    <View style={[useStyles().words, style]}>
       <Text>{title}</Text>
       {detail ? (
         <Text variant="small" tone="soft">
@@ -46,12 +46,15 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
   const content = (
     <>
       {icon && <Icon glyph={icon} tone="soft" />}
-      <Words {...words} />
       {value ? (
-        <Text tone="soft" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+        // Where the two do not fit side by side, the value goes under the title.
+        <View style={styles.pair}>
+          <Words {...words} style={styles.besideValue} />
+          <Text tone="soft">{value}</Text>
+        </View>
+      ) : (
+        <Words {...words} />
+      )}
       {onPress && !control && <Icon glyph={expanded ? ChevronDown : ChevronRight} tone="soft" size={18} />}
     </>
   );
@@ -143,8 +146,9 @@ const useStyles = themedStyles((theme) => ({
     minHeight: 52,
     paddingVertical: 10,
   },
-  words: { flex: 1, minWidth: 0 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0 },
+  besideValue: { flexBasis: textWidth(100) },
+  pair: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
   track: {
     width: 48,
     height: 28,

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Inline } from './layout';
 import { Text } from './Text';
-import { space, useTheme, useWide } from './theme';
+import { space, textWidth, useTheme, useWide } from './theme';
 
 /** True for a screen that the tab bar or sidebar leads to. It has no Back button. */
 export const IsDestination = createContext(false);
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   page: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: 28 },
   back: { alignSelf: 'flex-start', marginLeft: -space.m, marginVertical: space.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(160), gap: 2 },
   footer: { borderTopWidth: 1, paddingTop: space.m },
 });

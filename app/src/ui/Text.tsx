@@ -1,6 +1,6 @@
 import { memo, type ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
-import { themedStyles, typeScale } from './theme';
+import { cappedSize, themedStyles, typeScale } from './theme';
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';
 
@@ -12,12 +12,16 @@ interface Props extends ComponentProps<typeof NativeText> {
   level?: 1 | 2 | 3;
 }
 
+/** Any larger, and one long word of a title would not fit a small phone. */
+const LARGEST_TITLE = 1.4;
+
 export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   center,
   level,
   style,
+  maxFontSizeMultiplier = variant === 'title' ? LARGEST_TITLE : undefined,
   ...rest
 }: Props) {
   const styles = useStyles();
@@ -25,7 +29,15 @@ export const Text = memo(function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[typeScale[variant], styles.text, styles[tone], center && styles.center, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[
+        typeScale[variant],
+        maxFontSizeMultiplier ? cappedSize(variant, maxFontSizeMultiplier) : null,
+        styles.text,
+        styles[tone],
+        center && styles.center,
+        style,
+      ]}
     />
   );
 });

@@ -25,6 +25,7 @@ export function TimeField({ value, onChange, error, ...rest }: Props) {
   return (
     <Field
       {...rest}
+      short
       value={typed ?? value}
       onChangeText={setTyped}
       onBlur={finish}

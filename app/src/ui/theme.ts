@@ -1,5 +1,12 @@
 import { createContext, createElement, useContext, type ReactNode } from 'react';
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 
 const light = {
   statusBar: 'dark-content' as 'dark-content' | 'light-content',
@@ -93,6 +100,10 @@ const size = (font: number, line: number) => ({ fontSize: scalable(font), lineHe
 const fittedTitle =
   Platform.OS === 'web' && ({ fontSize: 'min(1.875rem, 14vw)', lineHeight: 'min(2.25rem, 17vw)' } as object);
 
+/** A width that grows with the person's text size. */
+export const textWidth = (points: number) =>
+  Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale();
+
 export const typeScale = StyleSheet.create({
   figure: { ...serif, ...size(40, 46) },
   title: { ...serif, ...size(30, 36), ...fittedTitle },
@@ -102,3 +113,11 @@ export const typeScale = StyleSheet.create({
   small: size(14, 20),
   label: { ...size(13, 18), fontWeight: '600', letterSpacing: 0.4 },
 });
+
+/** What `maxFontSizeMultiplier` does on a phone, for a browser, which ignores it. */
+export function cappedSize(variant: keyof typeof typeScale, multiplier: number): TextStyle | null {
+  if (Platform.OS !== 'web') return null;
+  const cap = (rem: number) =>
+    `min(${rem}, ${parseFloat(String(rem)) * 16 * multiplier}px)` as unknown as number;
+  return { fontSize: cap(typeScale[variant].fontSize), lineHeight: cap(typeScale[variant].lineHeight) };
+}

@@ -19,7 +19,7 @@ export function ReminderTime({ label, value, error, onChange }: Props) {
   const picker = timePicker;
   if (!picker) {
     return (
-      <View style={{ paddingTop: space.m }}>
+      <View style={{ paddingTop: space.s }}>
         <TimeField label={label} value={value} error={error} onChange={onChange} />
       </View>
     );

@@ -42,11 +42,8 @@ function Times({ onDone }: { onDone: () => void }) {
 
   return (
     <>
-      <Text>
-        You check in twice a day, for about twenty seconds. A reminder can nudge you, and stays quiet when
-        you’ve already done it.
-      </Text>
-      <Stack gap="l">
+      <Text>You check in twice a day. A reminder nudges you, unless you’ve already done it.</Text>
+      <Stack>
         {CHECK_IN_KINDS.map((kind) => (
           <ReminderControl
             key={kind}

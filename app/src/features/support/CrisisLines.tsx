@@ -12,12 +12,9 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { Button, Inline, Section, Segmented, Stack, Text, toast } from '../../ui';
+import { Button, Chip, Inline, Section, Stack, Text, toast } from '../../ui';
 
-const nameOf = (country: Country) => supportIn(country)?.name ?? 'Another country';
-const OPTIONS = [...Object.keys(COUNTRIES), ELSEWHERE]
-  .map(countryFromCode)
-  .map((value) => ({ value, label: nameOf(value) }));
+const CHOICES = [...Object.keys(COUNTRIES), ELSEWHERE].map(countryFromCode);
 
 function open(url: string, what: string): void {
   Linking.openURL(url).catch(() => toast(`This device could not open that. Use ${what} on another.`));
@@ -75,7 +72,19 @@ export function CrisisLines({
           onPress={() => setChoosing(!choosing)}
         />
       </Stack>
-      {choosing && <Segmented label="Country" options={OPTIONS} value={country} onChange={onChoose} />}
+      {choosing && (
+        <Inline wrap role="radiogroup" aria-label="Country">
+          {CHOICES.map((choice) => (
+            <Chip
+              key={choice}
+              radio
+              label={supportIn(choice)?.name ?? 'Another country'}
+              checked={choice === country}
+              onPress={() => onChoose(choice)}
+            />
+          ))}
+        </Inline>
+      )}
     </Section>
   );
 }

@@ -38,7 +38,9 @@ export function Breakdown({ route }: StaticScreenProps<{ localDate: string }>) {
       <Section title="From the day to the score" rows>
         {before !== null && <Row title="Score before" value={String(before)} />}
         <Row title="This day's strain" value={String(round(rated.strain))} />
-        {rated.value !== null && <Row title="Score after" value={String(rated.value)} />}
+        {rated.value !== null && (
+          <Row title={before === null ? 'Your first score' : 'Score after'} value={String(rated.value)} />
+        )}
       </Section>
       <Button kind="quiet" label="How the score works" onPress={() => navigation.navigate('Method')} />
     </Screen>

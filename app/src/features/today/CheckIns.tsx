@@ -77,7 +77,7 @@ const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: Lo
   const day = useFromJournal(({ days }) => onDate(days, localDate));
   return (
     <Inline spread wrap style={{ paddingTop: space.m }}>
-      <Text>{name}</Text>
+      <Text style={{ minWidth: 88 }}>{name}</Text>
       <Inline wrap style={{ flexShrink: 1 }}>
         {CHECK_IN_KINDS.map((kind) => (
           <Chip

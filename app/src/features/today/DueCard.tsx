@@ -1,9 +1,10 @@
-import { CHECK_IN_NAMES, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, windowOf, type ClockTime, type Slot } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDrafts } from '../../data/drafts';
-import { CHECK_IN_GLYPHS, Icon, RADIUS, Text, Touchable, useTheme } from '../../ui';
+import { CHECK_IN_GLYPHS, Icon, Inline, RADIUS, Text, Touchable, useTheme } from '../../ui';
 
 export function DueCard({ slot }: { slot: Slot }) {
   const navigation = useNavigation();
@@ -25,6 +26,20 @@ export function DueCard({ slot }: { slot: Slot }) {
       </View>
       {roomy && <Icon glyph={ArrowRight} tone="onAccent" />}
     </Touchable>
+  );
+}
+
+/** Takes the card's place once the due check-in is done. */
+export function NothingDue({ slot, dayStart }: { slot: Slot; dayStart: ClockTime }) {
+  const next = slot.kind === 'morning' ? 'evening' : 'morning';
+  return (
+    <Inline>
+      <Icon glyph={Check} tone="soft" size={18} />
+      <Text
+        variant="small"
+        tone="soft"
+      >{`Checked in. Next: ${next}, from ${windowOf(next, dayStart).opens}.`}</Text>
+    </Inline>
   );
 }
 

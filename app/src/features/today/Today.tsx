@@ -6,7 +6,7 @@ import { useSyncWords } from '../../data/sync-words';
 import { Columns, Icon, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
 import { CheckIns } from './CheckIns';
 import { DailyGoal } from './DailyGoal';
-import { DueCard } from './DueCard';
+import { DueCard, NothingDue } from './DueCard';
 import { ScorePanel } from './ScorePanel';
 import { TodaysTags } from './TodaysTags';
 import { WaitingInsights } from './WaitingInsights';
@@ -17,7 +17,11 @@ export function Today() {
   const { days, settings } = useJournal();
   const day = onDate(days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
-  const due = !day?.[now.kind] && <DueCard slot={now} />;
+  const due = day?.[now.kind] ? (
+    <NothingDue slot={now} dayStart={settings.dayStart} />
+  ) : (
+    <DueCard slot={now} />
+  );
   return (
     <Screen
       full
