@@ -40,9 +40,9 @@ export class RecordStore {
     return (await this.host.storage.getAllKeys()).filter(isDayRecord).sort().reverse();
   }
 
-  /** Call it under the lock. */
-  load(names: Iterable<string>): Promise<void> {
-    return this.read([...names].filter((name) => !this.contents.has(name)));
+  /** Call it under the lock. Once all are loaded, a record that is not in memory is not in storage either. */
+  async load(names: Iterable<string>): Promise<void> {
+    if (!this.complete) await this.read([...names].filter((name) => !this.contents.has(name)));
   }
 
   /** Call it under the lock, with the records loaded that the task touches. */

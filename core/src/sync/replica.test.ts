@@ -26,6 +26,18 @@ describe('saving', () => {
     expect((await app.rows()).checkins).toMatchObject([{ id, createdAt, energy: 2 }]);
   });
 
+  test('quietly is durable at once, and shows at the next refresh', async () => {
+    const device = newDevice();
+    const app = await device.launch();
+    const { revision, journal } = app;
+    const before = revision.get();
+    await app.save([morning(TODAY)], { quiet: true });
+    expect([revision.get(), journal.get().days]).toEqual([before, []]);
+    expect((await device.launch()).day(TODAY)).toMatchObject({ morning: { energy: 4 } });
+    await app.whenComplete();
+    expect(app.day(TODAY)).toMatchObject({ morning: { energy: 4 } });
+  });
+
   test('keeps none of a batch with an invalid entry', async () => {
     const app = await newDevice().launch();
     await expect(app.save([reflect(TODAY, 'Fine'), morning(TODAY, 6)])).rejects.toThrow('energy in checkins');

@@ -23,6 +23,8 @@ export interface LoadState {
 interface SaveOptions {
   /** A weak change never touches a live row that was entered. */
   weak?: boolean;
+  /** The screen and the sync loop hear of it only at the next save or refresh, so a run of these costs one redraw. */
+  quiet?: boolean;
   /** Runs in the same turn as the new journal is published, so that a screen can draw both as one change. */
   onSaved?: () => void;
 }
@@ -65,7 +67,7 @@ export class Replica {
   }
 
   /** Atomic, and durable once it resolves. */
-  save = async (changes: Change[], { weak = false, onSaved }: SaveOptions = {}): Promise<void> => {
+  save = async (changes: Change[], { weak = false, quiet, onSaved }: SaveOptions = {}): Promise<void> => {
     const deletesTag = changes.some((change) => change.table === 'tags' && 'remove' in change);
     // Its logs go in the same write, and may be on any date.
     if (deletesTag) await this.open();
@@ -82,15 +84,8 @@ export class Replica {
       if (!onSaved) return;
       this.publish();
       onSaved();
-    });
+    }, quiet);
   };
-
-  /** Undoes a weak save, given its changes or their removals. Rows edited since then stay. */
-  removeWeak = (changes: Change[]): Promise<void> =>
-    this.save(
-      changes.map((change) => ({ table: change.table, remove: addressOf(change).entry }) as Change),
-      { weak: true },
-    );
 
   unsentChanges = (): Unsent[] => this.store.contents.unsentEntries().map(describeUnsent);
 
@@ -145,12 +140,12 @@ export class Replica {
     return this.locked(() => (text === null ? storage.removeMany([key]) : storage.setMany({ [key]: text })));
   }
 
-  private locked<T>(task: () => Promise<T>): Promise<T> {
+  private locked<T>(task: () => Promise<T>, quiet = false): Promise<T> {
     return this.store.locked(async () => {
       try {
         return await task();
       } finally {
-        if (this.loadState.get().status === 'ready') this.publish();
+        if (!quiet && this.loadState.get().status === 'ready') this.publish();
       }
     });
   }

@@ -7,7 +7,7 @@ import { useObservable, UserDataContext, useUserData } from '../context';
 
 export { newId } from '../../platform/random';
 
-export type JournalStore = Pick<Replica, 'save' | 'removeWeak' | 'rows' | 'whenComplete'>;
+export type JournalStore = Pick<Replica, 'save' | 'rows' | 'whenComplete'>;
 
 const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });
 

@@ -18,20 +18,23 @@ const BATCH = 2000;
 /** An import goes on after its screen has closed, so an undo must wait its turn. */
 const oneAtATime = locks.named('import');
 
-async function inBatches(
-  changes: Change[],
-  write: (batch: Change[]) => Promise<void>,
-  onProgress: OnProgress,
-) {
-  for (let from = 0; from < changes.length; from += BATCH) {
-    onProgress(from / changes.length);
-    await locks.pause();
-    await write(changes.slice(from, from + BATCH));
+/**
+ * Changes are weak, so that they lose to anything that the person entered on any device. Redrawing, scoring and
+ * syncing wait for the last batch: after each one, they would go over all the earlier ones again.
+ */
+async function saveInBatches(store: JournalStore, changes: Change[], onProgress: OnProgress) {
+  try {
+    for (let from = 0; from < changes.length; from += BATCH) {
+      onProgress(from / changes.length);
+      await locks.pause();
+      await store.save(changes.slice(from, from + BATCH), { weak: true, quiet: true });
+    }
+    onProgress(1);
+  } finally {
+    await store.whenComplete();
   }
-  onProgress(1);
 }
 
-/** Entries are saved as weak, so that they lose to anything that the person entered on any device. */
 export function applyImport(
   store: JournalStore,
   additions: Additions,
@@ -43,14 +46,14 @@ export function applyImport(
       const current = (await store.whenComplete()).settings;
       await store.save([{ table: 'settings', put: { ...current, ...settings } }]);
     }
-    await inBatches(changesOf(additions), (batch) => store.save(batch, { weak: true }), onProgress);
+    await saveInBatches(store, changesOf(additions), onProgress);
   });
 }
 
 export function undoImport(store: JournalStore, receipt: Receipt, onProgress: OnProgress) {
   return oneAtATime(async () => {
-    await inBatches(entryRemovals(receipt), store.removeWeak, onProgress);
-    await store.removeWeak(tagRemovals(receipt, await store.whenComplete()));
+    await saveInBatches(store, entryRemovals(receipt), onProgress);
+    await store.save(tagRemovals(receipt, await store.whenComplete()), { weak: true });
     const remaining = await store.whenComplete();
     await store.save([
       ...insightRemovals(receipt, remaining),

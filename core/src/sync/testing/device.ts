@@ -59,6 +59,12 @@ export class Device {
     return Object.assign(replica, {
       device: this,
       sync: () => synchroniser.run(),
+      /** Undoes a weak save, given its changes or their removals. */
+      removeWeak: (changes) =>
+        replica.save(
+          changes.map(({ table, put, remove = put }) => ({ table, remove })),
+          { weak: true },
+        ),
       unsent: () => replica.store.unsentCount(),
       day: (date) => replica.journal.get().days.find((day) => day.localDate === date),
     });
