@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 export function storedValues(page: Page, userId: string, entries: Record<string, string> = {}) {
   return page.evaluate(
     async ([name, entries]) => {
-      const result = (request) =>
+      const result = <T>(request: IDBRequest<T>) =>
         new Promise((resolve, reject) =>
           Object.assign(request, { onsuccess: resolve, onerror: reject }),
         ).then(() => request.result);

@@ -30,7 +30,7 @@ export class Mailbox {
         : done(new Error('Wrong login')),
     onRcptTo: ({ address }, _, done) => done(this.refusing ? new Error(`Not now, ${address}`) : null),
     onData: async (stream, { envelope }, done) => {
-      const { subject, text } = await simpleParser(stream);
+      const { subject = '', text = '' } = await simpleParser(stream);
       for (const { address } of envelope.rcptTo) this.unread.push({ to: address, subject, text });
       done();
     },

@@ -1,5 +1,7 @@
-import { addDays } from '../../calendar';
-import { journalOf, NO_RATINGS, RATINGS_OF } from '..';
+import { addDays, CHECK_IN_KINDS, type LocalDate } from '../../calendar';
+import { journalOf, NO_RATINGS, RATINGS_OF, type Entries, type HealthDay, type RatingKey } from '..';
+
+export type TestDay = Partial<Record<RatingKey, number>> & { health?: Partial<HealthDay>; tagIds?: string[] };
 
 export const NO_HEALTH = {
   sleepMinutes: null,
@@ -7,10 +9,10 @@ export const NO_HEALTH = {
   exerciseMinutes: null,
   hrvMs: null,
   hrvMethod: 'rmssd',
-};
+} as const;
 
 /** Every rating the same. */
-export const all = (rating) => ({
+export const all = (rating: number) => ({
   energy: rating,
   mood: rating,
   sleep: rating,
@@ -19,11 +21,15 @@ export const all = (rating) => ({
 });
 
 /** Entries from `{ '2026-03-02': { energy: 4, day: 3, health: { steps: 900 }, tagIds: [id] } }`. */
-export function entriesFrom(byDate) {
-  const entries = { checkins: [], healthdays: [], taglogs: [] };
+export function entriesFrom(byDate: Record<LocalDate, TestDay>) {
+  const entries: Pick<Entries, 'checkins' | 'healthdays' | 'taglogs'> = {
+    checkins: [],
+    healthdays: [],
+    taglogs: [],
+  };
   for (const [localDate, { health, tagIds = [], ...ratings }] of Object.entries(byDate)) {
-    for (const [kind, keys] of Object.entries(RATINGS_OF)) {
-      const given = keys.filter((key) => ratings[key]).map((key) => [key, ratings[key]]);
+    for (const kind of CHECK_IN_KINDS) {
+      const given = RATINGS_OF[kind].filter((key) => ratings[key]).map((key) => [key, ratings[key]]);
       if (given.length)
         entries.checkins.push({ localDate, kind, ...NO_RATINGS, ...Object.fromEntries(given) });
     }
@@ -34,8 +40,8 @@ export function entriesFrom(byDate) {
 }
 
 /** Consecutive dates from `first`, as input for `entriesFrom`. A null is a day with nothing entered. */
-export function run(first, days) {
+export function run(first: LocalDate, days: (TestDay | null)[]): Record<LocalDate, TestDay> {
   return Object.fromEntries(days.flatMap((day, index) => (day ? [[addDays(first, index), day]] : [])));
 }
 
-export const daysFrom = (byDate) => journalOf(entriesFrom(byDate)).days;
+export const daysFrom = (byDate: Record<LocalDate, TestDay>) => journalOf(entriesFrom(byDate)).days;

@@ -4,16 +4,7 @@ import { journalOf, RATING_KEYS } from '../../journal';
 import { entriesFrom, run } from '../../journal/testing/builders';
 import { historyOf } from '../../scoring';
 import { tagEffects } from '../effects';
-
-/** A small seeded generator (mulberry32), so that a simulation gives the same figures everywhere. */
-export function seeded(seed) {
-  return () => {
-    seed = (seed + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(seed ^ (seed >>> 15), 1 | seed);
-    mixed = (mixed + Math.imul(mixed ^ (mixed >>> 7), 61 | mixed)) ^ mixed;
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
+import { seeded } from './seeded';
 
 const SD = 12;
 const CORRELATION = 0.4;
