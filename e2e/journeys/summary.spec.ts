@@ -48,6 +48,8 @@ test('the summary prints on one page, and has only the reflections that are tick
   await signIn(page, account);
   await openFromSettings(page, /^Summary for a doctor/);
   await expect(page.getByText('0 of 2 included')).toBeVisible();
+  // A phone shares the page unseen, so the screen names the tags that it will show.
+  await expect(page.getByText(/^(<b>Long meeting \d<\/b> W+(, |$)){6}$/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Last 90 days' }).click();
 

@@ -92,9 +92,12 @@ export function Export() {
       }
     >
       <Text>
-        Each part comes as CSV, for a spreadsheet, and as JSON, which is exact. Your profile and settings are
-        there too, and importing the ZIP brings it all back.
+        Each part comes as CSV, for a spreadsheet, and as JSON. Importing the ZIP brings it all back.
       </Text>
+      <Note
+        icon={Lock}
+        text="The ZIP is made on this device, offline too, and the app keeps no copy. It is not encrypted, so put it somewhere private."
+      />
       {(!pulledOnce || damaged > 0) && (
         <Note text="This device may not have all your entries yet. For a full export, connect and wait for it to sync." />
       )}
@@ -102,11 +105,8 @@ export function Export() {
         {contentsOf(journal, history.rated.at(-1)?.scoredDays ?? 0).map(([name, count]) => (
           <Row key={name} title={name} value={journal.complete ? count.toLocaleString('en-GB') : '…'} />
         ))}
+        <Row title="Your profile and settings" />
       </Section>
-      <Note
-        icon={Lock}
-        text="The ZIP is made on this device, offline too, and the app keeps no copy. It is not encrypted, so put it somewhere private."
-      />
     </Screen>
   );
 }

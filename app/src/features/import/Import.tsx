@@ -1,6 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { match } from 'ts-pattern';
+import { useHistory } from '../../data/journal';
 import { Button, Empty, Loading, Progress, Screen, Stack, Text, useAndroidBack } from '../../ui';
 import { entryCount } from './figures';
 import { LastImport } from './LastImport';
@@ -11,6 +12,7 @@ import { useImport } from './use-import';
 export function Import() {
   const navigation = useNavigation();
   const { step, receipt, choose, read, confirm, undo, restart } = useImport();
+  const hasScore = Boolean(useHistory().rated.at(-1)?.scoredDays);
   const lastImport = receipt && <LastImport receipt={receipt} onUndo={undo} />;
   useAndroidBack(useIsFocused() && (step.at === 'preview' || step.at === 'askingDates'), restart);
 
@@ -34,7 +36,9 @@ export function Import() {
         </Stack>
       </Screen>
     ))
-    .with({ at: 'preview' }, ({ file }) => <Preview file={file} onConfirm={confirm} onCancel={restart} />)
+    .with({ at: 'preview' }, ({ file }) => (
+      <Preview file={file} onConfirm={confirm} onChoose={choose} onCancel={restart} />
+    ))
     .with({ at: 'saving' }, { at: 'undoing' }, ({ at, share }) => (
       <Screen title={at === 'saving' ? 'Importing' : 'Undoing'} subtitle="Keep the app open for a moment.">
         <Progress label="Progress" share={share} />
@@ -46,7 +50,7 @@ export function Import() {
         footer={
           <Button
             kind="main"
-            label="See your score"
+            label={hasScore ? 'See your score' : 'Go to Today'}
             onPress={() => navigation.dispatch(StackActions.popTo('Today'))}
           />
         }
@@ -54,7 +58,7 @@ export function Import() {
         <Empty
           icon={Check}
           title={`${entryCount(added)} added`}
-          text="Your scores now take them in. They reach your other devices whenever this one is online."
+          text="Your score and trend now include them. They reach your other devices whenever this one is online."
         />
         {lastImport}
       </Screen>

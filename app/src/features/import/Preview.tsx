@@ -8,7 +8,7 @@ import {
   TABLE_NAMES,
   withTagChoices,
 } from '@burnout/core/transfer';
-import type { ImportPlan, TagChoices } from '@burnout/core/transfer';
+import type { ImportPlan, Mood, TagChoices } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { entryCount, figure } from './figures';
@@ -22,6 +22,9 @@ const FORMAT_NAMES = {
   spreadsheet: 'A spreadsheet',
   daylio: 'A Daylio diary',
 };
+
+/** The moods that wait for a place lead, and the rest read as a scale from the best down. */
+const neededFirst = (moods: Mood[]) => [...moods].sort((a, b) => (b.rating ?? 6) - (a.rating ?? 6));
 
 function Span({ span }: Pick<ImportPlan, 'span'>) {
   if (!span) return null;
@@ -37,13 +40,14 @@ function Span({ span }: Pick<ImportPlan, 'span'>) {
 interface Props {
   file: OpenFile;
   onConfirm: (name: string, entries: Entries, choices: TagChoices) => void;
+  onChoose: () => void;
   onCancel: () => void;
 }
 
-export function Preview({ file: { name, reading, existing }, onConfirm, onCancel }: Props) {
+export function Preview({ file: { name, reading, existing }, onConfirm, onChoose, onCancel }: Props) {
   const [placed, setPlaced] = useState<ReadonlyMap<string, Rating>>(new Map());
   const [choices, setChoices] = useState<TagChoices>(new Map());
-  const moods = useMemo(() => placeMoods(reading.moods, placed), [reading, placed]);
+  const moods = useMemo(() => placeMoods(neededFirst(reading.moods), placed), [reading, placed]);
   // A tap on a mood shows at once, and the years of entries that follow from it come after.
   const settled = useDeferredValue(moods);
   const plan = useMemo(() => planImport(entriesOf(reading, settled), existing), [reading, settled, existing]);
@@ -64,14 +68,14 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onCancel
       onBack={onCancel}
       footer={
         count + unplaced === 0 ? (
-          <Button kind="main" label="Choose another file" onPress={onCancel} />
+          <Button kind="main" label="Choose another file" onPress={onChoose} />
         ) : (
           <>
-            <Text variant="small" tone="soft" center role="status">
-              {unplaced > 0
-                ? `Place ${counted(unplaced, 'more mood')} first.`
-                : `${caveats.join(', and ') || 'Nothing has changed yet, and you can undo this'}.`}
-            </Text>
+            {unplaced > 0 && (
+              <Text variant="small" tone="soft" center role="status">
+                {`Place ${counted(unplaced, 'more mood')} first.`}
+              </Text>
+            )}
             <Button
               kind="main"
               label={unplaced > 0 ? 'Import' : `Import ${entryCount(count)}`}
@@ -91,6 +95,9 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onCancel
               : 'Nothing in this file can be imported.'
           }
         />
+      )}
+      {count + unplaced > 0 && caveats.length > 0 && (
+        <Note text={`${caveats.join(', and ')}. The reasons are below.`} />
       )}
       {moods.length > 0 && (
         <MoodPlacing moods={moods} onPlace={(mood, rating) => setPlaced(new Map(placed).set(mood, rating))} />

@@ -4,13 +4,14 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactNode } from 'react';
 import { Button, Note, Row, Screen, Section, Text } from '../../ui';
+import type { Problem } from './use-import';
 
 export function Start({
   problem,
   onChoose,
   children,
 }: {
-  problem?: string;
+  problem?: Problem;
   onChoose: () => void;
   children: ReactNode;
 }) {
@@ -20,7 +21,7 @@ export function Start({
       subtitle="Bring your history, and see your trend today."
       footer={<Button kind="main" icon={FolderOpen} label="Choose a file" onPress={onChoose} />}
     >
-      {problem ? <Note problem text={problem} /> : null}
+      {problem && <Note problem {...problem} />}
       {children}
       <Section title="What you can import" rows>
         <Row icon={BookOpen} title="A Daylio diary" detail="In Daylio, export your entries as CSV." />

@@ -25,8 +25,13 @@ export interface OpenFile {
   existing: Entries;
 }
 
+export interface Problem {
+  title: string;
+  text: string;
+}
+
 export type Step =
-  | { at: 'start'; problem?: string }
+  | { at: 'start'; problem?: Problem }
   | { at: 'reading' }
   | { at: 'askingDates'; file: PickedFile; doubt: string }
   | { at: 'preview'; file: OpenFile }
@@ -40,12 +45,13 @@ export function useImport() {
   const { pulledOnce } = useSyncStatus();
   const last = useDeviceValue('last-import', RECEIPT);
   const [step, setStep] = useState<Step>({ at: 'start' });
-  const fail = (problem: string) => setStep({ at: 'start', problem });
-  const refuse = (error: unknown) =>
+  const fail = (title: string, text: string) => setStep({ at: 'start', problem: { title, text } });
+  const refuse = (error: unknown, name = 'This file') =>
     fail(
+      `${name} cannot be imported`,
       error instanceof UnreadableFile
         ? error.message
-        : 'This file could not be opened. Choose it again, or try a copy of it.',
+        : 'It could not be opened. Choose it again, or try a copy of it.',
     );
 
   async function read(file: PickedFile, dateOrder?: DateOrder) {
@@ -57,7 +63,7 @@ export function useImport() {
     } catch (error) {
       const doubtful = error instanceof UnreadableFile && error.code === 'ambiguousDates';
       if (doubtful) setStep({ at: 'askingDates', file, doubt: error.message });
-      else refuse(error);
+      else refuse(error, file.name);
     }
   }
 
@@ -80,7 +86,8 @@ export function useImport() {
       setStep({ at: 'done', added: countOf(additions) });
     } catch {
       fail(
-        'The import stopped, because this device could not save. Free some space, then choose the file again to add the rest.',
+        'The import stopped',
+        'This device could not save. Free some space, then choose the file again to add the rest.',
       );
     }
   }
@@ -93,7 +100,7 @@ export function useImport() {
       setStep({ at: 'start' });
       toast('The import is undone.');
     } catch {
-      fail('The import could not be undone in full. Free some space and try again.');
+      fail('The import is not fully undone', 'This device could not save. Free some space and try again.');
     }
   }
 

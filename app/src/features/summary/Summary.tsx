@@ -82,10 +82,16 @@ export function Summary() {
                   />
                 ),
             )}
+            {summary.tags.length > 0 && (
+              <Row
+                title="Boosters and drainers that matter"
+                detail={summary.tags.map(({ tag }) => tag.name).join(', ')}
+              />
+            )}
           </Section>
           <Text tone="soft">
-            The page also has the chart of your score, the boosters and drainers that matter with their
-            evidence, and how the score is made. It does not have your name or email address.
+            The page also has the chart of your score, and how the score is made. It does not have your name
+            or email address.
           </Text>
           <Reflections summary={summary} ticked={ticked} onChange={setTicked} />
         </>

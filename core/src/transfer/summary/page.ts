@@ -17,9 +17,6 @@ import { comparisonsOf, type Comparison } from './comparison';
 import { STYLE } from './style';
 import type { Summary } from './summary';
 
-/** More would push the summary onto a second page. */
-const MAX_TAGS = 6;
-
 function table(head: string[], rows: string[][], className = ''): string {
   const cells = ([name = '', ...rest]: string[]) =>
     `<tr><th scope="row">${encode(name)}</th>${rest.map((cell) => `<td>${encode(cell)}</td>`).join('')}</tr>`;
@@ -43,7 +40,7 @@ function averages(summary: Summary): string {
   const { ratings, strain, sleep } = comparisonsOf(summary);
   const compared = (name: string, rows: Comparison[]) =>
     table(
-      [name, `These ${summary.length} days`, `${summary.length} before`],
+      [name, `These ${summary.length} days`, `Previous ${summary.length}`],
       rows.map((row) => [row.name, row.now ?? '–', row.before ?? '–']),
     );
   const measured = summary.period.nights + summary.before.nights > 0;
@@ -54,20 +51,18 @@ function averages(summary: Summary): string {
 </div>`;
 }
 
-function tags({ tags: all }: Summary): string {
+function tags({ tags: shown, weakerTags }: Summary): string {
   const title = `<h2>What came before harder and easier days, over the last ${EFFECT_WINDOW_DAYS} days</h2>`;
-  if (all.length === 0)
+  if (shown.length === 0)
     return `<section>${title}<p>Nothing that was logged shows a link with the next day’s strain.</p></section>`;
-  const rows = all
-    .slice(0, MAX_TAGS)
-    .map((found) => [
-      found.tag.name,
-      found.tag.kind,
-      signed(found.effect ?? 0),
-      dayCountWords(found),
-      EVIDENCE_NAMES[found.evidence ?? 'early'],
-    ]);
-  const more = all.length > MAX_TAGS ? ` Not shown: ${counted(all.length - MAX_TAGS, 'weaker link')}.` : '';
+  const rows = shown.map((found) => [
+    found.tag.name,
+    found.tag.kind,
+    signed(found.effect ?? 0),
+    dayCountWords(found),
+    EVIDENCE_NAMES[found.evidence ?? 'early'],
+  ]);
+  const more = weakerTags > 0 ? ` Not shown: ${counted(weakerTags, 'weaker link')}.` : '';
   return `<section>${title}${table(['Logged', 'Listed as', 'Next-day strain', 'Days compared', 'Evidence'], rows, 'tags')}
 <p class="soft small">An early sign may be chance. A confirmed link holds after allowing for the weekday, that day’s own strain and the number of things logged. Neither shows a cause.${more}</p></section>`;
 }

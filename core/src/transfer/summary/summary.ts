@@ -7,6 +7,9 @@ import { strongestFirst, tagEffects, type TagEffect } from '../../tags';
 export const SUMMARY_LENGTHS = [30, 90] as const;
 export type SummaryLength = (typeof SUMMARY_LENGTHS)[number];
 
+/** More would push the summary onto a second page. */
+const MAX_TAGS = 6;
+
 /** Means are null where there is nothing to average. */
 export interface Period {
   first: LocalDate;
@@ -26,8 +29,10 @@ export interface Summary {
   period: Period;
   before: Period;
   standing: Standing | null;
-  /** The tags that matter, strongest first. */
+  /** The tags that matter and fit on the page, strongest first. */
   tags: TagEffect[];
+  /** How many more matter. */
+  weakerTags: number;
   /** The period's reflections, for the person to choose from. */
   reflections: { localDate: LocalDate; text: string }[];
 }
@@ -65,14 +70,16 @@ export function summaryOf(
   length: SummaryLength,
 ): Summary {
   const period = periodOf(journal.days, history, today, length);
+  const mattering = tagEffects(journal, history, today)
+    .filter(({ matters }) => matters)
+    .sort(strongestFirst);
   return {
     length,
     period,
     before: periodOf(journal.days, history, addDays(today, -length), length),
     standing: standingOn(history, today),
-    tags: tagEffects(journal, history, today)
-      .filter(({ matters }) => matters)
-      .sort(strongestFirst),
+    tags: mattering.slice(0, MAX_TAGS),
+    weakerTags: mattering.slice(MAX_TAGS).length,
     reflections: between(journal.days, period.first, today).flatMap(({ localDate, reflection }) =>
       reflection?.text ? [{ localDate, text: reflection.text }] : [],
     ),
