@@ -32,7 +32,7 @@ test('before the first score there is no line', () => {
 test('a first score is only itself', () => {
   expect(said([4, 4], 30)).toMatchObject({
     headline: 'Your score was 25, in the Low band',
-    trend: 'Too early for a trend. It appears after 9 more days with a check-in.',
+    trend: 'Too early for a trend.',
   });
 });
 

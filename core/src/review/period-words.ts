@@ -27,7 +27,9 @@ export function periodWords(history: History, period: Period, today: LocalDate):
   if (trend && standing.oneHardDay) {
     return { headline: trend.headline, detail: `${trend.detail} ${headline}.`, trend: null };
   }
-  return { headline, detail: rest.join(' '), trend: trend && `${trend.headline}. ${trend.detail}` };
+  // A week's line can fall while its average is up on the week before, so that page gives both averages.
+  const basis = trend && period.span === 7 ? ` ${trend.detail}` : '';
+  return { headline, detail: rest.join(' '), trend: trend && `${trend.headline}.${basis}` };
 }
 
 function sentencesOf(history: History, period: Period, today: LocalDate): [string, ...string[]] {

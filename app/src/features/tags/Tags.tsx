@@ -63,9 +63,9 @@ export function Tags() {
       full
       title="Boosters & Drainers"
       subtitle={
-        journal.tags.length === 0
-          ? 'Log what happens in a day, and see what the day after tends to be like. Pick a few to start.'
-          : 'A badge shows the difference in next-day strain. Plus is harder, minus is easier.'
+        active.some(({ matters }) => matters)
+          ? 'A badge shows the difference in next-day strain. Plus is harder, minus is easier.'
+          : 'Log what happens in a day, and see what the day after tends to be like.'
       }
     >
       <Stack>
