@@ -5,7 +5,7 @@ import { DAYS_ON_SHOW, DAYS_QUIET_AFTER_DISMISSAL, DAYS_QUIET_WHEN_TRIED } from 
 import { kindOf, tagIdOf } from './topics';
 
 /** Newest first. */
-export function insightsOf(journal: Journal): Insight[] {
+export function insightsOf(journal: Pick<Journal, 'days'>): Insight[] {
   const insights: Insight[] = [];
   for (const { insight } of journal.days) if (insight) insights.push(insight);
   return insights.reverse();

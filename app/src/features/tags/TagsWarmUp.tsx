@@ -1,19 +1,17 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
 
 const SETTLE_MS = 1000;
 
-/** Works out the tags' effects once after start-up, since the first run is the slow one. It draws nothing. */
+/** Works out the tags' effects whenever the journal has come to rest, so that their screen opens at once. It draws nothing. */
 export function TagsWarmUp() {
   const journal = useJournal();
   const history = useHistory();
   const today = useNow().localDate;
-  const done = useRef(false);
   useEffect(() => {
-    if (done.current || !journal.complete || journal.tags.length === 0) return;
+    if (!journal.complete || journal.tags.length === 0) return;
     const timer = setTimeout(() => {
-      done.current = true;
       // If the code cannot be fetched now, the screen fetches it when it is opened.
       import('./known-effects').then(
         ({ knownEffects }) => knownEffects(journal, history, today),

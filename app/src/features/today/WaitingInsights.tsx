@@ -1,5 +1,5 @@
-import type { LocalDate } from '@burnout/core/calendar';
-import { cardsOnShow, insightsOf } from '@burnout/core/insights';
+import { addDays, between, type LocalDate } from '@burnout/core/calendar';
+import { cardsOnShow, DAYS_ON_SHOW, insightsOf } from '@burnout/core/insights';
 import { counted } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -8,7 +8,8 @@ import { Row, Section } from '../../ui';
 
 export function WaitingInsights({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
-  const waiting = cardsOnShow(insightsOf(useJournal()), today).length;
+  const recent = between(useJournal().days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1));
+  const waiting = cardsOnShow(insightsOf({ days: recent }), today).length;
   if (waiting === 0) return null;
   return (
     <Section title="From your entries" rows>
