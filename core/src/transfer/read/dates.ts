@@ -11,6 +11,11 @@ const LONGEST_DATE = 80;
 /** What a date means in each order. A spelling that leaves no doubt means the same in both. */
 type Meanings = Record<DateOrder, LocalDate | null>;
 
+interface DateCell {
+  line: number;
+  text: string;
+}
+
 function dateOf(year: string, month: string, day: string): LocalDate | null {
   const century = Number(year) < 70 ? '20' : '19';
   const date = `${year.length === 2 ? century : ''}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
@@ -39,7 +44,7 @@ function meaningsOf(cell: string): Meanings {
 }
 
 /** The order that the column proves, from dates such as 25/03/2026 that exist in only one. */
-function orderOf(cells: readonly { line: number; text: string }[]): DateOrder {
+function orderOf(cells: readonly DateCell[]): DateOrder {
   const proofs: Partial<Record<DateOrder, string>> = {};
   let doubt: { place: string; dayFirst: LocalDate; monthFirst: LocalDate } | undefined;
   for (const { line, text } of cells) {
@@ -65,6 +70,22 @@ function orderOf(cells: readonly { line: number; text: string }[]): DateOrder {
   );
 }
 
+/** `26-03-04` and `26-03-05` read as two days a year apart, and are far more likely to be next to each other. */
+function refuseIfYearFirst(cells: readonly DateCell[]): void {
+  const short = cells.flatMap((cell) => {
+    const [, first, second, third] = /^(\d\d)\D(\d\d?)\D(\d\d?)(?!\d)/.exec(cell.text) ?? [];
+    return first && second && third ? { ...cell, first, third, yearFirst: dateOf(first, second, third) } : [];
+  });
+  const distinct = (part: 'first' | 'third') => new Set(short.map((cell) => cell[part])).size;
+  const [example] = short;
+  if (!example?.yearFirst || short.some(({ yearFirst }) => !yearFirst)) return;
+  if (distinct('first') >= distinct('third')) return;
+  throw new UnreadableFile(
+    'unknownFormat',
+    `The dates seem to start with a two-digit year, as ${quoted(example.text)} does on line ${example.line}. Write years in full, as in ${example.yearFirst}.`,
+  );
+}
+
 /** Why the journal cannot hold a date, if it cannot. */
 export function outOfRange(date: LocalDate, latest: LocalDate | undefined): string | null {
   if (date < EARLIEST) return `${fullDate(date)} is before 1900`;
@@ -73,10 +94,11 @@ export function outOfRange(date: LocalDate, latest: LocalDate | undefined): stri
 
 /** Looks at a whole column first, and gives a reader for its cells. */
 export function dateReader(
-  cells: readonly { line: number; text: string }[],
+  cells: readonly DateCell[],
   column: number,
   options: ReadOptions,
 ): (text: string) => LocalDate {
+  refuseIfYearFirst(cells);
   const order = options.dateOrder ?? orderOf(cells);
   return (text) => {
     if (!text) throw new BadCell(column, 'the date is missing');

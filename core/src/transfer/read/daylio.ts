@@ -8,6 +8,7 @@ import { defaultRatingOf } from './moods';
 import { BadCell, emptyReading, quoted, UnreadableFile } from './reading';
 import type { Mood, Reading, ReadOptions } from './reading';
 import { columnsOf, refuseIfCutOff, notesFor, takeRows, type Row, type Table } from './table';
+import { holdsWords } from './whole-columns';
 
 const COLUMNS = [
   'full_date',
@@ -30,14 +31,12 @@ export function isDaylioHeader(keys: string[]): boolean {
 }
 
 /** A header with `date` and `mood` could be either format: a diary's moods are words. */
-export function isDaylio({ keys, rows }: Table): boolean {
+export function isDaylio(table: Table): boolean {
+  const { keys } = table;
   if (keys.includes('fulldate') && keys.includes('mood')) return true;
   if (RATING_KEYS.some((key) => key !== 'mood' && keys.includes(key))) return false;
-  const mood = keys.indexOf('mood');
-  return (
-    ['year', 'weekday', 'time', 'activities'].some((key) => keys.includes(key)) &&
-    !rows.every(({ cells }) => /^[\d.,\s]*$/.test(cells[mood] ?? ''))
-  );
+  const hasDiaryColumn = ['year', 'weekday', 'time', 'activities'].some((key) => keys.includes(key));
+  return hasDiaryColumn && holdsWords(table, keys.indexOf('mood'));
 }
 
 /** Only Daylio's own markup goes, so that `<3` and `a <b` stay as they were typed. */

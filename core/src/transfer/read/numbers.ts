@@ -10,6 +10,11 @@ const GROUPED = /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))
 const UNITS = { minutes: /min(ute)?s?$/i, steps: /steps?$/i, hrvMs: /ms$/i };
 type Measure = keyof typeof UNITS;
 
+export const MOST_HOURS = 24;
+
+/** An empty cell, or one of the ways that people and programs write one. */
+export const isMissing = (text: string) => NO_VALUE.test(text);
+
 /** Also turns the wide digits of East Asian keyboards into plain ones. */
 function figureIn(text: string, measure?: Measure): string {
   const plain = text.normalize('NFKC');
@@ -26,10 +31,10 @@ function groupedOf(figure: string): number {
 }
 
 /** NaN unless the cell holds a plain number. */
-export const numberIn = (text: string) => decimalOf(figureIn(text.trim()));
+export const numberIn = (text: string) => decimalOf(figureIn(text));
 
 export function ratingIn(text: string, column: number): Rating | null {
-  if (NO_VALUE.test(text)) return null;
+  if (isMissing(text)) return null;
   const value = numberIn(text);
   const rating = RATINGS.find((stop) => stop === value);
   if (!rating) throw new BadCell(column, `${quoted(text)} is not a whole number from 1 to 5`);
@@ -37,7 +42,7 @@ export function ratingIn(text: string, column: number): Rating | null {
 }
 
 export function measureIn(text: string, column: number, measure: Measure): number | null {
-  if (NO_VALUE.test(text)) return null;
+  if (isMissing(text)) return null;
   const value = decimalOf(figureIn(text, measure));
   if (value <= LIMITS[measure]) return value;
   throw new BadCell(column, `${quoted(text)} is not a number from 0 to ${LIMITS[measure]}`);
@@ -53,7 +58,7 @@ export function countIn(text: string, column: number, measure: Measure): number 
 /** `7.5` would otherwise become a night of eight minutes. */
 export function sleepMinutesIn(text: string, column: number): number | null {
   const minutes = countIn(text, column, 'minutes');
-  if (minutes === null || minutes > 24 || Number.isInteger(decimalOf(figureIn(text, 'minutes'))))
+  if (minutes === null || minutes > MOST_HOURS || Number.isInteger(decimalOf(figureIn(text, 'minutes'))))
     return minutes;
   throw new BadCell(column, `${quoted(text)} looks like hours, and this column takes minutes`);
 }

@@ -3,10 +3,10 @@ import { cleanText, LIMITS, NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } fro
 import type { CheckIn, HealthDay } from '../../journal';
 import { fitted, namesIn, TagCollector } from './collect';
 import { dateReader, outOfRange } from './dates';
-import { countIn, measureIn, ratingIn, sleepMinutesIn } from './numbers';
-import { holdsWeekdays, refuseIfAnotherScale } from './rating-columns';
+import { countIn, isMissing, measureIn, ratingIn, sleepMinutesIn } from './numbers';
 import { BadCell, emptyReading, type Reading, type ReadOptions } from './reading';
 import { columnsOf, isBlank, refuseIfCutOff, notesFor, takeRows, type Row, type Table } from './table';
+import { holdsWeekdays, refuseIfAnotherScale, refuseIfHours } from './whole-columns';
 
 const COLUMNS = [
   'date',
@@ -57,6 +57,7 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
   refuseIfCutOff(table);
   if (holdsWeekdays(table, at.day)) at.day = -1;
   for (const key of RATING_KEYS) refuseIfAnotherScale(table, at[key]);
+  refuseIfHours(table, at.sleep_minutes);
   const reading = emptyReading('spreadsheet');
   const { entries } = reading;
   const note = notesFor(table, reading);
@@ -84,7 +85,9 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
     const health = healthOf(cell, localDate);
     const texts = { reflection: textIn(row, 'reflection'), goal: textIn(row, 'goal') };
     const logs = TAG_KINDS.flatMap((kind) =>
-      namesIn(textIn(row, `${kind}s`)).map((name) => ({ name, kind })),
+      namesIn(textIn(row, `${kind}s`))
+        .filter((name) => !isMissing(name))
+        .map((name) => ({ name, kind })),
     );
     const parts = Object.entries({
       ...Object.fromEntries(checkIns.map((checkIn) => [`${checkIn.kind} check-in`, checkIn])),

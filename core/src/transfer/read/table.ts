@@ -30,7 +30,7 @@ const keyOf = (name: string) =>
   name
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[^a-z]|\b1 to 5\b/g, '');
+    .replace(/\b(1 to|out of) 5\b|[^a-z]/g, '');
 export const isBlank = (cell: string) => cell.trim() === '';
 
 /** Finds the delimiter and the header together, since a title above the header misleads a guess. */
