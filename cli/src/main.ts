@@ -24,4 +24,9 @@ for (const command of [serveCommand(), analyseCommand(), ...operatorCommands()])
   program.addCommand(command.copyInheritedSettings(program), { isDefault });
 }
 
+// A reader that has had enough, as `head` has, is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) =>
+  error.code === 'EPIPE' ? process.exit() : reportProblem(error),
+);
+
 await program.parseAsync().catch(reportProblem);

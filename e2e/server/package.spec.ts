@@ -17,10 +17,14 @@ test('the packed tarball installs into an empty folder as a working command', as
 
   expect(await run(command, '--version')).toBe(VERSION);
   expect(await run(command, '--help')).toMatch(/serve[^]*analyse/);
+  await expect(run(command, 'anlyse')).rejects.toThrow('Did you mean analyse?');
   writeFileSync(join(home, 'days.csv'), 'date,energy,day\n2026-03-02,1,1\n2026-03-03,1,1\n');
   expect(JSON.parse(await run(command, 'analyse', '--json', 'days.csv')).scores).toMatchObject([
     { localDate: '2026-03-03', value: 100 },
   ]);
+
+  // A reader that leaves early breaks the pipe, which is no fault to report.
+  expect(await run('sh', '-c', '{ "$0" analyse days.csv days.csv days.csv | true; } 2>&1', command)).toBe('');
 
   // Compiling the packed source again would take minutes, so it is compared with the checkout's instead.
   for (const folder of ['server/src', 'server/migrations']) {

@@ -88,6 +88,9 @@ test('moods that cannot be placed are named, until --moods places them', async (
   expect((await json('--moods', 'Solid = 4, fine, really=2', path)).scores).toMatchObject([
     { strain: 75, value: 40 },
   ]);
+  expect((await analyse('--moods', 'solid=4,fine, really=2,godo=5', path)).errors).toMatch(
+    /no mood is named “godo”$/,
+  );
   await expect(analyse('--moods', 'solid=7', path)).rejects.toThrow('from 1 to 5');
 });
 

@@ -1,5 +1,5 @@
 import type { ClockTime } from '@burnout/core/calendar';
-import { counted, type Entries, type Rating } from '@burnout/core/journal';
+import { counted, foldName, type Entries, type Rating } from '@burnout/core/journal';
 import {
   describeRemark,
   entriesOf,
@@ -48,7 +48,7 @@ export async function load(
     const errors = reading.problems.map(describeRemark);
     const moods = placeMoods(reading.moods, placed);
     const unplaced = moods.filter(({ rating }) => rating === null);
-    if (unplaced[0]) {
+    if (unplaced.length > 0) {
       const names = unplaced.map(
         ({ name, count }) => `${quoted(name)} (${counted(count, 'entry', 'entries')})`,
       );
@@ -57,7 +57,15 @@ export async function load(
       );
     }
     if (errors.length > 0) return { errors };
-    return { entries: entriesOf(reading, moods), notes: reading.notes.map(describeRemark) };
+    // A misspelt name would otherwise leave that mood at Daylio's default, with no sign.
+    const inFile = new Set(moods.map(({ name }) => foldName(name)));
+    const unused =
+      reading.format === 'daylio' ? [...placed.keys()].filter((name) => !inFile.has(foldName(name))) : [];
+    const notes = [
+      ...reading.notes.map(describeRemark),
+      ...unused.map((name) => `no mood is named ${quoted(name)}`),
+    ];
+    return { entries: entriesOf(reading, moods), notes };
   } catch (error) {
     return { errors: [explain(error)] };
   }

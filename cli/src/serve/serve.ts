@@ -1,5 +1,6 @@
 import { ensureServer } from '../build/server';
 import { ensureWebApp } from '../build/web';
+import { ensureDemo } from '../demo';
 import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
 import { start, succeed, type Running } from '../system/process';
@@ -57,8 +58,7 @@ export async function serve({ demo = false }): Promise<void> {
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
     const closeWeeks = () => succeed(start(program, ['close-weeks'], { env }), 'The weekly job failed.');
-    const demoMaker = demo ? await import('../demo') : undefined;
-    const signIns = await demoMaker?.ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks });
+    const signIns = demo && (await ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks }));
 
     console.log(`\nBurnout Score Tracker is running at ${address}`);
     console.log(`Data: ${databaseUrl ? 'the database in DATABASE_URL, and ' : ''}${dataDir}`);
