@@ -1,5 +1,5 @@
-import { all, entriesFrom, expect, expectAccessible, run, setClock, signIn, test } from '../support';
-import { downloadExport, openFromSettings } from '../support/files';
+import { all, entriesFrom, expect, expectAccessible, goTo, run, setClock, signIn, test } from '../support';
+import { downloadExport } from '../support/files';
 
 const TAG = { id: '0b6f6c52-8f0e-4d57-9a53-3c1f5a1d2e01', name: 'Café', kind: 'booster', archived: false };
 
@@ -16,7 +16,7 @@ test('the export holds check-ins, tags, tag logs, reflections, goals and scores'
   await setClock(page, '2026-03-04T09:00:00Z');
   await signIn(page, account);
   await expect(page.getByText('Some strain is building')).toBeVisible();
-  await openFromSettings(page, /^Export/);
+  await goTo(page, 'Settings', 'Export');
   const { name, files } = await downloadExport(page);
 
   expect(name).toBe('burnout-tracker-2026-03-04.zip');
@@ -48,7 +48,7 @@ test('an offline export has an unsent reflection whole, and no formula to run', 
   await page.getByTestId('day-4').click();
   await page.getByLabel('Reflection').fill(text);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await openFromSettings(page, /^Export/);
+  await goTo(page, 'Settings', 'Export');
   await expect(page.getByRole('button', { name: 'Download ZIP' })).toBeVisible();
   await context.setOffline(true);
   const { files } = await downloadExport(page);

@@ -2,8 +2,18 @@ import { DEFAULT_SETTINGS } from '@burnout/core/journal';
 import type { Page } from '@playwright/test';
 import { analysisOf, jsonOf } from '../../cli/src/analyse/analysis';
 import { entriesIn, longDiary, longSpreadsheet } from '../../core/src/transfer/testing/files';
-import { entriesFrom, expect, expectAccessible, setClock, signIn, test, type Account } from '../support';
-import { chooseFile, confirmImport, downloadExport, openFromSettings } from '../support/files';
+import {
+  button,
+  entriesFrom,
+  expect,
+  expectAccessible,
+  goTo,
+  setClock,
+  signIn,
+  test,
+  type Account,
+} from '../support';
+import { chooseFile, confirmImport, downloadExport } from '../support/files';
 
 const TODAY = '2026-03-04';
 const SHEET = `date,energy,day,boosters,drainers,reflection
@@ -12,7 +22,6 @@ const SHEET = `date,energy,day,boosters,drainers,reflection
 2026-03-03,3,3,Walk,,${'x'.repeat(1001)}
 `;
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const choose = (page: Page, group: string, name: string) =>
   page.getByRole('radiogroup', { name: group, exact: true }).getByRole('radio', { name }).click();
 const count = (account: Account, table) => async () => (await account.api.rows(table)).length;
@@ -72,7 +81,7 @@ test('undo removes what the import added, and keeps what was edited or logged si
   await button(page, 'Save').click();
   await expect.poll(count(account, 'taglogs')).toBe(4);
 
-  await openFromSettings(page, /^Import/);
+  await goTo(page, 'Settings', 'Import');
   await button(page, 'Undo this import').click();
   await button(page, 'Undo import').click();
   await expect(page.getByText('The import is undone.')).toBeVisible();
@@ -142,7 +151,7 @@ test('export, delete the account, make a new one and import: every entry and sco
   await setClock(page, `${TODAY}T20:00:00Z`);
   await signIn(page, account);
   await expect.poll(count(account, 'scores')).toBe(39);
-  await openFromSettings(page, /^Export/);
+  await goTo(page, 'Settings', 'Export');
   const before = await downloadExport(page);
 
   await page.goto('/app/delete-account');
@@ -201,7 +210,7 @@ test('ten years import with live progress, score as analyse does, and reach a se
   await expect(
     other.getByRole('img', { name: new RegExp(`\\b${scores.at(-1).value} out of 100`) }),
   ).toBeVisible({ timeout: 120_000 });
-  await openFromSettings(other, /^Export/);
+  await goTo(other, 'Settings', 'Export');
   const { rows } = JSON.parse((await downloadExport(other)).files['manifest.json']);
   expect(rows).toMatchObject({ checkins: 2 * 3653, reflections: 3653, healthdays: 3653, tags: 50 });
 });

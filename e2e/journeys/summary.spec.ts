@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { all, entriesFrom, expect, expectAccessible, run, setClock, signIn, test } from '../support';
-import { openFromSettings } from '../support/files';
+import { all, entriesFrom, expect, expectAccessible, goTo, run, setClock, signIn, test } from '../support';
 
 const TODAY = '2026-03-04';
 
@@ -46,7 +45,7 @@ test('the summary prints on one page, and has only the reflections that are tick
   });
   await setClock(page, `${TODAY}T20:00:00Z`);
   await signIn(page, account);
-  await openFromSettings(page, /^Summary for a doctor/);
+  await goTo(page, 'Settings', 'Summary for a doctor');
   await expect(page.getByText('0 of 2 included')).toBeVisible();
   // A phone shares the page unseen, so the screen names the tags that it will show.
   await expect(page.getByText(/^(<b>Long meeting \d<\/b> W+(, |$)){6}$/)).toBeVisible();
@@ -70,7 +69,7 @@ test('the summary prints on one page, and has only the reflections that are tick
 
 test('with no check-ins there is nothing to print, and the screen says why', async ({ page, account }) => {
   await signIn(page, account);
-  await openFromSettings(page, /^Summary for a doctor/);
+  await goTo(page, 'Settings', 'Summary for a doctor');
   await expect(page.getByText('No check-ins in the last 30 days')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Print or save as PDF' })).toBeHidden();
 });

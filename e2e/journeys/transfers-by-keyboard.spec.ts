@@ -70,7 +70,8 @@ test('the export and the summary work by keyboard and pass axe', async ({ page, 
   await expect(page.getByRole('status').filter({ hasText: 'Sent to your downloads' })).toBeVisible();
   await expect(button(page, 'Download ZIP')).toBeFocused();
 
-  await goTo(page, 'Settings', 'Summary for a doctor');
+  await press(page, button(page, 'Back'), 'Enter');
+  await press(page, button(page, /^Summary for a doctor/), 'Enter');
   await expectUsable(page, 'Summary for a doctor');
   await press(page, page.getByRole('radio', { name: 'Last 90 days' }), 'Space');
   await expect(page.getByText('5 December 2025 to 4 March 2026')).toBeVisible();

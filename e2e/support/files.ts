@@ -2,12 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
-/** Goes to one of the screens that Settings lists, without loading the page again. */
-export async function openFromSettings(page: Page, row: RegExp) {
-  await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: row }).click();
-}
-
 /** From the Export screen: the ZIP, and the text of each file in it. */
 export async function downloadExport(page: Page) {
   const downloading = page.waitForEvent('download');
