@@ -26,6 +26,8 @@ test.beforeEach(async ({ page }) => {
 /** The screen passes axe, Tab reaches all of it, and its words are whole. */
 async function expectUsable(page: Page, title: string) {
   await expect(heading(page, title).first()).toBeVisible();
+  // A title grows from 30 px, but only so far.
+  await expect(heading(page, title).first()).toHaveCSS('font-size', '42px');
   await expectAccessible(page);
   await expectKeyboardReach(page);
   expect(await page.getByRole('main').evaluate(spoiltWords), title).toEqual([]);

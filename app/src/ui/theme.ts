@@ -96,9 +96,6 @@ export const serif: TextStyle = Platform.select({
 const scalable = (points: number) =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 const size = (font: number, line: number) => ({ fontSize: scalable(font), lineHeight: scalable(line) });
-// At 200% text on a narrow window, a title stops growing before a word like "Wednesday" has to break.
-const fittedTitle =
-  Platform.OS === 'web' && ({ fontSize: 'min(1.875rem, 14vw)', lineHeight: 'min(2.25rem, 17vw)' } as object);
 
 /** A width that grows with the person's text size. */
 export const textWidth = (points: number) =>
@@ -106,7 +103,7 @@ export const textWidth = (points: number) =>
 
 export const typeScale = StyleSheet.create({
   figure: { ...serif, ...size(40, 46) },
-  title: { ...serif, ...size(30, 36), ...fittedTitle },
+  title: { ...serif, ...size(30, 36) },
   heading: { ...serif, ...size(21, 28) },
   body: size(16, 24),
   strong: { ...size(16, 24), fontWeight: '600' },
