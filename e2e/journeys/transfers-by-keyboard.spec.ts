@@ -12,6 +12,7 @@ import {
   test,
 } from '../support';
 import { daysUpTo } from '../support/history';
+import { expectKeyboardReach } from '../support/keyboard';
 
 const TODAY = '2026-03-04';
 const DIARY = `date,time,mood,activities,note
@@ -25,6 +26,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 async function expectUsable(page: Page, title: string) {
   await expect(heading(page, title)).toBeFocused();
   await expectAccessible(page);
+  await expectKeyboardReach(page);
 }
 
 test('every step of an import and its undo works by keyboard and passes axe', async ({ page, account }) => {
