@@ -135,6 +135,12 @@ test('an admin creates an organisation and works the dashboard by keyboard', asy
   await enter('Make a one-time admin code');
   await expect(page.getByText(/^[A-Z2-9]{12}$/)).toBeVisible();
   await expectAccessible(page);
+
+  // On Monday the new week has no median yet, so the chart opens on the last one that has.
+  await teams.setClock('2026-03-09T09:00:00Z');
+  await page.reload();
+  await expect(page.getByText(/Earlier weeks are below/)).toBeVisible();
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Week of 2 March 2026: 30, Watch/);
 });
 
 test('an admin whose account cannot be fetched is told that, and can try again', async ({
