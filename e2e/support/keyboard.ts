@@ -16,6 +16,8 @@ export async function press(page: Page, target: Locator, ...keys: string[]) {
   for (const key of keys) await page.keyboard.press(key);
 }
 
+declare const window: { unreached: Set<Element> };
+
 const CONTROLS = ['button', 'checkbox', 'radio', 'slider', 'switch', 'textbox'] as const;
 
 /** Tab reaches every enabled control on show, and a ring marks each as it does. */
@@ -25,9 +27,9 @@ export async function expectKeyboardReach(page: Page) {
     // A rating is cleared with Backspace on its slider.
     .filter({ hasNotText: /^Clear$/ });
   const left = await controls.evaluateAll((elements) => {
-    const unreached = (globalThis.unreached = new Set(elements));
+    const unreached = (window.unreached = new Set<Element>(elements));
     document.body.onkeyup = () => {
-      const focused = document.activeElement;
+      const focused = document.activeElement!;
       if (getComputedStyle(focused).outlineStyle !== 'none') unreached.delete(focused);
     };
     return unreached.size;
@@ -35,7 +37,5 @@ export async function expectKeyboardReach(page: Page) {
   expect(left).toBeGreaterThan(0);
   // A few presses go to the scrolling page and to the browser's own bar.
   for (let tabs = 0; tabs < left + 4; tabs++) await page.keyboard.press('Tab');
-  expect(await page.evaluate(() => [...globalThis.unreached].map((element) => element.outerHTML))).toEqual(
-    [],
-  );
+  expect(await page.evaluate(() => [...window.unreached].map((element) => element.outerHTML))).toEqual([]);
 }
