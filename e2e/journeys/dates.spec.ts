@@ -119,6 +119,9 @@ test('Today follows the clock through a night in the background and across 16:00
   await setClock(page, '2026-03-03T21:55:00Z');
   await signIn(page, account);
   await expect(due(page, 'Evening')).toBeVisible();
+  // The first sign-in saves the zone, and that would draw Today again at any later moment.
+  await expect.poll(() => account.api.rows('settings')).toMatchObject([{ timezone: 'UTC' }]);
+  await expect(button(page, /^Saved\./)).toBeVisible();
 
   // A sleeping phone runs no timers, so only the return to the foreground can move the screen on.
   await page.clock.pauseAt('2026-03-03T22:00:00Z');

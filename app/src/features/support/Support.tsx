@@ -2,7 +2,6 @@ import { countryFromCode, guessCountry, type Country } from '@burnout/core/suppo
 import { useState } from 'react';
 import { useJournal, useJournalLoad } from '../../data/journal';
 import { useSettingsStore } from '../../data/settings';
-import { useSyncStatus } from '../../data/sync';
 import { NotMedicalNotice, Screen, Section, Text, trySaving } from '../../ui';
 import { CrisisLines } from './CrisisLines';
 
@@ -29,8 +28,6 @@ export function Support() {
 function SavedCountry() {
   const { settings } = useJournal();
   const store = useSettingsStore();
-  // Settings are one row. Saved before the first pull, this device's defaults would replace the real ones.
-  if (!useSyncStatus().pulledOnce) return <ChosenCountry saved={null} />;
   return (
     <ChosenCountry saved={settings.country} onChoose={(country) => trySaving(store.change({ country }))} />
   );
