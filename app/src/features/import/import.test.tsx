@@ -1,4 +1,13 @@
-import { eventually, phoneFiles, press, renderApp, seeHeading, seeText } from '../../testing';
+import { Platform } from 'react-native';
+import {
+  eventually,
+  phoneFiles,
+  press,
+  pressAndroidBack,
+  renderApp,
+  seeHeading,
+  seeText,
+} from '../../testing';
 
 const DIARY = `full_date,date,weekday,time,mood,activities,note_title,note
 2026-03-03,3 marca,wtorek,21:10,źle,spacer,,Długi dzień
@@ -17,6 +26,11 @@ test('a picked diary is imported and scored, and no copy of it stays on the phon
   await press('Choose a file');
   await seeText('A Daylio diary: mój dziennik 100%.csv');
   expect(phoneFiles.left()).toEqual([]);
+  if (Platform.OS === 'android') {
+    // Its Back button leaves the preview as the arrow does, and not the whole screen.
+    await pressAndroidBack();
+    await press('Choose a file');
+  }
   await press('Import 7 entries');
   await press('See your score');
   await seeHeading('Today');
