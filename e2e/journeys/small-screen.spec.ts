@@ -83,20 +83,31 @@ test('at 320 px and 200% text, Today and both forms hold many tags with long nam
   }
 });
 
-test('at 320 px and 200% text, Settings and its screens can be used', async ({ page, account }) => {
-  await signIn(page, account);
-  await goTo(page, 'Settings');
-  await expectUsable(page, 'Settings');
-  for (const title of [
-    'Reminders',
-    'Day start',
-    'Health link',
-    'Support',
-    'How the score works',
-    'Privacy',
-  ]) {
-    await goTo(page, 'Settings', title);
-    await expectUsable(page, title);
-    await button(page, 'Back').click();
-  }
-});
+const SETTINGS_SCREENS = {
+  'the day and help': ['Reminders', 'Day start', 'Health link', 'Support', 'How the score works', 'Privacy'],
+  'data and the account': [
+    'Sync',
+    'Export',
+    'Import',
+    'Summary for a doctor',
+    'Organisation',
+    'Password and sign-out',
+    'Delete account',
+  ],
+};
+
+for (const [topic, titles] of Object.entries(SETTINGS_SCREENS)) {
+  test(`at 320 px and 200% text, Settings and its screens for ${topic} can be used`, async ({
+    page,
+    account,
+  }) => {
+    await signIn(page, account);
+    await goTo(page, 'Settings');
+    await expectUsable(page, 'Settings');
+    for (const title of titles) {
+      await goTo(page, 'Settings', title);
+      await expectUsable(page, title === 'Password and sign-out' ? 'Your account' : title);
+      await button(page, 'Back').click();
+    }
+  });
+}

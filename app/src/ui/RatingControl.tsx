@@ -3,7 +3,7 @@ import { useRef, type ComponentRef } from 'react';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './Text';
-import { RADIUS, space, TOUCH_TARGET, useTheme } from './theme';
+import { RADIUS, space, TOUCH_TARGET, useTheme, useWide } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -19,6 +19,7 @@ const nearest = (position: number) => Math.min(5, Math.max(1, position)) as Rati
 /** Five stops, each one tap. It also drags, takes arrow and number keys, and is a slider to a screen reader. */
 export function RatingControl({ rates, hint, value, onChange }: Props) {
   const theme = useTheme();
+  const wide = useWide();
   const name = RATING_NAMES[rates];
   const track = useRef<ComponentRef<typeof View>>(null);
   const touchedAt = useRef({ x: 0, y: 0 });
@@ -122,7 +123,7 @@ export function RatingControl({ rates, hint, value, onChange }: Props) {
                     variant="label"
                     tone={chosen ? 'ink' : 'soft'}
                     center
-                    maxFontSizeMultiplier={1.15}
+                    maxFontSizeMultiplier={wide ? 2 : 1.15}
                     style={[styles.word, !chosen && styles.unchosen]}
                   >
                     {ratingWord(rates, stop)}
