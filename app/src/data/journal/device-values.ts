@@ -21,17 +21,21 @@ export class DeviceValues {
     return value;
   }
 
+  /** Rejects if the value has never been read: taken for empty, it would be saved over, or switch the lock off. */
   async load(name: string): Promise<void> {
     const write = this.writes.get(name);
     await write?.last;
     const value = this.named(name);
-    const text = await this.replica.readValue(name).catch(() => value.get().text);
+    const text = await this.replica.readValue(name).catch((error: unknown) => {
+      if (!value.get().loaded) throw error;
+      return value.get().text;
+    });
     // What was set during the read is newer than what it found.
     if (this.writes.get(name) === write) value.set({ loaded: true, text });
   }
 
   reload(): void {
-    for (const name of this.values.keys()) void this.load(name);
+    for (const name of this.values.keys()) this.load(name).catch(() => undefined);
   }
 
   /** Shows at once. If the write fails, the stored value comes back and the promise rejects. */

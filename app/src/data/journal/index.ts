@@ -1,7 +1,7 @@
 import type { Journal } from '@burnout/core/journal';
 import type { History } from '@burnout/core/scoring';
 import { Observable, type LoadState, type Replica } from '@burnout/core/sync';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { useObservable, UserDataContext, useUserData } from '../context';
 
@@ -51,7 +51,10 @@ export interface DeviceValue<T> {
 export function useDeviceValue<T>(name: string, schema: v.GenericSchema<unknown, T>): DeviceValue<T> {
   const { values } = useUserData();
   const { loaded, text } = useObservable(values.named(name));
-  useEffect(() => void values.load(name), [values, name]);
+  const [unreadable, setUnreadable] = useState(false);
+  useEffect(() => void values.load(name).catch(() => setUnreadable(true)), [values, name]);
+  // The error screen's "Try again" mounts this afresh, which reads again.
+  if (unreadable) throw new Error(`The stored value ${name} could not be read.`);
   const set = useCallback(
     (value: T | null) => values.set(name, value === null ? null : JSON.stringify(value)),
     [values, name],

@@ -15,6 +15,7 @@ import {
   seeHeading,
   seeText,
   setClock,
+  storage,
   system,
   type,
   whileAway,
@@ -109,4 +110,16 @@ test('a phone with no screen lock is told to set one up', async () => {
   await openScreen('AppLock');
   await seeText(/Set up a fingerprint/);
   expect(screen.getByRole('switch')).toBeDisabled();
+});
+
+test('a lock setting that cannot be read is an error, and never an open journal', async () => {
+  await withLock();
+  keychain.passes = false;
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await relaunch(() => (storage.unreadable = 'value/app-lock'));
+  await seeHeading('Something went wrong');
+  logged.mockRestore();
+  storage.unreadable = null;
+  await press('Try again');
+  await seeText(LOCKED);
 });

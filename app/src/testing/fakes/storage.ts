@@ -3,9 +3,12 @@ export const storage = {
   databases: new Map<string, Map<string, string>>(),
   /** While true, every write fails. */
   full: false,
+  /** A key that fails any read which asks for it. */
+  unreadable: null as string | null,
   reset() {
     this.databases.clear();
     this.full = false;
+    this.unreadable = null;
   },
 };
 
@@ -15,7 +18,10 @@ function database(name) {
 }
 
 export const RNAsyncStorage = {
-  getValues: async (name, keys) => keys.map((key) => ({ key, value: database(name).get(key) ?? null })),
+  async getValues(name, keys) {
+    if (keys.includes(storage.unreadable)) throw new Error('disk I/O error');
+    return keys.map((key) => ({ key, value: database(name).get(key) ?? null }));
+  },
   async setValues(name, values) {
     if (storage.full) throw new Error('database or disk is full');
     for (const { key, value } of values) database(name).set(key, value);
