@@ -16,9 +16,9 @@ export function Choice<T>({ name, detail, needed, ...control }: Props<T>) {
   const wide = useWide();
   return (
     <Stack gap={wide ? 'l' : 'xs'} style={wide && { flexDirection: 'row', alignItems: 'center' }}>
-      <Inline spread style={wide && { flex: 1 }}>
+      <Inline spread wrap gap="xs" style={wide && { flex: 1 }}>
         <Text>{name}</Text>
-        <Text variant="small" tone={needed ? 'error' : 'soft'} style={{ flexShrink: 0, maxWidth: '60%' }}>
+        <Text variant="small" tone={needed ? 'error' : 'soft'}>
           {detail}
         </Text>
       </Inline>
