@@ -24,7 +24,7 @@ async function start(server = new ModelServer(4)) {
     inForeground: () => host.foreground,
   };
   const loop = new SyncLoop(app, host);
-  const statuses = [];
+  const statuses = [loop.status.get()];
   loop.status.subscribe(() => statuses.push(loop.status.get()));
   loop.start();
   await settle();

@@ -53,11 +53,16 @@ export class SyncLoop {
   ) {
     const transport: Transport = (request) =>
       this.unsubscribe ? host.transport(request) : Promise.reject(new Error('Sync has stopped.'));
-    this.synchroniser = new Synchroniser(replica, transport, ({ received, busy }) => {
-      this.received += received;
-      this.busy ||= busy;
-      this.failures = 0;
-      this.publish();
+    this.synchroniser = new Synchroniser(replica, transport, {
+      received: ({ rows, busy }) => {
+        this.received += rows;
+        this.busy ||= busy;
+        this.publish();
+      },
+      stored: () => {
+        this.failures = 0;
+        this.publish();
+      },
     });
     this.status = new Observable(this.currentStatus());
     replica.revision.subscribe(() => this.publish());

@@ -14,13 +14,16 @@ import { readAnswer, requestOf, type Answer, type Transport } from './wire';
 /** How long a reading of the server's clock is trusted, and so how far off an unnoticed clock change can be. */
 const READING_LIFE_MS = 5 * 60_000;
 
+/** How long pulled pages may wait to be written together, and so the most fetching that a crash can waste. */
+const GATHER_MS = 1500;
+
 const cursorRefused = v.object({ field: v.literal('cursor') });
 
-export interface Progress {
-  /** Rows in the page that just arrived. */
-  received: number;
-  /** Whether this is more than a look that found nothing. */
-  busy: boolean;
+interface Listener {
+  /** A page has arrived. `busy` is whether this is more than a look that found nothing. */
+  received(page: { rows: number; busy: boolean }): void;
+  /** What has arrived is in storage. */
+  stored(): void;
 }
 
 /** Brings a replica and the server level. Only one may run on a storage at a time. */
@@ -33,7 +36,7 @@ export class Synchroniser {
   constructor(
     private readonly replica: Replica,
     private readonly transport: Transport,
-    private readonly onProgress: (progress: Progress) => void = () => undefined,
+    private readonly listener?: Listener,
   ) {
     this.outbox = new Outbox(replica.store.contents);
   }
@@ -57,18 +60,33 @@ export class Synchroniser {
     const { replica } = this;
     const pushed = await this.sealPage(scores);
     const { days } = replica.journal.get();
-    const answer = await this.ask(replica.store.state.cursor, pushed).catch(async (error: unknown) => {
+    const until = replica.host.now() + GATHER_MS;
+    let answer = await this.ask(replica.store.state.cursor, pushed).catch(async (error: unknown) => {
       if (v.is(cursorRefused, error)) await this.startOver();
       throw error;
     });
+    try {
+      // A day's rows can be spread over many pages, and writing each page would write that day again each time.
+      while (answer.more && replica.host.now() < until && this.outbox.waiting({ scores }).length === 0) {
+        const next = await this.ask(answer.cursor, []);
+        if (next.reset) break;
+        answer = { ...answer, cursor: next.cursor, more: next.more, rows: answer.rows.concat(next.rows) };
+      }
+    } finally {
+      await this.take(pushed, answer);
+    }
+    return { more: answer.more, changed: answer.reset || days !== replica.journal.get().days };
+  }
+
+  private async take(pushed: Row[], answer: Answer): Promise<void> {
+    const { replica } = this;
     await replica.transact(async (transaction) => {
       await mergeAnswer(transaction, pushed, answer, replica.host.pause);
       transaction.update({ clockOffset: this.reading?.offset ?? 0 });
       if (pushed.length > answer.refused.size || answer.rows.length > 0)
         transaction.update({ lastSavedAt: replica.host.now() });
     });
-    this.onProgress({ received: answer.rows.length, busy: answer.more || answer.rows.length > 0 });
-    return { more: answer.more, changed: answer.reset || days !== replica.journal.get().days };
+    this.listener?.stored();
   }
 
   private startOver(): Promise<void> {
@@ -107,6 +125,7 @@ export class Synchroniser {
     const answer = await readAnswer(body, pushed, pause);
     this.reading = { at, offset: clockOffset(answer.serverTime, sentAt, at) };
     this.outbox.delivered(answer.refused.keys());
+    this.listener?.received({ rows: answer.rows.length, busy: answer.more || answer.rows.length > 0 });
     return answer;
   }
 
