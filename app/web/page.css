@@ -31,3 +31,11 @@ body :focus-visible {
 #root h1:focus-visible {
   outline: none;
 }
+@media (hover: hover) {
+  [data-touchable]:not([aria-disabled='true']):hover {
+    opacity: 0.92;
+  }
+}
+[data-touchable]:not([aria-disabled='true']):active {
+  opacity: 0.6;
+}

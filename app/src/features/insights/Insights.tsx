@@ -1,10 +1,10 @@
 import { onDate } from '@burnout/core/calendar';
 import { cardsOnShow, INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { Columns, Note, Screen, Section } from '../../ui';
+import { Columns, Note, Screen, Section, useWide } from '../../ui';
 import { InsightCard } from './InsightCard';
 import { PastInsights } from './PastInsights';
 import { Suggestions } from './Suggestions';
@@ -16,6 +16,9 @@ export function Insights() {
   const insights = useMemo(() => insightsOf(journal), [journal]);
   const cards = cardsOnShow(insights, today);
   const goal = useGoalChoice(today, onDate(journal.days, today)?.goal);
+  // On a phone the cards fill the screen, so they are drawn first.
+  const cardsFirst = !useWide() && cards.length > 0;
+  const withSuggestions = useDeferredValue(true, !cardsFirst);
   return (
     <Screen full title="Insights" subtitle="Your own patterns, and one thing to try.">
       <Columns
@@ -37,7 +40,7 @@ export function Insights() {
             <PastInsights insights={insights.filter((insight) => !cards.includes(insight))} today={today} />
           </>
         }
-        right={<Suggestions today={today} goal={goal} />}
+        right={withSuggestions && <Suggestions today={today} goal={goal} />}
       />
       {goal.question}
     </Screen>

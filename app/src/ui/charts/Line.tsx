@@ -9,7 +9,8 @@ import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
-const noLabel = () => null;
+/** It mounts two views for each point of its first line, to hold labels, so ours is its second. */
+const NO_LINE: never[] = [];
 
 /** The line and its dots. A carried stretch is dashed and has no dots; a gap has nothing. */
 export const Line = memo(function Line({
@@ -26,7 +27,6 @@ export const Line = memo(function Line({
     () =>
       points.map(({ value }) => ({
         value: MARGIN + (height * (value ?? 0)) / 100,
-        labelComponent: noLabel,
       })),
     [points, height],
   );
@@ -40,8 +40,9 @@ export const Line = memo(function Line({
   return (
     <View style={StyleSheet.absoluteFill}>
       <LineChart
-        data={data}
-        lineSegments={segments}
+        data={NO_LINE}
+        data2={data}
+        lineSegments2={segments}
         width={width}
         height={height + MARGIN}
         maxValue={height + MARGIN}
