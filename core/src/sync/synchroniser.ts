@@ -60,8 +60,10 @@ export class Synchroniser {
     const { replica } = this;
     const pushed = await this.sealPage(scores);
     const { days } = replica.journal.get();
-    const until = replica.host.now() + GATHER_MS;
-    let answer = await this.ask(replica.store.state.cursor, pushed).catch(async (error: unknown) => {
+    const { cursor } = replica.store.state;
+    // A new device waits for its first page to show anything.
+    const until = cursor === null ? 0 : replica.host.now() + GATHER_MS;
+    let answer = await this.ask(cursor, pushed).catch(async (error: unknown) => {
       if (v.is(cursorRefused, error)) await this.startOver();
       throw error;
     });
