@@ -1,6 +1,6 @@
 import { BANDS, type Band } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -9,9 +9,9 @@ import { useTheme } from './theme';
 export function BandMark({ band }: { band: Band }) {
   const theme = useTheme();
   return (
-    <View aria-hidden style={{ flexDirection: 'row', alignItems: 'flex-end', gap: 2 }}>
+    <Box aria-hidden style={{ flexDirection: 'row', alignItems: 'flex-end', gap: 2 }}>
       {BANDS.map((bar, rank) => (
-        <View
+        <Box
           key={bar}
           style={{
             width: 3,
@@ -21,7 +21,7 @@ export function BandMark({ band }: { band: Band }) {
           }}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { characterCount } from '@burnout/core/journal';
 import { useId, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
+import { Box } from './elements';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, textWidth, typeScale, useTheme } from './theme';
@@ -43,7 +44,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
         ) : null}
       </Inline>
       <Inline style={short && styles.short}>
-        <View style={styles.grow}>
+        <Box style={styles.grow}>
           <TextInput
             aria-label={label}
             {...{ 'aria-invalid': !!problem, 'aria-describedby': note ? noteId : undefined }}
@@ -62,7 +63,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
               },
             ]}
           />
-        </View>
+        </Box>
         {control}
       </Inline>
       {note ? (

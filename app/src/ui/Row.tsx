@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
+import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { space, textWidth, themedStyles } from './theme';
@@ -15,7 +16,7 @@ interface Wording {
 
 function Words({ title, detail, style, children }: Wording & Pick<ViewProps, 'style' | 'children'>) {
   return (
-    <View style={[useStyles().words, style]}>
+    <Box style={[useStyles().words, style]}>
       <Text>{title}</Text>
       {detail ? (
         <Text variant="small" tone="soft">
@@ -23,7 +24,7 @@ function Words({ title, detail, style, children }: Wording & Pick<ViewProps, 'st
         </Text>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -48,10 +49,10 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
       {icon && <Icon glyph={icon} tone="soft" />}
       {value ? (
         // Where the two do not fit side by side, the value goes under the title.
-        <View style={styles.pair}>
+        <Box style={styles.pair}>
           <Words {...words} style={styles.besideValue} />
           <Text tone="soft">{value}</Text>
-        </View>
+        </Box>
       ) : (
         <Words {...words} />
       )}
@@ -59,16 +60,16 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
     </>
   );
   return (
-    <View style={styles.ruled}>
+    <Box style={styles.ruled}>
       {onPress ? (
         <Touchable onPress={onPress} aria-expanded={expanded} style={styles.row}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <Box style={styles.row}>{content}</Box>
       )}
       {control}
-    </View>
+    </Box>
   );
 }
 
@@ -91,7 +92,7 @@ function ToggleRow({
 }: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.ruled}>
+    <Box style={styles.ruled}>
       <Touchable
         role={role}
         aria-checked={checked}
@@ -102,7 +103,7 @@ function ToggleRow({
         {children}
       </Touchable>
       {control}
-    </View>
+    </Box>
   );
 }
 
@@ -111,9 +112,9 @@ export function SwitchRow(props: ToggleProps) {
   return (
     <ToggleRow role="switch" {...props}>
       <Words title={props.title} detail={props.detail} />
-      <View style={[styles.track, props.checked && [styles.filled, styles.trackOn]]}>
-        <View style={[styles.thumb, props.checked && styles.thumbOn]} />
-      </View>
+      <Box style={[styles.track, props.checked && [styles.filled, styles.trackOn]]}>
+        <Box style={[styles.thumb, props.checked && styles.thumbOn]} />
+      </Box>
     </ToggleRow>
   );
 }
@@ -122,9 +123,9 @@ export function CheckRow(props: ToggleProps) {
   const styles = useStyles();
   return (
     <ToggleRow role="checkbox" {...props}>
-      <View style={[styles.box, props.checked && styles.filled]}>
+      <Box style={[styles.box, props.checked && styles.filled]}>
         {props.checked && <Icon glyph={Check} tone="onAccent" size={18} />}
-      </View>
+      </Box>
       <Words title={props.title} detail={props.detail} />
     </ToggleRow>
   );

@@ -1,10 +1,10 @@
 import { memo, type ComponentProps } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Letters } from './elements';
 import { cappedSize, themedStyles, typeScale } from './theme';
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';
 
-interface Props extends ComponentProps<typeof NativeText> {
+interface Props extends ComponentProps<typeof Letters> {
   variant?: keyof typeof typeScale;
   tone?: Tone;
   center?: boolean;
@@ -26,7 +26,7 @@ export const Text = memo(function Text({
 }: Props) {
   const styles = useStyles();
   return (
-    <NativeText
+    <Letters
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       maxFontSizeMultiplier={maxFontSizeMultiplier}

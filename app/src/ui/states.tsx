@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
-import { RADIUS, space, useTheme } from './theme';
+import { RADIUS, space, themedStyles, useTheme } from './theme';
 
 interface NoteProps {
   text: string;
@@ -19,7 +20,7 @@ interface NoteProps {
 
 export function Note({ text, title, icon, problem, children }: NoteProps) {
   return (
-    <View style={[styles.note, { backgroundColor: useTheme().wash }]}>
+    <Box style={[styles.note, { backgroundColor: useTheme().wash }]}>
       <Icon glyph={icon ?? (problem ? CircleAlert : Info)} tone={problem ? 'error' : 'soft'} />
       <Stack gap="xs" style={styles.grow}>
         {title ? <Text variant="strong">{title}</Text> : null}
@@ -28,7 +29,7 @@ export function Note({ text, title, icon, problem, children }: NoteProps) {
         </Text>
         {children}
       </Stack>
-    </View>
+    </Box>
   );
 }
 
@@ -51,9 +52,9 @@ export function Empty({
 }) {
   return (
     <Stack style={styles.centred}>
-      <View style={[styles.ring, { borderColor: useTheme().rule }]}>
+      <Box style={[styles.ring, { borderColor: useTheme().rule }]}>
         <Icon glyph={icon} tone="accent" size={28} />
-      </View>
+      </Box>
       <Text variant="heading" center>
         {title}
       </Text>
@@ -81,7 +82,7 @@ export function Progress({ label, share }: { label: string; share: number }) {
   const theme = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -89,20 +90,20 @@ export function Progress({ label, share }: { label: string; share: number }) {
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: theme.rule }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.accent }]} />
-    </View>
+      <Box style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.accent }]} />
+    </Box>
   );
 }
 
 /** A short label in a box, such as "Offline" or "Matters +10". */
 export function Badge({ text, strong }: { text: string; strong?: boolean }) {
-  const theme = useTheme();
+  const washes = useWashes();
   return (
-    <View style={[styles.badge, { backgroundColor: strong ? theme.accentWash : theme.wash }]}>
+    <Box style={[styles.badge, strong ? washes.strong : washes.plain]}>
       <Text variant="label" tone={strong ? 'accent' : 'soft'}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -129,3 +130,7 @@ const styles = StyleSheet.create({
     borderRadius: 4,
   },
 });
+const useWashes = themedStyles((theme) => ({
+  plain: { backgroundColor: theme.wash },
+  strong: { backgroundColor: theme.accentWash },
+}));

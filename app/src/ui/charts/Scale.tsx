@@ -1,7 +1,8 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Letters } from '../elements';
 import { useTheme } from '../theme';
 import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
 import type { ChartPoint } from './points';
@@ -48,27 +49,27 @@ export const Scale = memo(function Scale({
         );
       })}
       {BANDS.map((band, rank) => (
-        <Text
+        <Letters
           key={band}
           allowFontScaling={false}
           style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, { color: theme.band[band] }]}
         >
           {BAND_DETAILS[band].name}
-        </Text>
+        </Letters>
       ))}
       {EDGES.map((edge) => (
-        <Text key={edge} allowFontScaling={false} style={[inGutter(edge), { color: theme.soft }]}>
+        <Letters key={edge} allowFontScaling={false} style={[inGutter(edge), { color: theme.soft }]}>
           {edge}
-        </Text>
+        </Letters>
       ))}
       {ticksOf(geometry, tickWidth).map(({ index, left }) => (
-        <Text
+        <Letters
           key={index}
           allowFontScaling={false}
           style={[axisWord, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth, color: theme.soft }]}
         >
           {points[index]!.tick}
-        </Text>
+        </Letters>
       ))}
     </>
   );
