@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS, journalOf, type Day, type Entries, type Journal, type
 import {
   DAY_PREFIX,
   idOf,
+  isUnsentEntry,
   sameEntry,
   SETTINGS_RECORD,
   TAG_RECORDS,
@@ -10,7 +11,6 @@ import {
   type Row,
   type RowOf,
 } from './rows';
-import { isUnsentEntry } from './unsent';
 
 const NO_ROWS: readonly Row[] = [];
 const DAY_ENTRIES = ['morning', 'evening', 'goal', 'reflection', 'health', 'insight'] as const;

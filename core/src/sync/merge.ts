@@ -1,7 +1,6 @@
 import { forEachPausing, type Pause } from './host';
-import { replacing, sameVersion, type Row } from './rows';
+import { isDiscarded, replacing, sameVersion, type Row } from './rows';
 import type { Transaction } from './transaction';
-import { isDiscarded } from './unsent';
 import type { Answer } from './wire';
 
 /** The mark clears only if the row is unchanged since it was sent. */

@@ -2,9 +2,8 @@ import { Contents } from './contents';
 import { forEachPausing, type ReplicaHost } from './host';
 import { decodeRows, encode, readRecords, SUCCESSOR } from './records';
 import { afterWrite, newState, readState, writtenSince, type ReplicaState } from './replica-state';
-import { DAY_PREFIX, SETTINGS_RECORD, TAG_RECORDS, type Row } from './rows';
+import { DAY_PREFIX, isUnsentEntry, SETTINGS_RECORD, TAG_RECORDS, type Row } from './rows';
 import { Transaction } from './transaction';
-import { isUnsentEntry } from './unsent';
 
 /** Records read between two pauses. */
 export const READ_SLICE = 50;

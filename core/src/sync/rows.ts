@@ -68,6 +68,14 @@ export function sameVersion(a: Row, b: Row): boolean {
   return a.deleted && b.deleted ? a.mergedInto === b.mergedInto : a.deleted === b.deleted;
 }
 
+/** The stamp of a row that the person gave up. */
+export const DISCARDED = 0;
+
+export const isDiscarded = (row: Row) => row.stamp === DISCARDED && row.deleted === true;
+
+/** Scores are derived and discarded rows given up, so the person is never asked to worry about them. */
+export const isUnsentEntry = (row: Row) => row.unsent === true && row.table !== 'scores' && !isDiscarded(row);
+
 export function tombstoneOf(address: Address, marks: Marks): Row {
   return { table: address.table, entry: keyOf(address), deleted: true, ...marks } as Row;
 }

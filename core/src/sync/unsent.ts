@@ -1,5 +1,5 @@
 import type { Table } from '../journal';
-import { keyOf, tombstoneOf, type Row } from './rows';
+import { DISCARDED, keyOf, tombstoneOf, type Row } from './rows';
 import type { Transaction } from './transaction';
 
 /** A change that the server does not have. */
@@ -11,13 +11,6 @@ export interface Unsent {
   /** The server's reason, if it refused the change. */
   refused?: string;
 }
-
-const DISCARDED = 0;
-
-export const isDiscarded = (row: Row) => row.stamp === DISCARDED && row.deleted === true;
-
-/** Scores are derived and discarded rows given up, so the person is never asked to worry about them. */
-export const isUnsentEntry = (row: Row) => row.unsent === true && row.table !== 'scores' && !isDiscarded(row);
 
 export function describeUnsent(row: Row): Unsent {
   return { table: row.table, key: keyOf(row), removed: row.deleted === true, refused: row.refused };

@@ -2,8 +2,7 @@ import type { ReplicaHost } from './host';
 import { isDayRecord, UNDATED_RECORDS } from './record-store';
 import { decodeRows, encode, readRecords } from './records';
 import { newState, STATE_RECORD } from './replica-state';
-import { VALUE_PREFIX } from './rows';
-import { isUnsentEntry } from './unsent';
+import { isUnsentEntry, VALUE_PREFIX } from './rows';
 
 type Database = Pick<ReplicaHost, 'lock' | 'storage'>;
 
