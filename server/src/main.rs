@@ -53,7 +53,10 @@ async fn main() -> ExitCode {
     match run(Arguments::parse().command.unwrap_or(Command::Serve)).await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
-            eprintln!("burnout-server: {error:#}");
+            // sqlx's errors end with their own cause.
+            let mut causes: Vec<String> = error.chain().map(ToString::to_string).collect();
+            causes.dedup_by(|cause, effect| effect.ends_with(cause.as_str()));
+            eprintln!("burnout-server: {}", causes.join(": "));
             ExitCode::FAILURE
         }
     }
