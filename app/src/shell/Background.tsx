@@ -3,11 +3,9 @@ import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
 import { TimeZone } from '../features/reminders/TimeZone';
 import { TagsWarmUp } from '../features/tags/TagsWarmUp';
-import { usePreloadedScreens } from './deferred';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
 export function Background() {
-  usePreloadedScreens();
   return (
     <>
       <InsightMaker />

@@ -5,6 +5,7 @@ import { OrganisationEnded } from '../features/organisation/Ended';
 import { ReminderTaps } from '../features/reminders/background';
 import { Loading } from '../ui';
 import { Background } from './Background';
+import { usePreloadedScreens } from './deferred';
 import { Failure } from './ErrorBoundary';
 import { Frame } from './Frame';
 import { navigation } from './navigation';
@@ -35,6 +36,7 @@ export function SignedIn({ fromHome }: { fromHome: boolean }) {
 
 function ByStage({ fromHome }: { fromHome: boolean }) {
   const stage = useOnboardingStage();
+  usePreloadedScreens(stage !== 'unknown');
   if (stage === 'unknown') return <Loading text="Opening your journal…" />;
   if (stage === 'due') return <Navigator screens={ONBOARDING_SCREENS} home="Onboarding" />;
   return (

@@ -44,8 +44,9 @@ export function deferred<Props extends object>(
 const SETTLE_MS = 1000;
 
 /** Once the first screen is up, fetches the others one by one, so that each opens at once. */
-export function usePreloadedScreens(): void {
+export function usePreloadedScreens(firstIsUp: boolean): void {
   useEffect(() => {
+    if (!firstIsUp) return;
     let wanted = true;
     const timer = setTimeout(async () => {
       // A screen that fails here is fetched again when it is opened.
@@ -55,5 +56,5 @@ export function usePreloadedScreens(): void {
       wanted = false;
       clearTimeout(timer);
     };
-  }, []);
+  }, [firstIsUp]);
 }
