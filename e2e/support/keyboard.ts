@@ -28,14 +28,17 @@ export async function expectKeyboardReach(page: Page) {
     .filter({ hasNotText: /^Clear$/ });
   const left = await controls.evaluateAll((elements) => {
     const unreached = (window.unreached = new Set<Element>(elements));
-    document.body.onkeyup = () => {
-      const focused = document.activeElement!;
-      if (getComputedStyle(focused).outlineStyle !== 'none') unreached.delete(focused);
-    };
+    for (const element of elements) {
+      element.addEventListener('focus', () => {
+        if (getComputedStyle(element).outlineStyle !== 'none') unreached.delete(element);
+      });
+    }
     return unreached.size;
   });
   expect(left).toBeGreaterThan(0);
-  // A few presses go to the scrolling page and to the browser's own bar.
-  for (let tabs = 0; tabs < left + 4; tabs++) await page.keyboard.press('Tab');
-  expect(await page.evaluate(() => [...window.unreached].map((element) => element.outerHTML))).toEqual([]);
+  const unreached = () => page.evaluate(() => [...window.unreached].map((element) => element.outerHTML));
+  // A few presses go to the scrolling page and to the browser's own bar, from which the focus returns in its own time.
+  for (let round = 0; round < 2 && (await unreached()).length > 0; round++)
+    for (let tabs = 0; tabs < left + 4; tabs++) await page.keyboard.press('Tab');
+  expect(await unreached()).toEqual([]);
 }
