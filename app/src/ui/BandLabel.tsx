@@ -1,25 +1,19 @@
 import { BANDS, type Band } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
+import type { TextStyle } from 'react-native';
 import { Box } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { themedStyles } from './theme';
 
 /** One to four bars, so that bands differ in more than colour. */
 export function BandMark({ band }: { band: Band }) {
-  const theme = useTheme();
+  const styles = useStyles();
+  const fill = useFills()[band];
   return (
-    <Box aria-hidden style={{ flexDirection: 'row', alignItems: 'flex-end', gap: 2 }}>
+    <Box style={styles.mark}>
       {BANDS.map((bar, rank) => (
-        <Box
-          key={bar}
-          style={{
-            width: 3,
-            height: 5 + rank * 3,
-            borderRadius: 1,
-            backgroundColor: rank <= BANDS.indexOf(band) ? theme.band[band] : theme.rule,
-          }}
-        />
+        <Box key={bar} style={[styles.bar, styles[bar], rank <= BANDS.indexOf(band) && fill]} />
       ))}
     </Box>
   );
@@ -29,9 +23,22 @@ export function BandLabel({ band }: { band: Band }) {
   return (
     <Inline>
       <BandMark band={band} />
-      <Text variant="label" style={{ color: useTheme().band[band] }}>
+      <Text variant="label" style={useBandInks()[band]}>
         {BAND_DETAILS[band].name}
       </Text>
     </Inline>
   );
 }
+
+const byBand = (style: (band: Band) => TextStyle) =>
+  Object.fromEntries(BANDS.map((band) => [band, style(band)]));
+export const useBandInks = themedStyles((theme) => byBand((band) => ({ color: theme.band[band] })));
+const useFills = themedStyles((theme) => byBand((band) => ({ backgroundColor: theme.band[band] })));
+const useStyles = themedStyles((theme) => ({
+  mark: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  bar: { width: 3, borderRadius: 1, backgroundColor: theme.rule },
+  low: { height: 5 },
+  watch: { height: 8 },
+  elevated: { height: 11 },
+  high: { height: 14 },
+}));

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Chip';
 export * from './Dial';
 export * from './Dialog';
+export * from './elements';
 export * from './FactorList';
 export * from './Field';
 export * from './Folded';

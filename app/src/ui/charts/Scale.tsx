@@ -1,9 +1,10 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useBandInks } from '../BandLabel';
 import { Letters } from '../elements';
-import { useTheme } from '../theme';
+import { themedStyles, useTheme } from '../theme';
 import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
 import type { ChartPoint } from './points';
 
@@ -31,8 +32,14 @@ export const Scale = memo(function Scale({
   geometry: Geometry;
 }) {
   const theme = useTheme();
+  const styles = useStyles();
+  const inks = useBandInks();
   const tickWidth = (Math.max(...points.map(({ tick }) => tick.length)) + 1) * CHARACTER_WIDTH;
-  const inGutter = (value: number) => [axisWord, styles.gutter, { top: yOf(geometry, value) - TICK_ROW / 2 }];
+  const inGutter = (value: number) => [
+    styles.word,
+    styles.gutter,
+    { top: yOf(geometry, value) - TICK_ROW / 2 },
+  ];
   return (
     <>
       {BANDS.map((band, rank) => {
@@ -41,10 +48,7 @@ export const Scale = memo(function Scale({
           <View
             key={band}
             testID={`band-${band}`}
-            style={[
-              styles.band,
-              { top, height: bottom - top, backgroundColor: theme.bandWash[band], borderColor: theme.rule },
-            ]}
+            style={[styles.band, { top, height: bottom - top, backgroundColor: theme.bandWash[band] }]}
           />
         );
       })}
@@ -52,13 +56,13 @@ export const Scale = memo(function Scale({
         <Letters
           key={band}
           allowFontScaling={false}
-          style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, { color: theme.band[band] }]}
+          style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, inks[band]]}
         >
           {BAND_DETAILS[band].name}
         </Letters>
       ))}
       {EDGES.map((edge) => (
-        <Letters key={edge} allowFontScaling={false} style={[inGutter(edge), { color: theme.soft }]}>
+        <Letters key={edge} allowFontScaling={false} style={inGutter(edge)}>
           {edge}
         </Letters>
       ))}
@@ -66,7 +70,7 @@ export const Scale = memo(function Scale({
         <Letters
           key={index}
           allowFontScaling={false}
-          style={[axisWord, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth, color: theme.soft }]}
+          style={[styles.word, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth }]}
         >
           {points[index]!.tick}
         </Letters>
@@ -75,8 +79,9 @@ export const Scale = memo(function Scale({
   );
 });
 
-const styles = StyleSheet.create({
-  band: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1 },
+const useStyles = themedStyles((theme) => ({
+  word: { ...axisWord, color: theme.soft },
+  band: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderColor: theme.rule },
   gutter: { left: -GUTTER - 10, width: GUTTER + 4, textAlign: 'right' },
   name: { fontWeight: '600' },
-});
+}));
