@@ -6,6 +6,25 @@ import { button, checkIn, expect, goTo, heading, setClock, signIn, test } from '
 const installed = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
+/**
+ * Comes back to the tab, and waits for the release that the app then finds to take over. Chromium holds it back if
+ * a request wakes the old worker at that moment, and never lets a worker under automation go idle, so this stops it.
+ */
+async function returnToNewRelease(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('ServiceWorker.enable');
+  const old = await page.evaluateHandle(() => navigator.serviceWorker.controller);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect
+    .poll(async () => {
+      if (await page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting))
+        await session.send('ServiceWorker.stopAllWorkers');
+      return page.evaluate((old) => navigator.serviceWorker.controller !== old, old);
+    })
+    .toBe(true);
+  await installed(page);
+}
+
 test('once visited, the app opens on any screen with the server gone', async ({ page, startStack }) => {
   const stack = await startStack();
   await setClock(page, '2026-03-04T21:00:00Z');
@@ -59,13 +78,7 @@ test('a new release arrives without costing a draft or an unsent entry', async (
     rewrite('index.html', '<html', '<html data-release="next"');
     rewrite('sw.js', /(url:"index.html",revision:")/, '$1next');
     await stack.server.start();
-    await page.evaluate(async () => {
-      const changed = new Promise((done) =>
-        navigator.serviceWorker.addEventListener('controllerchange', done),
-      );
-      document.dispatchEvent(new Event('visibilitychange'));
-      await changed;
-    });
+    await returnToNewRelease(page);
     await expect(page.locator('html')).not.toHaveAttribute('data-release');
 
     await page.reload();
