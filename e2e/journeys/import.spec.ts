@@ -1,7 +1,8 @@
 import { DEFAULT_SETTINGS } from '@burnout/core/journal';
+import { countOf, planImport } from '@burnout/core/transfer';
 import type { Page } from '@playwright/test';
 import { analysisOf, jsonOf } from '../../cli/src/analyse/analysis';
-import { entriesIn, longDiary, longSpreadsheet } from '../../core/src/transfer/testing/files';
+import { entriesIn, longDiary, longSpreadsheet, noEntries } from '../../core/src/transfer/testing/files';
 import {
   button,
   entriesFrom,
@@ -93,6 +94,42 @@ test('undo removes what the import added, and keeps what was edited or logged si
   expect(await account.api.rows('taglogs')).toMatchObject([{ localDate: TODAY }]);
   expect(await account.api.rows('reflections')).toEqual([]);
   await expect(button(page, 'Undo this import')).toBeHidden();
+});
+
+test('an import that ran out of space says so, is finished by a second go, and is undone whole', async ({
+  page,
+  account,
+}) => {
+  const sheet = longSpreadsheet(800, TODAY);
+  await openImport(page, account);
+  await page.evaluate((lastRecord) => {
+    const { put } = IDBObjectStore.prototype;
+    let full = false;
+    // A full disk shows only at the end of a transaction, and `state` is the last key of each.
+    IDBObjectStore.prototype.put = function (value, key) {
+      const request = put.call(this, value, key);
+      full ||= key === lastRecord;
+      if (full && key === 'state') request.onsuccess = () => this.transaction.abort();
+      return request;
+    };
+  }, `day/${TODAY}`);
+  await chooseFile(page, sheet);
+  await button(page, /^Import \d/).click();
+  await expect(page.getByText('The import stopped')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Not finished. Choose the file again to add the rest.')).toBeVisible();
+  await chooseFile(page, sheet);
+  await expect(page.getByText(/\d{3} already here/).first()).toBeVisible();
+  await confirmImport(page);
+  const whole = planImport(await entriesIn(sheet), noEntries()).additions;
+  await expect.poll(count(account, 'checkins')).toBe(whole.checkins.length);
+
+  await page.reload();
+  await expect(page.getByText(`${countOf(whole).toLocaleString('en')} entries, added on`)).toBeVisible();
+  await button(page, 'Undo this import').click();
+  await button(page, 'Undo import').click();
+  for (const table of ['checkins', 'taglogs', 'tags']) await expect.poll(count(account, table)).toBe(0);
 });
 
 test('undo takes away the insight that was made from the import', async ({ page, account }) => {

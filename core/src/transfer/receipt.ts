@@ -22,6 +22,8 @@ export const RECEIPT = v.object({
   tagIds: v.array(v.string()),
   series: v.array(series),
   settings: v.partial(ENTRY_SCHEMAS.settings),
+  /** Some of what it lists may not have been saved. */
+  unfinished: v.optional(v.boolean()),
 });
 export type Receipt = v.InferOutput<typeof RECEIPT>;
 
@@ -42,4 +44,34 @@ export function receiptOf(
   );
   const tagIds = additions.tags.map((tag) => tag.id);
   return { version: 1, fileName, importedOn, count: countOf(additions), tagIds, series: all, settings };
+}
+
+/** Each dated entry that a receipt lists, with its date as a day number. */
+export function listedIn({ series }: Receipt) {
+  return series.flatMap(({ table, of, steps }) => {
+    let day = 0;
+    return steps.map((step) => ({ table, of, day: (day += step) }));
+  });
+}
+
+/** One receipt for the part that an unfinished import saved and for the rest of it, so that one undo takes both. */
+export function resumedReceipt(
+  unfinished: Receipt,
+  existing: Additions,
+  rest: Additions,
+  settings: Partial<Settings>,
+): Receipt {
+  const listed = new Set(listedIn(unfinished).map(({ table, of, day }) => [table, of, day].join()));
+  const saved = (table: DatedTable) =>
+    existing[table].filter((entry) =>
+      listed.has([table, restOfKey(entry), dayNumber(entry.localDate)].join()),
+    );
+  const whole = {
+    tags: [...existing.tags.filter(({ id }) => unfinished.tagIds.includes(id)), ...rest.tags],
+    ...Object.fromEntries(DATED_TABLES.map((table) => [table, [...saved(table), ...rest[table]]])),
+  } as Additions;
+  return receiptOf(whole, unfinished.fileName, unfinished.importedOn, {
+    ...unfinished.settings,
+    ...settings,
+  });
 }

@@ -4,18 +4,16 @@ import { findingsOn } from '../insights';
 import { DEFAULT_SETTINGS, KEY_FIELDS, type Change, type Journal, type Settings } from '../journal';
 import { historyOf } from '../scoring';
 import { EVIDENCE_WINDOW_DAYS } from '../tags';
-import type { Receipt } from './receipt';
+import { listedIn, type Receipt } from './receipt';
 
 /** The first step of an undo: every dated entry that the import added, newest first. */
 export function entryRemovals(receipt: Receipt): Change[] {
-  return receipt.series
-    .flatMap(({ table, of, steps }) => {
-      const [, field] = KEY_FIELDS[table];
-      let day = 0;
-      return steps.map((step) => ({ table, day: (day += step), rest: field && { [field]: of } }));
-    })
+  return listedIn(receipt)
     .sort((a, b) => b.day - a.day)
-    .map(({ table, day, rest }) => ({ table, remove: { localDate: fromDayNumber(day), ...rest } }) as Change);
+    .map(({ table, of, day }) => {
+      const [, field] = KEY_FIELDS[table];
+      return { table, remove: { localDate: fromDayNumber(day), ...(field && { [field]: of }) } } as Change;
+    });
 }
 
 /** The import's tags, except those that the person has logged since. */

@@ -10,7 +10,11 @@ export function LastImport({ receipt, onUndo }: { receipt: Receipt; onUndo: (rec
     <Section title="Last import" rows>
       <Row
         title={receipt.fileName}
-        detail={`${entryCount(receipt.count)}, added on ${fullDate(receipt.importedOn)}`}
+        detail={
+          receipt.unfinished
+            ? 'Not finished. Choose the file again to add the rest.'
+            : `${entryCount(receipt.count)}, added on ${fullDate(receipt.importedOn)}`
+        }
         control={<Button label="Undo" spoken="Undo this import" onPress={() => setAsking(true)} />}
       />
       {asking && (

@@ -5,6 +5,7 @@ import {
   readFile,
   RECEIPT,
   receiptOf,
+  resumedReceipt,
   UnreadableFile,
   withTagChoices,
 } from '@burnout/core/transfer';
@@ -76,13 +77,20 @@ export function useImport() {
     setStep({ at: 'saving', share: 0 });
     try {
       // Planned again, for entries that arrived from another device while the preview was open.
-      const plan = planImport(entries, await store.rows());
+      const existing = await store.rows();
+      const plan = planImport(entries, existing);
       const additions = withTagChoices(plan.additions, choices);
       // Before the first pull, the account's own settings are not known.
       const settings = pulledOnce ? plan.settings : {};
+      const earlier = last.current();
+      const receipt =
+        earlier?.unfinished && earlier.fileName === name
+          ? resumedReceipt(earlier, existing, additions, settings)
+          : receiptOf(additions, name, today, settings);
       // The receipt goes first, so that an import that is interrupted can be undone too.
-      await last.set(receiptOf(additions, name, today, settings));
+      await last.set({ ...receipt, unfinished: true });
       await applyImport(store, additions, settings, (share) => setStep({ at: 'saving', share }));
+      await last.set(receipt);
       setStep({ at: 'done', added: countOf(additions) });
     } catch {
       fail(
