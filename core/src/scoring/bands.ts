@@ -1,3 +1,4 @@
+import { match } from 'ts-pattern';
 import type { Band } from '../journal';
 
 export const BAND_DETAILS: Record<Band, { from: number; to: number; name: string; reading: string }> = {
@@ -7,8 +8,12 @@ export const BAND_DETAILS: Record<Band, { from: number; to: number; name: string
   high: { from: 70, to: 100, name: 'High', reading: 'Consider real rest and support' },
 };
 
+const reaches = (band: Band) => (value: number) => value >= BAND_DETAILS[band].from;
+
 export function bandOf(value: number): Band {
-  if (value >= BAND_DETAILS.high.from) return 'high';
-  if (value >= BAND_DETAILS.elevated.from) return 'elevated';
-  return value >= BAND_DETAILS.watch.from ? 'watch' : 'low';
+  return match<number, Band>(value)
+    .when(reaches('high'), () => 'high')
+    .when(reaches('elevated'), () => 'elevated')
+    .when(reaches('watch'), () => 'watch')
+    .otherwise(() => 'low');
 }
