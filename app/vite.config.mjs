@@ -10,6 +10,8 @@ const moduleTypes = { '.js': 'jsx' };
 
 const alias = [
   { find: /^react-native$/, replacement: 'react-native-web' },
+  // gifted-charts needs a gradient package, though no chart here draws one.
+  { find: /^react-native-linear-gradient$/, replacement: 'react-native-web-linear-gradient' },
   // The same icons as plain SVG, which draws in a fraction of the time.
   { find: /^lucide-react-native\//, replacement: 'lucide-react/' },
 ];
@@ -67,7 +69,11 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1000,
-    rolldownOptions: { moduleTypes },
+    // Of gifted-charts, only the kind of chart that is imported goes in.
+    rolldownOptions: {
+      moduleTypes,
+      treeshake: { moduleSideEffects: [{ test: /gifted-charts/, sideEffects: false }] },
+    },
   },
   server: { proxy: { [API_PATHS]: `http://127.0.0.1:${process.env.PORT ?? 8080}` } },
 }));

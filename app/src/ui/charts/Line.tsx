@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-// The package's index loads every kind of chart, and throws unless a native gradient module is installed.
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { MARGIN, xOf, yOf, type Geometry } from './geometry';
