@@ -39,33 +39,3 @@ body :focus-visible {
 [data-touchable]:not([aria-disabled='true']):active {
   opacity: 0.6;
 }
-
-/* React Native's defaults, for src/ui/elements.web.tsx. Any style overrides them. */
-:where(.box, .letters) {
-  position: relative;
-  box-sizing: border-box;
-  flex-shrink: 0;
-  min-width: 0;
-  min-height: 0;
-  border: 0 solid;
-}
-:where(.box) {
-  z-index: 0;
-  display: flex;
-  flex-direction: column;
-  align-content: flex-start;
-}
-:where(.letters) {
-  display: inline;
-  font:
-    14px -apple-system,
-    BlinkMacSystemFont,
-    'Segoe UI',
-    Roboto,
-    Helvetica,
-    Arial,
-    sans-serif;
-  text-align: start;
-  white-space: pre-wrap;
-  overflow-wrap: break-word;
-}

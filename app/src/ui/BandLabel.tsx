@@ -1,7 +1,6 @@
 import { BANDS, type Band } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
-import type { TextStyle } from 'react-native';
-import { Box } from './elements';
+import { View, type TextStyle } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -11,11 +10,11 @@ export function BandMark({ band }: { band: Band }) {
   const styles = useStyles();
   const fill = useFills()[band];
   return (
-    <Box style={styles.mark}>
+    <View style={styles.mark}>
       {BANDS.map((bar, rank) => (
-        <Box key={bar} style={[styles.bar, styles[bar], rank <= BANDS.indexOf(band) && fill]} />
+        <View key={bar} style={[styles.bar, styles[bar], rank <= BANDS.indexOf(band) && fill]} />
       ))}
-    </Box>
+    </View>
   );
 }
 

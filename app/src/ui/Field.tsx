@@ -1,7 +1,6 @@
 import { characterCount } from '@burnout/core/journal';
 import { useId, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, textWidth, typeScale, useTheme } from './theme';
@@ -44,7 +43,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
         ) : null}
       </Inline>
       <Inline style={short && styles.short}>
-        <Box style={styles.grow}>
+        <View style={styles.grow}>
           <TextInput
             aria-label={label}
             {...{ 'aria-invalid': !!problem, 'aria-describedby': note ? noteId : undefined }}
@@ -63,7 +62,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
               },
             ]}
           />
-        </Box>
+        </View>
         {control}
       </Inline>
       {note ? (

@@ -2,8 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type ViewProps } from 'react-native';
-import { Box } from './elements';
+import { View, type ViewProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { space, textWidth, themedStyles } from './theme';
@@ -16,7 +15,7 @@ interface Wording {
 
 function Words({ title, detail, style, children }: Wording & Pick<ViewProps, 'style' | 'children'>) {
   return (
-    <Box style={[useStyles().words, style]}>
+    <View style={[useStyles().words, style]}>
       <Text>{title}</Text>
       {detail ? (
         <Text variant="small" tone="soft">
@@ -24,7 +23,7 @@ function Words({ title, detail, style, children }: Wording & Pick<ViewProps, 'st
         </Text>
       ) : null}
       {children}
-    </Box>
+    </View>
   );
 }
 
@@ -49,10 +48,10 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
       {icon && <Icon glyph={icon} tone="soft" />}
       {value ? (
         // Where the two do not fit side by side, the value goes under the title.
-        <Box style={styles.pair}>
+        <View style={styles.pair}>
           <Words {...words} style={styles.besideValue} />
           <Text tone="soft">{value}</Text>
-        </Box>
+        </View>
       ) : (
         <Words {...words} />
       )}
@@ -60,16 +59,16 @@ export function Row({ icon, value, onPress, expanded, control, ...words }: RowPr
     </>
   );
   return (
-    <Box style={styles.ruled}>
+    <View style={styles.ruled}>
       {onPress ? (
         <Touchable onPress={onPress} aria-expanded={expanded} style={styles.row}>
           {content}
         </Touchable>
       ) : (
-        <Box style={styles.row}>{content}</Box>
+        <View style={styles.row}>{content}</View>
       )}
       {control}
-    </Box>
+    </View>
   );
 }
 
@@ -92,7 +91,7 @@ function ToggleRow({
 }: ToggleProps & { role: 'switch' | 'checkbox'; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <Box style={styles.ruled}>
+    <View style={styles.ruled}>
       <Touchable
         role={role}
         aria-checked={checked}
@@ -103,7 +102,7 @@ function ToggleRow({
         {children}
       </Touchable>
       {control}
-    </Box>
+    </View>
   );
 }
 
@@ -112,9 +111,9 @@ export function SwitchRow(props: ToggleProps) {
   return (
     <ToggleRow role="switch" {...props}>
       <Words title={props.title} detail={props.detail} />
-      <Box style={[styles.track, props.checked && [styles.filled, styles.trackOn]]}>
-        <Box style={[styles.thumb, props.checked && styles.thumbOn]} />
-      </Box>
+      <View style={[styles.track, props.checked && [styles.filled, styles.trackOn]]}>
+        <View style={[styles.thumb, props.checked && styles.thumbOn]} />
+      </View>
     </ToggleRow>
   );
 }
@@ -123,9 +122,9 @@ export function CheckRow(props: ToggleProps) {
   const styles = useStyles();
   return (
     <ToggleRow role="checkbox" {...props}>
-      <Box style={[styles.box, props.checked && styles.filled]}>
+      <View style={[styles.box, props.checked && styles.filled]}>
         {props.checked && <Icon glyph={Check} tone="onAccent" size={18} />}
-      </Box>
+      </View>
       <Words title={props.title} detail={props.detail} />
     </ToggleRow>
   );

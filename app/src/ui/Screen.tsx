@@ -6,11 +6,11 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
+  View,
   type Text as NativeText,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
-import { Box } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { space, textWidth, useTheme, useWide } from './theme';
@@ -65,18 +65,18 @@ export function Screen({ title, subtitle, masthead, actions, footer, full, onBac
       style={[styles.fill, { backgroundColor: theme.paper, paddingTop: insets.top }]}
     >
       {back && (
-        <Box style={page}>
-          <Box style={[styles.back, wide && { marginTop: space.l }]}>
+        <View style={page}>
+          <View style={[styles.back, wide && { marginTop: space.l }]}>
             <IconButton icon={ArrowLeft} label="Back" onPress={() => back()} />
-          </Box>
-        </Box>
+          </View>
+        </View>
       )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
         {...(Platform.OS === 'web' && { tabIndex: 0 })}
       >
-        <Box
+        <View
           style={[
             page,
             styles.content,
@@ -88,21 +88,21 @@ export function Screen({ title, subtitle, masthead, actions, footer, full, onBac
         >
           {masthead}
           <Inline spread wrap>
-            <Box style={styles.titles}>
+            <View style={styles.titles}>
               <Text ref={heading} variant="title" level={1} {...{ tabIndex: -1 }}>
                 {title}
               </Text>
               {subtitle ? <Text tone="soft">{subtitle}</Text> : null}
-            </Box>
+            </View>
             {actions && <Inline gap="xs">{actions}</Inline>}
           </Inline>
           {children}
-        </Box>
+        </View>
       </ScrollView>
       {footer && (
-        <Box style={[styles.footer, { borderColor: theme.rule, paddingBottom: space.m + bottom }]}>
-          <Box style={[page, { gap: space.s }]}>{footer}</Box>
-        </Box>
+        <View style={[styles.footer, { borderColor: theme.rule, paddingBottom: space.m + bottom }]}>
+          <View style={[page, { gap: space.s }]}>{footer}</View>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

@@ -1,10 +1,10 @@
 import { memo, type ComponentProps } from 'react';
-import { Letters } from './elements';
+import { Text as NativeText } from 'react-native';
 import { cappedSize, themedStyles, typeScale } from './theme';
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';
 
-interface Props extends ComponentProps<typeof Letters> {
+interface Props extends ComponentProps<typeof NativeText> {
   variant?: keyof typeof typeScale;
   tone?: Tone;
   center?: boolean;
@@ -26,7 +26,7 @@ export const Text = memo(function Text({
 }: Props) {
   const styles = useStyles();
   return (
-    <Letters
+    <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       maxFontSizeMultiplier={maxFontSizeMultiplier}

@@ -4,7 +4,6 @@ export * from './Button';
 export * from './Chip';
 export * from './Dial';
 export * from './Dialog';
-export * from './elements';
 export * from './FactorList';
 export * from './Field';
 export * from './Folded';

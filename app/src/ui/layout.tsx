@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 import { space, themedStyles, useWide, type Space } from './theme';
 
 export function Stack({ gap = 'm', style, ...rest }: ViewProps & { gap?: Space }) {
-  return <Box {...rest} style={[gaps[gap], style]} />;
+  return <View {...rest} style={[gaps[gap], style]} />;
 }
 
 /** Side by side. With `wrap`, it runs onto further lines; with `spread`, the ends go to the edges. */
@@ -17,7 +16,7 @@ export function Inline({
   ...rest
 }: ViewProps & { gap?: Space; wrap?: boolean; spread?: boolean }) {
   return (
-    <Box {...rest} style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]} />
+    <View {...rest} style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
 
@@ -26,14 +25,14 @@ export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) 
   const wide = useWide();
   const column = wide && styles.column;
   return (
-    <Box style={wide ? styles.columns : gaps.xl}>
+    <View style={wide ? styles.columns : gaps.xl}>
       <Stack gap="xl" style={column}>
         {left}
       </Stack>
       <Stack gap="xl" style={column}>
         {right}
       </Stack>
-    </Box>
+    </View>
   );
 }
 
@@ -49,7 +48,7 @@ interface SectionProps {
 /** A small heading over a ruled line. */
 export function Section({ title, aside, rows, children }: SectionProps) {
   return (
-    <Box style={!rows && gaps.m}>
+    <View style={!rows && gaps.m}>
       <Inline spread wrap style={useRules().heading}>
         <Text variant="label" tone="soft" level={2}>
           {title}
@@ -61,7 +60,7 @@ export function Section({ title, aside, rows, children }: SectionProps) {
         ) : null}
       </Inline>
       {children}
-    </Box>
+    </View>
   );
 }
 

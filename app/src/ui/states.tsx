@@ -1,8 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
@@ -20,7 +19,7 @@ interface NoteProps {
 
 export function Note({ text, title, icon, problem, children }: NoteProps) {
   return (
-    <Box style={[styles.note, { backgroundColor: useTheme().wash }]}>
+    <View style={[styles.note, { backgroundColor: useTheme().wash }]}>
       <Icon glyph={icon ?? (problem ? CircleAlert : Info)} tone={problem ? 'error' : 'soft'} />
       <Stack gap="xs" style={styles.grow}>
         {title ? <Text variant="strong">{title}</Text> : null}
@@ -29,7 +28,7 @@ export function Note({ text, title, icon, problem, children }: NoteProps) {
         </Text>
         {children}
       </Stack>
-    </Box>
+    </View>
   );
 }
 
@@ -52,9 +51,9 @@ export function Empty({
 }) {
   return (
     <Stack style={styles.centred}>
-      <Box style={[styles.ring, { borderColor: useTheme().rule }]}>
+      <View style={[styles.ring, { borderColor: useTheme().rule }]}>
         <Icon glyph={icon} tone="accent" size={28} />
-      </Box>
+      </View>
       <Text variant="heading" center>
         {title}
       </Text>
@@ -82,7 +81,7 @@ export function Progress({ label, share }: { label: string; share: number }) {
   const theme = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
-    <Box
+    <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -90,8 +89,8 @@ export function Progress({ label, share }: { label: string; share: number }) {
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: theme.rule }]}
     >
-      <Box style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.accent }]} />
-    </Box>
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.accent }]} />
+    </View>
   );
 }
 
@@ -99,11 +98,11 @@ export function Progress({ label, share }: { label: string; share: number }) {
 export function Badge({ text, strong }: { text: string; strong?: boolean }) {
   const washes = useWashes();
   return (
-    <Box style={[styles.badge, strong ? washes.strong : washes.plain]}>
+    <View style={[styles.badge, strong ? washes.strong : washes.plain]}>
       <Text variant="label" tone={strong ? 'accent' : 'soft'}>
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }
 

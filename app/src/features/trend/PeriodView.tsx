@@ -1,9 +1,9 @@
 import { BANDS, counted, type Band } from '@burnout/core/journal';
 import { dayScores, periodWords, tallyOf } from '@burnout/core/review';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHistory } from '../../data/journal';
-import { BandLabel, Box, Inline, Stack, Text } from '../../ui';
+import { BandLabel, Inline, Stack, Text } from '../../ui';
 import { ScoreLine } from './ScoreLine';
 import type { PageProps } from './chart-points';
 import { Year } from './Year';
@@ -50,12 +50,12 @@ function BandDays({ days }: { days: Record<Band, number> }) {
       {[BANDS.slice(0, 2), BANDS.slice(2)].map((pair) => (
         <Inline key={pair[0]} style={styles.pair}>
           {pair.map((band) => (
-            <Box key={band} accessible style={styles.band}>
+            <View key={band} accessible style={styles.band}>
               <BandLabel band={band} />
               <Text variant="small" tone="soft">
                 {counted(days[band], 'day')}
               </Text>
-            </Box>
+            </View>
           ))}
         </Inline>
       ))}

@@ -1,9 +1,8 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useBandInks } from '../BandLabel';
-import { Letters } from '../elements';
 import { themedStyles, useTheme } from '../theme';
 import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
 import type { ChartPoint } from './points';
@@ -53,27 +52,27 @@ export const Scale = memo(function Scale({
         );
       })}
       {BANDS.map((band, rank) => (
-        <Letters
+        <Text
           key={band}
           allowFontScaling={false}
           style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, inks[band]]}
         >
           {BAND_DETAILS[band].name}
-        </Letters>
+        </Text>
       ))}
       {EDGES.map((edge) => (
-        <Letters key={edge} allowFontScaling={false} style={inGutter(edge)}>
+        <Text key={edge} allowFontScaling={false} style={inGutter(edge)}>
           {edge}
-        </Letters>
+        </Text>
       ))}
       {ticksOf(geometry, tickWidth).map(({ index, left }) => (
-        <Letters
+        <Text
           key={index}
           allowFontScaling={false}
           style={[styles.word, { left, top: yOf(geometry, 0) + MARGIN, width: tickWidth }]}
         >
           {points[index]!.tick}
-        </Letters>
+        </Text>
       ))}
     </>
   );
