@@ -24,6 +24,13 @@ body {
 #root {
   display: flex;
 }
+/* A covered screen is neither drawn nor reachable, and is laid out already when the person comes back to it. */
+main {
+  contain: strict;
+}
+[aria-hidden='true'] main {
+  content-visibility: hidden;
+}
 body :focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 2px;

@@ -43,6 +43,8 @@ export const Navigator = memo(function Navigator({ screens, home, fromHome, Fram
         }
         screenOptions={({ route }) => ({
           headerShown: false,
+          // Under a card, a browser drops a screen's layout. web/page.css hides it in a way that keeps that.
+          presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
           animation: isDestination(route.name) ? 'none' : 'default',
         })}
         screenLayout={({ route, children }) => (

@@ -4,10 +4,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Text } from './Text';
 import { RADIUS, space, useTheme } from './theme';
 
+/** What a toast reports is drawn first. */
+const BEAT_MS = 200;
+
 export function toast(text: string): void {
   const visibilityTime = Math.max(2500, text.length * 70);
-  // What the toast reports is painted first.
-  requestAnimationFrame(() => setTimeout(() => Toast.show({ type: 'line', text1: text, visibilityTime })));
+  setTimeout(() => Toast.show({ type: 'line', text1: text, visibilityTime }), BEAT_MS);
   AccessibilityInfo.announceForAccessibility(text);
 }
 
