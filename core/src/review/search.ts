@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { deburr } from 'es-toolkit/string';
 import type { Day, Reflection } from '../journal';
 
@@ -40,12 +41,18 @@ export interface SnippetPart {
 /** In characters. */
 const SNIPPET = { lead: 40, length: 160 };
 
+const foldCharacter = memoize(fold);
+
 /** Which characters belong to a match. Folding changes lengths, so each folded unit remembers its character. */
 function matchedCharacters(characters: readonly string[], words: readonly string[]): boolean[] {
-  const pieces = characters.map(fold);
-  const owners = pieces.flatMap((piece, index) => Array<number>(piece.length).fill(index));
-  const folded = pieces.join('');
-  const matched = characters.map(() => false);
+  const matched = Array<boolean>(characters.length).fill(false);
+  if (words.length === 0) return matched;
+  const owners: number[] = [];
+  let folded = '';
+  characters.forEach((character, index) => {
+    folded += foldCharacter(character);
+    while (owners.length < folded.length) owners.push(index);
+  });
   for (const word of words) {
     for (let at = folded.indexOf(word); at >= 0; at = folded.indexOf(word, at + word.length)) {
       // Up to the next letter, so that an accent typed after its letter stays with it.
