@@ -18,7 +18,7 @@ export async function press(page: Page, target: Locator, ...keys: string[]) {
 
 declare const window: { unreached: Set<Element> };
 
-const CONTROLS = ['button', 'checkbox', 'radio', 'slider', 'switch', 'textbox'] as const;
+const CONTROLS = ['button', 'checkbox', 'radio', 'searchbox', 'slider', 'switch', 'textbox'] as const;
 
 /** Tab reaches every enabled control on show, and a ring marks each as it does. */
 export async function expectKeyboardReach(page: Page) {

@@ -1,5 +1,5 @@
 import { RATINGS, RATING_NAMES, ratingWord, type Rating, type RatingKey } from '@burnout/core/journal';
-import { useRef, type ComponentRef } from 'react';
+import { memo, useRef, type ComponentRef } from 'react';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './Text';
@@ -10,19 +10,20 @@ interface Props {
   rates: RatingKey;
   hint?: string;
   value: Rating | null;
-  onChange: (value: Rating | null) => void;
+  onRate: (rates: RatingKey, value: Rating | null) => void;
 }
 
 const DRAG_POINTS = 10;
 const nearest = (position: number) => Math.min(5, Math.max(1, position)) as Rating;
 
 /** Five stops, each one tap. It also drags, takes arrow and number keys, and is a slider to a screen reader. */
-export function RatingControl({ rates, hint, value, onChange }: Props) {
+export const RatingControl = memo(function RatingControl({ rates, hint, value, onRate }: Props) {
   const theme = useTheme();
   const wide = useWide();
   const name = RATING_NAMES[rates];
   const track = useRef<ComponentRef<typeof View>>(null);
   const touchedAt = useRef({ x: 0, y: 0 });
+  const onChange = (rating: Rating | null) => onRate(rates, rating);
   const step = (by: number) => onChange(nearest((value ?? 0) + by));
 
   const onKeyDown = (event: { nativeEvent: { key: string }; preventDefault(): void }) => {
@@ -136,7 +137,7 @@ export function RatingControl({ rates, hint, value, onChange }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clear: { justifyContent: 'center', alignItems: 'flex-end', marginVertical: -space.s },

@@ -59,11 +59,14 @@ export function useDeviceValue<T>(name: string, schema: v.GenericSchema<unknown,
     (value: T | null) => values.set(name, value === null ? null : JSON.stringify(value)),
     [values, name],
   );
-  return useMemo(() => {
-    const valueOf = (stored: string | null) => {
-      const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), stored);
-      return parsed.success ? parsed.output : null;
-    };
-    return { value: valueOf(text), loaded, set, current: () => valueOf(values.named(name).get().text) };
-  }, [schema, text, loaded, set, values, name]);
+  const current = useCallback(() => valueOf(values.named(name).get().text, schema), [values, name, schema]);
+  return useMemo(
+    () => ({ value: valueOf(text, schema), loaded, set, current }),
+    [schema, text, loaded, set, current],
+  );
+}
+
+function valueOf<T>(text: string | null, schema: v.GenericSchema<unknown, T>): T | null {
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  return parsed.success ? parsed.output : null;
 }

@@ -2,9 +2,9 @@ import { CHECK_IN_NAMES, dayName, isSameSlot, onDate, type Slot } from '@burnout
 import { RATINGS_OF } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useNow } from '../../data/clock';
-import { useDrafts, type Draft } from '../../data/drafts';
+import { useDrafts } from '../../data/drafts';
 import { useJournal, useJournalStore } from '../../data/journal';
 import {
   Button,
@@ -18,8 +18,9 @@ import {
   toast,
   trySaving,
 } from '../../ui';
-import { formChanges, formValues, TEXT_LIMITS } from './form';
+import { formChanges, formValues, loggedTags, TEXT_LIMITS } from './form';
 import { TagPicker } from './TagPicker';
+import { useDraftEdits } from './use-draft-edits';
 
 export function CheckInForm({ slot }: { slot: Slot }) {
   const navigation = useNavigation();
@@ -34,18 +35,14 @@ export function CheckInForm({ slot }: { slot: Slot }) {
     editing: !!day?.[slot.kind],
     due: isSameSlot(slot, now),
   }));
-  const [draft, setDraft] = useState<Draft>(opened.draft ?? { ...slot, ratings: {}, tags: {} });
+  const { draft, rate, switchTag, write } = useDraftEdits(opened.draft ?? { ...slot, ratings: {}, tags: {} });
   const [triedToSave, setTriedToSave] = useState(false);
   const [discarding, setDiscarding] = useState(false);
   const saving = useRef(false);
   const values = formValues(draft, day);
+  const logged = useMemo(() => loggedTags(draft.tags, day), [draft.tags, day]);
   const limit = TEXT_LIMITS[slot.kind];
 
-  const change = (part: Partial<Draft>) => {
-    const next = { ...draft, ...part };
-    setDraft(next);
-    void trySaving(drafts.keep(next));
-  };
   const leave = () => {
     void trySaving(drafts.discard(slot));
     navigation.goBack();
@@ -65,7 +62,7 @@ export function CheckInForm({ slot }: { slot: Slot }) {
   };
 
   const date = dayName(slot.localDate, now.localDate, settings.dayStart);
-  const text = { value: values.text, limit, onChangeText: (typed: string) => change({ text: typed }) };
+  const text = { value: values.text, limit, onChangeText: write };
   return (
     <Screen
       title={CHECK_IN_NAMES[slot.kind]}
@@ -92,18 +89,14 @@ export function CheckInForm({ slot }: { slot: Slot }) {
           rates={key}
           hint={key === 'recovery' ? 'How far did you switch off and recharge?' : undefined}
           value={values.ratings[key]}
-          onChange={(rating) => change({ ratings: { ...draft.ratings, [key]: rating } })}
+          onRate={rate}
         />
       ))}
       {slot.kind === 'morning' ? (
         <Field label="Goal" placeholder="One thing to focus on (optional)" returnKeyType="done" {...text} />
       ) : (
         <>
-          <TagPicker
-            today={now.localDate}
-            isLogged={values.isLogged}
-            onChange={(id, logged) => change({ tags: { ...draft.tags, [id]: logged } })}
-          />
+          <TagPicker today={now.localDate} logged={logged} onChange={switchTag} />
           <Field
             label="Reflection"
             placeholder="Anything to set down before you rest? (optional)"

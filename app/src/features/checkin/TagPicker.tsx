@@ -2,7 +2,7 @@ import type { LocalDate } from '@burnout/core/calendar';
 import { TAG_KINDS, type Tag, type TagKind } from '@burnout/core/journal';
 import { byUse, checkTagName, nameMatches, startersLeft } from '@burnout/core/tags';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { newId, useJournal, useJournalStore } from '../../data/journal';
 import { Chip, Dialog, Field, Inline, Section, trySaving } from '../../ui';
 
@@ -12,7 +12,7 @@ const TITLES = { booster: 'What lifted you?', drainer: 'What drained you?' };
 
 interface Props {
   today: LocalDate;
-  isLogged: (tagId: string) => boolean;
+  logged: ReadonlySet<string>;
   onChange: (tagId: string, logged: boolean) => void;
 }
 
@@ -28,22 +28,22 @@ function startersFor(tags: readonly Tag[]): Tag[] {
 }
 
 /** The most used tags as chips. The rest, and new ones, are one tap further. */
-export function TagPicker({ today, isLogged, onChange }: Props) {
+export const TagPicker = memo(function TagPicker({ today, logged, onChange }: Props) {
   const journal = useJournal();
   const store = useJournalStore();
   const [adding, setAdding] = useState<TagKind | null>(null);
   const [touched, setTouched] = useState<string[]>([]);
   const [starters] = useState(() => startersFor(journal.tags));
-  const own = [...byUse(journal, today), ...journal.tags.filter((tag) => tag.archived && isLogged(tag.id))];
+  const own = [...byUse(journal, today), ...journal.tags.filter((tag) => tag.archived && logged.has(tag.id))];
   // A starter keeps its place once it is tapped, and goes if its name arrives in some other way.
   const tags = [
     ...own.filter(({ id }) => !starters.some((starter) => starter.id === id)),
     ...starters.filter(({ id, name }) => !checkTagName(name, journal.tags, id).problem),
   ];
 
-  const toggle = (id: string, logged: boolean) => {
+  const toggle = (id: string, on: boolean) => {
     setTouched([...touched, id]);
-    onChange(id, logged);
+    onChange(id, on);
   };
   const pick = async (tag: Tag) => {
     const usable = journal.tags.some(({ id, archived }) => id === tag.id && !archived);
@@ -58,7 +58,7 @@ export function TagPicker({ today, isLogged, onChange }: Props) {
       {TAG_KINDS.map((kind) => {
         const ofKind = tags.filter((tag) => tag.kind === kind);
         const shown = ofKind.filter(
-          (tag, rank) => rank < CHIPS_SHOWN || isLogged(tag.id) || touched.includes(tag.id),
+          (tag, rank) => rank < CHIPS_SHOWN || logged.has(tag.id) || touched.includes(tag.id),
         );
         return (
           <Section key={kind} title={TITLES[kind]} aside="Optional">
@@ -67,8 +67,8 @@ export function TagPicker({ today, isLogged, onChange }: Props) {
                 <Chip
                   key={tag.id}
                   label={tag.name}
-                  checked={isLogged(tag.id)}
-                  onPress={() => (isLogged(tag.id) ? toggle(tag.id, false) : pick(tag))}
+                  checked={logged.has(tag.id)}
+                  onPress={() => (logged.has(tag.id) ? toggle(tag.id, false) : pick(tag))}
                 />
               ))}
               <Chip
@@ -83,14 +83,14 @@ export function TagPicker({ today, isLogged, onChange }: Props) {
       {adding && (
         <FindOrAdd
           kind={adding}
-          unlogged={own.filter((tag) => !isLogged(tag.id))}
+          unlogged={own.filter((tag) => !logged.has(tag.id))}
           onPick={pick}
           onCancel={() => setAdding(null)}
         />
       )}
     </>
   );
-}
+});
 
 interface FindProps {
   kind: TagKind;

@@ -26,14 +26,19 @@ export function formValues(draft: Draft, day: Day | undefined) {
     ratings,
     isRated: Object.values(ratings).some((rating) => rating !== null),
     text: draft.text ?? stored?.text ?? '',
-    isLogged: (tagId: string) => draft.tags[tagId] ?? day?.tagIds.includes(tagId) ?? false,
   };
+}
+
+/** The ids of the tags that the form shows as logged. */
+export function loggedTags(switched: Draft['tags'], day: Day | undefined): Set<string> {
+  return new Set([...(day?.tagIds ?? []), ...Object.keys(switched)].filter((id) => switched[id] !== false));
 }
 
 /** The rows that saving the form changes, and no others. */
 export function formChanges(draft: Draft, day: Day | undefined, tags: readonly Tag[]): Change[] {
   const { localDate, kind } = draft;
-  const { ratings, text, isLogged } = formValues(draft, day);
+  const { ratings, text } = formValues(draft, day);
+  const logged = loggedTags(draft.tags, day);
   const changes =
     kind === 'morning'
       ? goalChanges(localDate, day?.goal, text)
@@ -42,7 +47,8 @@ export function formChanges(draft: Draft, day: Day | undefined, tags: readonly T
     changes.push({ table: 'checkins', put: { localDate, kind, ...ratings } });
   }
   for (const { id } of tags) {
-    if (isLogged(id) !== !!day?.tagIds.includes(id)) changes.push(tagLogChange(id, localDate, isLogged(id)));
+    if (logged.has(id) !== !!day?.tagIds.includes(id))
+      changes.push(tagLogChange(id, localDate, logged.has(id)));
   }
   return changes;
 }

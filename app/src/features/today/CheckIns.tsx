@@ -25,10 +25,9 @@ import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../
 export function CheckIns({ now }: { now: Slot }) {
   const navigation = useNavigation();
   const { days, settings } = useJournal();
-  const { drafts } = useDrafts();
   const slots = openSlots(now);
   const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
-  const open = ({ localDate, kind }: Slot) => navigation.navigate('CheckIn', { localDate, kind });
+  const open = (slot: Slot) => navigation.navigate('CheckIn', slot);
   // To someone coming off a night shift, "yesterday" is the day that they are still in.
   const isYesterday = (date: string) =>
     daysBetween(date, now.localDate) === 1 && settings.dayStart === DEFAULT_DAY_START;
@@ -50,17 +49,7 @@ export function CheckIns({ now }: { now: Slot }) {
           )
         );
       })}
-      {drafts
-        .filter((draft) => !isSameSlot(draft, now) || isDone(now))
-        .map((draft) => (
-          <Row
-            key={draft.localDate + draft.kind}
-            icon={PencilLine}
-            title={`Unsaved ${draft.kind} draft`}
-            detail={longDate(draft.localDate, now.localDate)}
-            onPress={() => open(draft)}
-          />
-        ))}
+      <Drafts now={now} due={!isDone(now)} onOpen={open} />
       {earlierDates.map((localDate) => (
         <EarlierDay
           key={localDate}
@@ -70,6 +59,21 @@ export function CheckIns({ now }: { now: Slot }) {
       ))}
     </Section>
   );
+}
+
+/** The due check-in's draft is on its card instead. */
+function Drafts({ now, due, onOpen }: { now: Slot; due: boolean; onOpen: (slot: Slot) => void }) {
+  return useDrafts()
+    .drafts.filter((draft) => !due || !isSameSlot(draft, now))
+    .map(({ localDate, kind }) => (
+      <Row
+        key={localDate + kind}
+        icon={PencilLine}
+        title={`Unsaved ${kind} draft`}
+        detail={longDate(localDate, now.localDate)}
+        onPress={() => onOpen({ localDate, kind })}
+      />
+    ));
 }
 
 const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {
