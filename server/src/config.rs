@@ -16,7 +16,7 @@ pub struct Config {
     pub web_dir: Option<PathBuf>,
     pub mail: Option<MailConfig>,
     pub trusted_proxies: Vec<IpNet>,
-    pub demo: bool,
+    pub notice: Option<String>,
 }
 
 pub struct MailConfig {
@@ -52,7 +52,7 @@ impl Config {
             web_dir: optional("BURNOUT_WEB_DIR").map(PathBuf::from),
             mail,
             trusted_proxies: networks(&optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default())?,
-            demo: parsed("BURNOUT_DEMO", false)?,
+            notice: optional("BURNOUT_NOTICE"),
         })
     }
 }

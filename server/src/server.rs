@@ -50,7 +50,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         deleted: DeletedAccounts::open(&config.data_dir)?,
         requests: Default::default(),
         trusted_proxies: config.trusted_proxies,
-        demo: config.demo,
+        notice: config.notice,
     };
     housekeeping::run(&state).await?;
     rt::spawn(org::job::run_on_schedule(database.pool(1)));

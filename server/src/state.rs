@@ -28,5 +28,5 @@ pub struct AppState {
     pub deleted: DeletedAccounts,
     pub requests: Arc<RequestCounter>,
     pub trusted_proxies: Vec<IpNet>,
-    pub demo: bool,
+    pub notice: Option<String>,
 }

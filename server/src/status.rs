@@ -25,8 +25,9 @@ struct Health {
 struct ServerConfig {
     /// Whether the server sends mail: sign-up is then confirmed by a code.
     mail: bool,
-    /// Whether its people and entries are made up, which the app then says on every screen.
-    demo: bool,
+    /// A line from the operator, which the app shows above every screen.
+    #[schema(required)]
+    notice: Option<String>,
     version: &'static str,
 }
 
@@ -40,5 +41,9 @@ async fn health(state: State) -> ApiResult<Json<Health>> {
 /// What this server offers.
 #[utoipa::path(get, path = "/config", responses((status = 200, description = "Its settings.", body = ServerConfig)))]
 async fn server_config(state: State) -> Json<ServerConfig> {
-    Json(ServerConfig { mail: state.mailer.is_some(), demo: state.demo, version: env!("CARGO_PKG_VERSION") })
+    Json(ServerConfig {
+        mail: state.mailer.is_some(),
+        notice: state.notice.clone(),
+        version: env!("CARGO_PKG_VERSION"),
+    })
 }

@@ -6,10 +6,10 @@ import { DataProvider } from '../data/DataProvider';
 import { useAuth, useSession } from '../data/session';
 import { NoReminders } from '../features/reminders/background';
 import { Loading, Themed, Toasts, useTheme } from '../ui';
-import { DemoBanner } from './DemoBanner';
 import { ErrorBoundary, Failure } from './ErrorBoundary';
 import { Navigator } from './Navigator';
 import { SIGNED_OUT_SCREENS } from './screens';
+import { ServerNotice } from './ServerNotice';
 import { SignedIn } from './SignedIn';
 
 export function App() {
@@ -30,7 +30,7 @@ function Page() {
       <View style={{ flex: 1, backgroundColor: theme.paper }}>
         <ErrorBoundary>
           <DataProvider>
-            <DemoBanner />
+            <ServerNotice />
             <BySession wasSignedIn={wasSignedIn} />
           </DataProvider>
         </ErrorBoundary>

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { inProject } from '../project';
+import type { Store } from './data-folder';
 import { operate } from './operate';
 import { serve } from './serve';
 
@@ -14,24 +15,21 @@ Environment:
 
 Mail, a public address and the server's other settings are in ${inProject('docs/operations.md')}.`;
 
-type StoreOptions = { demo?: boolean };
-
-export function serveCommand(): Command {
+export function serveCommand(openStore: () => Store): Command {
   return new Command('serve')
     .description('start the database and the server, and serve the web app (the default)')
-    .option('--demo', 'use a separate store with a made-up person and team')
     .addHelpText('after', ENVIRONMENT)
-    .action((options: StoreOptions) => serve(options));
+    .action(() => serve(openStore()));
 }
 
-export function operatorCommands(): Command[] {
+export function operatorCommands(openStore: () => Store): Command[] {
   return [
     new Command('reset-link')
       .description('print a link with which a person can choose a new password')
       .argument('<email>', 'the address of their account')
-      .action((email: string, options: StoreOptions) => operate(['reset-link', email], options)),
+      .action((email: string) => operate(['reset-link', email], openStore())),
     new Command('close-weeks')
       .description('close the team weeks that are due, as a running server does by itself')
-      .action((options: StoreOptions) => operate(['close-weeks'], options)),
-  ].map((command) => command.option('--demo', 'act on the demo’s store'));
+      .action(() => operate(['close-weeks'], openStore())),
+  ];
 }

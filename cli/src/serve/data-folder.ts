@@ -17,6 +17,18 @@ export interface Store {
   dataDir: string;
   /** Absent when the data folder has a private cluster. */
   databaseUrl?: string;
+  /** Server settings that this store overrides. */
+  env?: NodeJS.ProcessEnv;
+  /** Runs once the server answers, and resolves with lines to print. */
+  prepare?(server: StartedServer): Promise<string>;
+}
+
+export interface StartedServer {
+  address: string;
+  dataDir: string;
+  databaseUrl: string;
+  /** Runs one of the server's own commands. */
+  command(name: string): Promise<void>;
 }
 
 function defaultDataDir(): string {
@@ -24,9 +36,12 @@ function defaultDataDir(): string {
   return join(process.env.XDG_DATA_HOME || join(homedir(), shared), 'burnout-tracker');
 }
 
-/** The demo's made-up people never go into a real database, whatever DATABASE_URL says. */
-export function openStore(demo: boolean): Store {
-  const dataDir = resolve(process.env.BURNOUT_DATA_DIR || defaultDataDir(), demo ? 'demo' : '');
+export function openStore(): Store {
+  return { dataDir: openDataFolder(), databaseUrl: process.env.DATABASE_URL || undefined };
+}
+
+export function openDataFolder(subfolder = ''): string {
+  const dataDir = resolve(process.env.BURNOUT_DATA_DIR || defaultDataDir(), subfolder);
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
     accessSync(dataDir, constants.W_OK);
@@ -34,7 +49,7 @@ export function openStore(demo: boolean): Store {
     const { code } = error as NodeJS.ErrnoException;
     throw new Problem(`Cannot keep data in ${dataDir} (${code}). Name another folder in BURNOUT_DATA_DIR.`);
   }
-  return { dataDir, databaseUrl: (!demo && process.env.DATABASE_URL) || undefined };
+  return dataDir;
 }
 
 /** The key that signs access tokens. It is kept so that a restart signs nobody out. */

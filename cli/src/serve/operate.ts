@@ -3,13 +3,12 @@ import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
 import { start } from '../system/process';
 import { wantedAddress, urlOf } from './address';
-import { openStore } from './data-folder';
+import type { Store } from './data-folder';
 import { lockFolder } from './lock';
 import { serverEnvironment } from './server';
 
 /** Runs one of the server's own commands on the store that `serve` uses, whether or not that is running. */
-export async function operate(args: string[], { demo = false }): Promise<void> {
-  const { dataDir, databaseUrl } = openStore(demo);
+export async function operate(args: string[], { dataDir, databaseUrl }: Store): Promise<void> {
   const cluster = new Cluster(dataDir);
   // These commands end in a moment, so whoever comes next waits for them.
   const lock = await lockFolder(dataDir, () => ({ stopping: true }));

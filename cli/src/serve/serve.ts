@@ -1,11 +1,10 @@
 import { ensureServer } from '../build/server';
 import { ensureWebApp } from '../build/web';
-import { ensureDemo } from '../demo';
 import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
 import { start, succeed, type Running } from '../system/process';
 import { requireFree, urlOf, wantedAddress } from './address';
-import { openStore } from './data-folder';
+import type { Store } from './data-folder';
 import { lockFolder, type Holder } from './lock';
 import { serverEnvironment, startServer, type LogLine } from './server';
 import { watchForStop } from './stop-request';
@@ -29,9 +28,9 @@ async function failureOf(name: string, running: Running): Promise<never> {
 }
 
 /** Runs the whole product until asked to stop, or until one of its parts ends. */
-export async function serve({ demo = false }): Promise<void> {
+export async function serve(store: Store): Promise<void> {
   const { host, port } = wantedAddress();
-  const { dataDir, databaseUrl } = openStore(demo);
+  const { dataDir, databaseUrl } = store;
   const stop = watchForStop();
   let address: string | undefined;
   let ending = false;
@@ -51,18 +50,22 @@ export async function serve({ demo = false }): Promise<void> {
       HOST: host,
       PORT: String(port),
       BURNOUT_WEB_DIR: webDir,
-      // Made-up addresses must get no mail.
-      ...(demo && { BURNOUT_DEMO: 'true', SMTP_URL: '' }),
+      ...store.env,
     };
     // Until it listens, what the server says is either routine or part of the failure's message.
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
-    const closeWeeks = () => succeed(start(program, ['close-weeks'], { env }), 'The weekly job failed.');
-    const signIns = demo && (await ensureDemo({ address, dataDir, databaseUrl: cluster.url, closeWeeks }));
+    const command = (name: string) => succeed(start(program, [name], { env }), `${name} failed.`);
+    const lines = await store.prepare?.({
+      address,
+      dataDir,
+      databaseUrl: databaseUrl ?? cluster.url,
+      command,
+    });
 
     console.log(`\nBurnout Score Tracker is running at ${address}`);
     console.log(`Data: ${databaseUrl ? 'the database in DATABASE_URL, and ' : ''}${dataDir}`);
-    if (signIns) console.log(signIns);
+    if (lines) console.log(lines);
     console.log('Press Ctrl-C to stop.');
     return Promise.race([
       failureOf('The server', server),

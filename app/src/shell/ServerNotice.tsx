@@ -3,18 +3,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerConfig } from '../data/session';
 import { space, Text, useTheme } from '../ui';
 
-/** Above every screen of a demo server, so that nobody takes its figures for real or keeps a journal there. */
-export function DemoBanner() {
+/** The operator's line above every screen, such as a warning that this server is not for real journals. */
+export function ServerNotice() {
   const theme = useTheme();
   const { top } = useSafeAreaInsets();
-  if (!useServerConfig().data?.demo) return null;
+  const notice = useServerConfig().data?.notice;
+  if (!notice) return null;
   return (
     <View
       role="banner"
       style={{ backgroundColor: theme.accentWash, padding: space.xs, paddingTop: top + space.xs }}
     >
       <Text variant="label" tone="accent" center>
-        Demo: these people and figures are made up
+        {notice}
       </Text>
     </View>
   );

@@ -1,0 +1,33 @@
+import { Command } from 'commander';
+import { analyseCommand } from './analyse';
+import { VERSION } from './project';
+import { operatorCommands, serveCommand } from './serve/commands';
+import type { Store } from './serve/data-folder';
+import { reportProblem } from './system/problem';
+
+const EXAMPLES = `
+Examples:
+  burnout-tracker                      serve the app at http://127.0.0.1:8080
+  burnout-tracker analyse days.csv     score a file, with no server
+  burnout-tracker help serve           list the settings, such as PORT and DATABASE_URL`;
+
+// A word that names no command is a slip, and gets a suggestion instead of going to `serve`.
+const namesNoCommand = process.argv[2]?.startsWith('-') ?? true;
+
+export function commandLine(openStore: () => Store): Command {
+  const program = new Command('burnout-tracker')
+    .description('Two twenty-second check-ins a day that show whether strain is outpacing recovery.')
+    .version(VERSION)
+    .showHelpAfterError('Add --help to see how it is used.')
+    .addHelpText('after', EXAMPLES);
+  for (const command of [serveCommand(openStore), analyseCommand(), ...operatorCommands(openStore)]) {
+    const isDefault = namesNoCommand && command.name() === 'serve';
+    program.addCommand(command.copyInheritedSettings(program), { isDefault });
+  }
+  return program;
+}
+
+// A reader that has had enough, as `head` has, is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) =>
+  error.code === 'EPIPE' ? process.exit() : reportProblem(error),
+);
