@@ -25,6 +25,7 @@ test('the evening check-in brings one insight, which stays findable once tried',
   await expect(card).toContainText('Early sign');
   await expect(card).toContainText('10 points higher after the 6 days with “Late meeting”');
   await expect(card).toContainText('This may be chance');
+  await expect(card).not.toContainText('Since then');
   await expectAccessible(page);
 
   await card.getByRole('button', { name: 'Tried it' }).click();
@@ -36,6 +37,24 @@ test('the evening check-in brings one insight, which stays findable once tried',
   await expect(page.getByRole('heading', { name: 'Tried' })).toBeVisible();
   await button(page, /^Take ten quiet minutes after the draining part. Step away/).click();
   await expect(page.getByText('10 points higher after the 6 days')).toBeVisible();
+});
+
+test("a card says so when its tag's evidence has changed since", async ({ page, account }) => {
+  const [weaker, gone] = [newTag('Late meeting'), newTag('Commute')];
+  const insights = [weaker, gone].map(({ id }, at) => ({
+    localDate: `2026-03-0${at + 1}`,
+    topic: `drainer:${id}`,
+    evidence: 'confirmed',
+    pattern: 'The next day was harder.',
+    suggestion: 'Rest.',
+    state: 'new',
+  }));
+  const days = daysUpTo(YESTERDAY, followedBy('x.x.x.x.x.x.', [weaker.id], 35, 25));
+  await account.api.push({ ...days, tags: [weaker, gone], insights });
+  await signIn(page, account);
+  await goTo(page, 'Insights');
+  await expect(page.getByRole('article', { name: weaker.name })).toContainText('gone back to an early sign');
+  await expect(page.getByRole('article', { name: gone.name })).toContainText('stopped showing this link');
 });
 
 test('an evening that is filled in the next morning brings an insight', async ({ page, account }) => {

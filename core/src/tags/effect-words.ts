@@ -45,6 +45,16 @@ export function evidenceSentence({ evidence, test }: TagEffect): string | null {
     : `This may be chance: it does not yet stand out after ${allowing}.`;
 }
 
+/** What has become of evidence that was reported earlier. Null while it stands. */
+export function evidenceSinceSentence(
+  earlier: Evidence,
+  { evidence, againstKind }: TagEffect,
+): string | null {
+  if (!evidence || againstKind) return 'Since then, your days have stopped showing this link.';
+  if (evidence === earlier) return null;
+  return `Since then, it has ${evidence === 'confirmed' ? 'been confirmed' : 'gone back to an early sign'}.`;
+}
+
 /** Null unless the effect runs against the tag's kind. */
 export function againstKindSentence({ tag, againstKind }: TagEffect): string | null {
   if (!againstKind) return null;

@@ -8,11 +8,12 @@ import {
   titleOf,
 } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
-import { EVIDENCE_NAMES } from '@burnout/core/tags';
+import { EVIDENCE_NAMES, evidenceSinceSentence, type Evidence } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { useJournal, useJournalStore } from '../../data/journal';
+import { useTagEffects } from '../../data/tag-effects';
 import { Badge, Button, Inline, RADIUS, space, Stack, Text, toast, trySaving, useTheme } from '../../ui';
 import { GoalChip } from './GoalChip';
 import type { GoalChoice } from './use-goal-choice';
@@ -56,6 +57,7 @@ export function InsightCard({
       </Stack>
       <Stack gap="xs">
         <Text>{insight.pattern}</Text>
+        {tagId && insight.evidence && <EvidenceSince tagId={tagId} earlier={insight.evidence} />}
         {tagId && tags.some(({ id }) => id === tagId) && (
           <Button
             kind="quiet"
@@ -83,6 +85,13 @@ export function InsightCard({
       </Inline>
     </Stack>
   );
+}
+
+/** A card keeps the numbers of its date, and must not contradict the tag's own page unremarked. */
+function EvidenceSince({ tagId, earlier }: { tagId: string; earlier: Evidence }) {
+  const found = useTagEffects().find(({ tag }) => tag.id === tagId);
+  const sentence = found && evidenceSinceSentence(earlier, found);
+  return sentence ? <Text variant="strong">{sentence}</Text> : null;
 }
 
 const styles = StyleSheet.create({

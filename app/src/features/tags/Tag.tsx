@@ -12,6 +12,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import TagGlyph from 'lucide-react-native/icons/tag';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
+import { useTagEffects } from '../../data/tag-effects';
 import { Button, Columns, Empty, Progress, Screen, Section, Stack, Text } from '../../ui';
 import { DayDots } from './DayDots';
 import { DayList } from './DayList';
@@ -19,7 +20,6 @@ import { EffectBadge } from './EffectBadge';
 import { KIND_WORDS } from './kinds';
 import { Manage } from './Manage';
 import { RecentLogs } from './RecentLogs';
-import { useTagEffects } from './use-tag-effects';
 
 /** One tag, and the days behind its number. */
 export function Tag({ route }: StaticScreenProps<{ id: string }>) {

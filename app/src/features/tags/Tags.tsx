@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
+import { useTagEffects } from '../../data/tag-effects';
 import { Button, Columns, Field, Folded, Inline, Screen, Section, space, Stack, Text } from '../../ui';
 import { KIND_WORDS } from './kinds';
 import { Starters } from './Starters';
 import { TagForm } from './TagForm';
 import { TagRow } from './TagRow';
-import { useTagEffects } from './use-tag-effects';
 
 const ROWS_AT_FIRST = 6;
 const SEARCH_FROM_TAGS = 12;

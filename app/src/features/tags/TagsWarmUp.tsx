@@ -13,7 +13,7 @@ export function TagsWarmUp() {
     if (!journal.complete || journal.tags.length === 0) return;
     const timer = setTimeout(() => {
       // If the code cannot be fetched now, the screen fetches it when it is opened.
-      import('./known-effects').then(
+      import('../../data/tag-effects').then(
         ({ knownEffects }) => knownEffects(journal, history, today),
         () => undefined,
       );

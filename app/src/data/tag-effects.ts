@@ -2,6 +2,8 @@ import type { LocalDate } from '@burnout/core/calendar';
 import type { Journal } from '@burnout/core/journal';
 import type { History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';
+import { useNow } from './clock';
+import { useHistory, useJournal } from './journal';
 
 const known = new WeakMap<Journal, { today: LocalDate; effects: TagEffect[] }>();
 
@@ -12,4 +14,8 @@ export function knownEffects(journal: Journal, history: History, today: LocalDat
   const effects = tagEffects(journal, history, today);
   known.set(journal, { today, effects });
   return effects;
+}
+
+export function useTagEffects(): TagEffect[] {
+  return knownEffects(useJournal(), useHistory(), useNow().localDate);
 }
