@@ -19,6 +19,7 @@ test('a member sees who is asking before joining, then what the employer sees, a
   await button(page, 'Check the code').click();
   await expect(heading(page, 'Join <b>Ward 7</b>?')).toBeVisible();
   await expect(page.getByText(/health data, it can adjust that score/)).toBeVisible();
+  await expect(page.getByText(/^You would count .* takes 3 check-ins/)).toBeVisible();
   expect((await person.api.get('/account')).org).toBeNull();
   await expectAccessible(page);
 

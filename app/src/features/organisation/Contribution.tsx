@@ -3,14 +3,15 @@ import { useHistory } from '../../data/journal';
 import { Text } from '../../ui';
 
 /** Whether this person counts yet. */
-export function Contribution() {
+export function Contribution({ joining }: { joining?: boolean }) {
   const { rated } = useHistory();
   const checkIns = rated[rated.length - 1]?.checkIns ?? 0;
+  const counting = `You ${joining ? 'would count' : 'count'} towards the team's figures`;
   return (
     <Text>
       {checkIns < CHECK_INS_FOR_A_SCORE
-        ? `You count towards the team's figures once you have a score, which takes ${CHECK_INS_FOR_A_SCORE} check-ins. You have made ${checkIns}.`
-        : "You count towards the team's figures in each week that you check in."}
+        ? `${counting} once you have a score, which takes ${CHECK_INS_FOR_A_SCORE} check-ins. You have made ${checkIns}.`
+        : `${counting} in each week that you check in.`}
     </Text>
   );
 }

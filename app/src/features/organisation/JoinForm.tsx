@@ -3,6 +3,7 @@ import { ApiError } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
 import { useOrgActions, type Invitation } from '../../data/team';
 import { Button, Field, Note, Problem, Stack, Text, toast } from '../../ui';
+import { Contribution } from './Contribution';
 import { NeverSeen, Seen, YourPart } from './Disclosure';
 
 /** A code that has been looked up and not yet used. */
@@ -82,6 +83,7 @@ export function Consent({ offer, onJoined, onCancel }: ConsentProps) {
       <Seen />
       <NeverSeen />
       <YourPart />
+      <Contribution joining />
       <Stack gap="s">
         <Problem text={joining.error?.message} />
         <Button
