@@ -113,7 +113,7 @@ function SyncLine({ always }: { always?: boolean }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sidebar: { width: 256, padding: space.m, gap: space.xs },
+  sidebar: { width: 272, padding: space.m, gap: space.xs },
   wordmark: { paddingHorizontal: space.m, paddingBottom: space.l },
   line: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { dayScores, periodWords, tallyOf } from '@burnout/core/review';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHistory } from '../../data/journal';
-import { BandLabel, Inline, Stack, Text } from '../../ui';
+import { BandLabel, Inline, Stack, Text, textWidth } from '../../ui';
 import { ScoreLine } from './ScoreLine';
 import type { PageProps } from './chart-points';
 import { Year } from './Year';
@@ -65,5 +65,5 @@ function BandDays({ days }: { days: Record<Band, number> }) {
 
 const styles = StyleSheet.create({
   pair: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap' },
-  band: { flexGrow: 1 },
+  band: { flexGrow: 1, minWidth: textWidth(88) },
 });
