@@ -2,9 +2,9 @@
 
 use crate::{secret::random_number, state::AppState};
 
-/// Nothing that looks like anything else: no 0, 1, I, L or O, and no B, G, S, U or Z beside 8, 6,
-/// 5, V and 2.
-const ALPHABET: &[u8] = b"23456789ACDEFHJKMNPQRTVWXY";
+/// Nothing that looks like anything else: no 0, 1, I, L or O, and no B, G, S, U, W or Z beside 8,
+/// 6, 5, V, VV and 2.
+const ALPHABET: &[u8] = b"23456789ACDEFHJKMNPQRTVXY";
 const INVITE_CODE_LENGTH: usize = 8;
 /// Longer, since it gives more. That also keeps it from ever equalling an invite code.
 const ADMIN_CODE_LENGTH: usize = 12;

@@ -8,7 +8,7 @@ fn a_code_names_its_organisation_before_anyone_joins_and_is_read_however_it_is_t
     let team = Team::found();
     assert_eq!(team.code.len(), 8);
     assert!(
-        team.code.chars().all(|c| c.is_ascii_alphanumeric() && !"01ILO".contains(c) && !c.is_lowercase())
+        team.code.chars().all(|c| c.is_ascii_alphanumeric() && !"01ILOW".contains(c) && !c.is_lowercase())
     );
     let person = team.server.register();
     let (front, back) = team.code.split_at(4);
