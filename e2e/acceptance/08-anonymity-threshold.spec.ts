@@ -38,5 +38,9 @@ test('four contributors give the message, and the fifth a median straight away',
   await expect(figure(page, 'Median score so far')).toHaveText(/^40Watch/);
   await expect(figure(page, 'Contributors this week')).toHaveText(/^5/);
   await expect(page.getByText(MESSAGE)).toBeHidden();
+  await expect(page.getByText(/holds still until the week closes/)).toBeVisible();
+
+  for (let members = 6; members < 10; members++) await teams.member(code);
+  await page.reload();
   await expect(page.getByText(/holds still until 10 people have contributed/)).toBeVisible();
 });

@@ -31,6 +31,8 @@ export function ThisWeek({
   const missing = CONTRIBUTORS_FOR_A_MEDIAN - contributorsThisWeek;
   const counting = `A new member counts once they have made ${CHECK_INS_FOR_A_SCORE} check-ins.`;
   const earlier = weeks.some(({ medianScore }) => medianScore !== null) ? ' Earlier weeks are below.' : '';
+  const sooner =
+    memberCount >= (week.nextMedianAt ?? Infinity) ? `${week.nextMedianAt} people have contributed or ` : '';
   return (
     <Section
       title="This week"
@@ -53,7 +55,7 @@ export function ThisWeek({
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`The median holds still until ${week.nextMedianAt} people have contributed or the week closes, so that no one person's score shows in a change. ${counting}`}
+          {`The median holds still until ${sooner}the week closes, so that no one person's score shows in a change. ${counting}`}
         </Text>
       )}
     </Section>
