@@ -65,5 +65,5 @@ function BandDays({ days }: { days: Record<Band, number> }) {
 
 const styles = StyleSheet.create({
   pair: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap' },
-  band: { flexGrow: 1, minWidth: textWidth(88) },
+  band: { flexGrow: 1, width: textWidth(92) },
 });
