@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { match } from 'ts-pattern';
 import type { Band } from '../journal';
 
@@ -10,10 +11,11 @@ export const BAND_DETAILS: Record<Band, { from: number; to: number; name: string
 
 const reaches = (band: Band) => (value: number) => value >= BAND_DETAILS[band].from;
 
-export function bandOf(value: number): Band {
-  return match<number, Band>(value)
+/** Remembered, since every day of a history asks. */
+export const bandOf = memoize((value: number): Band =>
+  match<number, Band>(value)
     .when(reaches('high'), () => 'high')
     .when(reaches('elevated'), () => 'elevated')
     .when(reaches('watch'), () => 'watch')
-    .otherwise(() => 'low');
-}
+    .otherwise(() => 'low'),
+);

@@ -94,11 +94,9 @@ function rate(
   next.trend = trendOf(weekMeans(rated, rated.length - 1, number), scoredDays);
 }
 
-const BAND_AT = Array.from({ length: 101 }, (_, value) => bandOf(value));
-
 /** The Score row of a scored day. */
 export function scoreOf({ localDate, value, trend, factors }: RatedDay): Score | null {
-  return value === null ? null : { localDate, value, band: BAND_AT[value]!, trend, factors };
+  return value === null ? null : { localDate, value, band: bandOf(value), trend, factors };
 }
 
 export function scoresOf(history: History): Score[] {
