@@ -1,24 +1,10 @@
-import type { Entry, Table } from './entries';
-
-/** The fields on which each table's rows merge. Tags come first because their logs refer to them. */
-export const KEY_FIELDS = {
-  tags: ['id'],
-  checkins: ['localDate', 'kind'],
-  goals: ['localDate'],
-  reflections: ['localDate'],
-  taglogs: ['localDate', 'tagId'],
-  healthdays: ['localDate'],
-  scores: ['localDate'],
-  insights: ['localDate'],
-  settings: [],
-} as const satisfies { [T in Table]: readonly (keyof Entry<T>)[] };
-
-export const TABLES = Object.keys(KEY_FIELDS) as Table[];
-
-export type Key<T extends Table> = Pick<Entry<T>, (typeof KEY_FIELDS)[T][number] & keyof Entry<T>>;
+import type { Entry, Key, Table } from './entries';
 
 /** One edit to the journal. The changes of one action are saved together or not at all. */
-export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; remove: Key<T> } }[Table];
+export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; remove: Key<T> } }[Table] & {
+  /** The text that a form or draft began with. Text that has arrived since is then kept too. */
+  startedFrom?: string;
+};
 
 /** Entries listed by table. */
 export type Entries = { [T in Table]: Entry<T>[] };

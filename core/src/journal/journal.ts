@@ -1,43 +1,44 @@
 import type { LocalDate } from '../calendar';
 import type { Entries } from './changes';
-import {
-  DEFAULT_SETTINGS,
-  type CheckIn,
-  type Goal,
-  type HealthDay,
-  type Insight,
-  type Reflection,
-  type Settings,
-  type Tag,
-} from './entries';
+import { DEFAULT_SETTINGS, definitionOf, TABLES } from './entries';
+import type { CheckIn, Conflicted, Entry, Settings, Tag, TableWith } from './entries';
+import type { TABLE_DEFINITIONS } from './tables';
+
+type DailyTable = TableWith<{ dayField: string }>;
+type ListTable = TableWith<{ storedIn: 'list' }>;
+
+/** The tables with one entry a day, such as `goal` and `health`. */
+type DailyEntries = {
+  [T in DailyTable as (typeof TABLE_DEFINITIONS)[T]['dayField']]?: Entry<T> & Conflicted;
+};
+type Lists = { [T in ListTable]: readonly Entry<T>[] };
 
 /** All that was entered on one date. Scores are not here: they are always derived. */
-export interface Day {
+export interface Day extends DailyEntries {
   localDate: LocalDate;
   morning?: CheckIn;
   evening?: CheckIn;
-  goal?: Goal;
-  reflection?: Reflection;
-  health?: HealthDay;
-  insight?: Insight;
-  /** The tags logged on this date. An id whose tag has been deleted means nothing. */
+  /** The tags logged on this date. */
   tagIds: readonly string[];
 }
 
 /** A person's entries. It is never mutated, and a day that has not changed keeps its identity. */
-export interface Journal {
+export interface Journal extends Lists {
   /** Only dates with an entry, oldest first. */
   days: readonly Day[];
   tags: readonly Tag[];
   settings: Settings;
 }
 
+const DAILY_TABLES = TABLES.filter((table) => definitionOf(table).dayField) as DailyTable[];
+export const LIST_TABLES = TABLES.filter((table) => definitionOf(table).storedIn === 'list');
+
 export function hasCheckIn(day: Day): boolean {
   return day.morning !== undefined || day.evening !== undefined;
 }
 
-/** Arranges entries, given in any order, by date. */
-export function journalOf(entries: Partial<Entries>): Journal {
+/** Arranges dated entries, given in any order, by date. */
+export function daysOf(entries: Partial<Entries>): Day[] {
   const days = new Map<LocalDate, Day & { tagIds: string[] }>();
   const dayOf = ({ localDate }: { localDate: LocalDate }) => {
     const day = days.get(localDate) ?? { localDate, tagIds: [] };
@@ -45,13 +46,18 @@ export function journalOf(entries: Partial<Entries>): Journal {
     return day;
   };
   for (const checkIn of entries.checkins ?? []) dayOf(checkIn)[checkIn.kind] = checkIn;
-  for (const goal of entries.goals ?? []) dayOf(goal).goal = goal;
-  for (const reflection of entries.reflections ?? []) dayOf(reflection).reflection = reflection;
-  for (const health of entries.healthdays ?? []) dayOf(health).health = health;
-  for (const insight of entries.insights ?? []) dayOf(insight).insight = insight;
+  for (const table of DAILY_TABLES) {
+    const field = definitionOf(table).dayField!;
+    for (const entry of entries[table] ?? []) Object.assign(dayOf(entry), { [field]: entry });
+  }
   for (const log of entries.taglogs ?? []) dayOf(log).tagIds.push(log.tagId);
+  return [...days.keys()].sort().map((date) => days.get(date)!);
+}
+
+export function journalOf(entries: Partial<Entries>): Journal {
   return {
-    days: [...days.keys()].sort().map((date) => days.get(date)!),
+    ...(Object.fromEntries(LIST_TABLES.map((table) => [table, entries[table] ?? []])) as Lists),
+    days: daysOf(entries),
     tags: entries.tags ?? [],
     settings: entries.settings?.[0] ?? DEFAULT_SETTINGS,
   };

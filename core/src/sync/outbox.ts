@@ -1,60 +1,86 @@
-import type { Contents } from './contents';
-import { idOf, type Row } from './rows';
-import { isWeak } from './stamps';
+import type { RecordCipher } from '../keys/record-cipher';
+import { baseOf, needsSending, type Rows } from '../store/record';
+import type { RecordStore } from '../store/record-store';
+import { sealRows } from './sealed-rows';
 
-/** Well inside the server's limits, and small enough to go up a poor line within the timeout. */
-const MAX_PAGE_ROWS = 1000;
-const MIN_PAGE_ROWS = 8;
-/** A page's JSON is held to this many characters for each row that it may have. */
-const CHARACTERS_A_ROW = 250;
+/** Well inside the server's limits, and small enough to cross a poor line within the timeout. */
+const MAX_PAGE_RECORDS = 400;
+const MIN_PAGE_RECORDS = 4;
+/** A page is held to this many characters for each record that it may have: an ordinary day's, in base64. */
+const CHARACTERS_A_RECORD = 2200;
+/** While there is more to pull, only so few edits go first. More would mostly be conflicts. */
+const FEW_RECORDS = 20;
+
+export interface Outgoing {
+  key: string;
+  base: number | null;
+  sealed: string;
+  /** Null for damaged bytes that are sent back as they came. */
+  rows: Rows | null;
+}
 
 /** Chooses what to push next, and how much the line can take. */
 export class Outbox {
-  private pageRows = MAX_PAGE_ROWS;
-  /** Refused since the app was opened, and not tried again until it next is. */
-  private readonly held = new Set<string>();
+  /** The most records in a page, either way. */
+  pageRecords = MAX_PAGE_RECORDS;
+  /** The server's reasons, by record. These are not sent again until they change, or the person asks. */
+  private readonly refused = new Map<string, { rows: Rows | null; reason: string }>();
 
-  constructor(private readonly contents: Contents) {}
+  constructor(private readonly store: RecordStore) {}
 
-  waiting({ scores }: { scores: boolean }): Row[] {
-    return [...this.contents.unsent.values()].filter(
-      (row) => (scores || row.table !== 'scores') && !(row.refused !== undefined && this.held.has(idOf(row))),
-    );
+  /** Why the server refused a record as it is now, if it did. */
+  refusalOf = (key: string): string | undefined => {
+    const refusal = this.refused.get(key);
+    const record = this.store.records.get(key);
+    if (!refusal || !record || !needsSending(record, this.store.state.epoch)) return undefined;
+    return refusal.rows === (record.unreadable ? null : record.rows) ? refusal.reason : undefined;
+  };
+
+  hasRefusals(): boolean {
+    return [...this.refused.keys()].some(this.refusalOf);
   }
 
-  /** Tags go before their logs, and what the person entered before the bulk of an import. */
-  nextPage(options: { scores: boolean }): Row[] {
-    const tags: Row[] = [];
-    const entered: Row[] = [];
-    const weak: Row[] = [];
-    for (const row of this.waiting(options))
-      (row.table === 'tags' ? tags : isWeak(row) ? weak : entered).push(row);
+  waiting(): string[] {
+    const { records, state } = this.store;
+    const keys: string[] = [];
+    for (const [key, record] of records)
+      if (needsSending(record, state.epoch) && !this.refusalOf(key)) keys.push(key);
+    return keys;
+  }
 
-    const page: Row[] = [];
-    let room = this.pageRows * CHARACTERS_A_ROW;
-    for (const row of tags.concat(entered, weak)) {
-      if (page.length === this.pageRows || room <= 0) break;
-      page.push(row);
-      room -= JSON.stringify(row.entry).length;
+  /** Tags and settings sort after days, so they go first, and then the newest days. */
+  nextPage(cipher: RecordCipher): Outgoing[] {
+    const { records, state } = this.store;
+    let keys = this.waiting();
+    if (!state.caughtUp) {
+      keys = keys.filter((key) => records.get(key)!.unsent.length > 0);
+      if (keys.length > FEW_RECORDS) return [];
+    }
+    const page: Outgoing[] = [];
+    let room = this.pageRecords * CHARACTERS_A_RECORD;
+    for (const key of keys.sort().reverse().slice(0, this.pageRecords)) {
+      if (room <= 0) break;
+      const record = records.get(key)!;
+      const sealed = record.unreadable?.sealed ?? sealRows(cipher, key, record.rows);
+      page.push({ key, base: baseOf(record, state.epoch), sealed, rows: record.unreadable ? null : record.rows });
+      room -= sealed.length;
     }
     return page;
   }
 
-  /** The most rows to ask for: none on a good line, and otherwise room for news beside those just pushed. */
-  pullLimit(): number | undefined {
-    return this.pageRows < MAX_PAGE_ROWS ? 2 * this.pageRows : undefined;
-  }
-
-  delivered(refused: Iterable<Row>): void {
-    this.pageRows = Math.min(MAX_PAGE_ROWS, this.pageRows * 2);
-    for (const row of refused) this.held.add(idOf(row));
+  delivered(page: Outgoing[], rejected: { index: number; reason: string }[]): void {
+    this.pageRecords = Math.min(MAX_PAGE_RECORDS, this.pageRecords * 2);
+    for (const { index, reason } of rejected) {
+      const record = page[index];
+      if (record) this.refused.set(record.key, { rows: record.rows, reason });
+    }
   }
 
   failed(): void {
-    this.pageRows = Math.max(MIN_PAGE_ROWS, Math.floor(this.pageRows / 2));
+    this.pageRecords = Math.max(MIN_PAGE_RECORDS, Math.floor(this.pageRecords / 2));
   }
 
   retryRefused(): void {
-    this.held.clear();
+    this.refused.clear();
   }
 }

@@ -1,9 +1,8 @@
-import * as v from 'valibot';
-import type { Lock } from './host';
-import { Observable } from './observable';
-import type { Replica } from './replica';
-import { Synchroniser } from './synchroniser';
-import type { Transport } from './wire';
+import type { RecordCipher } from '../keys/record-cipher';
+import { Observable, type Lock, type Replica } from '../store';
+import { Exchange } from './exchange';
+import { takeOtherJournal } from './other-journal';
+import { SyncError, type SyncServer } from './wire';
 
 export const POLL_MS = 60_000;
 const FIRST_RETRY_MS = 1000;
@@ -11,7 +10,7 @@ const FIRST_RETRY_MS = 1000;
 export const LONGEST_RETRY_MS = 20_000;
 
 export interface LoopHost {
-  transport: Transport;
+  server: SyncServer;
   /** Held for a whole run, so that tabs take turns. Not the replica's lock: saves never wait for the network. */
   lock: Lock;
   /** Starts a timer and returns what cancels it. */
@@ -20,30 +19,36 @@ export interface LoopHost {
   inForeground(): boolean;
 }
 
+/** No answer, a refusal by the server, records from a later release, or a failure of the device's storage. */
+export type SyncProblem = SyncError['problem'] | 'storage';
+
 export interface SyncStatus {
-  state: 'saved' | 'syncing' | 'offline';
+  /** While the last try has failed, this is why. */
+  state: 'saved' | 'syncing' | SyncProblem;
   /** Entries that the server does not have, refused ones included. */
   unsent: number;
   refused: number;
+  /** Records on the server that did not open, and that no device has replaced yet. */
+  unreadable: number;
   pulledOnce: boolean;
-  /** Rows pulled since the app was opened. */
+  /** Records pulled since the app was opened. */
   received: number;
   /** When entries last went to or came from the server, by the device's clock. */
   lastSavedAt: number | null;
 }
 
-const askedToWait = v.object({ retryAfterMs: v.number() });
-
 /** Decides when to sync, and says how it is going. It never gives up until it is stopped. */
 export class SyncLoop {
   readonly status: Observable<SyncStatus>;
-  private readonly synchroniser: Synchroniser;
-  private unsubscribe?: () => void;
+  /** That of the journal being synced. Undefined while the loop is stopped. */
+  cipher?: RecordCipher;
+  private readonly exchange: Exchange;
   private cancelTimer?: () => void;
   private running = false;
   private askedAgain = false;
   private busy = true;
   private failures = 0;
+  private problem?: SyncProblem;
   private received = 0;
   private readonly awaitingRun: (() => void)[] = [];
 
@@ -51,51 +56,55 @@ export class SyncLoop {
     private readonly replica: Replica,
     private readonly host: LoopHost,
   ) {
-    const transport: Transport = (request) =>
-      this.unsubscribe ? host.transport(request) : Promise.reject(new Error('Sync has stopped.'));
-    this.synchroniser = new Synchroniser(replica, transport, {
-      received: ({ rows, busy }) => {
-        this.received += rows;
-        this.busy ||= busy;
-        this.publish();
-      },
-      stored: () => {
-        this.failures = 0;
-        this.publish();
-      },
+    const server: SyncServer = {
+      ...host.server,
+      sync: (request) =>
+        request.journal === this.cipher?.journalId
+          ? host.server.sync(request)
+          : Promise.reject(new Error('Sync has stopped.')),
+    };
+    this.exchange = new Exchange(replica, server, ({ records, more }) => {
+      this.received += records.length;
+      this.busy ||= more;
+      this.succeeded();
+      this.publish();
     });
     this.status = new Observable(this.currentStatus());
-    replica.revision.subscribe(() => this.publish());
-  }
-
-  start(): void {
-    this.unsubscribe ??= this.replica.revision.subscribe(() => {
+    replica.revision.subscribe(() => {
+      this.publish();
       if (!this.running && this.hasWaiting()) this.wake();
     });
+  }
+
+  /** With another journal's cipher than last time, all that this device holds is sent to that journal. */
+  start(cipher: RecordCipher): void {
+    this.cipher = cipher;
     this.wake();
   }
 
   stop(): void {
-    this.unsubscribe?.();
-    this.unsubscribe = undefined;
+    this.cipher = undefined;
     this.cancelTimer?.();
   }
 
   /** Syncs now, or straight after the run in progress. */
   wake = (): void => {
-    if (!this.unsubscribe) return;
+    if (!this.cipher) return;
     if (this.running) this.askedAgain = true;
-    else void this.run();
+    else void this.run(this.cipher);
   };
 
-  /** The person's own request, which shows as `syncing` and also tries refused rows again. */
+  /** The person's own request, which shows as `syncing` and also tries refused records again. */
   syncNow = (): void => {
-    this.synchroniser.outbox.retryRefused();
-    this.failures = 0;
+    this.exchange.outbox.retryRefused();
+    this.succeeded();
     this.busy = true;
     this.publish();
     this.wake();
   };
+
+  /** Why the server refused a record, if it did. */
+  refusalOf = (record: string): string | undefined => this.exchange.outbox.refusalOf(record);
 
   /** Resolves once a run that began after this call has brought the device up to date. */
   nextRun(): Promise<void> {
@@ -105,23 +114,30 @@ export class SyncLoop {
     });
   }
 
-  private async run(): Promise<void> {
+  /** Resolves only once all of another journal is stored in the present one, so that it can then be deleted. */
+  async mergeJournal(other: RecordCipher): Promise<void> {
+    const damaged = await takeOtherJournal(this.replica, this.host.server, other);
+    await this.nextRun();
+    if (damaged > 0 || this.exchange.outbox.hasRefusals())
+      throw new Error('Part of the other journal could not be moved.');
+  }
+
+  private async run(cipher: RecordCipher): Promise<void> {
     this.cancelTimer?.();
     this.running = true;
     this.askedAgain = false;
     let wait = POLL_MS;
     const awaiting = this.awaitingRun.length;
     try {
-      await this.host.lock(() => this.synchroniser.run());
+      await this.host.lock(() => this.exchange.run(cipher));
       for (const resolve of this.awaitingRun.splice(0, awaiting)) resolve();
-      this.failures = 0;
+      this.succeeded();
       this.askedAgain ||= this.hasWaiting();
     } catch (error) {
+      const known = error instanceof SyncError ? error : undefined;
+      this.problem = known?.problem ?? 'storage';
       const longest = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-      wait = Math.max(
-        longest * (1 - this.host.random() / 2),
-        v.is(askedToWait, error) ? error.retryAfterMs : 0,
-      );
+      wait = Math.max(longest * (1 - this.host.random() / 2), known?.retryAfterMs ?? 0);
     }
     this.running = false;
     this.busy = false;
@@ -130,16 +146,21 @@ export class SyncLoop {
     else this.wakeAfter(wait);
   }
 
+  private succeeded(): void {
+    this.failures = 0;
+    this.problem = undefined;
+  }
+
   private wakeAfter(ms: number): void {
-    if (!this.unsubscribe) return;
+    if (!this.cipher) return;
     this.cancelTimer = this.host.after(ms, () => {
-      if (this.failures > 0 || this.host.inForeground()) this.wake();
+      if (this.problem || this.host.inForeground()) this.wake();
       else this.wakeAfter(POLL_MS);
     });
   }
 
   private hasWaiting(): boolean {
-    return this.synchroniser.outbox.waiting({ scores: false }).length > 0;
+    return this.exchange.outbox.waiting().length > 0;
   }
 
   private publish(): void {
@@ -147,15 +168,17 @@ export class SyncLoop {
   }
 
   private currentStatus(): SyncStatus {
-    const { store } = this.replica;
-    const { pulledOnce, lastSavedAt } = store.state;
-    // Once there is something to send, the run counts as busy until its scores have gone too.
-    this.busy ||= this.running && this.hasWaiting();
+    const { records, state } = this.replica.store;
+    const { pulledOnce, lastSavedAt, epoch } = state;
+    const unsent = this.replica.unsentChanges();
+    let unreadable = 0;
+    for (const record of records.values()) if (record.unreadable && record.merged?.epoch === epoch) unreadable++;
     const syncing = this.busy || !pulledOnce || this.hasWaiting();
     return {
-      state: this.failures > 0 ? 'offline' : syncing ? 'syncing' : 'saved',
-      unsent: store.unsentCount(),
-      refused: store.contents.unsentEntries().filter((row) => row.refused !== undefined).length,
+      state: this.problem ?? (syncing ? 'syncing' : 'saved'),
+      unsent: unsent.length,
+      refused: unsent.filter(({ record }) => this.refusalOf(record)).length,
+      unreadable,
       pulledOnce,
       received: this.received,
       lastSavedAt,

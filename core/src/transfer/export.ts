@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
-import type { Pause } from '../sync';
+import type { Pause } from '../store';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
 import { RESTORED_TABLES } from './tables';
 

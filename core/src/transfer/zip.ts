@@ -1,5 +1,5 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import type { Pause } from '../sync';
+import type { Pause } from '../store';
 import type { ExportFile } from './export';
 
 const SLICE_BYTES = 256 * 1024;

@@ -2,7 +2,7 @@ import { unzipSync, type UnzipFileFilter } from 'fflate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
 import { cleanText, ENTRY_SCHEMAS, foldName, type Entry, type Table } from '../../journal';
-import { forEachPausing } from '../../sync';
+import { forEachPausing } from '../../store';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
 import { keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';

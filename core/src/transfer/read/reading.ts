@@ -1,6 +1,6 @@
 import type { ClockTime, LocalDate, Slot } from '../../calendar';
 import { shorten, TABLES, type Entries, type Rating } from '../../journal';
-import type { Pause } from '../../sync';
+import type { Pause } from '../../store';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { forEachPausing, type Pause } from '../../sync';
+import { forEachPausing, type Pause } from '../../store';
 import type { Note } from './collect';
 import { BadCell, quoted, UnreadableFile, type Reading, type Remark } from './reading';
 

@@ -7,6 +7,9 @@ export interface KeyValueStore {
   clear(): Promise<void>;
 }
 
+/** Android 8 to 11 allow a statement 999 variables, and async-storage takes one for each key. */
+export const MOST_KEYS_AT_ONCE = 500;
+
 /** Runs tasks one at a time, in order, across everything that shares the storage. */
 export type Lock = <T>(task: () => Promise<T>) => Promise<T>;
 
@@ -16,9 +19,6 @@ export type Pause = () => Promise<void>;
 export interface ReplicaHost {
   storage: KeyValueStore;
   lock: Lock;
-  pause: Pause;
-  /** Waits for the first screen to finish drawing, before the older days load. */
-  settle: Pause;
   /** The device's clock in milliseconds, however wrong. */
   now(): number;
   newId(): string;

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
+import { STATE_RECORD } from './address';
 import type { KeyValueStore } from './host';
-import { openEnvelope, readRecords, type Stored } from './records';
+import { openEnvelope, readRecords, type Stored } from './stored-format';
 
-export const STATE_RECORD = 'state';
 const MAX_RECENT_WRITES = 16;
 const MAX_RECENT_NAMES = 1000;
 
@@ -13,32 +13,47 @@ const schema = v.object({
   revision: v.number(),
   /** The records that the latest writes touched, oldest first: what another tab must read again. */
   recent: v.array(v.array(v.string())),
+  /** The journal on the server that `cursor` and the records' versions belong to. */
+  journalId: v.nullish(v.string(), null),
+  /** Goes up when the server may lack anything, as after a restore. Every record is then compared afresh. */
+  epoch: v.optional(v.number(), 0),
   cursor: v.nullable(v.string()),
+  /** Whether the last page pulled was the last there was. */
+  caughtUp: v.optional(v.boolean(), false),
+  /** Whether this device has ever had the whole journal. */
   pulledOnce: v.boolean(),
+  /** Whether the server is known to hold no readable rows from the first release. */
+  readableRowsErased: v.optional(v.boolean(), false),
   /** Added to the device's clock, gives the server's. */
   clockOffset: v.number(),
   lastSavedAt: v.nullable(v.number()),
-  /** How many entries are unsent, for the moments before all have loaded. */
-  unsent: v.number(),
-  /** Damaged keys whose rows have been fetched again. */
+  /** Damaged keys for which the journal has been asked for again. */
   repaired: v.array(v.string()),
 });
 
 /** Written together with every change of rows. */
 export type ReplicaState = v.InferOutput<typeof schema>;
 
-export function newState(instance: string): ReplicaState {
+export function newState(instance: string, epoch = 0): ReplicaState {
   return {
     instance,
     revision: 0,
     recent: [],
+    journalId: null,
+    epoch,
     cursor: null,
+    caughtUp: false,
     pulledOnce: false,
+    readableRowsErased: false,
     clockOffset: 0,
     lastSavedAt: null,
-    unsent: 0,
     repaired: [],
   };
+}
+
+/** Forgets all that is known of the server's copy. It is one small write, however long the journal is. */
+export function nextEpoch({ epoch }: ReplicaState): Partial<ReplicaState> {
+  return { epoch: epoch + 1, cursor: null, caughtUp: false, readableRowsErased: false };
 }
 
 function decodeState(text: string) {

@@ -1,0 +1,163 @@
+import * as v from 'valibot';
+import { CHECK_IN_KINDS, DEFAULT_DAY_START, type CheckInKind } from '../calendar';
+import { clockTime, flag, localDate, orNull, text, timestamp, upTo, uuid, wholeUpTo } from './fields';
+import { RATING_KEYS, RATINGS, RATINGS_OF } from './ratings';
+
+/** Text is in code points. */
+export const LIMITS = {
+  /** `goal` and `reflection` bind what is typed. Imported text, or two devices' together, can be longer. */
+  goal: 120,
+  reflection: 1000,
+  storedText: 100_000,
+  tagName: 40,
+  insightText: 500,
+  minutes: 1440,
+  steps: 1_000_000,
+  hrvMs: 1000,
+} as const;
+
+export const TAG_KINDS = ['booster', 'drainer'] as const;
+
+export type Fields = Record<string, unknown>;
+
+export interface TableDefinition {
+  /** What screens call one entry, and all of them. */
+  names: readonly [one: string, all: string];
+  /** The fields that identify an entry. Their values hold no slash. */
+  key: readonly string[];
+  /** A field that is added later needs a default, which earlier entries and exports then take. */
+  fields: v.ObjectEntries;
+  /**
+   * The kind of record that holds it. The server sees which dates have a `day` record, so what must not give
+   * a date away belongs in a `list`. A list is a property of the Journal, under its table's name.
+   */
+  storedIn: 'day' | 'list' | 'tags' | 'settings';
+  /** For a table with one entry a day: its property of a Day. */
+  dayField?: string;
+  /** A rule across fields. */
+  check?: { holds(entry: Fields): boolean; message: string };
+  /** Each turns an earlier shape into the next as it is read, and leaves a later shape as it is. */
+  migrations?: readonly ((fields: Fields) => Fields)[];
+  /** The field of which two edits that did not see each other are both kept. */
+  keepsBoth?: string;
+  /** Its fields make sense only together, so an edit sets them all. */
+  mergesWhole?: true;
+  /** No edit brings a deleted entry back. */
+  deletionIsFinal?: true;
+}
+
+const rating = orNull(v.picklist(RATINGS));
+// An entry that comes with these keeps them. An export works them out for the rest.
+const id = v.optional(uuid);
+const createdAt = v.optional(timestamp);
+
+/** Every table of the journal. Storage, merging, sync and export all follow this. */
+export const TABLE_DEFINITIONS = {
+  // Tags come first because their logs refer to them.
+  tags: {
+    names: ['Booster or drainer', 'Boosters and drainers'],
+    key: ['id'],
+    storedIn: 'tags',
+    deletionIsFinal: true,
+    fields: {
+      id: uuid,
+      name: v.pipe(text(LIMITS.tagName), v.nonEmpty()),
+      kind: v.picklist(TAG_KINDS),
+      archived: flag,
+    },
+  },
+  checkins: {
+    names: ['Check-in', 'Check-ins'],
+    key: ['localDate', 'kind'],
+    storedIn: 'day',
+    fields: {
+      id,
+      localDate,
+      kind: v.picklist(CHECK_IN_KINDS),
+      energy: rating,
+      mood: rating,
+      sleep: rating,
+      day: rating,
+      recovery: rating,
+      createdAt,
+    },
+    check: {
+      holds(entry) {
+        const given = RATING_KEYS.filter((key) => entry[key] !== null);
+        return given.length > 0 && given.every((key) => RATINGS_OF[entry.kind as CheckInKind].includes(key));
+      },
+      message: 'needs at least one rating, and only those of its own kind',
+    },
+  },
+  goals: {
+    names: ['Goal', 'Goals'],
+    key: ['localDate'],
+    storedIn: 'day',
+    dayField: 'goal',
+    keepsBoth: 'text',
+    fields: { id, localDate, text: text(LIMITS.storedText), done: flag },
+  },
+  reflections: {
+    names: ['Reflection', 'Reflections'],
+    key: ['localDate'],
+    storedIn: 'day',
+    dayField: 'reflection',
+    keepsBoth: 'text',
+    fields: { id, localDate, text: text(LIMITS.storedText) },
+  },
+  taglogs: {
+    names: ['Booster or drainer', 'Times you logged them'],
+    key: ['localDate', 'tagId'],
+    storedIn: 'day',
+    fields: { id, tagId: uuid, localDate },
+  },
+  healthdays: {
+    names: ['Health summary', 'Days of health data'],
+    key: ['localDate'],
+    storedIn: 'day',
+    dayField: 'health',
+    mergesWhole: true,
+    fields: {
+      localDate,
+      sleepMinutes: orNull(wholeUpTo(LIMITS.minutes)),
+      steps: orNull(wholeUpTo(LIMITS.steps)),
+      exerciseMinutes: orNull(wholeUpTo(LIMITS.minutes)),
+      hrvMs: orNull(upTo(LIMITS.hrvMs)),
+      hrvMethod: v.optional(v.picklist(['rmssd', 'sdnn']), 'rmssd'),
+    },
+  },
+  insights: {
+    names: ['Insight', 'Insights'],
+    key: ['localDate'],
+    storedIn: 'day',
+    dayField: 'insight',
+    mergesWhole: true,
+    fields: {
+      id,
+      localDate,
+      createdAt,
+      pattern: text(LIMITS.insightText),
+      suggestion: text(LIMITS.insightText),
+      state: v.picklist(['new', 'tried', 'dismissed']),
+      /** Which pattern this is, whatever its numbers: a dismissal silences the topic. */
+      topic: orNull(text(100)),
+      suggestionId: orNull(text(100)),
+      evidence: orNull(v.picklist(['early', 'confirmed'])),
+      dismissedOn: orNull(localDate),
+    },
+  },
+  settings: {
+    names: ['Settings', 'Settings'],
+    key: [],
+    storedIn: 'settings',
+    fields: {
+      timezone: orNull(text(64)),
+      dayStart: v.optional(clockTime, DEFAULT_DAY_START),
+      morningReminder: orNull(clockTime),
+      eveningReminder: orNull(clockTime),
+      healthLinked: flag,
+      onboarded: flag,
+      country: orNull(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
+    },
+  },
+} as const satisfies Record<string, TableDefinition>;

@@ -1,0 +1,63 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { strFromU8, strToU8 } from 'fflate';
+
+const FORMAT = 1;
+const NONCE_BYTES = 24;
+/** An ordinary day fits in this, so nearly all records are one size. Longer ones double it. */
+const SMALLEST_PADDED_BYTES = 1536;
+const SPACE = 0x20;
+
+/** What a device can do with a journal key. */
+export interface RecordCipher {
+  /** Names the journal to the server, and tells it nothing of the key. */
+  journalId: string;
+  /** A secret for another use, the same on each of the person's devices. */
+  secretFor(purpose: string): string;
+  seal(key: string, json: string): string;
+  /** Null if the bytes are damaged, or were sealed under another name or journal key. */
+  open(key: string, sealed: string): string | null;
+}
+
+/** JSON ignores the spaces that follow it. */
+function padded(json: string): Uint8Array {
+  const bytes = strToU8(json);
+  let size = SMALLEST_PADDED_BYTES;
+  while (size < bytes.length) size *= 2;
+  const result = new Uint8Array(size).fill(SPACE);
+  result.set(bytes);
+  return result;
+}
+
+/** A sealed record is the format's number, a random nonce and the ciphertext, in base64. */
+export function recordCipher(
+  journalKey: Uint8Array,
+  randomBytes: (length: number) => Uint8Array,
+): RecordCipher {
+  const derive = (use: string, length: number) =>
+    hkdf(sha256, journalKey, undefined, strToU8(`burnout-tracker/${use}`), length);
+  const sealingKey = derive('records', 32);
+  const cipher = (key: string, nonce: Uint8Array) =>
+    xchacha20poly1305(sealingKey, nonce, strToU8(`${FORMAT}/${key}`));
+  return {
+    journalId: bytesToHex(derive('journal-id', 16)),
+    secretFor: (purpose) => bytesToHex(derive(`secret/${purpose}`, 32)),
+    seal(key, json) {
+      const nonce = randomBytes(NONCE_BYTES);
+      return fromByteArray(concatBytes(Uint8Array.of(FORMAT), nonce, cipher(key, nonce).encrypt(padded(json))));
+    },
+    open(key, sealed) {
+      try {
+        const bytes = toByteArray(sealed);
+        if (bytes[0] !== FORMAT) return null;
+        const nonce = bytes.slice(1, 1 + NONCE_BYTES);
+        return strFromU8(cipher(key, nonce).decrypt(bytes.slice(1 + NONCE_BYTES))).trimEnd();
+      } catch {
+        return null;
+      }
+    },
+  };
+}

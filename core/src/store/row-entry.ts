@@ -1,0 +1,37 @@
+import { uniq } from 'es-toolkit/array';
+import { definitionOf, readEntry, type Fields, type Table } from '../journal';
+import { isEntered, isLive, type Edit, type Row } from './row';
+
+/** Stands between two texts that did not see each other. */
+export const TEXT_SEPARATOR = '\n\n';
+
+/** Weakest first: what was entered beats what was not, and then the later wins. */
+const byStrength = (a: Edit, b: Edit) =>
+  Number(isEntered(a)) - Number(isEntered(b)) || a.at - b.at || (a.id < b.id ? -1 : 1);
+
+function textsOf(edits: Edit[], field: string): unknown[] {
+  const withText = edits.filter((edit) => typeof edit.fields?.[field] === 'string');
+  const entered = withText.filter(isEntered);
+  return uniq((entered.length > 0 ? entered : withText).map((edit) => edit.fields![field]));
+}
+
+/** The winning value of each field that has been set, known to this release or not. */
+export function fieldsOf(row: Row): Fields {
+  const fields: Fields = {};
+  for (const edit of row.length > 1 ? [...row].sort(byStrength) : row) Object.assign(fields, edit.fields);
+  return fields;
+}
+
+/** The entry that a row makes. Undefined if it is deleted, or if this release cannot read it. */
+export function entryOf(table: Table, key: object, row: Row): Fields | undefined {
+  const definition = definitionOf(table);
+  if (!isLive(row, definition)) return undefined;
+  const entry = readEntry(table, Object.assign(fieldsOf(row), key));
+  const { keepsBoth } = definition;
+  if (!entry || !keepsBoth || row.length === 1) return entry;
+  const texts = textsOf([...row].sort(byStrength), keepsBoth);
+  return texts.length > 1 ? { ...entry, [keepsBoth]: texts.join(TEXT_SEPARATOR), conflicted: true } : entry;
+}
+
+export const firstEditAt = (row: Row) => Math.min(...row.map((edit) => edit.at));
+export const lastEditAt = (row: Row) => Math.max(0, ...row.map((edit) => edit.at));

@@ -1,0 +1,46 @@
+import type { RecordCipher } from '../keys/record-cipher';
+import { isRecordName } from '../store/address';
+import { mergeAllRows, rowsBeyond, type JournalRecord, type Rows } from '../store/record';
+import { nextEpoch } from '../store/replica-state';
+import type { Transaction } from '../store/transaction';
+import { openRows } from './sealed-rows';
+import type { SyncAnswer } from './wire';
+
+/** What was pushed, by key, so that its echo need not be opened. */
+export type Pushed = ReadonlyMap<string, { sealed: string; rows: Rows | null }>;
+
+/**
+ * A damaged record is never merged. A device that has the rows sends them in its place. One that has none sends
+ * the damaged bytes back, once, which makes the other devices pull them and so notice.
+ */
+function afterDamage(record: JournalRecord, sealed: string): JournalRecord {
+  const unsent = Object.keys(record.rows);
+  if (unsent.length > 0) return { rows: record.rows, unsent };
+  return { rows: record.rows, unsent, unreadable: { sealed, toResend: record.unreadable?.sealed !== sealed } };
+}
+
+function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
+  const rows = record.rows === theirs ? theirs : mergeAllRows(record.rows, theirs);
+  return { rows, unsent: rowsBeyond(rows, theirs) };
+}
+
+/** Merges a page into the device's records. Whatever the server's copy then lacks is marked to be sent. */
+export function takeAnswer(transaction: Transaction, answer: SyncAnswer, pushed: Pushed, cipher: RecordCipher) {
+  if (answer.reset) transaction.update(nextEpoch(transaction.state));
+  const { epoch } = transaction.state;
+  // A conflict's present version follows in `records`. If none does, the server has none.
+  for (const key of answer.conflicts) {
+    const record = transaction.record(key);
+    if (pushed.has(key) && record.merged?.epoch === epoch)
+      transaction.setRecord(key, { ...record, merged: undefined });
+  }
+  for (const { key, version, sealed } of answer.records) {
+    if (!isRecordName(key)) continue;
+    const echo = pushed.get(key);
+    const theirs = echo?.sealed === sealed ? echo.rows : openRows(cipher, key, sealed);
+    const record = transaction.record(key);
+    const next = theirs ? afterMerge(record, theirs) : afterDamage(record, sealed);
+    transaction.setRecord(key, { ...next, merged: { epoch, version } });
+  }
+  transaction.update({ cursor: answer.cursor, caughtUp: !answer.more });
+}
