@@ -1,0 +1,11 @@
+export { derive, journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
+export { Keyring, newJournal, type KeysChange, type KeysItem } from './keyring';
+export {
+  normaliseEmail,
+  passwordKeysOf,
+  type Argon2id,
+  type Argon2idInput,
+  type PasswordKeys,
+} from './password';
+export { formatRecoveryKey, newRecoveryKey, parseRecoveryKey } from './recovery-key';
+export { byJournal, byPassword, byRecoveryKey, type Opener, type Recovery } from './wrappings';

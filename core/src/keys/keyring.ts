@@ -1,0 +1,114 @@
+import { uniqBy } from 'es-toolkit';
+import * as v from 'valibot';
+import { journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
+import { newRecoveryKey } from './recovery-key';
+import {
+  byJournal,
+  byPassword,
+  recoveryIn,
+  unwrap,
+  wrap,
+  wrapForRecovery,
+  wrappingSchema,
+  type Opener,
+  type Recovery,
+  type Wrapping,
+} from './wrappings';
+
+const VERSION = 1;
+const itemSchema = v.object({ version: v.literal(VERSION), wrappings: v.array(wrappingSchema) });
+
+/** One value of the API's `keys`. */
+export type KeysItem = v.InferOutput<typeof itemSchema>;
+
+/** The body of one request, which the server applies whole or not at all. */
+export interface KeysChange<Id> {
+  keys?: KeysItem;
+  eraseKeys: Id[];
+}
+
+/** A new journal key, with the `keys` that let the password and a new recovery key open it. */
+export function newJournal(
+  passwordKey: Uint8Array,
+  randomBytes: RandomBytes,
+  journalKey = randomBytes(KEY_BYTES),
+): { journalKey: Uint8Array; keys: KeysItem } {
+  const wrappings = [
+    wrap(journalKey, byPassword(passwordKey), randomBytes),
+    wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: false }, randomBytes),
+  ];
+  return { journalKey, keys: { version: VERSION, wrappings } };
+}
+
+/**
+ * An account's wrapped keys, as `GET /account/keys` lists them. The server is not trusted: a key counts only once
+ * something that the person holds has opened it. Items of another version are neither read nor erased.
+ */
+export class Keyring<Id = string> {
+  private readonly items: { id: Id; wrappings: Wrapping[] }[];
+  private readonly wrappings: Wrapping[];
+
+  constructor(
+    stored: readonly { id: Id; keys: unknown }[],
+    private readonly randomBytes: RandomBytes,
+  ) {
+    this.items = stored.flatMap(({ id, keys }) => (v.is(itemSchema, keys) ? [{ id, ...keys }] : []));
+    this.wrappings = this.items.flatMap((item) => item.wrappings);
+  }
+
+  /** The journal keys that it opens, oldest wrapping first. Of those that the password opens, the first is in use. */
+  open(opener: Opener): Uint8Array[] {
+    const opened = this.wrappings.map((wrapping) => unwrap(wrapping, opener)).filter((key) => key !== null);
+    return uniqBy(opened, journalIdOf);
+  }
+
+  /** The journal's recovery keys, oldest first. It has several after a merge. */
+  recoveriesOf(journalKey: Uint8Array): Recovery[] {
+    const recoveries = this.wrappings.map((wrapping) => recoveryIn(wrapping, journalKey));
+    return recoveries.filter((recovery) => recovery !== null);
+  }
+
+  /** Wraps the journal under this password, and under no earlier one. */
+  setPassword(journalKey: Uint8Array, passwordKey: Uint8Array): KeysChange<Id> {
+    const wrapping = wrap(journalKey, byPassword(passwordKey), this.randomBytes);
+    return this.replace(alike(wrapping), [wrapping]);
+  }
+
+  /** Every other recovery key of the journal stops working. */
+  setRecovery(journalKey: Uint8Array, recovery: Recovery): KeysChange<Id> {
+    const wrapping = wrapForRecovery(journalKey, recovery, this.randomBytes);
+    return this.replace(alike(wrapping), [wrapping]);
+  }
+
+  /**
+   * Marks other journals to be merged into this one. Any device that holds this one can then open them and finish
+   * the merge, and their recovery keys open this one.
+   */
+  link(journalKey: Uint8Array, otherKeys: Uint8Array[]): KeysChange<Id> {
+    const others = otherKeys.map(journalIdOf);
+    const wrappings = otherKeys.flatMap((other) => [
+      wrap(other, byJournal(journalKey), this.randomBytes),
+      ...this.open(byJournal(other)).map((chained) => wrap(chained, byJournal(journalKey), this.randomBytes)),
+      ...this.recoveriesOf(other).map((recovery) => wrapForRecovery(journalKey, recovery, this.randomBytes)),
+    ]);
+    return this.replace(({ journal }) => others.includes(journal), wrappings);
+  }
+
+  /** Erases every wrapping of a journal that is gone. */
+  forget(journalId: string): KeysChange<Id> {
+    return this.replace(({ journal }) => journal === journalId, []);
+  }
+
+  /** An item is erased whole, so its other wrappings move to the new one. */
+  private replace(isOutdated: (wrapping: Wrapping) => boolean, added: Wrapping[]): KeysChange<Id> {
+    const erased = this.items.filter((item) => item.wrappings.some(isOutdated));
+    const kept = erased.flatMap((item) => item.wrappings).filter((wrapping) => !isOutdated(wrapping));
+    const wrappings = [...kept, ...added];
+    return {
+      keys: wrappings.length ? { version: VERSION, wrappings } : undefined,
+      eraseKeys: erased.map((item) => item.id),
+    };
+  }
+}
+
+const alike = (one: Wrapping) => (other: Wrapping) => other.journal === one.journal && other.by === one.by;
