@@ -38,6 +38,7 @@ const deviceModules = {
     'react-native-html-to-pdf',
     'react-native-keychain',
     'react-native-notify-kit',
+    'react-native-quick-crypto',
     'react-native-share',
     'react-native-zip-archive',
   ],

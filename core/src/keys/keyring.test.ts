@@ -66,6 +66,26 @@ test('linked journals open with the present key, and their recovery keys outlive
     expect(server.ring().open(byRecoveryKey(recovery))).toEqual([present.key]);
 });
 
+test('a journal is never marked to merge into itself', () => {
+  const server = account();
+  const [first, second] = [server.start(), server.start()];
+  server.apply(server.ring().link(second.key, [first.key]));
+  server.apply(server.ring().link(first.key, [second.key, first.key]));
+  expect(server.ring().open(byJournal(first.key))).toEqual([second.key]);
+  expect(server.ring().open(byJournal(second.key))).toEqual([]);
+});
+
+test('saving one recovery key leaves the others working', () => {
+  const server = account();
+  const [merged, present] = [server.start(), server.start()];
+  server.apply(server.ring().link(present.key, [merged.key]));
+  server.apply(server.ring().markSaved(present.key, present.recovery));
+  expect(server.ring().recoveriesOf(present.key)).toEqual([
+    { key: merged.recovery, saved: false },
+    { key: present.recovery, saved: true },
+  ]);
+});
+
 test('damaged, relabelled and newer items open nothing, and a newer one is never erased', () => {
   const server = account();
   const { password, key } = server.start();

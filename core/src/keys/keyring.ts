@@ -5,6 +5,7 @@ import { newRecoveryKey } from './recovery-key';
 import {
   byJournal,
   byPassword,
+  byRecoveryKey,
   recoveryIn,
   unwrap,
   wrap,
@@ -31,11 +32,12 @@ export interface KeysChange<Id> {
 export function newJournal(
   passwordKey: Uint8Array,
   randomBytes: RandomBytes,
-  journalKey = randomBytes(KEY_BYTES),
+  { recoverySaved = false } = {},
 ): { journalKey: Uint8Array; keys: KeysItem } {
+  const journalKey = randomBytes(KEY_BYTES);
   const wrappings = [
     wrap(journalKey, byPassword(passwordKey), randomBytes),
-    wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: false }, randomBytes),
+    wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: recoverySaved }, randomBytes),
   ];
   return { journalKey, keys: { version: VERSION, wrappings } };
 }
@@ -80,18 +82,30 @@ export class Keyring<Id = string> {
     return this.replace(alike(wrapping), [wrapping]);
   }
 
+  /** Notes that the person keeps this recovery key somewhere. */
+  markSaved(journalKey: Uint8Array, key: Uint8Array): KeysChange<Id> {
+    const wrapping = wrapForRecovery(journalKey, { key, saved: true }, this.randomBytes);
+    return this.replace((old) => alike(wrapping)(old) && !!unwrap(old, byRecoveryKey(key)), [wrapping]);
+  }
+
   /**
    * Marks other journals to be merged into this one. Any device that holds this one can then open them and finish
    * the merge, and their recovery keys open this one.
    */
   link(journalKey: Uint8Array, otherKeys: Uint8Array[]): KeysChange<Id> {
-    const others = otherKeys.map(journalIdOf);
-    const wrappings = otherKeys.flatMap((other) => [
+    const present = journalIdOf(journalKey);
+    const reached = otherKeys.flatMap((other) => [other, ...this.open(byJournal(other))]);
+    const others = uniqBy(reached, journalIdOf).filter((other) => journalIdOf(other) !== present);
+    const wrappings = others.flatMap((other) => [
       wrap(other, byJournal(journalKey), this.randomBytes),
-      ...this.open(byJournal(other)).map((chained) => wrap(chained, byJournal(journalKey), this.randomBytes)),
       ...this.recoveriesOf(other).map((recovery) => wrapForRecovery(journalKey, recovery, this.randomBytes)),
     ]);
-    return this.replace(({ journal }) => others.includes(journal), wrappings);
+    const merging = others.map(journalIdOf);
+    // The present journal may itself have been marked once, and must not now be merged away.
+    return this.replace(
+      ({ journal, by }) => merging.includes(journal) || (journal === present && by === 'journal'),
+      wrappings,
+    );
   }
 
   /** Erases every wrapping of a journal that is gone. */

@@ -86,7 +86,7 @@ export class SessionStore {
 
   /** An iPhone's keychain outlives the app, and would hand a new install the last one's token. */
   private async firstRun(): Promise<SessionRecord> {
-    await secrets.clear();
+    await secrets.refreshToken.clear();
     const record = { user: null };
     await writeSessionRecord(record);
     return record;

@@ -80,7 +80,7 @@ export class Tokens {
   changeServer(serverAddress: string | undefined): Promise<void> {
     return this.lock(async () => {
       this.access = undefined;
-      await secrets.clear();
+      await secrets.refreshToken.clear();
       await this.store.update(({ user }) => ({ user: user && { ...user, expired: true }, serverAddress }));
     });
   }
@@ -102,7 +102,7 @@ export class Tokens {
     if (user?.userId !== userId) throw sessionEnded();
     try {
       // An entry that the keychain can no longer decrypt is as good as none.
-      const refreshToken = (await secrets.read().catch(() => null)) ?? undefined;
+      const refreshToken = (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
       if (!refreshToken && !secrets.inCookie) throw sessionEnded();
       const issued = await answerOf(
         this.publicApi().POST('/auth/refresh', { body: { refreshToken, key: cookieKey } }),
@@ -118,7 +118,7 @@ export class Tokens {
   }
 
   private async keep(issued: Issued): Promise<void> {
-    if (issued.refreshToken) await secrets.write(issued.refreshToken);
+    if (issued.refreshToken) await secrets.refreshToken.write(issued.refreshToken);
     this.access = { userId: issued.userId, accessToken: issued.accessToken };
   }
 
@@ -126,8 +126,8 @@ export class Tokens {
     const { toRevoke, user } = await this.store.read();
     if (!user) this.access = undefined;
     if (!toRevoke) return;
-    const refreshToken = (await secrets.read().catch(() => null)) ?? undefined;
-    await secrets.clear();
+    const refreshToken = (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
+    await secrets.refreshToken.clear();
     if (refreshToken || secrets.inCookie) {
       try {
         await this.publicApi().POST('/auth/logout', { body: { refreshToken } });

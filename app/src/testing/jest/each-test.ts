@@ -18,6 +18,7 @@ Object.assign(NativeModules, systemModules[Platform.OS], Platform.OS === 'androi
   RNKeychainManager,
 });
 jest.mock('@kingstinct/react-native-healthkit', () => require('../fakes/health-kit'));
+jest.mock('react-native-quick-crypto', () => require('../fakes/quick-crypto'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
