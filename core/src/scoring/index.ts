@@ -11,6 +11,7 @@ export {
   type History,
   type RatedDay,
 } from './history';
+export * from './long-view';
 export * from './standing';
 export {
   EXERCISE_MINUTES,

@@ -1,0 +1,33 @@
+import { addDays } from '../calendar';
+import { all, daysFrom, run } from '../journal/testing/builders';
+import { historyOf, longViewOn, longViewWords } from '.';
+
+const TODAY = '2026-03-04';
+const times = (count, day) => Array(count).fill(day);
+const viewOf = (days) => longViewOn(historyOf(daysFrom(run(addDays(TODAY, 1 - days.length), days))), TODAY);
+/** Strains of 25, 35 and 33.75. */
+const [CALM, TEN_MORE, NEARLY] = [all(4), { ...all(4), sleep: 2 }, { ...all(4), sleep: 3, mood: 3 }];
+
+test('ten points is the edge, either way', () => {
+  expect(viewOf([...times(28, CALM), ...times(28, TEN_MORE)]).direction).toBe('climbing');
+  expect(viewOf([...times(28, TEN_MORE), ...times(28, CALM)]).direction).toBe('easing');
+  expect(viewOf([...times(28, CALM), ...times(28, NEARLY)]).direction).toBe('level');
+});
+
+test('it needs 14 days with a check-in in each period, and looks no further back', () => {
+  const month = (count, day) => [...times(count, day), ...times(28 - count, null)];
+  expect(viewOf([all(1), ...month(14, CALM), ...month(14, all(3))])).toEqual({
+    direction: 'climbing',
+    recent: 50,
+    previous: 25,
+  });
+  expect(viewOf([all(1), ...month(13, CALM), ...month(14, all(3))])).toBeNull();
+  expect(viewOf([...month(14, CALM), ...month(13, all(3))])).toBeNull();
+});
+
+test('its words give both averages', () => {
+  expect(longViewWords(viewOf([...times(28, CALM), ...times(28, all(3))]))).toEqual({
+    headline: 'Climbing: harder than the month before',
+    detail: 'Strain averaged 50 over the last four weeks, and 25 in the four before.',
+  });
+});
