@@ -46,7 +46,7 @@ test('a person checks in and reads the trend by keyboard, and a screen reader is
   await press(page, chart, 'ArrowLeft', 'ArrowLeft');
   await expect(chart).toHaveAttribute('aria-valuetext', 'Monday 2 March: 40, Watch. Carried over from 1 Mar');
   await press(page, chart, 'Home', 'ArrowLeft');
-  await expect(chart).toHaveAttribute('aria-valuetext', 'Thursday 26 February: No score yet');
+  await expect(chart).toHaveAttribute('aria-valuetext', 'Thursday 26 February: No score');
 
   await press(page, page.getByRole('button', { name: 'Read as a list' }), 'Enter');
   const list = page.getByRole('list', { name: /^Score by day/ });
@@ -65,7 +65,7 @@ test('a person checks in and reads the trend by keyboard, and a screen reader is
       - listitem:
         - button "Friday 27 February 25, Low"
       - listitem:
-        - button "Thursday 26 February No score yet"
+        - button "Thursday 26 February No score"
   `);
 
   await press(page, list.getByRole('button', { name: /^Sunday 1 March/ }), 'Enter');

@@ -94,7 +94,7 @@ test('a browser shows the health link and removes its data, but never links or u
   });
   await setClock(page, '2026-03-03T20:00:00Z');
   await signIn(page, account);
-  await expect(button(page, 'Short sleep +8')).toBeVisible();
+  await expect(button(page, 'Short sleep +8 more strain')).toBeVisible();
   await button(page, 'Settings').click();
   await expect(button(page, /^App lock/)).toHaveCount(0);
   await button(page, /^Health link\s*Linked/).click();

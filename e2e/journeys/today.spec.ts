@@ -1,6 +1,7 @@
 import {
   all,
   button,
+  checkIn,
   dial,
   entriesFrom,
   expect,
@@ -36,11 +37,33 @@ test('the chips open the whole breakdown, and a carried score says how old it is
 
   await expect(dial(page)).toHaveAccessibleName(/score 48 /);
   await expect(page.getByText('Carried over from your last check-in, yesterday.')).toBeVisible();
-  await expect(button(page, / \+\d+$/)).toHaveText(['Energy +21', 'Short sleep +8', 'Sleep quality +8']);
-  await button(page, 'Short sleep +8').click();
+  await expect(button(page, / \+\d+ /)).toHaveText([
+    /^Energy \+21/,
+    /^Short sleep \+8/,
+    /^Sleep quality \+8/,
+  ]);
+  await button(page, 'Energy +21 worse than usual').click();
+  await expect(page.getByText('Strain on Monday 2 March')).toBeVisible();
   await expect(page.getByText('of which 30% reaches the score')).toBeVisible();
   await expect(page.getByText('7,210 steps')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a score grows old, and after four weeks starts afresh', async ({ page, account }) => {
+  await account.api.push(entriesFrom(run('2026-03-02', [all(4), all(4)])));
+  await setClock(page, '2026-03-11T07:00:00Z');
+  await signIn(page, account);
+  await expect(dial(page)).toHaveAccessibleName(/^Old score 25 /);
+  await expect(page.getByText(/^This score is from 8 days ago/)).toBeVisible();
+  await expect(page.getByText(/recovering well|What moved it/)).toBeHidden();
+  await expectAccessible(page);
+
+  await setClock(page, '2026-04-11T07:00:00Z');
+  await page.reload();
+  await expect(page.getByText('Your last score, 25 on 3 March, is too old to build on.')).toBeVisible();
+  await checkIn(page, 'Morning check-in', { energy: 1, mood: 1, sleep: 1 });
+  await expect(page.getByText('1 of 3 so far')).toBeVisible();
+  await expect(button(page, 'Find support')).toBeVisible();
 });
 
 test('the high band points to a professional', async ({ page, account }) => {

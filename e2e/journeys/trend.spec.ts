@@ -110,8 +110,8 @@ test('one all-1s day in a calm month reads as one hard day, on Today and on Tren
   await start(page, account);
   for (const open of [async () => {}, () => openTrend(page)]) {
     await open();
-    await expect(shown(page, 'One hard day, not a trend')).toBeVisible();
-    await expect(shown(page, 'Without Monday 2 Mar, your score would not be rising.')).toBeVisible();
+    await expect(shown(page, /one hard day, not a trend/i)).toBeVisible();
+    await expect(shown(page, /Without Monday 2 Mar, your score would not be rising/)).toBeVisible();
     await expect(shown(page, /Rising/)).toHaveCount(0);
   }
   await expect.poll(async () => (await account.api.rows('scores')).pop()?.trend).toBe('rising');

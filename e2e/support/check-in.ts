@@ -5,7 +5,8 @@ type Ratings = Partial<Record<'energy' | 'mood' | 'sleep' | 'day' | 'recovery', 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
-export const dial = (page: Page) => page.getByRole('img', { name: /^(Burnout score|No score yet)/ });
+export const dial = (page: Page) =>
+  page.getByRole('img', { name: /^(Burnout score|Old score|No score yet)/ });
 
 /** One tap for each rating of the open form. */
 export async function rate(page: Page, ratings: Ratings) {

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { RADIUS, space, themedStyles } from './theme';
@@ -6,6 +7,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  /** A quieter second line. */
+  detail?: string;
   onPress: () => void;
   icon?: Glyph;
   /** Given, the chip is a checkbox. */
@@ -15,7 +18,7 @@ interface Props {
   spoken?: string;
 }
 
-export function Chip({ label, onPress, icon, checked, radio, spoken }: Props) {
+export function Chip({ label, detail, onPress, icon, checked, radio, spoken }: Props) {
   const styles = useStyles();
   const glyph = checked ? Check : icon;
   return (
@@ -27,7 +30,16 @@ export function Chip({ label, onPress, icon, checked, radio, spoken }: Props) {
       style={[styles.chip, checked && styles.checked]}
     >
       {glyph && <Icon glyph={glyph} size={16} tone={checked ? 'accent' : 'soft'} />}
-      <Text variant="small">{label}</Text>
+      {detail ? (
+        <View style={styles.lines}>
+          <Text variant="small">{label}</Text>
+          <Text variant="small" tone="soft">
+            {detail}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="small">{label}</Text>
+      )}
     </Touchable>
   );
 }
@@ -45,5 +57,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS,
     borderColor: theme.edge,
   },
+  lines: { flexShrink: 1 },
   checked: { borderColor: theme.accent, backgroundColor: theme.accentWash },
 }));

@@ -29,12 +29,14 @@ const TICKS = Array.from({ length: 21 }, (_, index) => {
   return `M${outer.x} ${outer.y}L${inner.x} ${inner.y}`;
 }).join('');
 
-/** The score on its scale of four bands. Without a value, the scale alone. */
-export const Dial = memo(function Dial({ value }: { value: number | null }) {
+/** The score on its scale of four bands. Without a value, the scale alone. An old value has no colour. */
+export const Dial = memo(function Dial({ value, old }: { value: number | null; old?: boolean }) {
   const theme = useTheme();
   const marker = value === null ? null : { ...pointAt(value, RADIUS), band: bandOf(value) };
+  const name = old ? 'Old score' : 'Burnout score';
+  const current = old ? null : marker;
   const label = marker
-    ? `Burnout score ${value} out of 100, ${BAND_DETAILS[marker.band].name} band`
+    ? `${name} ${value} out of 100, ${BAND_DETAILS[marker.band].name} band`
     : 'No score yet';
   return (
     <View accessible role="img" aria-label={label} style={styles.dial}>
@@ -45,20 +47,27 @@ export const Dial = memo(function Dial({ value }: { value: number | null }) {
             key={band}
             d={arc(BAND_DETAILS[band].from + 0.5, BAND_DETAILS[band].to + (band === 'high' ? -0.5 : 0.5))}
             fill="none"
-            stroke={marker ? theme.band[band] : theme.rule}
-            strokeWidth={band === marker?.band ? 7 : 2.5}
+            stroke={current ? theme.band[band] : theme.rule}
+            strokeWidth={band === current?.band ? 7 : 2.5}
           />
         ))}
         {marker && (
-          <Circle cx={marker.x} cy={marker.y} r={9} fill={theme.paper} stroke={theme.ink} strokeWidth={3} />
+          <Circle
+            cx={marker.x}
+            cy={marker.y}
+            r={9}
+            fill={theme.paper}
+            stroke={old ? theme.edge : theme.ink}
+            strokeWidth={3}
+          />
         )}
       </Svg>
       <View style={styles.centre}>
-        <Text allowFontScaling={false} style={[styles.figure, { color: marker ? theme.ink : theme.edge }]}>
+        <Text allowFontScaling={false} style={[styles.figure, { color: current ? theme.ink : theme.edge }]}>
           {value ?? '–'}
         </Text>
         <Text allowFontScaling={false} style={[styles.scale, { color: theme.soft }]}>
-          Burnout score
+          {name}
         </Text>
       </View>
       {[0, 100].map((end) => (

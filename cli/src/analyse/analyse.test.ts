@@ -54,6 +54,29 @@ test('--today leaves out later days and carries the score', async () => {
   await expect(analyse('--today', '2026-02-30', file(EXAMPLE))).rejects.toThrow('a date that exists');
 });
 
+const days = (first, ratings) =>
+  ratings.map((rating, day) => [addDays(first, day), ...Array(5).fill(rating)].join());
+const diary = (rows) => file(['date,energy,mood,sleep,day,recovery', ...rows].join('\n'));
+
+test('the long view and one hard day are in the summary and the JSON', async () => {
+  const path = diary(days('2026-01-01', [...Array(28).fill(4), ...Array(26).fill(3), 1, 3, 3, 3, 3]));
+  expect(await json(path)).toMatchObject({ longView: 'climbing', oneHardDay: '2026-02-24' });
+  expect((await analyse(path)).lines[0]).toContain('Climbing: harder than the month before');
+  expect(await json(file(EXAMPLE))).toMatchObject({ longView: null, oneHardDay: null });
+});
+
+test('an old diary has no part in a new score, and an old score gets no reading', async () => {
+  const path = diary([...days('2021-01-01', Array(30).fill(1)), ...days('2026-03-02', [5, 5])]);
+  expect((await json(path)).scores.at(-1)).toMatchObject({ value: 0, trend: 'unknown' });
+  expect((await analyse(path)).lines[0]).toContain('64 check-ins on 32 days');
+  expect((await analyse('--today', '2026-03-11', path)).lines[0]).toContain(
+    '0, low: an old score, from 8 days ago',
+  );
+  expect((await analyse('--today', '2026-03-02', path)).lines[0]).toContain(
+    'The last was 100, on 30 January 2021',
+  );
+});
+
 test('tags come with their effect and evidence', async () => {
   const rows = Array.from({ length: 13 }, (_, day) => {
     const rest = day % 2 ? '2,4,4,4,4,' : '4,4,4,4,4,';

@@ -1,6 +1,6 @@
 import { between, type LocalDate } from '@burnout/core/calendar';
 import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
-import { historyOf, scoreOf, type History } from '@burnout/core/scoring';
+import { historyOf, longViewOn, scoreOf, standingOn, type History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';
 
 export interface Analysis {
@@ -21,7 +21,7 @@ export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null 
   return { today, journal, history, effects: tagEffects(journal, history, today) };
 }
 
-export function jsonOf({ history, effects }: Analysis) {
+export function jsonOf({ history, effects, today }: Analysis) {
   return {
     scores: history.rated.flatMap((day) => {
       const score = scoreOf(day);
@@ -37,5 +37,7 @@ export function jsonOf({ history, effects }: Analysis) {
       matters,
       evidence,
     })),
+    oneHardDay: standingOn(history, today)?.oneHardDay ?? null,
+    longView: longViewOn(history, today)?.direction ?? null,
   };
 }

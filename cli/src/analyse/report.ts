@@ -1,10 +1,15 @@
-import { daysAgo, fullDate } from '@burnout/core/calendar';
+import { CHECK_IN_KINDS, daysAgo, fullDate } from '@burnout/core/calendar';
 import { counted, signed } from '@burnout/core/journal';
 import {
   BAND_DETAILS,
   CHECK_INS_FOR_A_SCORE,
-  FACTOR_NAMES,
+  explainedFactors,
+  factorWords,
+  inFull,
+  lastScoreBy,
   leadingFactors,
+  longViewOn,
+  longViewWords,
   round,
   standingOn,
   trendWords,
@@ -17,16 +22,25 @@ type Line = [label: string, text: string];
 
 function scoreLines({ history, today }: Analysis): Line[] {
   const standing = standingOn(history, today);
-  if (!standing) return [['Score', `None yet: the first needs ${CHECK_INS_FOR_A_SCORE} check-ins`]];
-  const { value, band, source, age } = standing;
-  const { headline, detail } = trendWords(standing);
-  const carried = age > 0 ? ` (from ${daysAgo(source.localDate, today)})` : '';
-  const factors = leadingFactors(source.factors).map(
-    ({ key, points }) => `${FACTOR_NAMES[key]} ${signed(points)}`,
-  );
+  if (!standing) {
+    const last = lastScoreBy(history, today);
+    if (!last) return [['Score', `None yet: the first needs ${CHECK_INS_FOR_A_SCORE} check-ins`]];
+    const fresh = `None now: after a long break it starts afresh, with ${CHECK_INS_FOR_A_SCORE} check-ins`;
+    return [['Score', `${fresh}. The last was ${last.value}, on ${fullDate(last.localDate)}`]];
+  }
+  const { value, band, source, age, old } = standing;
+  const when = daysAgo(source.localDate, today);
+  const reading = old
+    ? `an old score, from ${when}`
+    : BAND_DETAILS[band].reading + (age > 0 ? ` (from ${when})` : '');
+  const longView = longViewOn(history, today);
+  const factors = leadingFactors(explainedFactors(history, source))
+    .map(factorWords)
+    .map(({ label, direction }) => `${label} (${direction})`);
   return [
-    ['Score', `${value}, ${band}: ${BAND_DETAILS[band].reading}${carried}`],
-    ['Trend', `${headline}. ${detail}`],
+    ['Score', `${value}, ${band}: ${reading}`],
+    ['Trend', inFull(trendWords(standing))],
+    ...(longView ? [['Month', inFull(longViewWords(longView))] satisfies Line] : []),
     ['Strain', `${round(source.strain)} on ${fullDate(source.localDate)}: ${factors.join(', ')}`],
   ];
 }
@@ -51,7 +65,10 @@ function tagLines({ effects }: Analysis): Line[] {
 
 export function reportOf(file: string, analysis: Analysis): string {
   const { history, journal, today } = analysis;
-  const checkIns = counted(history.rated.at(-1)?.checkIns ?? 0, 'check-in');
+  const checkIns = counted(
+    journal.days.flatMap((day) => CHECK_IN_KINDS.filter((kind) => day[kind])).length,
+    'check-in',
+  );
   const since = journal.days[0] ? `, from ${fullDate(journal.days[0].localDate)}` : '';
   const lines: Line[] = [
     ['Entries', `${checkIns} on ${counted(history.rated.length, 'day')}${since} up to ${fullDate(today)}`],

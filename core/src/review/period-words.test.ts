@@ -63,18 +63,39 @@ test('a week gives its ends, and its peak when the ends hide it', () => {
 });
 
 test('a month is set against the month before, on scored days alone', () => {
-  expect(said([...times(31, 3), ...times(27, 4), 0, 0, 0], 30)).toMatchObject({
-    headline: 'Your score averaged 27, in the Low band',
+  expect(said([...times(29, 4), 3, 3, ...times(27, 4), 0, 0, 0], 30)).toMatchObject({
+    headline: 'Your score averaged 26, in the Low band',
     detail:
-      'That is down from 50 in the 30 days before. Its lowest was 25 and its highest 43, on 3 February. The average leaves out 3 days with no check-in.',
+      'That is the same as in the 30 days before. Its lowest was 25 and its highest 34, on 3 February. The average leaves out 3 days with no check-in.',
   });
 });
 
-test.each([7, 30, 90])('one all-1s day in a calm month leads the %i-day page as one hard day', (span) => {
-  const words = said([...times(27, 4), 1, 4, 4], span);
-  expect(words.headline).toBe('One hard day, not a trend');
-  expect(words.detail).toMatch(/^Without Monday 2 Mar, your score would not be rising\. Your score /);
-  expect(JSON.stringify(words)).not.toContain('Rising');
+test('one all-1s day in a calm month heads the week, and no longer page', () => {
+  const ratings = [...times(27, 4), 1, 4, 4];
+  expect(said(ratings, 7)).toMatchObject({
+    headline: 'One hard day, not a trend',
+    detail: expect.stringMatching(/^Without Monday 2 Mar, your score would not be rising\. Your score /),
+    trend: null,
+  });
+  for (const span of [30, 90]) {
+    expect(said(ratings, span)).toMatchObject({
+      headline: expect.stringMatching(/^Your score averaged/),
+      trend: expect.stringMatching(/^This week: one hard day, not a trend\. Without Monday 2 Mar/),
+    });
+  }
+});
+
+test('a climb over months heads the longer pages, and is told on the others', () => {
+  const ratings = [...times(28, 4), ...times(28, 3)];
+  for (const span of [30, 90]) expect(said(ratings, span).headline).toMatch(/^Climbing/);
+  for (const span of [7, 'year']) expect(said(ratings, span).trend).toMatch(/Climbing.* averaged 50 .* 25/);
+});
+
+test('an old diary is not carried into the present', () => {
+  expect(said([...times(20, 1), ...times(60, 0)], 30)).toMatchObject({
+    headline: 'No score in these days',
+    detail: expect.stringContaining('start afresh'),
+  });
 });
 
 test('a hard week is called rising', () => {
@@ -136,7 +157,10 @@ test('the line is the standing of each day, and the figures are its own', () => 
       const claims = [
         [/went from (\d+) to (\d+)/, [values[0], values.at(-1)]],
         [/lowest was (\d+) and its highest (\d+)/, [Math.min(...values), Math.max(...values)]],
-        [/averaged (\d+)/, [Math.round(scored.reduce((sum, day) => sum + day.value, 0) / scored.length)]],
+        [
+          /score averaged (\d+)/,
+          [Math.round(scored.reduce((sum, day) => sum + day.value, 0) / scored.length)],
+        ],
         [/(\d+) days? with no check-in/, [values.length - scored.length]],
       ];
       for (const [pattern, truth] of claims) expect([undefined, truth]).toContainEqual(figures(pattern));

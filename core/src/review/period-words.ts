@@ -3,6 +3,11 @@ import { counted } from '../journal';
 import {
   BAND_DETAILS,
   bandOf,
+  FRESH_START_DAYS,
+  inFull,
+  lastScoreBy,
+  longChangeOn,
+  longViewWords,
   standingOn,
   TREND_MIN_SCORED_DAYS,
   trendWords,
@@ -21,15 +26,26 @@ export interface PeriodWords {
 /** What the line shows. Every figure in it can be read off the chart or its list. */
 export function periodWords(history: History, period: Period, today: LocalDate): PeriodWords {
   const [headline, ...rest] = sentencesOf(history, period, today);
+  const plain = { headline, detail: rest.join(' ') };
   // Earlier pages get no verdict: what looked like one hard day at the time may have been the start of more.
-  const standing = period.last >= today && period.span !== 'year' ? standingOn(history, period.last) : null;
-  const trend = standing && trendWords(standing);
-  if (trend && standing.oneHardDay) {
-    return { headline: trend.headline, detail: `${trend.detail} ${headline}.`, trend: null };
+  const standing = period.last >= today ? standingOn(history, period.last) : null;
+  if (!standing) return { ...plain, trend: null };
+  const week = trendWords(standing);
+  const change = longChangeOn(history, period.last);
+  const month = change && longViewWords(change);
+
+  if (period.span === 'year') return { ...plain, trend: month && inFull(month) };
+  if (period.span !== 7) {
+    const trend = standing.oneHardDay
+      ? `This week: ${inFull(week).replace('One', 'one')}`
+      : `${week.headline}.`;
+    return { ...(month ?? plain), trend };
+  }
+  if (standing.oneHardDay) {
+    return { headline: week.headline, detail: `${week.detail} ${headline}.`, trend: month && inFull(month) };
   }
   // A week's line can fall while its average is up on the week before, so that page gives both averages.
-  const basis = trend && period.span === 7 ? ` ${trend.detail}` : '';
-  return { headline, detail: rest.join(' '), trend: trend && `${trend.headline}.${basis}` };
+  return { ...plain, trend: [week, ...(month ? [month] : [])].map(inFull).join('\n') };
 }
 
 function sentencesOf(history: History, period: Period, today: LocalDate): [string, ...string[]] {
@@ -37,7 +53,12 @@ function sentencesOf(history: History, period: Period, today: LocalDate): [strin
     day.value === null ? [] : { ...day, value: day.value },
   );
   const [start, end] = [line[0], line[line.length - 1]];
-  if (!start || !end) return ['No score in these days', 'Scores begin with your third check-in.'];
+  if (!start || !end) {
+    const why = lastScoreBy(history, period.last)
+      ? `After ${FRESH_START_DAYS} days with no check-in, scores start afresh. It takes three check-ins.`
+      : 'Scores begin with your third check-in.';
+    return ['No score in these days', why];
+  }
 
   const on = (date: LocalDate) => dateInWords(date, today);
   const { scoredDays, mean } = tallyOf(history, period);

@@ -1,12 +1,12 @@
-import { between, datesEnding, indexOfDate, type LocalDate } from '../calendar';
+import { between, datesEnding, dayNumber, indexOfDate, type LocalDate } from '../calendar';
 import type { Band } from '../journal';
-import { bandOf, round, type History } from '../scoring';
+import { bandOf, round, stillCounting, type History } from '../scoring';
 import { lengthOf, type Period } from './period';
 
 /** A calendar day on the line. */
 export interface DayScore {
   localDate: LocalDate;
-  /** Null before the first score. */
+  /** Null where there is no score to show or carry. */
   value: number | null;
   /** The scored day that the value is held over from, when this day has no check-in. */
   carriedFrom: LocalDate | null;
@@ -17,7 +17,7 @@ export function dayScores({ rated }: History, period: Period): DayScore[] {
   let next = indexOfDate(rated, period.first);
   return datesEnding(period.last, lengthOf(period)).map((localDate) => {
     if (rated[next]?.localDate === localDate) next++;
-    const source = rated[next - 1];
+    const source = stillCounting(rated[next - 1], dayNumber(localDate));
     if (!source || source.value === null) return { localDate, value: null, carriedFrom: null };
     const carriedFrom = source.localDate === localDate ? null : source.localDate;
     return { localDate, value: source.value, carriedFrom };

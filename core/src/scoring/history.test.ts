@@ -2,12 +2,26 @@ import fc from 'fast-check';
 import { addDays } from '../calendar';
 import { journalOf } from '../journal';
 import { all, daysFrom, entriesFrom, run } from '../journal/testing/builders';
-import { bandOf, historyOf, leadingFactors, round, scoresOf, standingOn } from '.';
+import {
+  bandOf,
+  explainedFactors,
+  factorWords,
+  historyOf,
+  lastScoreBy,
+  leadingFactors,
+  round,
+  scoresOf,
+  standingOn,
+} from '.';
 
 const FIRST = '2026-03-02';
 const historyFrom = (days) => historyOf(daysFrom(run(FIRST, days)));
 const lastOf = (days) => historyFrom(days).rated.at(-1);
-const keysOf = (factors) => factors.map((factor) => factor.key);
+function chipsOf(days) {
+  const history = historyFrom(days);
+  const factors = leadingFactors(explainedFactors(history, history.rated.at(-1)));
+  return factors.map(factorWords).map(({ label, direction }) => `${label}, ${direction}`);
+}
 const times = (count, day) => Array(count).fill(day);
 
 test('the worked example holds', () => {
@@ -78,8 +92,56 @@ describe('factors', () => {
   });
 
   test('lead with three, and keep a health adjustment that they crowd out', () => {
-    const { factors } = lastOf([all(5), { ...all(1), health: { sleepMinutes: 300, steps: 10 } }]);
-    expect(keysOf(leadingFactors(factors))).toEqual(['energy', 'sleep', 'recovery', 'shortSleep']);
+    expect(chipsOf([all(5), { ...all(1), health: { sleepMinutes: 300, steps: 10 } }])).toEqual([
+      'Energy +25, worse than usual',
+      'Sleep quality +20, worse than usual',
+      'Recovery +20, worse than usual',
+      'Short sleep +8, more strain',
+    ]);
+  });
+
+  test('say which way they point', () => {
+    expect(
+      chipsOf([
+        { energy: 1, mood: 3 },
+        { energy: 2, mood: 3, health: { exerciseMinutes: 30 } },
+      ]),
+    ).toEqual(['Energy −16, better than usual', 'Exercise −4, less strain', 'Mood 0, as usual']);
+  });
+
+  test('give way to the lowest ratings where there is nothing to compare with', () => {
+    const evening = { day: 4, recovery: 4 };
+    expect(chipsOf([evening, evening, { energy: 2, mood: 1, sleep: 3, ...evening }])).toEqual([
+      'Mood 1 of 5, awful',
+      'Energy 2 of 5, drained',
+      'Sleep quality 3 of 5, patchy',
+    ]);
+  });
+});
+
+describe('after a break', () => {
+  const BAD_MONTH = times(30, all(1));
+  const afterBad = (age) => addDays(FIRST, 29 + age);
+
+  test('of 28 days, scoring starts as for a new person', () => {
+    const fresh = [all(5), all(4), ...times(12, all(3)), all(1), all(3)];
+    const history = historyFrom([...BAD_MONTH, ...times(28, null), ...fresh]);
+    const newPerson = historyOf(daysFrom(run(afterBad(29), fresh)));
+    expect(history.rated.slice(30)).toEqual(newPerson.rated);
+    for (const { localDate } of newPerson.rated) {
+      expect(standingOn(history, localDate)).toEqual(standingOn(newPerson, localDate));
+    }
+    expect(lastScoreBy(history, afterBad(29))).toMatchObject({ localDate: afterBad(0), value: 100 });
+  });
+
+  test('of 27 days, it carries on', () => {
+    expect(lastOf([...BAD_MONTH, ...times(27, null), all(5)]).value).toBe(70);
+  });
+
+  test('the score is old from 7 days, and gone once it would start afresh', () => {
+    const history = historyFrom(BAD_MONTH);
+    const ages = [6, 7, 28, 29].map((age) => standingOn(history, afterBad(age))?.old);
+    expect(ages).toEqual([false, true, true, undefined]);
   });
 });
 
@@ -107,6 +169,37 @@ describe('trend', () => {
       trend: 'rising',
       oneHardDay: addDays(FIRST, 25),
     });
+  });
+
+  test.each([
+    ['20 above the next worst', { ...all(1), sleep: 5 }, true],
+    ['under 20 above it', { ...all(1), energy: 4 }, false],
+  ])('with a day of 1s %s', (_, nextWorst, isOneHardDay) => {
+    const history = historyFrom([...times(29, all(4)), all(1), ...times(3, all(4)), nextWorst]);
+    const { trend, oneHardDay } = standingOn(history, addDays(FIRST, 33));
+    expect([trend, oneHardDay !== null]).toEqual(['rising', isOneHardDay]);
+  });
+
+  test('never calls a rise in the high band one hard day', () => {
+    const usual = { ...all(2), energy: 3, mood: 3, sleep: 3 };
+    const history = historyFrom([...times(25, usual), all(1)]);
+    expect(standingOn(history, addDays(FIRST, 28))).toMatchObject({
+      band: 'high',
+      trend: 'rising',
+      oneHardDay: null,
+    });
+  });
+
+  test('never calls a slow climb one hard day', () => {
+    const keys = Object.keys(all(4));
+    // Every third day, one more rating drops by a stop.
+    const climb = Array.from({ length: 36 }, (_, day) =>
+      Object.fromEntries(keys.map((key, at) => [key, 4 - Math.floor((Math.floor(day / 3) + at) / 5)])),
+    );
+    const history = historyFrom([...times(14, all(4)), ...climb]);
+    const rising = history.rated.filter(({ trend }) => trend === 'rising');
+    expect(rising.length).toBeGreaterThan(20);
+    expect(rising.filter(({ localDate }) => standingOn(history, localDate).oneHardDay)).toEqual([]);
   });
 
   test('reads a hard week as rising, and the week after it as falling', () => {

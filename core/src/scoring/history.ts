@@ -9,6 +9,8 @@ import { trendOf, weekMeans } from './trend';
 /** The share of a day's strain that reaches the score. */
 export const ALPHA = 0.3;
 export const CHECK_INS_FOR_A_SCORE = 3;
+/** After this many days in a row with no check-in, scoring starts afresh. */
+export const FRESH_START_DAYS = 28;
 
 /** A day with a check-in. It is a scored day when it has a value. */
 export interface RatedDay {
@@ -20,7 +22,7 @@ export interface RatedDay {
   average: number;
   value: number | null;
   trend: Trend;
-  /** Totals up to and including this day. */
+  /** Totals since scoring last started, this day included. */
   checkIns: number;
   scoredDays: number;
 }
@@ -30,6 +32,11 @@ export interface History {
   days: readonly Day[];
   /** Oldest first. */
   rated: readonly RatedDay[];
+}
+
+/** The rated day, unless so long a break lies between it and a later day number that it no longer counts. */
+export function stillCounting(earlier: RatedDay | undefined, number: number): RatedDay | undefined {
+  return earlier && number - earlier.dayNumber <= FRESH_START_DAYS ? earlier : undefined;
 }
 
 export function nextAverage(average: number | undefined, strain: number): number {
@@ -64,6 +71,24 @@ export function countUpTo(rated: readonly RatedDay[], date: LocalDate): number {
   return rated[at]?.localDate === date ? at + 1 : at;
 }
 
+/** The rated day that a date's score, or its progress towards one, comes from. */
+export function latestRatedOn({ rated }: History, date: LocalDate): RatedDay | undefined {
+  return stillCounting(rated[countUpTo(rated, date) - 1], dayNumber(date));
+}
+
+/** The newest Score up to a date, even from before a fresh start. */
+export function lastScoreBy({ rated }: History, date: LocalDate): Score | null {
+  let at = countUpTo(rated, date) - 1;
+  while (rated[at]?.value === null) at--;
+  return at < 0 ? null : scoreOf(rated[at]!);
+}
+
+/** The days that lead straight up to this one and have no score of their own, oldest first. */
+export function unscoredBefore(history: History, day: RatedDay): RatedDay[] {
+  const before = stillCounting(history.rated[indexOfDate(history.rated, day.localDate) - 1], day.dayNumber);
+  return before?.value === null ? [...unscoredBefore(history, before), before] : [];
+}
+
 function ratedUpTo(rated: readonly RatedDay[], date: LocalDate): RatedDay[] {
   return rated.slice(0, countUpTo(rated, date));
 }
@@ -74,7 +99,7 @@ function rate(
   number: number,
   { strain, factors }: Pick<RatedDay, 'strain' | 'factors'>,
 ): void {
-  const before = rated[rated.length - 1];
+  const before = stillCounting(rated[rated.length - 1], number);
   const average = nextAverage(before?.average, strain);
   const checkIns = (before?.checkIns ?? 0) + (day.morning ? 1 : 0) + (day.evening ? 1 : 0);
   const value = checkIns >= CHECK_INS_FOR_A_SCORE ? round(average) : null;

@@ -5,9 +5,14 @@ export * from './factors';
 export {
   ALPHA,
   CHECK_INS_FOR_A_SCORE,
+  FRESH_START_DAYS,
   historyOf,
+  lastScoreBy,
+  latestRatedOn,
   scoreOf,
   scoresOf,
+  stillCounting,
+  unscoredBefore,
   type History,
   type RatedDay,
 } from './history';

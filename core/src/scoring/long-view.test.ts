@@ -20,6 +20,7 @@ test('it needs 14 days with a check-in in each period, and looks no further back
     direction: 'climbing',
     recent: 50,
     previous: 25,
+    turned: false,
   });
   expect(viewOf([all(1), ...month(13, CALM), ...month(14, all(3))])).toBeNull();
   expect(viewOf([...month(14, CALM), ...month(13, all(3))])).toBeNull();
@@ -30,4 +31,11 @@ test('its words give both averages', () => {
     headline: 'Climbing: harder than the month before',
     detail: 'Strain averaged 50 over the last four weeks, and 25 in the four before.',
   });
+});
+
+test('a change that the last week has undone is not spoken of as going on', () => {
+  const headline = (usual, spell) =>
+    longViewWords(viewOf([...times(28, usual), ...times(21, spell), ...times(7, usual)])).headline;
+  expect(headline(CALM, all(2))).toBe('A harder month, but an easier last week');
+  expect(headline(all(2), CALM)).toBe('An easier month, but a harder last week');
 });

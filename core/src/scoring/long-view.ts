@@ -1,32 +1,42 @@
 import { meanBy } from 'es-toolkit/math';
 import { addDays, between, type LocalDate } from '../calendar';
 import { atLeast, round } from './exact';
-import type { History } from './history';
+import type { History, RatedDay } from './history';
+import { TREND_WEEK } from './trend';
 import type { TrendWords } from './trend-words';
 
 export const LONG_VIEW_DAYS = 28;
 export const LONG_VIEW_MIN_DAYS = 14;
 export const LONG_VIEW_POINTS = 10;
+const DAYS_FOR_A_TURN = 3;
 
 /** Mean strain, unrounded, over the last 28 days and the 28 before. It sees a climb too slow for the trend. */
 export interface LongView {
   direction: 'climbing' | 'level' | 'easing';
   recent: number;
   previous: number;
+  /** The last week lies nearer the earlier mean than the recent one, so the change may already be over. */
+  turned: boolean;
 }
+
+const meanStrain = (days: RatedDay[]) => meanBy(days, ({ strain }) => strain);
 
 /** Null unless each of the two periods has 14 days with a check-in. */
 export function longViewOn({ rated }: History, date: LocalDate): LongView | null {
-  const meanStrainUpTo = (last: LocalDate) => {
-    const days = between(rated, addDays(last, 1 - LONG_VIEW_DAYS), last);
-    return days.length >= LONG_VIEW_MIN_DAYS ? meanBy(days, ({ strain }) => strain) : null;
-  };
-  const recent = meanStrainUpTo(date);
-  const previous = meanStrainUpTo(addDays(date, -LONG_VIEW_DAYS));
-  if (recent === null || previous === null) return null;
-  if (!atLeast(Math.abs(recent - previous), LONG_VIEW_POINTS))
-    return { direction: 'level', recent, previous };
-  return { direction: recent > previous ? 'climbing' : 'easing', recent, previous };
+  const daysUpTo = (last: LocalDate, length: number) => between(rated, addDays(last, 1 - length), last);
+  const recentDays = daysUpTo(date, LONG_VIEW_DAYS);
+  const previousDays = daysUpTo(addDays(date, -LONG_VIEW_DAYS), LONG_VIEW_DAYS);
+  if (Math.min(recentDays.length, previousDays.length) < LONG_VIEW_MIN_DAYS) return null;
+
+  const [recent, previous] = [meanStrain(recentDays), meanStrain(previousDays)];
+  if (!atLeast(Math.abs(recent - previous), LONG_VIEW_POINTS)) {
+    return { direction: 'level', recent, previous, turned: false };
+  }
+  const week = daysUpTo(date, TREND_WEEK);
+  const turned =
+    week.length >= DAYS_FOR_A_TURN &&
+    Math.abs(meanStrain(week) - previous) < Math.abs(meanStrain(week) - recent);
+  return { direction: recent > previous ? 'climbing' : 'easing', recent, previous, turned };
 }
 
 const HEADLINES = {
@@ -35,9 +45,19 @@ const HEADLINES = {
   easing: 'Easing: easier than the month before',
 };
 
-export function longViewWords({ direction, recent, previous }: LongView): TrendWords {
+export function longViewWords({ direction, recent, previous, turned }: LongView): TrendWords {
+  const turn =
+    direction === 'climbing'
+      ? 'A harder month, but an easier last week'
+      : 'An easier month, but a harder last week';
   return {
-    headline: HEADLINES[direction],
+    headline: turned ? turn : HEADLINES[direction],
     detail: `Strain averaged ${round(recent)} over the last four weeks, and ${round(previous)} in the four before.`,
   };
+}
+
+/** The long view, where it is worth saying. */
+export function longChangeOn(history: History, date: LocalDate): LongView | null {
+  const view = longViewOn(history, date);
+  return view?.direction === 'level' ? null : view;
 }

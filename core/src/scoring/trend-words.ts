@@ -2,21 +2,21 @@ import { weekdayName, shortDate } from '../calendar';
 import { counted } from '../journal';
 import { round } from './exact';
 import type { Standing } from './standing';
-import { TREND_MIN_SCORED_DAYS, TREND_POINTS, TREND_WEEK } from './trend';
+import { TREND_MIN_SCORED_DAYS, TREND_POINTS } from './trend';
 
 export interface TrendWords {
   headline: string;
   detail: string;
 }
 
+export const inFull = ({ headline, detail }: TrendWords) => `${headline}. ${detail}`;
+
 /** The trend in words. They speak of the score, which lags: it can rise in a week whose own days were easier. */
-export function trendWords({ trend, means, afterGap, oneHardDay, source, age }: Standing): TrendWords {
+export function trendWords({ trend, means, afterGap, oneHardDay, source, old }: Standing): TrendWords {
+  if (old) return { headline: 'No recent trend', detail: 'There has been no check-in in the last 7 days.' };
   if (trend === 'unknown' || !means) {
     const missing = counted(TREND_MIN_SCORED_DAYS - source.scoredDays, 'more day');
     return { headline: 'Too early for a trend', detail: `It appears after ${missing} with a check-in.` };
-  }
-  if (age >= TREND_WEEK) {
-    return { headline: 'No recent trend', detail: 'There has been no check-in in the last 7 days.' };
   }
   if (oneHardDay) {
     return {

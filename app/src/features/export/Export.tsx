@@ -102,9 +102,11 @@ export function Export() {
         <Note text="This device may not have all your entries yet. For a full export, connect and wait for it to sync." />
       )}
       <Section title="What is in it" rows>
-        {contentsOf(journal, history.rated.at(-1)?.scoredDays ?? 0).map(([name, count]) => (
-          <Row key={name} title={name} value={journal.complete ? count.toLocaleString('en-GB') : '…'} />
-        ))}
+        {contentsOf(journal, history.rated.filter(({ value }) => value !== null).length).map(
+          ([name, count]) => (
+            <Row key={name} title={name} value={journal.complete ? count.toLocaleString('en-GB') : '…'} />
+          ),
+        )}
         <Row title="Your profile and settings" />
       </Section>
     </Screen>

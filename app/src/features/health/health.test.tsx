@@ -69,7 +69,7 @@ test('acceptance check 7: with the link active, 300 minutes of sleep shows "Shor
   healthData.sleep = [FIVE_HOURS];
   const account = await link();
   await press('Back');
-  await seeControl('Short sleep +8');
+  await seeControl('Short sleep +8 more strain');
   await summaries(account, [{ localDate: '2026-03-04', sleepMinutes: 300, steps: null }]);
   await linkedOnServer(account, true);
 });
@@ -94,7 +94,7 @@ test('split, doubled and missing records become true summaries, and an unworn wa
     { localDate: '2026-03-04', sleepMinutes: null, steps: 900, hrvMs: null },
   ]);
   await press('Back');
-  await seeHeading('What moved it today');
+  await seeHeading(/^(What moved it|Your lowest ratings) today$/);
   expect(screen.queryByText(/Short sleep/)).toBeNull();
 });
 

@@ -5,7 +5,9 @@ import {
   BASELINE_DAYS,
   CHECK_INS_FOR_A_SCORE,
   EXERCISE_MINUTES,
+  FRESH_START_DAYS,
   HEALTH_POINTS,
+  LONG_VIEW_POINTS,
   LOW_HRV_SHARE,
   round,
   SHORT_SLEEP_MINUTES,
@@ -61,7 +63,7 @@ export function Method() {
 
       <Section title="The score">
         <Text>
-          {`Each day with a check-in moves the score ${percent(ALPHA)} of the way to that day's strain. From ${EXAMPLE.score}, a hard day of ${EXAMPLE.strain} takes it only to ${round(EXAMPLE.score + ALPHA * (EXAMPLE.strain - EXAMPLE.score))}. It starts after ${CHECK_INS_FOR_A_SCORE} check-ins, and stays where it is on days that you miss.`}
+          {`Each day with a check-in moves the score ${percent(ALPHA)} of the way to that day's strain. From ${EXAMPLE.score}, a hard day of ${EXAMPLE.strain} takes it only to ${round(EXAMPLE.score + ALPHA * (EXAMPLE.strain - EXAMPLE.score))}. It starts after ${CHECK_INS_FOR_A_SCORE} check-ins, and stays where it is on days that you miss. After ${FRESH_START_DAYS} days with no check-in, it starts afresh.`}
         </Text>
         <View>
           {BANDS.map((band) => {
@@ -87,7 +89,10 @@ export function Method() {
 
       <Section title="The trend">
         <Text>
-          {`The last week's average score is set against the week before. ${TREND_POINTS} or more points up is rising, which is worse, and as many down is falling. It needs ${TREND_MIN_SCORED_DAYS} scored days. When a single day explains a rise, the app says that it was one hard day.`}
+          {`The last week's average score is set against the week before. ${TREND_POINTS} or more points up is rising, which is worse, and as many down is falling. It needs ${TREND_MIN_SCORED_DAYS} scored days. When one day stands far above the rest and alone explains a rise, the app says so, except in the High band.`}
+        </Text>
+        <Text>
+          {`Strain can also build too slowly for that to see. So the last four weeks are set against the four before: ${LONG_VIEW_POINTS} or more points up is climbing, and as many down is easing.`}
         </Text>
       </Section>
 

@@ -38,7 +38,7 @@ export function Day({ route }: StaticScreenProps<{ localDate: string }>) {
 
 function ScoreOn({ localDate, today }: { localDate: LocalDate; today: LocalDate }) {
   const standing = standingOn(useHistory(), localDate);
-  if (!standing) return <Text tone="soft">No score yet. Scores begin with your third check-in.</Text>;
+  if (!standing) return <Text tone="soft">No score on this day. A score needs three recent check-ins.</Text>;
   const { value, band, age, source } = standing;
   return (
     <Inline gap="l">

@@ -33,7 +33,8 @@ export const DayDetails = memo(function DayDetails({ localDate }: { localDate: L
   const now = useNow();
   const journal = useJournal();
   const { days, tags } = journal;
-  const rated = onDate(useHistory().rated, localDate);
+  const history = useHistory();
+  const rated = onDate(history.rated, localDate);
   const day = onDate(days, localDate) ?? { localDate, tagIds: [] };
   const entries = deletableEntries(day, journal);
   return (
@@ -52,7 +53,7 @@ export const DayDetails = memo(function DayDetails({ localDate }: { localDate: L
       <LoggedTags tags={tags.filter(({ id }) => day.tagIds.includes(id))} />
       {rated && (
         <Section title="Factors" aside={`This day's strain: ${round(rated.strain)}`} rows>
-          <FactorList factors={rated.factors} day={day} />
+          <FactorList history={history} rated={rated} />
           <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
             {`Points of the day's strain, of which ${ALPHA * 100}% reaches the score. Plus means more strain than usual.`}
           </Text>

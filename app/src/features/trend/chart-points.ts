@@ -33,6 +33,6 @@ export function pointOf(
     tick: byWeekday ? weekdayName(localDate).slice(0, 3) : shortDate(localDate),
     value,
     carried: !!since,
-    note: value === null ? 'No score yet' : since ? `Carried over from ${since}` : undefined,
+    note: value === null ? 'No score' : since ? `Carried over from ${since}` : undefined,
   };
 }

@@ -6,6 +6,8 @@ import {
   BAND_DETAILS,
   EXERCISE_MINUTES,
   HEALTH_POINTS,
+  inFull,
+  longViewWords,
   round,
   SHORT_SLEEP_MINUTES,
   trendWords,
@@ -25,13 +27,13 @@ function table(head: string[], rows: string[][], className = ''): string {
 }
 
 function score(summary: Summary): string {
-  const { standing } = summary;
+  const { standing, longView } = summary;
   const trend = standing && trendWords(standing);
   const latest =
     standing && trend
       ? `<p class="reading">${standing.value} on ${fullDate(standing.source.localDate)}, in the ${BAND_DETAILS[standing.band].name.toLowerCase()} band</p>
-<p>${trend.headline}. ${trend.detail}</p>`
-      : '<p>There are too few check-ins for a score.</p>';
+${longView ? `<p>${inFull(longViewWords(longView))}</p>` : ''}<p>${inFull(trend)}</p>`
+      : '<p>There are too few recent check-ins for a score.</p>';
   return `<section><h2>Score, from 0 to 100: higher is more strain</h2>${latest}${chartOf(summary)}
 <p class="soft small">A gap in the line is a day with no check-in.</p></section>`;
 }

@@ -47,6 +47,6 @@ test('only ticked reflections appear, and what people wrote stays text', () => {
 
 test('an empty journal gives a page with no broken figures', () => {
   const page = summaryPage(summaryOf(journalOf({}), historyOf([]), '2026-03-01', 90), new Set());
-  expect(page).toContain('too few check-ins');
+  expect(page).toContain('too few recent check-ins');
   expect(page).not.toMatch(/NaN|undefined|null/);
 });

@@ -1,7 +1,15 @@
 import { mean } from 'es-toolkit/math';
 import { addDays, between, type LocalDate } from '../../calendar';
 import { RATING_KEYS, type Day, type Journal, type RatingKey } from '../../journal';
-import { isShortSleep, ratingOn, standingOn, type History, type Standing } from '../../scoring';
+import {
+  isShortSleep,
+  longChangeOn,
+  ratingOn,
+  standingOn,
+  type History,
+  type LongView,
+  type Standing,
+} from '../../scoring';
 import { strongestFirst, tagEffects, type TagEffect } from '../../tags';
 
 export const SUMMARY_LENGTHS = [30, 90] as const;
@@ -29,6 +37,7 @@ export interface Summary {
   period: Period;
   before: Period;
   standing: Standing | null;
+  longView: LongView | null;
   /** The tags that matter and fit on the page, strongest first. */
   tags: TagEffect[];
   /** How many more matter. */
@@ -78,6 +87,7 @@ export function summaryOf(
     period,
     before: periodOf(journal.days, history, addDays(today, -length), length),
     standing: standingOn(history, today),
+    longView: longChangeOn(history, today),
     tags: mattering.slice(0, MAX_TAGS),
     weakerTags: mattering.slice(MAX_TAGS).length,
     reflections: between(journal.days, period.first, today).flatMap(({ localDate, reflection }) =>
