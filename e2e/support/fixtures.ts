@@ -16,7 +16,7 @@ interface Fixtures {
   /** Opens another browser, with storage of its own. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
   /** Starts a server and Postgres for this test alone, to kill, restore or configure. */
-  startStack: (env?: Record<string, string>) => Promise<Stack>;
+  startStack: typeof Stack.start;
   /** A real SMTP server. `startStack(mailbox.env)` sends its mail there. */
   mailbox: Mailbox;
   /** The test fails unless this ends empty. One that provokes a fault on purpose takes it out. */
@@ -63,8 +63,8 @@ export const test = base.extend<Fixtures>({
 
   startStack: async ({}, use) => {
     const stacks: Stack[] = [];
-    await use(async (env) => {
-      const stack = await Stack.start({ BURNOUT_WEB_DIR: process.env.E2E_WEB_DIR!, ...env });
+    await use(async (env, prepare) => {
+      const stack = await Stack.start({ BURNOUT_WEB_DIR: process.env.E2E_WEB_DIR!, ...env }, prepare);
       stacks.push(stack);
       return stack;
     });

@@ -58,11 +58,12 @@ export class Stack {
 
   private constructor(private readonly env: Environment) {}
 
-  /** `env` is added to the environment of each of its servers. */
-  static async start(env: Environment = {}): Promise<Stack> {
+  /** `env` is added to the environment of each of its servers. `prepare` runs before the first one starts. */
+  static async start(env: Environment = {}, prepare?: (stack: Stack) => Promise<void>): Promise<Stack> {
     const stack = new Stack(env);
     try {
       await stack.postgres.start();
+      await prepare?.(stack);
       await stack.addServer();
       return stack;
     } catch (error) {
