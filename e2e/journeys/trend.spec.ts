@@ -223,7 +223,7 @@ test('paging reaches the first entry and no further, and a year lists its months
   await expect(button(page, 'Later')).toBeDisabled();
   await page.getByRole('radio', { name: '90 days' }).click();
   await button(page, 'Earlier').click();
-  await expect(heading(page, 'No check-ins in these days')).toBeVisible();
+  await expect(heading(page, 'No score in these days')).toBeVisible();
   for (let pages = 0; pages < 3; pages++) await button(page, 'Earlier').click();
   await expect(shown(page, '10 Dec 2024 to 9 Mar 2025').first()).toBeVisible();
   await expect(button(page, 'Earlier')).toBeDisabled();
