@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { ApiError } from './api';
 
 /**
@@ -6,13 +7,20 @@ import type { ApiError } from './api';
  * queued to surprise anyone later.
  */
 export function useServerAction<Input = void>(action: (input: Input) => Promise<unknown>) {
+  // Not `isPending`, which turns true only at the next render: a second press can come before that.
+  const running = useRef(false);
   const { mutate, isPending, isSuccess, error, reset } = useMutation<unknown, ApiError, Input>({
     mutationFn: action,
     networkMode: 'always',
     gcTime: 0,
+    onSettled: () => void (running.current = false),
   });
   return {
-    run: (input: Input) => void (isPending || mutate(input)),
+    run(input: Input) {
+      if (running.current) return;
+      running.current = true;
+      mutate(input);
+    },
     busy: isPending,
     done: isSuccess,
     error,

@@ -51,6 +51,8 @@ export function Button({ label, onPress, kind = 'plain', icon, busy, disabled, s
 interface IconButtonProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
   icon: Glyph;
   tone?: Tone;
+  /** It is meant to be tapped several times running. */
+  repeats?: boolean;
 }
 
 export function IconButton({ label, icon, tone = 'accent', ...rest }: IconButtonProps) {

@@ -49,7 +49,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
             {...{ 'aria-invalid': !!problem, 'aria-describedby': note ? noteId : undefined }}
             placeholderTextColor={theme.soft}
             // Far past the limit, so that a stray paste cannot swell the saved draft without bound.
-            maxLength={MAX_TYPED}
+            maxLength={MAX_TYPED + 2 * (limit ?? 0)}
             {...input}
             style={[
               typeScale.body,

@@ -1,10 +1,11 @@
 import { RATINGS, RATING_NAMES, ratingWord, type Rating, type RatingKey } from '@burnout/core/journal';
-import { memo, useRef, type ComponentRef } from 'react';
+import { memo, useRef, type ComponentProps, type ComponentRef } from 'react';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, TOUCH_TARGET, useTheme, useWide } from './theme';
 import { Touchable } from './Touchable';
+import { useSingleTap } from './use-single-tap';
 
 interface Props {
   rates: RatingKey;
@@ -99,14 +100,7 @@ export const RatingControl = memo(function RatingControl({ rates, hint, value, o
         {RATINGS.map((stop) => {
           const chosen = stop === value;
           return (
-            <Pressable
-              key={stop}
-              testID={`${rates}-${stop}`}
-              accessible={false}
-              tabIndex={-1}
-              onPress={() => onChange(stop)}
-              style={styles.stop}
-            >
+            <Stop key={stop} testID={`${rates}-${stop}`} onPress={() => onChange(stop)}>
               {({ pressed }) => (
                 <>
                   <View
@@ -131,13 +125,19 @@ export const RatingControl = memo(function RatingControl({ rates, hint, value, o
                   </Text>
                 </>
               )}
-            </Pressable>
+            </Stop>
           );
         })}
       </View>
     </View>
   );
 });
+
+function Stop({ onPress, ...rest }: ComponentProps<typeof Pressable> & { onPress: () => void }) {
+  return (
+    <Pressable accessible={false} tabIndex={-1} style={styles.stop} {...rest} {...useSingleTap(onPress)} />
+  );
+}
 
 const styles = StyleSheet.create({
   clear: { justifyContent: 'center', alignItems: 'flex-end', marginVertical: -space.s },

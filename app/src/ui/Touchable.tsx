@@ -1,15 +1,20 @@
 import type { ComponentProps } from 'react';
 import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from './theme';
+import { useSingleTap } from './use-single-tap';
 
-interface Props extends Omit<ComponentProps<typeof Pressable>, 'style'> {
+interface Props extends Omit<ComponentProps<typeof Pressable>, 'style' | 'onPress'> {
+  onPress: () => void;
+  /** It is meant to be tapped several times running. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const MARK = { dataSet: { touchable: true } };
 
-/** Anything that can be pressed: large enough for a thumb, and it shows the press. */
-export function Touchable({ style, role = 'button', ...rest }: Props) {
+/** Anything that can be pressed: large enough for a thumb, it shows the press, and a double tap is one press. */
+export function Touchable({ style, role = 'button', onPress, repeats, ...props }: Props) {
+  const rest = { ...props, ...useSingleTap(onPress, repeats) };
   const still = [styles.target, style, rest.disabled && styles.disabled];
   // In a browser the page's style sheet shows hover and press, with no render.
   if (Platform.OS === 'web') return <Pressable role={role} {...MARK} {...rest} style={still} />;

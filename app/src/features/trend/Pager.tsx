@@ -19,11 +19,11 @@ interface Props {
 export function Pager({ title, heading, back, forward }: Props) {
   return (
     <Inline spread gap="xs" style={{ marginHorizontal: -space.m }}>
-      <IconButton icon={ChevronLeft} {...back} />
+      <IconButton icon={ChevronLeft} repeats {...back} />
       <Text center {...(heading ? { variant: 'strong', level: 2 } : { 'aria-live': 'polite' })}>
         {title}
       </Text>
-      <IconButton icon={ChevronRight} {...forward} />
+      <IconButton icon={ChevronRight} repeats {...forward} />
     </Inline>
   );
 }
