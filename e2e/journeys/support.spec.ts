@@ -1,4 +1,4 @@
-import { expect, expectAccessible, goTo, signIn, test } from '../support';
+import { button, expect, expectAccessible, goTo, heading, signIn, submitWelcome, test } from '../support';
 
 test.describe('in Toronto, with a device that speaks US English', () => {
   test.use({ timezoneId: 'America/Toronto', locale: 'en-US' });
@@ -37,6 +37,31 @@ test.describe('in a country with no line listed', () => {
     await expect(page.getByText('call your local emergency number')).toBeVisible();
     await expect(page.getByRole('button', { name: 'findahelpline.com' })).toBeVisible();
     await expect(page.getByRole('button', { name: /^Call/ })).toHaveCount(0);
+  });
+});
+
+test.describe('for someone new, on a computer', () => {
+  test.use({ onboarded: false, permissions: ['clipboard-read', 'clipboard-write'] });
+
+  test('a country chosen while signed out is kept, and onboarding leads to its number to copy', async ({
+    page,
+    account,
+  }) => {
+    await page.goto('/app/support');
+    await button(page, 'Change country').click();
+    await page.getByRole('radio', { name: 'Puerto Rico' }).click();
+    await button(page, 'Copy 988').click();
+    await expect(page.getByText('988 copied')).toBeVisible();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('988');
+    await page.reload();
+    await expect(page.getByText('Línea PAS')).toBeVisible();
+
+    await page.goto('/');
+    await submitWelcome(page, account);
+    await expect(heading(page, 'Set your reminders')).toBeVisible();
+    await button(page, 'Support').click();
+    await expect(page.getByText('Línea PAS')).toBeVisible();
+    await expect.poll(() => account.api.rows('settings')).toMatchObject([{ country: 'PR' }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { CountryHandover } from '../data/support-country';
 import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
@@ -13,6 +14,7 @@ export function Background() {
       <ReminderSchedule />
       <HealthReader />
       <TimeZone />
+      <CountryHandover />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { LockGate } from '../features/lock/LockGate';
 import { useOnboardingStage } from '../features/onboarding/stage';
 import { OrganisationEnded } from '../features/organisation/Ended';
 import { ReminderTaps } from '../features/reminders/background';
+import { SupportPage } from '../features/support/Support';
 import { Loading } from '../ui';
 import { Background } from './Background';
 import { usePreloadedScreens } from './deferred';
@@ -26,7 +27,7 @@ export function SignedIn({ fromHome }: { fromHome: boolean }) {
   }
   return (
     <>
-      <LockGate>
+      <LockGate Support={SupportPage}>
         <ByStage fromHome={fromHome} />
       </LockGate>
       <Background />

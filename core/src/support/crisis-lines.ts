@@ -12,6 +12,7 @@ export interface CountrySupport {
 }
 
 const SAMARITANS = { name: 'Samaritans', number: '116 123' };
+const LIFELINE = { name: 'Suicide & Crisis Lifeline', number: '988', takesTexts: true } as const;
 
 /** By ISO 3166 code, in the order of their names. Check each number before a release. */
 export const COUNTRIES = {
@@ -34,8 +35,11 @@ export const COUNTRIES = {
       { name: 'TelefonSeelsorge, second line', number: '0800 111 0 222' },
     ],
   },
+  GG: { name: 'Guernsey', emergency: '999', lines: [SAMARITANS] },
   IN: { name: 'India', emergency: '112', lines: [{ name: 'Tele-MANAS', number: '14416' }] },
   IE: { name: 'Ireland', emergency: '112', lines: [SAMARITANS] },
+  IM: { name: 'Isle of Man', emergency: '999', lines: [SAMARITANS] },
+  JE: { name: 'Jersey', emergency: '999', lines: [SAMARITANS] },
   NL: {
     name: 'Netherlands',
     emergency: '112',
@@ -49,13 +53,14 @@ export const COUNTRIES = {
     emergency: '111',
     lines: [{ name: 'Need to talk?', number: '1737', takesTexts: true }],
   },
+  PR: {
+    name: 'Puerto Rico',
+    emergency: '911',
+    lines: [LIFELINE, { name: 'Línea PAS', number: '1-800-981-0023' }],
+  },
   ES: { name: 'Spain', emergency: '112', lines: [{ name: 'Línea 024', number: '024' }] },
   GB: { name: 'United Kingdom', emergency: '999', lines: [SAMARITANS] },
-  US: {
-    name: 'United States',
-    emergency: '911',
-    lines: [{ name: 'Suicide & Crisis Lifeline', number: '988', takesTexts: true }],
-  },
+  US: { name: 'United States', emergency: '911', lines: [LIFELINE] },
 } as const satisfies Record<string, CountrySupport>;
 
 /** The code for an unknown region. Choosing it is not the same as having made no choice. */

@@ -8,11 +8,15 @@ const ZONES: Record<keyof typeof COUNTRIES, RegExp> = {
   ES: /^(Europe\/Madrid|Atlantic\/Canary|Africa\/Ceuta)$/,
   FR: /^Europe\/Paris$/,
   GB: /^Europe\/(London|Belfast)$/,
+  GG: /^Europe\/Guernsey$/,
   IE: /^Europe\/Dublin$/,
+  IM: /^Europe\/Isle_of_Man$/,
   IN: /^Asia\/(Kolkata|Calcutta)$/,
+  JE: /^Europe\/Jersey$/,
   NL: /^Europe\/Amsterdam$/,
   NZ: /^Pacific\/(Auckland|Chatham)$/,
-  US: /^US\/|^Pacific\/Honolulu$|^America\/(Indiana|Kentucky|North_Dakota)\/|^America\/(Adak|Anchorage|Boise|Chicago|Denver|Detroit|Indianapolis|Juneau|Los_Angeles|Louisville|Menominee|Metlakatla|New_York|Nome|Phoenix|Sitka|Yakutat)$/,
+  PR: /^America\/Puerto_Rico$/,
+  US: /^US\/|^Pacific\/(Guam|Honolulu|Pago_Pago|Saipan)$|^America\/(Indiana|Kentucky|North_Dakota)\/|^America\/(Adak|Anchorage|Boise|Chicago|Denver|Detroit|Indianapolis|Juneau|Los_Angeles|Louisville|Menominee|Metlakatla|New_York|Nome|Phoenix|Sitka|St_Thomas|Yakutat)$/,
 };
 
 /**

@@ -1,15 +1,17 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 import { useAppLock } from '../../data/phone/app-lock';
 import { deviceLock, type DeviceLock } from '../../platform/lock';
 import { IsCovered, Loading } from '../../ui';
 import { LockScreen } from './LockScreen';
 
-export function LockGate({ children }: { children: ReactNode }) {
+type Props = Pick<ComponentProps<typeof LockScreen>, 'Support'> & { children: ReactNode };
+
+export function LockGate({ Support, children }: Props) {
   const { loaded, value } = useAppLock();
   if (!deviceLock) return children;
   return loaded ? (
-    <Gate device={deviceLock} on={!!value}>
+    <Gate device={deviceLock} on={!!value} Support={Support}>
       {children}
     </Gate>
   ) : (
@@ -17,7 +19,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   );
 }
 
-function Gate({ device, on, children }: { device: DeviceLock; on: boolean; children: ReactNode }) {
+function Gate({ device, on, Support, children }: Props & { device: DeviceLock; on: boolean }) {
   const [state, setState] = useState<'neverOpened' | 'locked' | 'open'>(on ? 'neverOpened' : 'open');
 
   useEffect(() => {
@@ -42,7 +44,7 @@ function Gate({ device, on, children }: { device: DeviceLock; on: boolean; child
       <View aria-hidden={covered} style={[styles.fill, covered && styles.hidden]}>
         <IsCovered value={covered}>{state !== 'neverOpened' && children}</IsCovered>
       </View>
-      {covered && <LockScreen device={device} onPass={() => setState('open')} />}
+      {covered && <LockScreen device={device} Support={Support} onPass={() => setState('open')} />}
     </View>
   );
 }

@@ -1,10 +1,19 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState, BackHandler, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentType } from 'react';
+import { AppState, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import type { DeviceLock } from '../../platform/lock';
-import { Button, Empty, space, useAndroidBack, useTheme } from '../../ui';
+import { Button, Empty, Inline, space, useAndroidBack, useTheme } from '../../ui';
 
-export function LockScreen({ device, onPass }: { device: DeviceLock; onPass: () => void }) {
+interface Props {
+  device: DeviceLock;
+  /** The one page that opens without unlocking. It shows nothing from the journal. */
+  Support: ComponentType<{ onBack: () => void }>;
+  onPass: () => void;
+}
+
+export function LockScreen({ device, Support, onPass }: Props) {
+  const theme = useTheme();
+  const [supporting, setSupporting] = useState(false);
   const asking = useRef(false);
   const unlock = async () => {
     if (asking.current) return;
@@ -29,11 +38,19 @@ export function LockScreen({ device, onPass }: { device: DeviceLock; onPass: () 
   }, []);
 
   // Back would otherwise move through the screens underneath.
-  useAndroidBack(true, BackHandler.exitApp);
+  const leaveSupport = () => setSupporting(false);
+  useAndroidBack(true, supporting ? leaveSupport : BackHandler.exitApp);
 
+  if (supporting) {
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <Support onBack={leaveSupport} />
+      </View>
+    );
+  }
   return (
     <ScrollView
-      style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().paper }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.paper }]}
       contentContainerStyle={styles.centred}
     >
       <Empty
@@ -42,6 +59,9 @@ export function LockScreen({ device, onPass }: { device: DeviceLock; onPass: () 
         text="Use your face, fingerprint or passcode to open it."
       >
         <Button kind="main" label="Unlock" onPress={unlock} />
+        <Inline>
+          <Button kind="quiet" label="Find support" onPress={() => setSupporting(true)} />
+        </Inline>
       </Empty>
     </ScrollView>
   );

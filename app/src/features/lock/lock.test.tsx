@@ -70,6 +70,17 @@ test('leaving locks the app, a cancelled prompt is not repeated, and unlocking r
   expect(await screen.findByLabelText('Goal')).toHaveDisplayValue('Leave by six');
 });
 
+test('support is one tap from the lock screen, and the journal stays locked behind it', async () => {
+  await withLock({ settings: { country: 'IE' } });
+  await relaunch(() => (keychain.passes = false));
+  await press('Find support');
+  await seeText('Call 116 123');
+  if (Platform.OS === 'android') await pressAndroidBack();
+  else await press('Back');
+  await seeText(LOCKED);
+  expect(system.exits).toBe(0);
+});
+
 test('a dialog does not stay above the lock', async () => {
   await withLock({ rows: entriesFrom({ '2026-03-03': { health: { steps: 900 } } }) });
   await openScreen('Health');

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
 import { useSettingsStore } from '../../data/settings';
-import { Progress, Screen, trySaving, useAndroidBack } from '../../ui';
+import { Button, Progress, Screen, trySaving, useAndroidBack } from '../../ui';
 
 export interface OnboardingStep {
   title: string;
@@ -10,6 +10,7 @@ export interface OnboardingStep {
 }
 
 export function Onboarding({ steps }: { steps: OnboardingStep[] }) {
+  const navigation = useNavigation();
   const settings = useSettingsStore();
   const [position, setPosition] = useState(0);
   const index = Math.min(position, steps.length - 1);
@@ -24,7 +25,13 @@ export function Onboarding({ steps }: { steps: OnboardingStep[] }) {
 
   const place = `Step ${index + 1} of ${steps.length}`;
   return (
-    <Screen key={title} title={title} subtitle={place} onBack={index > 0 ? back : undefined}>
+    <Screen
+      key={title}
+      title={title}
+      subtitle={place}
+      onBack={index > 0 ? back : undefined}
+      actions={<Button kind="quiet" label="Support" onPress={() => navigation.navigate('Support')} />}
+    >
       <Progress label={place} share={(index + 1) / steps.length} />
       <Step onDone={next} />
     </Screen>

@@ -7,17 +7,27 @@ import {
   supportIn,
   type Country,
 } from '@burnout/core/support';
+import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { Linking } from 'react-native';
+import { sharing } from '../../platform/sharing';
 import { Button, Chip, Inline, Section, Stack, Text, toast } from '../../ui';
 
 const CHOICES = [...Object.keys(COUNTRIES), ELSEWHERE].map(countryFromCode);
 
 function open(url: string, what: string): void {
   Linking.openURL(url).catch(() => toast(`This device could not open that. Use ${what} on another.`));
+}
+
+/** A browser cannot tell whether there is a dialler, so the number is always on offer as well. */
+function copy(number: string): void {
+  sharing.copy(number).then(
+    () => toast(`${number} copied`),
+    () => toast(`That could not be copied. Dial ${number} on a phone.`),
+  );
 }
 
 export function CrisisLines({
@@ -51,6 +61,7 @@ export function CrisisLines({
                 onPress={() => open(`sms:${dialled(number)}`, number)}
               />
             )}
+            <Button icon={Copy} label="Copy" spoken={`Copy ${number}`} onPress={() => copy(number)} />
           </Inline>
         </Stack>
       ))}

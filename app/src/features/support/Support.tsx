@@ -1,16 +1,23 @@
 import { countryFromCode, guessCountry, type Country } from '@burnout/core/support';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useJournal, useJournalLoad } from '../../data/journal';
 import { useSettingsStore } from '../../data/settings';
+import { waitingCountry } from '../../data/support-country';
+import { useSyncStatus } from '../../data/sync';
 import { NotMedicalNotice, Screen, Section, Text, trySaving } from '../../ui';
 import { CrisisLines } from './CrisisLines';
 
 /** Needs no account and no connection. */
 export function Support() {
+  return <SupportPage />;
+}
+
+/** The same outside the navigator, as over the app lock. */
+export function SupportPage({ onBack }: { onBack?: () => void }) {
   const hasJournal = useJournalLoad().status === 'ready';
   return (
-    <Screen title="Support" subtitle="You do not have to be at your worst to ask for help.">
-      {hasJournal ? <SavedCountry /> : <ChosenCountry saved={null} />}
+    <Screen title="Support" subtitle="You do not have to be at your worst to ask for help." onBack={onBack}>
+      {hasJournal ? <SavedCountry /> : <ChosenCountry saved={null} save={waitingCountry.keep} />}
       <Section title="If it has been hard for a while">
         <Text>
           Talk to a doctor or another qualified professional, such as a counsellor or an occupational health
@@ -28,24 +35,31 @@ export function Support() {
 function SavedCountry() {
   const { settings } = useJournal();
   const store = useSettingsStore();
-  return (
-    <ChosenCountry saved={settings.country} onChoose={(country) => trySaving(store.change({ country }))} />
-  );
+  const { pulledOnce } = useSyncStatus();
+  const inSettings = (country: Country) => store.change({ country }).then(waitingCountry.clear);
+  return <ChosenCountry saved={settings.country} save={pulledOnce ? inSettings : waitingCountry.keep} />;
 }
 
 /** A choice shows at once, even where it cannot be saved. */
-function ChosenCountry({ saved, onChoose }: { saved: string | null; onChoose?: (country: Country) => void }) {
-  const [chosen, setChosen] = useState<Country | null>(null);
+function ChosenCountry({ saved, save }: { saved: string | null; save: (country: Country) => Promise<void> }) {
+  const [chosen, setChosen] = useState<string | null>(null);
+  useEffect(() => {
+    // Storage that fails must not keep anyone from a crisis line.
+    waitingCountry.read().then(
+      (waiting) => setChosen((since) => since ?? waiting),
+      () => undefined,
+    );
+  }, []);
   const [guess] = useState(() => {
     const { timeZone, locale } = Intl.DateTimeFormat().resolvedOptions();
     return guessCountry(timeZone, locale);
   });
   return (
     <CrisisLines
-      country={chosen ?? (saved ? countryFromCode(saved) : guess)}
+      country={countryFromCode(chosen ?? saved ?? guess)}
       onChoose={(country) => {
         setChosen(country);
-        onChoose?.(country);
+        void trySaving(save(country));
       }}
     />
   );
