@@ -23,7 +23,12 @@ test.each([
   ['κοπος', 'ΚΌΠΟΣ', '[ΚΌΠΟΣ]'],
   ['疲れ', '今日は疲れた', '今日は[疲れ]た'],
   ['😴', 'so 😴 today', 'so [😴] today'],
-  ['(a+)*', 'not (a+)* at all', 'not [(a+)*] at all'],
+  ['a+*', 'not a+* at all', 'not [a+*] at all'],
+  ['didnt', 'I didn’t go', 'I [didn’t] go'],
+  ['didn’t', 'I didnt go', 'I [didnt] go'],
+  ['rota,', 'The rota; again', 'The [rota]; again'],
+  ['(rota). 10:30.', 'Rota at 10:30, not 10', '[Rota] at [10:30], not 10'],
+  ['?!', 'Again?!', 'Again[?!]'],
   [' "late  meeting" ', 'Meeting ran\nlate', '[Meeting] ran [late]'],
 ])('%j finds %j', (query, text, snippet) => {
   expect(found(query, 'Nothing of note', text)).toEqual([text]);
@@ -54,7 +59,7 @@ test("any piece of a reflection finds it, and the snippet marks a match in the p
       const text = characters.join('');
       const from = seed % (characters.length + 1);
       const query = characters.slice(from, from + 5).join('');
-      fc.pre(query.trim() !== '');
+      fc.pre(/[^ ’]/.test(query));
       expect(found(query, text)).toEqual([text]);
       const parts = snippetOf(text, searchWords(query));
       expect(parts.some(({ match }) => match)).toBe(true);

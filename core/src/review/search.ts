@@ -1,18 +1,27 @@
 import { memoize } from 'es-toolkit/function';
-import { deburr } from 'es-toolkit/string';
+import { deburr, trim } from 'es-toolkit/string';
 import type { Day, Reflection } from '../journal';
 
-/** Drops case and accents. Phone keyboards curl apostrophes, and a Greek sigma changes shape at a word's end. */
+/** Drops case, accents and apostrophes, which people curl or leave out. A Greek sigma changes shape at a word's end. */
 function fold(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[\u0080-\uffff]+/g, (run) =>
-      deburr(run.normalize('NFD')).replace(/[‘’]/g, "'").replace(/ς/g, 'σ'),
-    );
+    .replace(/[\u0080-\uffff]+/g, (run) => deburr(run.normalize('NFD')).replace(/ς/g, 'σ'))
+    .replace(/['‘’ʼ`´]/g, '');
 }
 
+const BETWEEN_WORDS = /[\s,;!?¿¡…"“”„«»()[\]–—、。，！？]/;
+/** Inside a word, as in 10:30, these are part of it. */
+const AROUND_WORDS = ['.', ':', '-'];
+
+/** A query's words without the punctuation around them. Punctuation alone, such as "?!", is searched for as typed. */
 export function searchWords(query: string): string[] {
-  return [...new Set(fold(query).split(/[\s"“”]+/))].filter(Boolean);
+  const folded = fold(query);
+  const words = folded
+    .split(BETWEEN_WORDS)
+    .map((word) => trim(word, AROUND_WORDS))
+    .filter(Boolean);
+  return [...new Set(words.length > 0 ? words : folded.split(/[\s"“”]+/).filter(Boolean))];
 }
 
 // Folding is most of the work, and an unchanged reflection keeps its identity from one search to the next.
