@@ -88,15 +88,15 @@ test.describe('daylight saving', () => {
       await signIn(page, account);
 
       const moments = [
-        { time: '00:30', today: sunday, kind: 'Evening', twoBack: 'Friday' },
-        { time: '04:30', today: monday, kind: 'Morning', twoBack: 'Saturday' },
+        { time: '00:30', today: sunday, kind: 'Evening', earlier: ['Saturday', 'Friday'] },
+        { time: '04:30', today: monday, kind: 'Morning', earlier: ['Yesterday', 'Saturday'] },
       ];
-      for (const { time, today, kind, twoBack } of moments) {
+      for (const { time, today, kind, earlier } of moments) {
         await setClock(page, `${monday}T${time}:00${offset}`);
         await page.reload();
         await expect(shown(page, longDate(today, today))).toBeVisible();
         await expect(due(page, kind)).toBeVisible();
-        for (const day of ['Yesterday', twoBack]) {
+        for (const day of earlier) {
           await expect(button(page, new RegExp(`^Backfill ${day} (morning|evening)$`))).toHaveCount(2);
         }
         const names = (await weekAsListed(page)).map((row) => row.split('\n')[0]);

@@ -136,6 +136,7 @@ test("one tap makes a suggestion today's goal, and a goal is replaced only after
   page,
   account,
 }) => {
+  await setClock(page, `${TODAY}T08:00:00Z`);
   await signIn(page, account);
   await goTo(page, 'Insights');
   await page.getByRole('button', { name: 'more: before work' }).click();
@@ -145,7 +146,7 @@ test("one tap makes a suggestion today's goal, and a goal is replaced only after
   await expect(goal(first)).toBeChecked();
 
   await goal(second).click();
-  await expect(page.getByRole('dialog')).toContainText(`You already have “${first}”`);
+  await expect(page.getByRole('dialog')).toContainText(`Today's goal is “${first}”`);
   await button(page, 'Keep my goal').click();
   await expect(goal(first)).toBeChecked();
 

@@ -233,13 +233,13 @@ test('paging reaches the first entry and no further, and a year lists its months
   await chartOf(page).press('ArrowUp');
   await expectPicked(page, 'Sunday 9 February 2025: 75, High');
   await button(page, 'Back to today').click();
-  // The tenth of the twelve rows, and the middle of its 31 days.
+  // The empty months before January are left out. This is the first of three rows, in the middle of its 31 days.
   const grid = (await chartOf(page).boundingBox())!;
-  await chartOf(page).click({ position: { x: grid.width / 2, y: (grid.height * 9.5) / 12 } });
+  await chartOf(page).click({ position: { x: grid.width / 2, y: grid.height / 6 } });
   await expectPicked(page, /^Friday 16 January: /);
 
   await button(page, 'Read as a list').click();
-  await expect(page.getByRole('listitem')).toHaveCount(12);
+  await expect(page.getByRole('listitem')).toHaveCount(3);
   await expectAccessible(page);
   await button(page, 'February 2026 Average of 28 scored days 25, Low').click();
   await expect(page.getByRole('list', { name: 'February 2026' }).getByRole('listitem')).toHaveCount(28);

@@ -1,4 +1,11 @@
-import { isSameSlot, slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
+import {
+  isSameSlot,
+  nearDayName,
+  slotAt,
+  wallClockAt,
+  type LocalDate,
+  type Slot,
+} from '@burnout/core/calendar';
 import { useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useFromJournal } from './journal';
@@ -24,4 +31,12 @@ export function useNow(): Slot {
     if (!last.current || !isSameSlot(last.current, now)) last.current = now;
     return last.current;
   });
+}
+
+/** Names the days around today. It follows the clock past midnight, where `useNow` does not change. */
+export function useNearDayName(): (date: LocalDate) => string {
+  const today = useNow().localDate;
+  const dayStart = useFromJournal(({ settings }) => settings.dayStart);
+  const calendarDate = useSyncExternalStore(watchClock, () => wallClockAt(new Date()).date);
+  return (date) => nearDayName(date, today, calendarDate, dayStart);
 }

@@ -59,6 +59,23 @@ export function dayName(date: LocalDate, today: LocalDate, dayStart: ClockTime):
   return longDate(date, today) + (dayStart === DEFAULT_DAY_START ? '' : `, from ${dayStart}`);
 }
 
+/**
+ * `Yesterday`, `Today` or `Tomorrow` where that can mean only one day, and otherwise the weekday. After midnight
+ * the calendar is a day ahead of the journal, and to someone coming off a night shift "yesterday" is not over.
+ */
+export function nearDayName(
+  date: LocalDate,
+  today: LocalDate,
+  calendarDate: LocalDate,
+  dayStart: ClockTime,
+): string {
+  if (date === today) return 'Today';
+  const plain = calendarDate === today && dayStart === DEFAULT_DAY_START;
+  const offset = daysBetween(today, date);
+  if (!plain || Math.abs(offset) > 1) return weekdayName(date);
+  return offset < 0 ? 'Yesterday' : 'Tomorrow';
+}
+
 /** `today`, `yesterday` or `12 days ago`. */
 export function daysAgo(date: LocalDate, today: LocalDate): string {
   const age = daysBetween(date, today);

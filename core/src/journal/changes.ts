@@ -18,7 +18,10 @@ export const TABLES = Object.keys(KEY_FIELDS) as Table[];
 export type Key<T extends Table> = Pick<Entry<T>, (typeof KEY_FIELDS)[T][number] & keyof Entry<T>>;
 
 /** One edit to the journal. The changes of one action are saved together or not at all. */
-export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; remove: Key<T> } }[Table];
+export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; remove: Key<T> } }[Table] & {
+  /** For a goal or reflection, the text that the person saw. The change replaces that and no other. */
+  startedFrom?: string;
+};
 
 /** Entries listed by table. */
 export type Entries = { [T in Table]: Entry<T>[] };

@@ -1,26 +1,33 @@
-import { BACKFILL_DAYS, isSameSlot, openSlots, type Slot } from '@burnout/core/calendar';
+import { BACKFILL_DAYS, isSameSlot, onDate, openSlots, type Slot } from '@burnout/core/calendar';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useNow } from '../../data/clock';
-import { useDrafts } from '../../data/drafts';
+import { storedText, useDrafts } from '../../data/drafts';
+import { useJournal } from '../../data/journal';
 import { Empty, Loading, Screen } from '../../ui';
 import { CheckInForm } from './CheckInForm';
 
 export function CheckIn({ route }: StaticScreenProps<Slot>) {
   const { localDate, kind } = route.params;
   const { loaded } = useDrafts();
-  return loaded ? <IfOpen key={localDate + kind} slot={{ localDate, kind }} /> : <Loading />;
+  const { days, complete } = useJournal();
+  const dayIsIn = complete || days.some((day) => day.localDate <= localDate);
+  return loaded && dayIsIn ? <IfOpen key={localDate + kind} slot={{ localDate, kind }} /> : <Loading />;
 }
 
 function IfOpen({ slot }: { slot: Slot }) {
   const now = useNow();
-  const drafts = useDrafts();
+  const draft = useDrafts().draftOf(slot);
+  const day = onDate(useJournal().days, slot.localDate);
   // Decided once: a form that was open, or has a draft, can be finished whatever the clock says by then.
-  const [open] = useState(
-    () => !!drafts.draftOf(slot) || openSlots(now).some((other) => isSameSlot(other, slot)),
-  );
-  if (open) return <CheckInForm slot={slot} />;
+  const [reach] = useState(() => {
+    const rated = day?.[slot.kind] || Object.keys(draft?.ratings ?? {}).length > 0;
+    if (rated || openSlots(now).some((other) => isSameSlot(other, slot))) return 'all';
+    // What was written can be corrected at any age, but that is no way to rate a day long gone.
+    return draft || storedText(slot.kind, day) ? 'text' : 'none';
+  });
+  if (reach !== 'none') return <CheckInForm slot={slot} withRatings={reach === 'all'} />;
   return (
     <Screen title="Check-in">
       <Empty

@@ -1,9 +1,10 @@
 import { CHECK_IN_NAMES, dayName, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
-import { RATINGS_OF } from '@burnout/core/journal';
+import { RATINGS_OF, roomFor } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useMemo, useRef, useState } from 'react';
 import { useNow } from '../../data/clock';
+import { useDraftEdits } from '../../data/draft-edits';
 import { useDrafts } from '../../data/drafts';
 import { useJournal, useJournalStore } from '../../data/journal';
 import {
@@ -18,11 +19,11 @@ import {
   toast,
   trySaving,
 } from '../../ui';
-import { formChanges, formValues, loggedTags, TEXT_LIMITS } from './form';
+import { formChanges, formRatings, loggedTags, TEXTS } from './form';
 import { TagPicker } from './TagPicker';
-import { useDraftEdits } from './use-draft-edits';
 
-export function CheckInForm({ slot }: { slot: Slot }) {
+/** Without its ratings, it corrects what was written on a day that can no longer be rated. */
+export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: boolean }) {
   const navigation = useNavigation();
   const now = useNow();
   const store = useJournalStore();
@@ -31,41 +32,43 @@ export function CheckInForm({ slot }: { slot: Slot }) {
   const day = onDate(days, slot.localDate);
 
   const [opened] = useState(() => ({
-    draft: drafts.draftOf(slot),
-    editing: !!day?.[slot.kind],
+    editing: !!day?.[slot.kind] || !withRatings,
     due: isSameSlot(slot, now),
   }));
-  const { draft, rate, switchTag, write } = useDraftEdits(opened.draft ?? { ...slot, ratings: {}, tags: {} });
+  const { draft, restored, rate, switchTag, write } = useDraftEdits(slot, day, trySaving);
   const [triedToSave, setTriedToSave] = useState(false);
   const [discarding, setDiscarding] = useState(false);
   const saving = useRef(false);
-  const values = formValues(draft, day);
+  const values = formRatings(slot.kind, draft, day);
   const logged = useMemo(() => loggedTags(draft.tags, day), [draft.tags, day]);
-  const limit = TEXT_LIMITS[slot.kind];
+  const { label, limit: usualLimit } = TEXTS[slot.kind];
+  const limit = roomFor(draft.startedFrom, usualLimit);
 
   const leave = () => {
     void trySaving(drafts.discard(slot));
     navigation.goBack();
   };
 
-  const problem = !values.isRated
-    ? 'Choose at least one rating.'
-    : overLimit(values.text, limit) &&
-      `Shorten the ${slot.kind === 'morning' ? 'goal' : 'reflection'} to save.`;
+  // Correcting a text that stands alone needs no check-in to go with it.
+  const correctsText = !day?.[slot.kind] && !!draft.startedFrom && draft.text !== draft.startedFrom;
+  const problem =
+    withRatings && !values.isRated && !correctsText
+      ? 'Choose at least one rating.'
+      : overLimit(draft.text, limit) && `Shorten the ${label.toLowerCase()} to save.`;
   const save = async () => {
     if (problem) return setTriedToSave(true);
     if (saving.current) return;
     saving.current = true;
-    if (await trySaving(store.save(formChanges(draft, day, tags), { onSaved: leave })))
-      toast('Check-in saved');
+    if (await trySaving(store.save(formChanges(slot.kind, draft, day, tags), { onSaved: leave })))
+      toast(`${values.isRated ? 'Check-in' : label} saved`);
     else saving.current = false;
   };
 
   const date = dayName(slot.localDate, now.localDate, settings.dayStart);
-  const text = { value: values.text, limit, onChangeText: write };
+  const text = { label, value: draft.text, limit, onChangeText: write };
   return (
     <Screen
-      title={CHECK_IN_NAMES[slot.kind]}
+      title={withRatings ? CHECK_IN_NAMES[slot.kind] : label}
       subtitle={opened.editing ? `Editing ${date}` : opened.due ? date : `Backfill for ${date}`}
       footer={
         <>
@@ -78,31 +81,32 @@ export function CheckInForm({ slot }: { slot: Slot }) {
         </>
       }
     >
-      {opened.draft && (
+      {restored && (
         <Note icon={PencilLine} text="Your unsaved draft is back as you left it.">
           <Button kind="quiet" label="Discard draft" onPress={() => setDiscarding(true)} />
         </Note>
       )}
-      {RATINGS_OF[slot.kind].map((key) => (
-        <RatingControl
-          key={key}
-          rates={key}
-          hint={key === 'recovery' ? 'How far did you switch off and recharge?' : undefined}
-          value={values.ratings[key]}
-          onRate={rate}
-        />
-      ))}
+      {withRatings &&
+        RATINGS_OF[slot.kind].map((key) => (
+          <RatingControl
+            key={key}
+            rates={key}
+            hint={key === 'recovery' ? 'How far did you switch off and recharge?' : undefined}
+            value={values.ratings[key]}
+            onRate={rate}
+          />
+        ))}
       {slot.kind === 'morning' ? (
-        <Field label="Goal" placeholder="One thing to focus on (optional)" returnKeyType="done" {...text} />
+        <Field
+          multiline={limit > usualLimit || draft.startedFrom.includes('\n')}
+          placeholder="One thing to focus on (optional)"
+          returnKeyType="done"
+          {...text}
+        />
       ) : (
         <>
           <TagPicker today={now.localDate} logged={logged} onChange={switchTag} />
-          <Field
-            label="Reflection"
-            placeholder="Anything to set down before you rest? (optional)"
-            multiline
-            {...text}
-          />
+          <Field placeholder="Anything to set down before you rest? (optional)" multiline {...text} />
         </>
       )}
       {discarding && (

@@ -103,7 +103,7 @@ function FindOrAdd({ kind, unlogged, onPick, onCancel }: FindProps) {
   const { tags } = useJournal();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
-  // One id for whatever this dialog makes, so that a double tap makes one tag.
+  // One id for whatever this dialog makes, so that Enter pressed twice makes one tag.
   const [id] = useState(newId);
   const fresh = (name: string): Tag => ({ id, name, kind, archived: false });
   const ofKind = (tag: Pick<Tag, 'kind'>) => tag.kind === kind;
@@ -117,8 +117,9 @@ function FindOrAdd({ kind, unlogged, onPick, onCancel }: FindProps) {
   const add = () => {
     const check = checkTagName(typed, tags);
     if (check.problem === null) onPick(fresh(check.name));
-    else if ('twin' in check) onPick(check.twin);
-    else setError(check.message);
+    else if (!('twin' in check)) setError(check.message);
+    else if (ofKind(check.twin)) onPick(check.twin);
+    else setError(`“${check.twin.name}” is one of your ${check.twin.kind}s. Give this ${kind} another name.`);
   };
   return (
     <Dialog title={`Add a ${kind}`} action={{ label: 'Add', onPress: add }} onCancel={onCancel}>

@@ -1,3 +1,4 @@
+import type { CheckInKind } from '@burnout/core/calendar';
 import {
   goalChanges,
   LIMITS,
@@ -10,23 +11,22 @@ import {
   type Tag,
 } from '@burnout/core/journal';
 import { tagLogChange } from '@burnout/core/tags';
+import type { OpenDraft } from '../../data/draft-edits';
 import type { Draft } from '../../data/drafts';
 
-export const TEXT_LIMITS = { morning: LIMITS.goal, evening: LIMITS.reflection };
+export const TEXTS = {
+  morning: { label: 'Goal', limit: LIMITS.goal },
+  evening: { label: 'Reflection', limit: LIMITS.reflection },
+};
 
 /** What the form shows: the draft's changes over what is stored. */
-export function formValues(draft: Draft, day: Day | undefined) {
+export function formRatings(kind: CheckInKind, draft: Draft, day: Day | undefined) {
   const ratings: Ratings = { ...NO_RATINGS };
-  for (const key of RATINGS_OF[draft.kind]) {
+  for (const key of RATINGS_OF[kind]) {
     const changed = draft.ratings[key];
-    ratings[key] = changed === undefined ? (day?.[draft.kind]?.[key] ?? null) : changed;
+    ratings[key] = changed === undefined ? (day?.[kind]?.[key] ?? null) : changed;
   }
-  const stored = draft.kind === 'morning' ? day?.goal : day?.reflection;
-  return {
-    ratings,
-    isRated: Object.values(ratings).some((rating) => rating !== null),
-    text: draft.text ?? stored?.text ?? '',
-  };
+  return { ratings, isRated: Object.values(ratings).some((rating) => rating !== null) };
 }
 
 /** The ids of the tags that the form shows as logged. */
@@ -35,15 +35,20 @@ export function loggedTags(switched: Draft['tags'], day: Day | undefined): Set<s
 }
 
 /** The rows that saving the form changes, and no others. */
-export function formChanges(draft: Draft, day: Day | undefined, tags: readonly Tag[]): Change[] {
-  const { localDate, kind } = draft;
-  const { ratings, text } = formValues(draft, day);
+export function formChanges(
+  kind: CheckInKind,
+  draft: OpenDraft,
+  day: Day | undefined,
+  tags: readonly Tag[],
+): Change[] {
+  const { localDate, text, startedFrom } = draft;
+  const { ratings, isRated } = formRatings(kind, draft, day);
   const logged = loggedTags(draft.tags, day);
   const changes =
     kind === 'morning'
-      ? goalChanges(localDate, day?.goal, text)
-      : reflectionChanges(localDate, day?.reflection, text);
-  if (RATINGS_OF[kind].some((key) => ratings[key] !== day?.[kind]?.[key])) {
+      ? goalChanges(localDate, day?.goal, text, startedFrom)
+      : reflectionChanges(localDate, day?.reflection, text, startedFrom);
+  if (isRated && RATINGS_OF[kind].some((key) => ratings[key] !== day?.[kind]?.[key])) {
     changes.push({ table: 'checkins', put: { localDate, kind, ...ratings } });
   }
   for (const { id } of tags) {

@@ -7,7 +7,7 @@ export function GoalChip({ text, goal }: { text: string; goal: GoalChoice }) {
     <Chip
       icon={Plus}
       label="Goal"
-      spoken={`Today's goal: ${text}`}
+      spoken={`${goal.day}'s goal: ${text}`}
       checked={goal.isGoal(text)}
       onPress={() => goal.toggle(text)}
     />

@@ -1,4 +1,3 @@
-import { onDate } from '@burnout/core/calendar';
 import { cardsOnShow, INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useDeferredValue, useMemo } from 'react';
@@ -15,7 +14,7 @@ export function Insights() {
   const today = useNow().localDate;
   const insights = useMemo(() => insightsOf(journal), [journal]);
   const cards = cardsOnShow(insights, today);
-  const goal = useGoalChoice(today, onDate(journal.days, today)?.goal);
+  const goal = useGoalChoice();
   // On a phone the cards fill the screen, so they are drawn first.
   const cardsFirst = !useWide() && cards.length > 0;
   const withSuggestions = useDeferredValue(true, !cardsFirst);

@@ -33,7 +33,7 @@ export function Suggestions({ today, goal }: { today: LocalDate; goal: GoalChoic
           Recovery suggestions
         </Text>
         <Text variant="small" tone="soft">
-          {`${own ? `Your band is ${BAND_DETAILS[own].name}.` : 'Once you have a score, these follow your band.'} Any of them can be your goal for today.`}
+          {`${own ? `Your band is ${BAND_DETAILS[own].name}.` : 'Once you have a score, these follow your band.'} Any of them can be your daily goal.`}
         </Text>
         <Segmented
           label="Suggestions for the band"

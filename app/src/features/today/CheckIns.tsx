@@ -1,13 +1,10 @@
 import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
-  daysBetween,
-  DEFAULT_DAY_START,
   isSameSlot,
   longDate,
   onDate,
   openSlots,
-  weekdayName,
   windowOf,
   type LocalDate,
   type Slot,
@@ -16,10 +13,12 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
-import { useDrafts } from '../../data/drafts';
+import { memo, useState } from 'react';
+import { useNearDayName } from '../../data/clock';
+import { isSameForm, useDrafts } from '../../data/drafts';
 import { useFromJournal, useJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../ui';
+import { GoalDialog } from './GoalDialog';
 
 /** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
 export function CheckIns({ now }: { now: Slot }) {
@@ -28,9 +27,7 @@ export function CheckIns({ now }: { now: Slot }) {
   const slots = openSlots(now);
   const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
   const open = (slot: Slot) => navigation.navigate('CheckIn', slot);
-  // To someone coming off a night shift, "yesterday" is the day that they are still in.
-  const isYesterday = (date: string) =>
-    daysBetween(date, now.localDate) === 1 && settings.dayStart === DEFAULT_DAY_START;
+  const nameOf = useNearDayName();
   const earlierDates = [...new Set(slots.map((slot) => slot.localDate))].slice(1);
 
   return (
@@ -51,11 +48,7 @@ export function CheckIns({ now }: { now: Slot }) {
       })}
       <Drafts now={now} due={!isDone(now)} onOpen={open} />
       {earlierDates.map((localDate) => (
-        <EarlierDay
-          key={localDate}
-          localDate={localDate}
-          name={isYesterday(localDate) ? 'Yesterday' : weekdayName(localDate)}
-        />
+        <EarlierDay key={localDate} localDate={localDate} name={nameOf(localDate)} />
       ))}
     </Section>
   );
@@ -63,17 +56,24 @@ export function CheckIns({ now }: { now: Slot }) {
 
 /** The due check-in's draft is on its card instead. */
 function Drafts({ now, due, onOpen }: { now: Slot; due: boolean; onOpen: (slot: Slot) => void }) {
-  return useDrafts()
-    .drafts.filter((draft) => !due || !isSameSlot(draft, now))
-    .map(({ localDate, kind }) => (
-      <Row
-        key={localDate + kind}
-        icon={PencilLine}
-        title={`Unsaved ${kind} draft`}
-        detail={longDate(localDate, now.localDate)}
-        onPress={() => onOpen({ localDate, kind })}
-      />
-    ));
+  const { drafts } = useDrafts();
+  const [goalDate, setGoalDate] = useState<LocalDate | null>(null);
+  return (
+    <>
+      {drafts
+        .filter((draft) => !due || !isSameForm(draft, now))
+        .map(({ localDate, kind }) => (
+          <Row
+            key={localDate + kind}
+            icon={PencilLine}
+            title={`Unsaved ${kind} draft`}
+            detail={longDate(localDate, now.localDate)}
+            onPress={() => (kind === 'goal' ? setGoalDate(localDate) : onOpen({ localDate, kind }))}
+          />
+        ))}
+      {goalDate && <GoalDialog localDate={goalDate} onClose={() => setGoalDate(null)} />}
+    </>
+  );
 }
 
 const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {

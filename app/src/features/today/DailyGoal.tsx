@@ -1,58 +1,62 @@
-import type { LocalDate } from '@burnout/core/calendar';
-import { goalChanges, LIMITS, type Goal } from '@burnout/core/journal';
+import { addDays, onDate, type LocalDate } from '@burnout/core/calendar';
+import { goalTick, type Goal } from '@burnout/core/journal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
-import { useJournalStore } from '../../data/journal';
-import { Button, CheckRow, Dialog, Field, IconButton, overLimit, Section, trySaving } from '../../ui';
+import { useNearDayName } from '../../data/clock';
+import { useFromJournal, useJournalStore } from '../../data/journal';
+import { Button, CheckRow, IconButton, Row, Section, trySaving } from '../../ui';
+import { GoalDialog } from './GoalDialog';
 
-export const DailyGoal = memo(function DailyGoal({
-  localDate,
-  goal,
-}: {
-  localDate: LocalDate;
-  goal: Goal | undefined;
-}) {
+const useGoal = (date: LocalDate) => useFromJournal(({ days }) => onDate(days, date)?.goal);
+
+/** Today's goal, the day before's while it is still to tick, and the next day's once there is one. */
+export const DailyGoal = memo(function DailyGoal({ today }: { today: LocalDate }) {
   const store = useJournalStore();
+  const nameOf = useNearDayName();
+  const earlier = useGoal(addDays(today, -1));
+  const goal = useGoal(today);
+  const next = useGoal(addDays(today, 1));
   // The date is fixed when the form opens, so a goal typed across the day's start stays on its day.
-  const [form, setForm] = useState<{ localDate: LocalDate; goal: Goal | undefined; text: string } | null>(
-    null,
-  );
-  const edit = () => setForm({ localDate, goal, text: goal?.text ?? '' });
-  const save = async () => {
-    if (!form || overLimit(form.text, LIMITS.goal)) return;
-    if (await trySaving(store.save(goalChanges(form.localDate, form.goal, form.text)))) setForm(null);
-  };
+  const [editing, setEditing] = useState<LocalDate | null>(null);
+  // It stays in sight once ticked, so that a slip can be taken back.
+  const [tickedLate, setTickedLate] = useState<LocalDate | null>(null);
 
+  const tick = (ticked: Goal, done: boolean) => trySaving(store.save([goalTick(ticked, done)]));
+  const pencil = (date: LocalDate, label: string) => (
+    <IconButton icon={Pencil} label={label} tone="soft" onPress={() => setEditing(date)} />
+  );
   return (
     <Section title="Daily goal" rows>
       {goal ? (
         <CheckRow
           title={goal.text}
           checked={goal.done}
-          onChange={(done) => trySaving(store.save([{ table: 'goals', put: { ...goal, done } }]))}
-          control={<IconButton icon={Pencil} label="Edit goal" tone="soft" onPress={edit} />}
+          onChange={(done) => tick(goal, done)}
+          control={pencil(today, 'Edit goal')}
         />
       ) : (
-        <Button kind="quiet" icon={Plus} label="Set a goal for today" onPress={edit} />
+        <Button kind="quiet" icon={Plus} label="Set a goal for today" onPress={() => setEditing(today)} />
       )}
-      {form && (
-        <Dialog
-          title="One thing for today"
-          action={{ label: 'Save', onPress: save }}
-          onCancel={() => setForm(null)}
-        >
-          <Field
-            label="Goal"
-            hint={form.goal ? 'Leave it empty to remove the goal.' : 'Small is fine.'}
-            limit={LIMITS.goal}
-            value={form.text}
-            onChangeText={(text) => setForm({ ...form, text })}
-            onSubmitEditing={save}
-            autoFocus
-          />
-        </Dialog>
+      {earlier && (!earlier.done || tickedLate === earlier.localDate) && (
+        <CheckRow
+          title={earlier.text}
+          detail={`${nameOf(earlier.localDate)}'s goal`}
+          checked={earlier.done}
+          onChange={(done) => {
+            setTickedLate(earlier.localDate);
+            void tick(earlier, done);
+          }}
+        />
       )}
+      {next && (
+        <Row
+          title={next.text}
+          detail={`${nameOf(next.localDate)}'s goal`}
+          control={pencil(next.localDate, `Edit ${nameOf(next.localDate)}'s goal`)}
+        />
+      )}
+      {editing && <GoalDialog localDate={editing} onClose={() => setEditing(null)} />}
     </Section>
   );
 });

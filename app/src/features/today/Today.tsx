@@ -36,7 +36,7 @@ export function Today() {
           <>
             {wide && due}
             <WaitingInsights today={now.localDate} />
-            <DailyGoal localDate={now.localDate} goal={day?.goal} />
+            <DailyGoal today={now.localDate} />
             <TodaysTags day={day} />
             <CheckIns now={now} />
           </>

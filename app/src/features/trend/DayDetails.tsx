@@ -8,28 +8,34 @@ import {
   type LocalDate,
   type Slot,
 } from '@burnout/core/calendar';
-import { type Day, type HealthDay, type Tag } from '@burnout/core/journal';
+import { goalTick, type Day, type Goal, type HealthDay, type Tag } from '@burnout/core/journal';
 import { ALPHA, round } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { useNow } from '../../data/clock';
-import { useHistory, useJournal } from '../../data/journal';
+import { useHistory, useJournal, useJournalStore } from '../../data/journal';
 import {
+  Button,
   CHECK_IN_GLYPHS,
+  CheckRow,
   FactorList,
   hoursAndMinutes,
+  IconButton,
   Row,
   Section,
   space,
   Stack,
   TagRows,
   Text,
+  trySaving,
 } from '../../ui';
 import { deletableEntries, ratingLines } from './day-entries';
 import { DeleteEntries } from './DeleteEntries';
 
 /** All that was entered on a date, and what the score made of it. */
 export const DayDetails = memo(function DayDetails({ localDate }: { localDate: LocalDate }) {
+  const navigation = useNavigation();
   const now = useNow();
   const journal = useJournal();
   const { days, tags } = journal;
@@ -43,13 +49,15 @@ export const DayDetails = memo(function DayDetails({ localDate }: { localDate: L
       {day.reflection && (
         <Section title="Reflection">
           <Text selectable>{day.reflection.text}</Text>
+          <Button
+            kind="quiet"
+            icon={Pencil}
+            label="Edit reflection"
+            onPress={() => navigation.navigate('CheckIn', { localDate, kind: 'evening' })}
+          />
         </Section>
       )}
-      {day.goal && (
-        <Section title="Goal" rows>
-          <Row title={day.goal.text} value={day.goal.done ? 'Done' : undefined} />
-        </Section>
-      )}
+      {day.goal && <DayGoal goal={day.goal} />}
       <LoggedTags tags={tags.filter(({ id }) => day.tagIds.includes(id))} />
       {rated && (
         <Section title="Factors" aside={`This day's strain: ${round(rated.strain)}`} rows>
@@ -80,13 +88,29 @@ function CheckIns({ day, now }: { day: Day; now: Slot }) {
             icon={CHECK_IN_GLYPHS[kind]}
             title={CHECK_IN_NAMES[kind]}
             detail={checkIn ? ratingLines(checkIn) : missing}
-            {...(open && {
+            {...((open || checkIn) && {
               value: checkIn ? 'Edit' : 'Add',
               onPress: () => navigation.navigate('CheckIn', slot),
             })}
           />
         );
       })}
+    </Section>
+  );
+}
+
+function DayGoal({ goal }: { goal: Goal }) {
+  const navigation = useNavigation();
+  const store = useJournalStore();
+  const edit = () => navigation.navigate('CheckIn', { localDate: goal.localDate, kind: 'morning' });
+  return (
+    <Section title="Goal" rows>
+      <CheckRow
+        title={goal.text}
+        checked={goal.done}
+        onChange={(done) => trySaving(store.save([goalTick(goal, done)]))}
+        control={<IconButton icon={Pencil} label="Edit goal" tone="soft" onPress={edit} />}
+      />
     </Section>
   );
 }

@@ -2,8 +2,9 @@ import { counted } from '@burnout/core/journal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useDrafts } from '../../data/drafts';
 import { useJournalStore } from '../../data/journal';
-import { Button, CheckRow, Dialog, Text, toast } from '../../ui';
+import { Button, CheckRow, Dialog, Text, toast, trySaving } from '../../ui';
 import type { Deletable } from './day-entries';
 
 interface Props {
@@ -24,6 +25,7 @@ export function DeleteEntries(props: Props) {
 
 function Question({ date, entries, onClose }: Props & { onClose: () => void }) {
   const store = useJournalStore();
+  const drafts = useDrafts();
   const [keys, setKeys] = useState<string[]>([]);
   const [problem, setProblem] = useState<string | null>(null);
   const chosen = entries.filter(({ key }) => keys.includes(key));
@@ -31,11 +33,13 @@ function Question({ date, entries, onClose }: Props & { onClose: () => void }) {
 
   const remove = async () => {
     if (chosen.length === 0) return setProblem('Tick what you want to delete.');
+    const removals = chosen.map(({ removal }) => removal);
     try {
-      await store.save(chosen.map(({ removal }) => removal));
+      await store.save(removals);
     } catch {
       return setProblem("That couldn't be deleted on this device. Nothing has changed. Try again.");
     }
+    void trySaving(drafts.forget(removals));
     toast(`${count} deleted`);
     onClose();
   };

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, longDate, onDate, type LocalDate } from '@burnout/core/calendar';
+import { hasCheckIn } from '@burnout/core/journal';
 import { periodAfter, periodAround, periodBefore, periodName, type Span } from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -32,12 +33,19 @@ export function Pages({ today }: { today: LocalDate }) {
   const [span, setSpan] = useState<Span>(complete && daysBetween(days[0]!.localDate, today) < 7 ? 7 : 30);
   const [chosen, choose] = useState<LocalDate | null>(null);
 
-  // After a flight west, the newest entry can be dated tomorrow.
-  const newest = onDate(days, addDays(today, 1))?.localDate ?? today;
+  // After a flight west, the newest check-in can be dated tomorrow.
+  const tomorrow = onDate(days, addDays(today, 1));
+  const newest = tomorrow && hasCheckIn(tomorrow) ? tomorrow.localDate : today;
   const picked = chosen && chosen < newest ? chosen : newest;
   const pick = (date: LocalDate) => choose(date < newest ? date : null);
   const { first, last } = periodAround(span, picked, newest);
   const period = useMemo(() => ({ span, first, last }), [span, first, last]);
+  const changeSpan = (next: Span) => {
+    setSpan(next);
+    // An old diary's year opens where it ends, and not on the empty months since.
+    const latest = days.filter(hasCheckIn).pop()?.localDate;
+    if (next === 'year' && latest && latest < periodAround(next, picked, newest).first) pick(latest);
+  };
   const after = periodAfter(period, newest);
   const hasEarlier = (date: LocalDate) => !complete || days[0]!.localDate < date;
   const ready = complete || daysBetween(first, newest) < READY_DAYS;
@@ -64,7 +72,7 @@ export function Pages({ today }: { today: LocalDate }) {
     <View style={wide ? styles.beside : styles.under}>
       <Stack gap="l" style={wide && styles.chart}>
         <Stack gap="xs">
-          <Segmented label="How much to show" options={SPANS} value={span} onChange={setSpan} />
+          <Segmented label="How much to show" options={SPANS} value={span} onChange={changeSpan} />
           <Pager
             title={periodName(period)}
             back={{

@@ -1,6 +1,13 @@
 import { between, daysBetween, type LocalDate } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
-import { monthsOf, periodName, tallyOf, type DayScore, type Period } from '@burnout/core/review';
+import {
+  monthsOf,
+  periodAround,
+  periodName,
+  tallyOf,
+  type DayScore,
+  type Period,
+} from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -10,10 +17,14 @@ import { ChartFrame, PointList, valueWords } from '../../ui/charts';
 import { pointOf, type PictureProps } from './chart-points';
 import { YearGrid } from './YearGrid';
 
-/** Twelve months at a glance. Its list form is by month, and each month opens into its days. */
-export function Year({ period, scores, today, picked, onPick }: PictureProps) {
-  const months = useMemo(() => monthsOf(period), [period]);
-  const index = daysBetween(period.first, picked);
+/** Up to twelve months at a glance, from the first with a scored day. Its list form is by month, and each month opens into its days. */
+export function Year({ period, scores: wholeYear, today, picked, onPick }: PictureProps) {
+  const firstScored =
+    wholeYear.find(({ value, carriedFrom }) => value !== null && !carriedFrom)?.localDate ?? picked;
+  const { first } = periodAround('month', firstScored < picked ? firstScored : picked, period.last);
+  const months = useMemo(() => monthsOf({ ...period, first }), [period, first]);
+  const scores = useMemo(() => between(wholeYear, first, period.last), [wholeYear, first, period]);
+  const index = daysBetween(first, picked);
   const point = pointOf(scores[index]!, today);
   const rows = months.map((month) => (
     <Month key={month.first} month={month} scores={between(scores, month.first, month.last)} today={today} />

@@ -37,13 +37,13 @@ export function deletableEntries(day: Day, { tags, settings }: Journal): Deletab
     removal: { table: 'checkins', remove: { localDate, kind } },
   }));
   const notes: Deletable[] = [];
-  if (day.goal) notes.push({ key: 'goal', name: 'Goal', removal: { table: 'goals', remove: { localDate } } });
+  if (day.goal) {
+    const removal: Change = { table: 'goals', remove: { localDate }, startedFrom: day.goal.text };
+    notes.push({ key: 'goal', name: 'Goal', removal });
+  }
   if (day.reflection) {
-    notes.push({
-      key: 'reflection',
-      name: 'Reflection',
-      removal: { table: 'reflections', remove: { localDate } },
-    });
+    const removal: Change = { table: 'reflections', remove: { localDate }, startedFrom: day.reflection.text };
+    notes.push({ key: 'reflection', name: 'Reflection', removal });
   }
   if (hasHealth(day)) {
     notes.push({
