@@ -5,12 +5,18 @@ export * from './factors';
 export {
   ALPHA,
   CHECK_INS_FOR_A_SCORE,
+  FRESH_START_DAYS,
   historyOf,
+  lastScoreBy,
+  latestRatedOn,
   scoreOf,
   scoresOf,
+  stillCounting,
+  unscoredBefore,
   type History,
   type RatedDay,
 } from './history';
+export * from './long-view';
 export * from './standing';
 export {
   EXERCISE_MINUTES,
