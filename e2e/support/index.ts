@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 export { entriesFrom, all, run } from '../../core/src/journal/testing/builders';
-export { Api, newEmail, nextStamp, PASSWORD, type Account, type Rows } from './api';
+export { Api, newEmail, PASSWORD, type Account, type Rows } from './api';
 export { expectAccessible, setClock, setZone, signIn, submitWelcome } from './browser';
 export { test } from './fixtures';
 export { expectKeyboardReach, press } from './keyboard';

@@ -1,4 +1,4 @@
-import type { Observable } from '@burnout/core/sync';
+import type { Observable } from '@burnout/core/store';
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Auth } from './session/auth';
 import type { SessionStore } from './session/session-store';

@@ -1,4 +1,4 @@
-import type { Replica } from '@burnout/core/sync';
+import type { Replica } from '@burnout/core/store';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';

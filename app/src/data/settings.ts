@@ -10,10 +10,7 @@ export function useSettingsStore() {
       replica.save([{ table: 'settings', put: { ...current(), ...part } }]);
     return {
       change,
-      /**
-       * The settings as the server has them now; offline, it waits. Settings merge as one row, so a change that the
-       * app makes by itself must start from these, or it would undo what the person chose on another device.
-       */
+      /** The settings as the server has them now, for a change that depends on them. Offline, it waits. */
       pulled: () => loop.nextRun().then(current),
     };
   }, [replica, loop]);

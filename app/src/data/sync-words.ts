@@ -8,9 +8,17 @@ interface SyncWords {
   sentence: string;
 }
 
+const problem = (sentence: string): SyncWords => ({ level: 'problem', short: 'Check', sentence });
+
+const PROBLEMS = {
+  server: 'The server could not save just now, and the app keeps trying.',
+  storage: 'This device could not store your entries. Free some space.',
+  outdated: 'Your journal needs a newer version of the app. Update it to sync again.',
+};
+
 /** Whether everything is saved to the account, worded once for every place that shows it. */
 export function useSyncWords(): SyncWords {
-  const { state, unsent, refused, pulledOnce } = useSyncStatus();
+  const { state, unsent, refused, unreadable, pulledOnce } = useSyncStatus();
   const { damaged } = useJournalLoad();
   const waiting = `${counted(unsent, 'change')} saved on this device only`;
 
@@ -22,20 +30,11 @@ export function useSyncWords(): SyncWords {
       sentence: `Sign in again to save to your account.${count}`,
     };
   }
-  if (damaged > 0) {
-    return {
-      level: 'problem',
-      short: 'Check',
-      sentence: `${counted(damaged, 'stored record')} could not be read.`,
-    };
-  }
-  if (refused > 0) {
-    return {
-      level: 'problem',
-      short: 'Check',
-      sentence: `${counted(refused, 'entry', 'entries')} could not be saved to your account.`,
-    };
-  }
+  if (damaged + unreadable > 0)
+    return problem(`${counted(damaged + unreadable, 'stored record')} could not be read.`);
+  if (refused > 0) return problem(`${counted(refused, 'entry', 'entries')} could not be saved to your account.`);
+  if (state === 'server' || state === 'storage' || state === 'outdated')
+    return problem(unsent ? `${PROBLEMS[state]} ${waiting}.` : PROBLEMS[state]);
   if (state === 'offline') {
     return {
       level: 'offline',

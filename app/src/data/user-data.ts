@@ -1,4 +1,6 @@
-import { Replica, SyncLoop } from '@burnout/core/sync';
+import type { RecordCipher } from '@burnout/core/keys';
+import { Replica } from '@burnout/core/store';
+import { SyncLoop } from '@burnout/core/sync';
 import { locks } from '../platform/locks';
 import { newId } from '../platform/random';
 import { storage } from '../platform/storage';
@@ -8,23 +10,23 @@ import { DeviceValues } from './journal/device-values';
 import { createQueryClient, persistenceIn } from './query-cache';
 import { inForeground, onWaking } from './wakings';
 
-const SETTLE_MS = 600;
-
 /** All that belongs to the signed-in person. Making it starts nothing. */
 export function createUserData(userId: string, api: Api) {
   const { name, ...database } = journalDatabase(userId);
   const valuesTopic = `${name}/values`;
   const replica = new Replica({
     ...database,
-    pause: locks.pause,
-    settle: () => new Promise((resolve) => setTimeout(resolve, SETTLE_MS)),
     now: () => Date.now(),
     newId,
     announce: () => locks.announce(name),
   });
   const values = new DeviceValues(replica, () => locks.announce(valuesTopic));
   const loop = new SyncLoop(replica, {
-    transport: (body) => answerOf(api.POST('/sync', { body })),
+    server: {
+      sync: (body) => answerOf(api.POST('/sync', { body })),
+      readableRows: (after) => answerOf(api.GET('/account/readable-rows', { params: { query: { after } } })),
+      eraseReadableRows: () => api.DELETE('/account/readable-rows'),
+    },
     lock: locks.named(`${name}/sync`),
     after(ms, task) {
       const timer = setTimeout(task, ms);
@@ -45,6 +47,7 @@ export function createUserData(userId: string, api: Api) {
     queryClient: createQueryClient(),
     persistence: persistenceIn(replica),
     load,
+    mergeJournal: (other: RecordCipher) => loop.mergeJournal(other),
 
     /** Loads the journal and follows other tabs. Returns what stops that. */
     open(): () => void {

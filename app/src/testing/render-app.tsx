@@ -1,4 +1,3 @@
-import { DEFAULT_SETTINGS } from '@burnout/core/journal';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { Api, type Account, type Rows } from '../../../e2e/support/api';
@@ -33,8 +32,7 @@ export const serverApi = () => new Api(SERVER);
 /** Changes the account's settings as another device would. */
 export async function pushSettings(account: Account, part) {
   const [settings] = await account.api.rows('settings');
-  const updatedAt = new Date(Math.max(Date.now(), Date.parse(settings?.updatedAt ?? 0) + 1)).toISOString();
-  await account.api.push({ settings: [{ ...DEFAULT_SETTINGS, ...settings, ...part, updatedAt }] });
+  await account.api.push({ settings: [{ ...settings, ...part }] });
 }
 
 interface Options {

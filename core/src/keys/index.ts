@@ -7,5 +7,6 @@ export {
   type Argon2idInput,
   type PasswordKeys,
 } from './password';
+export { recordCipher, type RecordCipher } from './record-cipher';
 export { formatRecoveryKey, newRecoveryKey, parseRecoveryKey } from './recovery-key';
 export { byJournal, byPassword, byRecoveryKey, type Opener, type Recovery } from './wrappings';

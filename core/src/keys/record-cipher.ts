@@ -1,9 +1,7 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { hkdf } from '@noble/hashes/hkdf.js';
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
-import { fromByteArray, toByteArray } from 'base64-js';
-import { strFromU8, strToU8 } from 'fflate';
+import { base64, utf8 } from '@scure/base';
+import { derive, journalIdOf, type RandomBytes } from './derive';
 
 const FORMAT = 1;
 const NONCE_BYTES = 24;
@@ -24,7 +22,7 @@ export interface RecordCipher {
 
 /** JSON ignores the spaces that follow it. */
 function padded(json: string): Uint8Array {
-  const bytes = strToU8(json);
+  const bytes = utf8.decode(json);
   let size = SMALLEST_PADDED_BYTES;
   while (size < bytes.length) size *= 2;
   const result = new Uint8Array(size).fill(SPACE);
@@ -33,28 +31,23 @@ function padded(json: string): Uint8Array {
 }
 
 /** A sealed record is the format's number, a random nonce and the ciphertext, in base64. */
-export function recordCipher(
-  journalKey: Uint8Array,
-  randomBytes: (length: number) => Uint8Array,
-): RecordCipher {
-  const derive = (use: string, length: number) =>
-    hkdf(sha256, journalKey, undefined, strToU8(`burnout-tracker/${use}`), length);
-  const sealingKey = derive('records', 32);
+export function recordCipher(journalKey: Uint8Array, randomBytes: RandomBytes): RecordCipher {
+  const sealingKey = derive(journalKey, 'records');
   const cipher = (key: string, nonce: Uint8Array) =>
-    xchacha20poly1305(sealingKey, nonce, strToU8(`${FORMAT}/${key}`));
+    xchacha20poly1305(sealingKey, nonce, utf8.decode(`${FORMAT}/${key}`));
   return {
-    journalId: bytesToHex(derive('journal-id', 16)),
-    secretFor: (purpose) => bytesToHex(derive(`secret/${purpose}`, 32)),
+    journalId: journalIdOf(journalKey),
+    secretFor: (purpose) => bytesToHex(derive(journalKey, `secret/${purpose}`)),
     seal(key, json) {
       const nonce = randomBytes(NONCE_BYTES);
-      return fromByteArray(concatBytes(Uint8Array.of(FORMAT), nonce, cipher(key, nonce).encrypt(padded(json))));
+      return base64.encode(concatBytes(Uint8Array.of(FORMAT), nonce, cipher(key, nonce).encrypt(padded(json))));
     },
     open(key, sealed) {
       try {
-        const bytes = toByteArray(sealed);
+        const bytes = base64.decode(sealed);
         if (bytes[0] !== FORMAT) return null;
         const nonce = bytes.slice(1, 1 + NONCE_BYTES);
-        return strFromU8(cipher(key, nonce).decrypt(bytes.slice(1 + NONCE_BYTES))).trimEnd();
+        return utf8.encode(cipher(key, nonce).decrypt(bytes.slice(1 + NONCE_BYTES))).trimEnd();
       } catch {
         return null;
       }

@@ -1,6 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { strToU8 } from 'fflate';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { definitionOf, TABLES, type Entry, type Fields, type Table } from '../journal';
 import { addressOf } from './address';
 import type { JournalRecord } from './record';
@@ -11,7 +10,7 @@ export type StampedEntries = { [T in Table]: (Entry<T> & { updatedAt: string })[
 
 /** A UUID of version 8 that depends on the row's name alone, so every export gives an entry the same id. */
 function idOf(rowName: string): string {
-  const hex = bytesToHex(sha256(strToU8(rowName)));
+  const hex = bytesToHex(sha256(utf8ToBytes(rowName)));
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 

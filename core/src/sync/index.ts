@@ -1,4 +1,4 @@
 export { Exchange } from './exchange';
-export { takeOtherJournal } from './other-journal';
+export { takeJournal } from './take-journal';
 export { SyncLoop, type SyncProblem, type SyncStatus } from './sync-loop';
 export { SyncError, type SyncRequest, type SyncServer } from './wire';

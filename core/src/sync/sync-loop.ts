@@ -1,7 +1,8 @@
 import type { RecordCipher } from '../keys/record-cipher';
 import { Observable, type Lock, type Replica } from '../store';
+import { DAY_PREFIX } from '../store/address';
 import { Exchange } from './exchange';
-import { takeOtherJournal } from './other-journal';
+import { takeJournal } from './take-journal';
 import { SyncError, type SyncServer } from './wire';
 
 export const POLL_MS = 60_000;
@@ -31,7 +32,7 @@ export interface SyncStatus {
   /** Records on the server that did not open, and that no device has replaced yet. */
   unreadable: number;
   pulledOnce: boolean;
-  /** Records pulled since the app was opened. */
+  /** Days pulled since the app was opened. */
   received: number;
   /** When entries last went to or came from the server, by the device's clock. */
   lastSavedAt: number | null;
@@ -64,7 +65,7 @@ export class SyncLoop {
           : Promise.reject(new Error('Sync has stopped.')),
     };
     this.exchange = new Exchange(replica, server, ({ records, more }) => {
-      this.received += records.length;
+      this.received += records.filter(({ key }) => key.startsWith(DAY_PREFIX)).length;
       this.busy ||= more;
       this.succeeded();
       this.publish();
@@ -116,7 +117,7 @@ export class SyncLoop {
 
   /** Resolves only once all of another journal is stored in the present one, so that it can then be deleted. */
   async mergeJournal(other: RecordCipher): Promise<void> {
-    const damaged = await takeOtherJournal(this.replica, this.host.server, other);
+    const damaged = await takeJournal(this.replica, this.host.server, other);
     await this.nextRun();
     if (damaged > 0 || this.exchange.outbox.hasRefusals())
       throw new Error('Part of the other journal could not be moved.');

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
-import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
+import { DEFAULT_SETTINGS, definitionOf, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
 import type { Pause } from '../store';
@@ -56,15 +56,14 @@ function jsonOf(fields: string[], rows: object[]): string {
   return `[${lines.join(',')}\n]\n`;
 }
 
-function fieldsOf(table: Table): string[] {
-  const fields = Object.keys(ENTRY_SCHEMAS[table].entries);
-  return table === 'scores' ? fields : [...fields, 'updatedAt'];
+function fieldsOf(table: Table | 'scores'): string[] {
+  if (table === 'scores') return ['localDate', 'value', 'band', 'trend', 'factors'];
+  return [...Object.keys(definitionOf(table).fields), 'updatedAt'];
 }
 
 const oldestFirst = (rows: readonly object[]) =>
   sortBy(rows, [(row) => ('localDate' in row ? row.localDate : '')]);
 
-/** Scores are derived here, because the stored ones wait for a complete sync. */
 export async function exportFiles(
   entries: Entries,
   profile: Profile,
@@ -75,7 +74,7 @@ export async function exportFiles(
   const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
   const scores = scoresOf(historyOf(journalOf(entries).days));
   const tables = { ...entries, taglogs, scores };
-  const inSpreadsheet: Partial<Record<Table, object[]>> = {
+  const inSpreadsheet: Partial<Record<Table | 'scores', object[]>> = {
     taglogs: taglogs.map((log) => ({ ...log, tagName: names.get(log.tagId) })),
     scores: scores.map((score) => ({
       ...score,

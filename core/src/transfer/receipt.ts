@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 import * as v from 'valibot';
 import { dayNumber } from '../calendar';
-import { ENTRY_SCHEMAS, type Entry, type Settings } from '../journal';
+import { TABLE_DEFINITIONS, type Entry, type Settings } from '../journal';
 import { countOf, type Additions } from './plan';
 import { DATED_TABLES, type DatedTable } from './tables';
 
@@ -21,7 +21,7 @@ export const RECEIPT = v.object({
   count: v.number(),
   tagIds: v.array(v.string()),
   series: v.array(series),
-  settings: v.partial(ENTRY_SCHEMAS.settings),
+  settings: v.partial(v.object(TABLE_DEFINITIONS.settings.fields)),
   /** Some of what it lists may not have been saved. */
   unfinished: v.optional(v.boolean()),
 });

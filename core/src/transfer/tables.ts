@@ -1,4 +1,4 @@
-import { KEY_FIELDS, type Entry, type Table } from '../journal';
+import { definitionOf, type Entry, type Table } from '../journal';
 
 /** The tables of dated entries that an import adds to. */
 export const DATED_TABLES = [
@@ -27,5 +27,5 @@ export const TABLE_NAMES = [
 ] as const satisfies [RestoredTable, string][];
 
 export function keyOf(table: Table, entry: Entry<Table>): string {
-  return KEY_FIELDS[table].map((field) => entry[field as keyof typeof entry]).join(' ');
+  return definitionOf(table).key.map((field) => entry[field as keyof typeof entry]).join(' ');
 }

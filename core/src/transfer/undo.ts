@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import { between, fromDayNumber, indexOfDate } from '../calendar';
 import { findingsOn } from '../insights';
-import { DEFAULT_SETTINGS, KEY_FIELDS, type Change, type Journal, type Settings } from '../journal';
+import { DEFAULT_SETTINGS, definitionOf, type Change, type Journal, type Settings } from '../journal';
 import { historyOf } from '../scoring';
 import { EVIDENCE_WINDOW_DAYS } from '../tags';
 import { listedIn, type Receipt } from './receipt';
@@ -11,7 +11,7 @@ export function entryRemovals(receipt: Receipt): Change[] {
   return listedIn(receipt)
     .sort((a, b) => b.day - a.day)
     .map(({ table, of, day }) => {
-      const [, field] = KEY_FIELDS[table];
+      const [, field] = definitionOf(table).key;
       return { table, remove: { localDate: fromDayNumber(day), ...(field && { [field]: of }) } } as Change;
     });
 }

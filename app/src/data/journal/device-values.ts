@@ -1,4 +1,4 @@
-import { Observable, type Replica } from '@burnout/core/sync';
+import { Observable, type Replica } from '@burnout/core/store';
 
 interface StoredText {
   loaded: boolean;

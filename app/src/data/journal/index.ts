@@ -1,13 +1,13 @@
 import type { Journal } from '@burnout/core/journal';
 import type { History } from '@burnout/core/scoring';
-import { Observable, type LoadState, type Replica } from '@burnout/core/sync';
+import { Observable, type LoadState, type Replica } from '@burnout/core/store';
 import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 import { useObservable, UserDataContext, useUserData } from '../context';
 
 export { newId } from '../../platform/random';
 
-export type JournalStore = Pick<Replica, 'save' | 'rows' | 'whenComplete'>;
+export type JournalStore = Pick<Replica, 'save' | 'undoImport' | 'wasDeleted' | 'rows' | 'whenComplete'>;
 
 const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });
 

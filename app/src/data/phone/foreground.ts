@@ -1,4 +1,4 @@
-import { Observable } from '@burnout/core/sync';
+import { Observable } from '@burnout/core/store';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useObservable } from '../context';

@@ -1,4 +1,4 @@
-import { Observable, wipeReplica, wipeSent } from '@burnout/core/sync';
+import { Observable, wipeReplica, wipeSent } from '@burnout/core/store';
 import { locks } from '../../platform/locks';
 import { network } from '../../platform/network';
 import { newId } from '../../platform/random';

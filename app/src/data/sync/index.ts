@@ -1,3 +1,4 @@
+import type { Unsent } from '@burnout/core/store';
 import type { SyncStatus as LoopStatus } from '@burnout/core/sync';
 import { useMemo } from 'react';
 import { useObservable, useUserData } from '../context';
@@ -19,10 +20,10 @@ export function useSyncStatus(): SyncStatus {
   );
 }
 
-/** The changes that the server does not have, and a way to give up those that it refused. */
-export function useUnsent() {
-  const { replica } = useUserData();
+/** The changes that the server does not have, each with its reason if it refused them. */
+export function useUnsent(): (Unsent & { refused?: string })[] {
+  const { replica, loop } = useUserData();
   useObservable(replica.revision);
-  useObservable(replica.journal);
-  return { changes: replica.unsentChanges(), discard: replica.discard };
+  useObservable(loop.status);
+  return replica.unsentChanges().map((change) => ({ ...change, refused: loop.refusalOf(change.record) }));
 }

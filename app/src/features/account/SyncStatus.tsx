@@ -18,7 +18,7 @@ function timeOf(instant: number): string {
 
 export function SyncStatus() {
   const navigation = useNavigation();
-  const { state, lastSavedAt } = useSyncStatus();
+  const { state, lastSavedAt, unreadable } = useSyncStatus();
   const { damaged } = useJournalLoad();
   const { drafts } = useDrafts();
   const { level, sentence } = useSyncWords();
@@ -48,6 +48,12 @@ export function SyncStatus() {
           text="The rest of your journal is fine, and the damaged records are left untouched. Whatever had reached your account is fetched again."
         />
       )}
+      {unreadable > 0 && (
+        <Note
+          title="Part of your account's copy is damaged"
+          text="The rest of your journal is fine. If another of your devices has those entries, open the app there and it will put them back."
+        />
+      )}
       <UnsentChanges />
       {drafts.length > 0 && (
         <Note
@@ -61,13 +67,14 @@ export function SyncStatus() {
 
 /** A try can be over in an instant and change nothing on the screen, so it says how it went. */
 function SyncNow() {
-  const { state, syncNow } = useSyncStatus();
+  const { state, refused, syncNow } = useSyncStatus();
   const asked = useRef(false);
   useEffect(() => {
     if (!asked.current || state === 'syncing') return;
     asked.current = false;
-    toast(state === 'offline' ? "Can't reach the server yet. The app keeps trying." : 'Sync finished');
-  }, [state]);
+    if (state === 'offline') toast("Can't reach the server yet. The app keeps trying.");
+    else toast(state === 'saved' && refused === 0 ? 'Sync finished' : 'Not everything could be synced');
+  }, [state, refused]);
   const ask = () => {
     asked.current = true;
     syncNow();

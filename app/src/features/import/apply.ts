@@ -27,7 +27,7 @@ async function saveInBatches(store: JournalStore, changes: Change[], onProgress:
     for (let from = 0; from < changes.length; from += BATCH) {
       onProgress(from / changes.length);
       await locks.pause();
-      await store.save(changes.slice(from, from + BATCH), { weak: true, quiet: true });
+      await store.save(changes.slice(from, from + BATCH), { importId: 'import', quiet: true });
     }
     onProgress(1);
   } finally {
@@ -53,7 +53,7 @@ export function applyImport(
 export function undoImport(store: JournalStore, receipt: Receipt, onProgress: OnProgress) {
   return oneAtATime(async () => {
     await saveInBatches(store, entryRemovals(receipt), onProgress);
-    await store.save(tagRemovals(receipt, await store.whenComplete()), { weak: true });
+    await store.save(tagRemovals(receipt, await store.whenComplete()), { importId: 'import' });
     const remaining = await store.whenComplete();
     await store.save([
       ...insightRemovals(receipt, remaining),

@@ -23,7 +23,7 @@ export function InsightMaker() {
       const { nextInsight } = await import('./next-insight');
       const insight = current && nextInsight(journal, history, today);
       // Weak, so that it never replaces a card that was already answered on another device.
-      if (insight) await store.save([{ table: 'insights', put: insight }], { weak: true });
+      if (insight) await store.save([{ table: 'insights', put: insight }], { generated: true });
     };
     // Nothing of the person's is lost if this fails, and the next change to the journal tries again.
     const timer = setTimeout(() => make().catch(() => undefined), SETTLE_MS);

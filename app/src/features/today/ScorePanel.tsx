@@ -15,7 +15,7 @@ export function ScorePanel({ today }: { today: LocalDate }) {
   const { pulledOnce, received, state } = useSyncStatus();
   // A score from half a history would be a wrong one.
   if (!pulledOnce && state === 'syncing') {
-    return <Loading text={`Fetching your history… ${counted(received, 'entry', 'entries')} so far`} />;
+    return <Loading text={`Fetching your history… ${counted(received, 'day')} so far`} />;
   }
 
   // After a flight west, the newest check-in can be dated tomorrow. Its score still stands.

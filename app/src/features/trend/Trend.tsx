@@ -32,7 +32,7 @@ export function Trend() {
         />
       )}
       {fetching ? (
-        <Loading text={`Fetching your history… ${counted(received, 'entry', 'entries')} so far`} />
+        <Loading text={`Fetching your history… ${counted(received, 'day')} so far`} />
       ) : days.length > 0 ? (
         <Pages today={now.localDate} />
       ) : (

@@ -1,4 +1,4 @@
-import type { Lock } from '@burnout/core/sync';
+import type { Lock } from '@burnout/core/store';
 
 const STORE = 'lock';
 

@@ -1,4 +1,4 @@
-import { createLock, type Lock } from '@burnout/core/sync';
+import { createLock, type Lock } from '@burnout/core/store';
 import type { Locks } from './types';
 
 const made = new Map<string, Lock>();

@@ -1,4 +1,4 @@
-import type { Lock, Pause } from '@burnout/core/sync';
+import type { Lock, Pause } from '@burnout/core/store';
 
 /** How work takes turns: with other tabs, and with the screen. */
 export interface Locks {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@burnout/core/sync';
+import type { KeyValueStore } from '@burnout/core/store';
 
 export interface DeviceStorage {
   /** A database of its own for each name. */

@@ -1,7 +1,7 @@
 import { unzipSync, type UnzipFileFilter } from 'fflate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
-import { cleanText, ENTRY_SCHEMAS, foldName, type Entry, type Table } from '../../journal';
+import { cleanText, foldName, parseEntry, type Entry, type Table } from '../../journal';
 import { forEachPausing } from '../../store';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
 import { keyOf, RESTORED_TABLES } from '../tables';
@@ -104,7 +104,7 @@ export async function readArchive(bytes: Uint8Array, options: ReadOptions): Prom
     return 'localDate' in entry ? outOfRange(entry.localDate, latest) : null;
   };
   const take = (table: Table, row: unknown, file: string, line: number) => {
-    const parsed = v.safeParse(ENTRY_SCHEMAS[table], row);
+    const parsed = parseEntry(table, row);
     const reason = parsed.success ? objection(table, parsed.output) : reasonOf(parsed.issues);
     if (reason !== null) reading.problems.push({ file, line, reason });
     else if (parsed.success) {

@@ -7,10 +7,10 @@ import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 const PAGE_RECORDS = 200;
 
 /**
- * Merges another journal of the account, such as one that was locked, into this device's records.
+ * Merges a journal of the account, such as one that was locked, into this device's records, and sends nothing.
  * Returns how many of its records did not open.
  */
-export async function takeOtherJournal(replica: Replica, server: SyncServer, cipher: RecordCipher) {
+export async function takeJournal(replica: Replica, server: SyncServer, cipher: RecordCipher) {
   let damaged = 0;
   for (let cursor: string | null = null, more = true; more; ) {
     const request = { journal: cipher.journalId, cursor, limit: PAGE_RECORDS, records: [] };

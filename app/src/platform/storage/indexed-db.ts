@@ -1,0 +1,48 @@
+import type { KeyValueStore } from '@burnout/core/store';
+import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+
+const STORE = 'entries';
+type Schema = { [STORE]: { key: string; value: string } };
+type Store<Mode extends IDBTransactionMode> = IDBPObjectStore<Schema, [typeof STORE], typeof STORE, Mode>;
+
+const connections = new Map<string, Promise<IDBPDatabase<Schema>>>();
+
+function connect(name: string) {
+  const connection =
+    connections.get(name) ?? openDB<Schema>(name, 1, { upgrade: (database) => database.createObjectStore(STORE) });
+  connections.set(name, connection);
+  return connection;
+}
+
+/**
+ * A database laid out as async-storage's own for the web. That one keeps its connection for good, and Safari cuts
+ * the connections of a background tab, so here a failure gets one more try on a new connection.
+ */
+export function indexedDbStorage(name: string): KeyValueStore {
+  async function transact<Mode extends IDBTransactionMode, T>(mode: Mode, task: (store: Store<Mode>) => Promise<T>) {
+    const attempt = async () => {
+      const transaction = (await connect(name)).transaction(STORE, mode);
+      const [result] = await Promise.all([task(transaction.store), transaction.done]);
+      return result;
+    };
+    return attempt().catch(() => {
+      void connections.get(name)?.then((database) => database.close(), () => undefined);
+      connections.delete(name);
+      return attempt();
+    });
+  }
+  const write = async (task: (store: Store<'readwrite'>) => Promise<unknown>) => {
+    await transact('readwrite', task);
+  };
+  return {
+    getAllKeys: () => transact('readonly', (store) => store.getAllKeys()),
+    async getMany(keys) {
+      const texts = await transact('readonly', (store) => Promise.all(keys.map((key) => store.get(key))));
+      return Object.fromEntries(keys.map((key, index) => [key, texts[index] ?? null]));
+    },
+    setMany: (entries) =>
+      write((store) => Promise.all(Object.entries(entries).map(([key, text]) => store.put(text, key)))),
+    removeMany: (keys) => write((store) => Promise.all(keys.map((key) => store.delete(key)))),
+    clear: () => write((store) => store.clear()),
+  };
+}
