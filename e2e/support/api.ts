@@ -74,7 +74,11 @@ export class Api {
 
   /** Signs up as a device does. */
   async register({ email = newEmail(), password = PASSWORD, onboarded = true } = {}): Promise<Account> {
-    const account = await this.registerWith(email, password, await passwordKeysOf(email, password, wasmArgon2id));
+    const account = await this.registerWith(
+      email,
+      password,
+      await passwordKeysOf(email, password, wasmArgon2id),
+    );
     if (onboarded) await account.api.push({ settings: [{ onboarded }] });
     return account;
   }

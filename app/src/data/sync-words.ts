@@ -32,7 +32,8 @@ export function useSyncWords(): SyncWords {
   }
   if (damaged + unreadable > 0)
     return problem(`${counted(damaged + unreadable, 'stored record')} could not be read.`);
-  if (refused > 0) return problem(`${counted(refused, 'entry', 'entries')} could not be saved to your account.`);
+  if (refused > 0)
+    return problem(`${counted(refused, 'entry', 'entries')} could not be saved to your account.`);
   if (state === 'server' || state === 'storage' || state === 'outdated')
     return problem(unsent ? `${PROBLEMS[state]} ${waiting}.` : PROBLEMS[state]);
   if (state === 'offline') {

@@ -44,7 +44,9 @@ export class Connection {
     const answer: unknown = await response.json().catch(() => undefined);
     if (response.ok && answer !== undefined) return answer;
     if (v.is(refusal, answer)) throw new Refusal(answer.error.code, answer.error.message);
-    throw new Problem(`${this.address} does not answer as this app's server does (status ${response.status}).`);
+    throw new Problem(
+      `${this.address} does not answer as this app's server does (status ${response.status}).`,
+    );
   };
 
   /** Makes a request that issues tokens, and uses them from then on. */
@@ -58,7 +60,10 @@ export class Connection {
     await this.enter('/auth/login', { email, password: signInSecret });
     const { keys } = v.parse(wrappedKeys, await this.send('GET', '/account/keys'));
     const [journalKey] = new Keyring(keys, randomBytes).open(byPassword(passwordKey));
-    if (!journalKey) throw new Problem('This password does not open the journal yet. Sign in once in the app, to unlock it.');
+    if (!journalKey)
+      throw new Problem(
+        'This password does not open the journal yet. Sign in once in the app, to unlock it.',
+      );
     return new Device(this.send, journalKey);
   }
 

@@ -27,7 +27,8 @@ export class Device {
     this.cipher = recordCipher(journalKey, randomBytes);
     this.server = {
       sync: (request) => send('POST', '/sync', request),
-      readableRows: (after) => send('GET', `/account/readable-rows?${new URLSearchParams(after && { after })}`),
+      readableRows: (after) =>
+        send('GET', `/account/readable-rows?${new URLSearchParams(after && { after })}`),
       eraseReadableRows: () => send('DELETE', '/account/readable-rows'),
     };
     this.exchange = new Exchange(this.replica, this.server);
@@ -44,7 +45,10 @@ export class Device {
 
   /** The server's reason, if it refused anything in the last sync. */
   refusal(): string | undefined {
-    return this.replica.unsentChanges().map(({ record }) => this.exchange.outbox.refusalOf(record)).find(Boolean);
+    return this.replica
+      .unsentChanges()
+      .map(({ record }) => this.exchange.outbox.refusalOf(record))
+      .find(Boolean);
   }
 
   /** How many of the server's records did not open. */

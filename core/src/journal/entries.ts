@@ -5,7 +5,9 @@ import { TABLE_DEFINITIONS, type Fields, type TableDefinition } from './tables';
 type Definitions = typeof TABLE_DEFINITIONS;
 export type Table = keyof Definitions;
 type EntryByTable = { [T in Table]: OutputOf<Definitions[T]['fields']> };
-type OutputOf<Shape> = Shape extends v.ObjectEntries ? v.InferOutput<v.ObjectSchema<Shape, undefined>> : never;
+type OutputOf<Shape> = Shape extends v.ObjectEntries
+  ? v.InferOutput<v.ObjectSchema<Shape, undefined>>
+  : never;
 export type Entry<T extends Table> = EntryByTable[T];
 /** The fields that identify an entry. */
 export type Key<T extends Table> = Pick<Entry<T>, Definitions[T]['key'][number] & keyof Entry<T>>;

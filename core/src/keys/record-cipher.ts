@@ -40,7 +40,9 @@ export function recordCipher(journalKey: Uint8Array, randomBytes: RandomBytes): 
     secretFor: (purpose) => bytesToHex(derive(journalKey, `secret/${purpose}`)),
     seal(key, json) {
       const nonce = randomBytes(NONCE_BYTES);
-      return base64.encode(concatBytes(Uint8Array.of(FORMAT), nonce, cipher(key, nonce).encrypt(padded(json))));
+      return base64.encode(
+        concatBytes(Uint8Array.of(FORMAT), nonce, cipher(key, nonce).encrypt(padded(json))),
+      );
     },
     open(key, sealed) {
       try {

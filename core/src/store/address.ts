@@ -32,7 +32,9 @@ function recordOf(table: Table, key: Fields, row: string): string {
     case 'tags':
       return `tags/${String(key.id)[0]!.toLowerCase()}`;
     case 'list':
-      return LIST_RECORDS[Array.from(row).reduce((sum, char) => sum + char.charCodeAt(0), 0) % GROUPS.length]!;
+      return LIST_RECORDS[
+        Array.from(row).reduce((sum, char) => sum + char.charCodeAt(0), 0) % GROUPS.length
+      ]!;
   }
 }
 

@@ -31,7 +31,10 @@ export interface ConvertedRow {
   unsent: boolean;
 }
 
-function editsOf(table: Table, { entry, stamp, deleted, mergedInto, weak, unsent, floor }: StoredRow): Edit[] {
+function editsOf(
+  table: Table,
+  { entry, stamp, deleted, mergedInto, weak, unsent, floor }: StoredRow,
+): Edit[] {
   const isEntered = !weak && stamp >= EARLIEST_ENTERED;
   const origin = table === 'insights' ? 'generated' : 'imported';
   const synced: Edit = { id: FIRST_RELEASE, at: stamp, ...(!isEntered && { origin }) };
@@ -55,7 +58,8 @@ export function convertStoredRow(stored: unknown): ConvertedRow[] | null {
   if (!parsed.success) return null;
   const { table, entry, unsent = false, stamp } = parsed.output;
   if (table === 'scores') return [];
-  if (!isTable(table) || definitionOf(table).key.some((field) => typeof entry[field] !== 'string')) return null;
+  if (!isTable(table) || definitionOf(table).key.some((field) => typeof entry[field] !== 'string'))
+    return null;
   const row = rowOf(editsOf(table, parsed.output), definitionOf(table));
   return [{ address: addressOf(table, entry), row, unsent: unsent && stamp !== 0 }];
 }

@@ -51,7 +51,8 @@ export class JournalView {
     if (this.takeChanged(LIST_RECORDS)) {
       const lists = entriesIn(this.records, LIST_RECORDS);
       const before: Record<string, unknown> = this.journal as Omit<Journal, never>;
-      for (const table of LIST_TABLES) Object.assign(next, { [table]: reusing(before[table], lists[table] ?? []) });
+      for (const table of LIST_TABLES)
+        Object.assign(next, { [table]: reusing(before[table], lists[table] ?? []) });
     }
     for (const name of this.changed) if (name.startsWith(DAY_PREFIX)) this.storedDay(name);
     next.days = this.rebuildDays(from);

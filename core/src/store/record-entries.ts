@@ -32,7 +32,11 @@ export function entriesIn(records: Records, names: readonly string[]): Partial<E
 export function tagsIn(records: Records): MergedTags {
   const stored: StoredTag[] = [];
   forEachEntry(records, TAG_RECORDS, (_table, tag, row) =>
-    stored.push({ tag: tag as Tag, createdAt: firstEditAt(row), editedAt: lastEditAt(row.filter(isEntered)) }),
+    stored.push({
+      tag: tag as Tag,
+      createdAt: firstEditAt(row),
+      editedAt: lastEditAt(row.filter(isEntered)),
+    }),
   );
   const merged = mergeDuplicateTags(stored);
   // The first release merged tags by pointing one to the other.

@@ -90,7 +90,9 @@ export class Replica {
       const all = changes.flatMap((change) => forEachDuplicate(change, mergeTargets));
       await this.store.load(new Set(all.map((change) => addressOfChange(change).record)));
       const author = this.authorOf(options);
-      await this.store.write((transaction) => all.forEach((change) => applyChange(transaction, change, author)));
+      await this.store.write((transaction) =>
+        all.forEach((change) => applyChange(transaction, change, author)),
+      );
       if (!options.onSaved) return;
       this.publish();
       options.onSaved();

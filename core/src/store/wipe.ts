@@ -23,7 +23,11 @@ export function wipeSent({ lock, storage }: Database, keptValues: string[], newI
     const keys = await storage.getAllKeys();
     const state = await readState(storage);
     const epoch = state.value?.epoch ?? -1;
-    const records = await readRecords(storage, Object.values(await recordNames(storage)).flat(), decodeRecord);
+    const records = await readRecords(
+      storage,
+      Object.values(await recordNames(storage)).flat(),
+      decodeRecord,
+    );
     const untouched = new Set(keptValues.map((name) => VALUE_PREFIX + name));
     const kept = new Map<string, string>();
     for (const { value = NO_RECORD, key, damagedKeys } of records.values()) {

@@ -93,7 +93,12 @@ export class Exchange {
       throw error;
     });
     outbox.delivered(pushed, answer.rejected);
-    return { from: { epoch, cursor }, pushed, answer, clockOffset: clockOffsetOf(answer.serverTime, sentAt, now()) };
+    return {
+      from: { epoch, cursor },
+      pushed,
+      answer,
+      clockOffset: clockOffsetOf(answer.serverTime, sentAt, now()),
+    };
   }
 
   /** False if another tab has moved on since the page was asked for, which makes the page out of date. */

@@ -62,7 +62,12 @@ export class Outbox {
       if (room <= 0) break;
       const record = records.get(key)!;
       const sealed = record.unreadable?.sealed ?? sealRows(cipher, key, record.rows);
-      page.push({ key, base: baseOf(record, state.epoch), sealed, rows: record.unreadable ? null : record.rows });
+      page.push({
+        key,
+        base: baseOf(record, state.epoch),
+        sealed,
+        rows: record.unreadable ? null : record.rows,
+      });
       room -= sealed.length;
     }
     return page;

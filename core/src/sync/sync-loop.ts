@@ -173,7 +173,8 @@ export class SyncLoop {
     const { pulledOnce, lastSavedAt, epoch } = state;
     const unsent = this.replica.unsentChanges();
     let unreadable = 0;
-    for (const record of records.values()) if (record.unreadable && record.merged?.epoch === epoch) unreadable++;
+    for (const record of records.values())
+      if (record.unreadable && record.merged?.epoch === epoch) unreadable++;
     const syncing = this.busy || !pulledOnce || this.hasWaiting();
     return {
       state: this.problem ?? (syncing ? 'syncing' : 'saved'),

@@ -16,7 +16,11 @@ export type Pushed = ReadonlyMap<string, { sealed: string; rows: Rows | null }>;
 function afterDamage(record: JournalRecord, sealed: string): JournalRecord {
   const unsent = Object.keys(record.rows);
   if (unsent.length > 0) return { rows: record.rows, unsent };
-  return { rows: record.rows, unsent, unreadable: { sealed, toResend: record.unreadable?.sealed !== sealed } };
+  return {
+    rows: record.rows,
+    unsent,
+    unreadable: { sealed, toResend: record.unreadable?.sealed !== sealed },
+  };
 }
 
 function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
@@ -25,7 +29,12 @@ function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
 }
 
 /** Merges a page into the device's records. Whatever the server's copy then lacks is marked to be sent. */
-export function takeAnswer(transaction: Transaction, answer: SyncAnswer, pushed: Pushed, cipher: RecordCipher) {
+export function takeAnswer(
+  transaction: Transaction,
+  answer: SyncAnswer,
+  pushed: Pushed,
+  cipher: RecordCipher,
+) {
   if (answer.reset) transaction.update(nextEpoch(transaction.state));
   const { epoch } = transaction.state;
   // A conflict's present version follows in `records`. If none does, the server has none.

@@ -12,7 +12,7 @@ const PAGE_RECORDS = 200;
  */
 export async function takeJournal(replica: Replica, server: SyncServer, cipher: RecordCipher) {
   let damaged = 0;
-  for (let cursor: string | null = null, more = true; more; ) {
+  for (let cursor: string | null = null, more = true; more;) {
     const request = { journal: cipher.journalId, cursor, limit: PAGE_RECORDS, records: [] };
     const answer: SyncAnswer = await ask(() => server.sync(request), SYNC_ANSWER);
     await replica.transact((transaction) => {

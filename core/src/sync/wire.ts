@@ -50,7 +50,10 @@ const refusal = v.object({
 });
 
 /** Makes a request. Anything but the server's own answer, such as a hotel's sign-in page, counts as being offline. */
-export async function ask<T>(request: () => Promise<unknown>, schema: v.GenericSchema<unknown, T>): Promise<T> {
+export async function ask<T>(
+  request: () => Promise<unknown>,
+  schema: v.GenericSchema<unknown, T>,
+): Promise<T> {
   try {
     return v.parse(schema, await request());
   } catch (cause) {

@@ -27,5 +27,7 @@ export const TABLE_NAMES = [
 ] as const satisfies [RestoredTable, string][];
 
 export function keyOf(table: Table, entry: Entry<Table>): string {
-  return definitionOf(table).key.map((field) => entry[field as keyof typeof entry]).join(' ');
+  return definitionOf(table)
+    .key.map((field) => entry[field as keyof typeof entry])
+    .join(' ');
 }

@@ -54,7 +54,7 @@ function Changes({ title, changes }: { title: string; changes: Unsent[] }) {
             />
           );
         })}
-      {changes.length > SHOWN && <Row title={`and ${changes.length - SHOWN} more`} />}
+      {changes.length > SHOWN && <Row title={`And ${changes.length - SHOWN} more`} />}
     </Section>
   );
 }

@@ -9,7 +9,8 @@ const connections = new Map<string, Promise<IDBPDatabase<Schema>>>();
 
 function connect(name: string) {
   const connection =
-    connections.get(name) ?? openDB<Schema>(name, 1, { upgrade: (database) => database.createObjectStore(STORE) });
+    connections.get(name) ??
+    openDB<Schema>(name, 1, { upgrade: (database) => database.createObjectStore(STORE) });
   connections.set(name, connection);
   return connection;
 }
@@ -19,14 +20,20 @@ function connect(name: string) {
  * the connections of a background tab, so here a failure gets one more try on a new connection.
  */
 export function indexedDbStorage(name: string): KeyValueStore {
-  async function transact<Mode extends IDBTransactionMode, T>(mode: Mode, task: (store: Store<Mode>) => Promise<T>) {
+  async function transact<Mode extends IDBTransactionMode, T>(
+    mode: Mode,
+    task: (store: Store<Mode>) => Promise<T>,
+  ) {
     const attempt = async () => {
       const transaction = (await connect(name)).transaction(STORE, mode);
       const [result] = await Promise.all([task(transaction.store), transaction.done]);
       return result;
     };
     return attempt().catch(() => {
-      void connections.get(name)?.then((database) => database.close(), () => undefined);
+      void connections.get(name)?.then(
+        (database) => database.close(),
+        () => undefined,
+      );
       connections.delete(name);
       return attempt();
     });
