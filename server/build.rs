@@ -1,4 +1,8 @@
-// Migrations are embedded in the binary, and cargo does not otherwise notice a new one.
 fn main() {
+    // Migrations are embedded in the binary, and cargo does not otherwise notice a new one.
     println!("cargo::rerun-if-changed=migrations");
+    // Queries are checked against .sqlx, and never against the DATABASE_URL of whoever is building,
+    // unless `npm run sql-data` is writing that folder afresh.
+    println!("cargo::rerun-if-env-changed=SQLX_OFFLINE_DIR");
+    println!("cargo::rustc-env=SQLX_OFFLINE={}", std::env::var_os("SQLX_OFFLINE_DIR").is_none());
 }

@@ -69,6 +69,6 @@ impl Database {
 /// Requests with a bearer token use `Caller::begin`.
 pub async fn begin_as(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Transaction> {
     let mut transaction = pool.begin().await?;
-    sqlx::query("SELECT act_as($1)").bind(user_id).execute(&mut *transaction).await?;
+    sqlx::query!("SELECT act_as($1)", user_id).fetch_one(&mut *transaction).await?;
     Ok(transaction)
 }

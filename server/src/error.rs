@@ -26,6 +26,7 @@ pub enum ErrorCode {
     NotFound,
     EmailTaken,
     AlreadyInOrg,
+    UpgradeNeeded,
     TooLarge,
     RateLimited,
     Internal,
@@ -117,13 +118,14 @@ impl ResponseError for ApiError {
     fn status_code(&self) -> StatusCode {
         use ErrorCode::*;
         match self.code {
-            InvalidRequest | InvalidCode => StatusCode::BAD_REQUEST,
+            InvalidRequest | InvalidCode | UpgradeNeeded => StatusCode::BAD_REQUEST,
             InvalidCredentials | UnknownAccount | TokenExpired | SessionEnded | AccountDeleted => {
                 StatusCode::UNAUTHORIZED
             }
             Forbidden | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
             EmailTaken | AlreadyInOrg => StatusCode::CONFLICT,
+
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,
@@ -148,7 +150,6 @@ impl From<sqlx::Error> for ApiError {
             Database(cause) => match cause.code().as_deref().unwrap_or_default() {
                 "BA001" => Self::session_ended(),
                 "BA002" => Self::account_deleted(),
-                "BA003" => Self::new(ErrorCode::TooLarge, "This account holds as many rows as it can."),
                 state if PASSING_STATES.iter().any(|prefix| state.starts_with(prefix)) => {
                     Self::unavailable(error)
                 }

@@ -7,13 +7,12 @@ use actix_web::rt;
 use crate::{account, state::AppState};
 
 const INTERVAL: Duration = Duration::from_secs(60 * 60);
-const REMOVE_EXPIRED: &str =
-    "DELETE FROM rate_limits WHERE expires_at < now(); DELETE FROM signup_codes WHERE expires_at < now()";
 
 /// Also finishes a deletion that was listed but whose commit was cut off.
 pub async fn run(state: &AppState) -> anyhow::Result<()> {
     account::delete_restored(state).await?;
-    sqlx::raw_sql(REMOVE_EXPIRED).execute(&state.pool).await?;
+    sqlx::query!("DELETE FROM rate_limits WHERE expires_at < now()").execute(&state.pool).await?;
+    sqlx::query!("DELETE FROM signup_codes WHERE expires_at < now()").execute(&state.pool).await?;
     Ok(())
 }
 

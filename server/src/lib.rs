@@ -17,4 +17,5 @@ pub mod server;
 mod state;
 mod status;
 mod sync;
+mod timestamp;
 mod web_app;

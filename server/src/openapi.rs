@@ -31,7 +31,6 @@ static DOCUMENT: LazyLock<String> = LazyLock::new(|| {
     }
 
     let components = api.components.get_or_insert_default();
-    sync::schema::add_rows(components);
     let bearer = HttpBuilder::new().scheme(HttpAuthScheme::Bearer).bearer_format("JWT").build();
     components.add_security_scheme("bearer", SecurityScheme::Http(bearer));
 

@@ -37,20 +37,20 @@ impl<'a> Attempt<'a> {
     /// Fails with a 429 once the subject has used up the limit.
     pub async fn count(&mut self, limit: &Limit, subject: &str) -> ApiResult<()> {
         let digest = self.state.secret.digest(limit.name, subject);
-        let (used, seconds_left): (i32, i32) = sqlx::query_as(
-            "INSERT INTO rate_limits AS r VALUES ($1, 1, now() + make_interval(mins => $2))
+        let count = sqlx::query!(
+            r#"INSERT INTO rate_limits AS r VALUES ($1, 1, now() + make_interval(mins => $2))
              ON CONFLICT (digest) DO UPDATE SET
                used = CASE WHEN r.expires_at <= now() THEN 1 ELSE least(r.used, $3) + 1 END,
                expires_at = CASE WHEN r.expires_at <= now() THEN excluded.expires_at ELSE r.expires_at END
-             RETURNING used, ceil(extract(epoch FROM expires_at - now()))::integer",
+             RETURNING used, ceil(extract(epoch FROM expires_at - now()))::integer AS "seconds_left!""#,
+            &digest,
+            limit.minutes,
+            limit.max
         )
-        .bind(&digest)
-        .bind(limit.minutes)
-        .bind(limit.max)
         .fetch_one(&self.state.pool)
         .await?;
-        if used > limit.max {
-            return Err(ApiError::rate_limited(seconds_left.unsigned_abs().into()));
+        if count.used > limit.max {
+            return Err(ApiError::rate_limited(count.seconds_left.unsigned_abs().into()));
         }
         self.counted.push(digest);
         Ok(())
@@ -66,8 +66,7 @@ impl<'a> Attempt<'a> {
     pub async fn forgive(self) -> ApiResult<()> {
         // One row at a time, so that two attempts cannot hold each other's locks.
         for digest in self.counted {
-            sqlx::query("UPDATE rate_limits SET used = used - 1 WHERE digest = $1 AND used > 0")
-                .bind(digest)
+            sqlx::query!("UPDATE rate_limits SET used = used - 1 WHERE digest = $1 AND used > 0", digest)
                 .execute(&self.state.pool)
                 .await?;
         }

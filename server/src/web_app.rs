@@ -19,8 +19,9 @@ use anyhow::ensure;
 
 use crate::error::ApiError;
 
-/// react-native-web writes its styles inline. Scripts and requests stay on this origin.
-const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self'; style-src 'self' 'unsafe-inline'; \
+/// react-native-web writes its styles inline, and Argon2 is WebAssembly. Scripts and requests stay on this origin.
+const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; \
+    style-src 'self' 'unsafe-inline'; \
     img-src 'self' data: blob:; font-src 'self' data:; connect-src 'self'; worker-src 'self'; \
     manifest-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
 

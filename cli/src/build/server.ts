@@ -7,7 +7,7 @@ import { isProgram } from '../system/programs';
 import { findCargo } from '../system/rust';
 import { buildIfStale } from './staleness';
 
-const SOURCES = ['Cargo.toml', 'Cargo.lock', 'build.rs', 'src', 'migrations'];
+const SOURCES = ['Cargo.toml', 'Cargo.lock', 'build.rs', '.sqlx', 'src', 'migrations'];
 
 /** An installed package's own folder may be read-only, and npm replaces it at will. */
 function targetFolder(): string {

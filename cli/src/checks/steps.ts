@@ -1,14 +1,13 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { availableParallelism, tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { availableParallelism } from 'node:os';
 import { ensureServer } from '../build/server';
 import { ensureWebApp } from '../build/web';
-import { Cluster } from '../postgres/cluster';
 import { ensurePostgres } from '../postgres/programs';
+import { withScratchCluster } from '../postgres/scratch';
 import { inProject } from '../project';
 import { ensureChromium } from '../system/chromium';
 import { ensureCargoTool, findCargo } from '../system/rust';
 import { fromCargo, fromJest, fromPlaywright } from './counts';
+import { checkSqlData } from './sql-data';
 import { npmTool, reportFile, runTool, type Outcome } from './tool';
 
 export interface Step {
@@ -30,18 +29,13 @@ const cargo = (name: string, args: string, extra?: Partial<Parameters<typeof run
   runTool({ name, command: [findCargo(), ...args.split(' ')], cwd: inProject('server'), ...extra });
 
 /** In the release profile, so that a fresh clone compiles the dependencies once and not twice. */
-async function cargoTest(name: string): Promise<Outcome> {
-  const folder = mkdtempSync(join(tmpdir(), 'burnout-test-'));
-  const cluster = new Cluster(folder);
-  try {
-    await cluster.start();
-    const env = { TEST_DATABASE_URL: cluster.adminUrl };
-    return await cargo(name, 'test --release --locked --no-fail-fast', { env, count: fromCargo });
-  } finally {
-    await cluster.close();
-    rmSync(folder, { recursive: true, force: true });
-  }
-}
+const cargoTest = (name: string) =>
+  withScratchCluster(({ adminUrl }) =>
+    cargo(name, 'test --release --locked --no-fail-fast', {
+      env: { TEST_DATABASE_URL: adminUrl },
+      count: fromCargo,
+    }),
+  );
 
 function jest(name: string): Promise<Outcome> {
   const report = reportFile('jest.json');
@@ -76,6 +70,7 @@ export const STEPS: Step[] = [
     needs: [() => ensureCargoTool('clippy', 'clippy')],
     run: (name) => cargo(name, 'clippy --release --locked --all-targets -- -D warnings'),
   },
+  { name: 'sql-data', lane: 'rust', needs: [findCargo, ensurePostgres], run: checkSqlData },
   { name: 'cargo-test', lane: 'rust', needs: [findCargo, ensurePostgres], run: cargoTest },
   { name: 'prettier', lane: 'node', run: script('format:check') },
   { name: 'tsc', lane: 'node', run: script('typecheck') },

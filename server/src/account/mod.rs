@@ -2,12 +2,14 @@
 
 mod deleted_accounts;
 mod deletion;
+mod journals;
+mod readable_rows;
+pub mod wrapped_keys;
 
 use actix_web::{
     HttpResponse,
     web::{self, Json},
 };
-use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::{OpenApi, ToSchema};
 use uuid::Uuid;
@@ -20,15 +22,33 @@ use crate::{
     error::{ApiError, ApiResult},
     org::{Membership, OrgName, Role},
     state::State,
-    sync::Stamp,
+    timestamp::Stamp,
 };
 
 #[derive(OpenApi)]
-#[openapi(paths(read_account, delete_account))]
+#[openapi(paths(
+    read_account,
+    delete_account,
+    deletion::list_deleted,
+    journals::read_keys,
+    journals::change_keys,
+    journals::erase_journal,
+    readable_rows::list_readable_rows,
+    readable_rows::erase_readable_rows,
+))]
 pub struct Api;
 
 pub fn routes(config: &mut web::ServiceConfig) {
-    config.service(web::resource("/account").get(read_account).delete(delete_account));
+    config
+        .service(web::resource("/account").get(read_account).delete(delete_account))
+        .service(web::resource("/auth/deleted").post(deletion::list_deleted))
+        .service(web::resource("/account/keys").get(journals::read_keys).post(journals::change_keys))
+        .service(web::resource("/account/journals/{id}").delete(journals::erase_journal))
+        .service(
+            web::resource("/account/readable-rows")
+                .get(readable_rows::list_readable_rows)
+                .delete(readable_rows::erase_readable_rows),
+        );
 }
 
 #[derive(Serialize, ToSchema)]
@@ -49,16 +69,21 @@ struct Account {
     responses((status = 200, description = "The account.", body = Account)))]
 async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> {
     let mut transaction = caller.begin(&state).await?;
-    let (email, created_at, org_ended): (String, DateTime<Utc>, bool) =
-        sqlx::query_as("SELECT email, created_at, org_ended FROM users WHERE id = $1")
-            .bind(caller.user_id)
-            .fetch_optional(&mut *transaction)
-            .await?
-            .ok_or_else(ApiError::account_deleted)?;
+    let user = sqlx::query!("SELECT email, created_at, org_ended FROM users WHERE id = $1", caller.user_id)
+        .fetch_optional(&mut *transaction)
+        .await?
+        .ok_or_else(ApiError::account_deleted)?;
     let own = Membership::find(&mut transaction).await?;
     transaction.commit().await?;
     let (role, org) = own.map_or((Role::Member, None), |own| (own.role, Some(own.org)));
-    Ok(Json(Account { user_id: caller.user_id, email, created_at: created_at.into(), role, org, org_ended }))
+    Ok(Json(Account {
+        user_id: caller.user_id,
+        email: user.email,
+        created_at: user.created_at.into(),
+        role,
+        org,
+        org_ended: user.org_ended,
+    }))
 }
 
 /// Deletes the account and everything in it, in one transaction.

@@ -25,9 +25,7 @@ impl Caller {
     /// A transaction that sees this person's rows and nobody else's.
     pub async fn begin(&self, state: &AppState) -> ApiResult<Transaction> {
         let mut transaction = state.pool.begin().await?;
-        sqlx::query("SELECT enter_session($1, $2)")
-            .bind(self.user_id)
-            .bind(self.session_id)
+        sqlx::query!("SELECT enter_session($1, $2)", self.user_id, self.session_id)
             .execute(&mut *transaction)
             .await?;
         Ok(transaction)

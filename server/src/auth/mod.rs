@@ -2,6 +2,7 @@
 
 mod caller;
 mod email;
+mod guessing;
 mod limits;
 mod password;
 mod password_change;
@@ -25,7 +26,9 @@ pub(crate) use {caller::Caller, email::Email, password::PasswordHasher, tokens::
     sign_in::refresh,
     sign_in::logout,
     sign_in::logout_all,
+    password_change::verify_password,
     password_change::change_password,
+    password_change::upgrade_account,
     reset::request_reset,
     reset::reset_password,
 ))]
@@ -40,6 +43,8 @@ pub(crate) fn routes(config: &mut web::ServiceConfig) {
         .service(resource("/auth/logout").post(sign_in::logout))
         .service(resource("/auth/logout-all").post(sign_in::logout_all))
         .service(resource("/auth/password").post(password_change::change_password))
+        .service(resource("/auth/verify").post(password_change::verify_password))
+        .service(resource("/auth/upgrade").post(password_change::upgrade_account))
         .service(resource("/auth/reset/request").post(reset::request_reset))
         .service(resource("/auth/reset").post(reset::reset_password));
 }

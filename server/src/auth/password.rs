@@ -60,15 +60,17 @@ impl PasswordHasher {
         }
     }
 
-    pub async fn hash(&self, password: NewPassword) -> ApiResult<String> {
-        self.turn().await?.run(move || hash(&password.0)).await?
+    pub async fn hash(&self, password: &NewPassword) -> ApiResult<String> {
+        let password = password.0.clone();
+        self.turn().await?.run(move || hash(&password)).await?
     }
 }
 
 impl HashingTurn {
-    pub async fn verify(self, password: String, stored: Option<String>) -> ApiResult<bool> {
-        let stored = PasswordHash::new(stored.as_ref().unwrap_or(&self.decoy)).map_err(ApiError::internal)?;
-        self.run(move || Argon2::default().verify_password(&normalised(&password), &stored).is_ok()).await
+    pub async fn verify(self, password: &str, stored: Option<&str>) -> ApiResult<bool> {
+        let password = normalised(password);
+        let stored = PasswordHash::new(stored.unwrap_or(&self.decoy)).map_err(ApiError::internal)?;
+        self.run(move || Argon2::default().verify_password(&password, &stored).is_ok()).await
     }
 
     /// The work holds the permit, so a client that hangs up does not free it early.

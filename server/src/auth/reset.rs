@@ -8,8 +8,15 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{Email, limits, password::NewPassword, users};
+use super::{
+    Email,
+    guessing::{Guesser, check_password},
+    limits,
+    password::NewPassword,
+    users::{self, User},
+};
 use crate::{
+    account::wrapped_keys::{self, WrappedKeys},
     config::Site,
     database::begin_as,
     error::{ApiError, ApiResult, ErrorCode},
@@ -30,32 +37,36 @@ pub(super) struct ResetLinkRequest {
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub(super) struct ResetRequest {
-    /// What follows `#token=` in the link.
+    /// The `token` in the link's fragment.
     #[garde(skip)]
     token: String,
     #[garde(dive)]
     password: NewPassword,
+    #[garde(dive)]
+    keys: Option<WrappedKeys>,
 }
 
-/// The token sits in the fragment, which browsers send to no server or log.
-async fn make_link(pool: &PgPool, site: &Site, user_id: Uuid) -> sqlx::Result<String> {
+/// The token sits in the fragment, which browsers send to no server or log. The address goes with it,
+/// since the app derives the new password's secrets from both.
+async fn make_link(pool: &PgPool, site: &Site, user_id: Uuid, email: &Email) -> sqlx::Result<String> {
     let secret = random_secret();
     let mut transaction = begin_as(pool, user_id).await?;
-    sqlx::query(
+    sqlx::query!(
         "WITH expired AS (DELETE FROM password_resets WHERE user_id = $1 AND expires_at < now())
          INSERT INTO password_resets VALUES ($1, $2, now() + make_interval(mins => $3))",
+        user_id,
+        stored_form(&secret),
+        LINK_MINUTES
     )
-    .bind(user_id)
-    .bind(stored_form(&secret))
-    .bind(LINK_MINUTES)
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
-    Ok(format!("{}/app/reset-password#token={}{secret}", site.url(), user_id.simple()))
+    let email: String = form_urlencoded::byte_serialize(email.as_str().as_bytes()).collect();
+    Ok(format!("{}/app/reset-password#token={}{secret}&email={email}", site.url(), user_id.simple()))
 }
 
 fn read_token(token: &str) -> Option<(Uuid, Vec<u8>)> {
-    let (user_id, secret) = token.trim().split_at_checked(uuid::fmt::Simple::LENGTH)?;
+    let (user_id, secret) = token.trim().split('&').next()?.split_at_checked(uuid::fmt::Simple::LENGTH)?;
     Some((user_id.parse().ok()?, stored_form(secret)))
 }
 
@@ -63,7 +74,7 @@ pub async fn link_for_operator(pool: &PgPool, site: &Site, email: &str) -> anyho
     let address = Email::try_from(email.to_owned()).map_err(anyhow::Error::msg)?;
     let user =
         users::stored_with_email(pool, &address).await?.with_context(|| format!("{email} has no account"))?;
-    Ok(make_link(pool, site, user.id).await?)
+    Ok(make_link(pool, site, user.id, &address).await?)
 }
 
 /// Mails a link for choosing a new password, if the server has mail and the address an account.
@@ -81,38 +92,52 @@ pub(super) async fn request_reset(
         // After the answer, whose timing would otherwise tell. A failure is logged as its error is made.
         rt::spawn(async move {
             let Some(user) = users::find(&state, &email).await? else { return Ok(()) };
-            let link = make_link(&state.pool, &state.site, user.id).await?;
+            let link = make_link(&state.pool, &state.site, user.id, &email).await?;
             mailer.send(&email, Mail::ResetLink { link, minutes: LINK_MINUTES }).await
         });
     }
     Ok(HttpResponse::Accepted().finish())
 }
 
-/// Sets a new password and ends every session.
+/// Sets a new password and ends every session. It erases no record and no wrapped key. With `keys`, it
+/// can be repeated.
 #[utoipa::path(post, path = "/auth/reset", request_body = ResetRequest,
-    responses((status = 204, description = "Changed.")))]
+    responses((status = 204, description = "Changed, now or by an earlier copy of this request.")))]
 pub(super) async fn reset_password(state: State, Body(body): Body<ResetRequest>) -> ApiResult<HttpResponse> {
     let refused =
         || ApiError::new(ErrorCode::InvalidCode, "This link has expired or has been used.").on("token");
     let (user_id, secret_hash) = read_token(&body.token).ok_or_else(refused)?;
-    // Checked before the costly hash, and again under a lock so that the link works only once.
-    let open = async || -> ApiResult<_> {
+    let keys = body.keys.as_ref();
+    let read = async || -> ApiResult<_> {
         let mut transaction = begin_as(&state.pool, user_id).await?;
-        sqlx::query(
-            "SELECT FROM password_resets WHERE user_id = $1 AND secret_hash = $2 AND expires_at > now() FOR UPDATE",
+        let found = sqlx::query!(
+            r#"SELECT password_hash, EXISTS (
+                 SELECT FROM password_resets WHERE user_id = $1 AND secret_hash = $2 AND expires_at > now()
+               ) AS "link_works!" FROM users WHERE id = $1"#,
+            user_id,
+            secret_hash,
         )
-        .bind(user_id)
-        .bind(&secret_hash)
         .fetch_optional(&mut *transaction)
-        .await?
-        .ok_or_else(refused)?;
-        Ok(transaction)
+        .await?;
+        transaction.commit().await?;
+        found.ok_or_else(refused)
     };
-    open().await?.rollback().await?;
-    let password_hash = state.passwords.hash(body.password).await?;
+    let with_hash = |password_hash| User { id: user_id, password_hash, password_as_typed: false };
 
-    let mut transaction = open().await?;
-    users::replace_password(&mut transaction, user_id, &password_hash, None).await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    let found = read().await?;
+    if found.link_works {
+        let new = with_hash(state.passwords.hash(&body.password).await?);
+        let mut transaction = begin_as(&state.pool, user_id).await?;
+        // Any new password ends every link, so an unchanged hash means that this one is still unused.
+        if users::replace_password(&mut transaction, &found.password_hash, &new, None).await? {
+            wrapped_keys::change(&mut transaction, user_id, keys, &[]).await?;
+            transaction.commit().await?;
+            return Ok(HttpResponse::NoContent().finish());
+        }
+    }
+
+    let user = with_hash(read().await?.password_hash);
+    let is_repeat = wrapped_keys::are_stored(&state.pool, user_id, keys).await?
+        && check_password(&state, Guesser::Trusted(user_id), &body.password.0, Some(&user)).await?;
+    if is_repeat { Ok(HttpResponse::NoContent().finish()) } else { Err(refused()) }
 }

@@ -37,29 +37,32 @@ pub fn key_digest(key: Option<&str>) -> Option<String> {
     key.map(|key| stored_form(key).iter().map(|byte| format!("{byte:02x}")).collect())
 }
 
+/// What a device may ask for as it signs in.
+pub struct SessionOptions {
+    pub cookie: Option<bool>,
+    pub key: Option<String>,
+}
+
+/// Adds a session to the transaction, commits, and gives the answer that signs the device in.
 pub async fn start(
-    transaction: &mut Transaction,
+    state: &AppState,
+    mut transaction: Transaction,
     user_id: Uuid,
-    key: Option<&str>,
-) -> ApiResult<RefreshClaims> {
+    options: &SessionOptions,
+) -> ApiResult<HttpResponse> {
     let claims = RefreshClaims {
         sub: user_id,
         sid: Uuid::new_v4(),
         generation: 0,
         secret: random_secret(),
-        key_digest: key_digest(key),
+        key_digest: key_digest(options.key.as_deref()),
     };
-    sqlx::query(
-        "WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
-         INSERT INTO sessions (user_id, id, secret_hash) VALUES ($1, $2, $3)",
-    )
-    .bind(user_id)
-    .bind(claims.sid)
-    .bind(stored_form(&claims.secret))
-    .bind(IDLE_DAYS)
-    .execute(&mut **transaction)
+    sqlx::query!("WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
+         INSERT INTO sessions (user_id, id, secret_hash) VALUES ($1, $2, $3)", user_id, claims.sid, stored_form(&claims.secret), IDLE_DAYS)
+    .execute(&mut *transaction)
     .await?;
-    Ok(claims)
+    transaction.commit().await?;
+    respond(state, &claims, options.cookie == Some(true))
 }
 
 /// Exchanges a token for the one after it.
@@ -73,16 +76,16 @@ pub async fn rotate(state: &AppState, presented: RefreshClaims) -> ApiResult<Ref
     }
     let next = RefreshClaims { generation: presented.generation + 1, ..presented };
     let mut transaction = super::Caller { user_id: next.sub, session_id: next.sid }.begin(state).await?;
-    let rotated = sqlx::query(
+    let rotated = sqlx::query!(
         "UPDATE sessions SET generation = $4, refreshed_at = now()
          WHERE user_id = $1 AND id = $2 AND secret_hash = $3 AND generation <= $4
            AND refreshed_at >= now() - make_interval(days => $5)",
+        next.sub,
+        next.sid,
+        stored_form(&next.secret),
+        next.generation,
+        IDLE_DAYS
     )
-    .bind(next.sub)
-    .bind(next.sid)
-    .bind(stored_form(&next.secret))
-    .bind(next.generation)
-    .bind(IDLE_DAYS)
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
@@ -95,15 +98,12 @@ pub async fn rotate(state: &AppState, presented: RefreshClaims) -> ApiResult<Ref
 
 pub async fn end(state: &AppState, claims: &RefreshClaims) -> ApiResult<()> {
     let mut transaction = begin_as(&state.pool, claims.sub).await?;
-    sqlx::query("DELETE FROM sessions WHERE user_id = $1 AND id = $2")
-        .bind(claims.sub)
-        .bind(claims.sid)
+    sqlx::query!("DELETE FROM sessions WHERE user_id = $1 AND id = $2", claims.sub, claims.sid)
         .execute(&mut *transaction)
         .await?;
     Ok(transaction.commit().await?)
 }
 
-/// The answer that signs a device in.
 pub fn respond(state: &AppState, claims: &RefreshClaims, in_cookie: bool) -> ApiResult<HttpResponse> {
     let access_token = state.tokens.access.sign(&AccessClaims::starting_now(claims.sub, claims.sid))?;
     let mut refresh_token = Some(state.tokens.refresh.sign(claims)?);

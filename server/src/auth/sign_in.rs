@@ -6,10 +6,12 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::{
-    Caller, Email, limits,
-    session::{self, Tokens},
+    Caller, Email,
+    guessing::{Guesser, check_password},
+    limits,
+    session::{self, SessionOptions, Tokens},
     tokens::RefreshClaims,
-    users,
+    users::{self, User},
 };
 use crate::{
     database::begin_as,
@@ -50,27 +52,32 @@ impl RefreshRequest {
     }
 }
 
-/// Whether `password` matches the `stored` hash, within the limits on guessing.
-pub async fn check_password(
+pub fn refused() -> ApiError {
+    ApiError::new(ErrorCode::InvalidCredentials, "That email and password do not match.")
+}
+
+/// Starts a session, if there is a user and the password is theirs.
+pub async fn sign_in_as(
     state: &AppState,
-    address: &ClientAddress,
-    email: &str,
-    password: String,
-    stored: Option<String>,
-) -> ApiResult<bool> {
-    // Guesses count against the password itself, so someone who has just reset theirs starts afresh.
-    let target = stored.as_deref().unwrap_or(email);
-    // Counting inside the turn keeps a queue of right passwords from looking like a run of guesses.
-    let turn = state.passwords.turn().await?;
-    let mut attempt = Attempt::new(state);
-    attempt.count_address(&limits::GUESSES_FROM_ADDRESS, address).await?;
-    attempt.count(&limits::PASSWORDS_FROM_ONE_PLACE, &format!("{address} {target}")).await?;
-    attempt.count(&limits::PASSWORDS_FOR_ACCOUNT, target).await?;
-    let right = turn.verify(password, stored).await?;
-    if right {
-        attempt.forgive().await?;
-    }
-    Ok(right)
+    guesser: Guesser<'_>,
+    user: Option<User>,
+    password: &str,
+    options: &SessionOptions,
+) -> ApiResult<HttpResponse> {
+    let right = check_password(state, guesser, password, user.as_ref()).await?;
+    let user = user.filter(|_| right).ok_or_else(refused)?;
+
+    // The password may have been changed, or the account deleted, while the hash was computed.
+    let mut transaction = begin_as(&state.pool, user.id).await?;
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE",
+        user.id,
+        user.password_hash
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(refused)?;
+    session::start(state, transaction, user.id, options).await
 }
 
 /// Signs in.
@@ -81,27 +88,14 @@ pub async fn login(
     address: ClientAddress,
     Body(body): Body<LoginRequest>,
 ) -> ApiResult<HttpResponse> {
-    let refused = || ApiError::new(ErrorCode::InvalidCredentials, "That email and password do not match.");
     let user = users::find(&state, &body.email).await?;
     if user.is_none() && state.mailer.is_none() {
         Attempt::new(&state).count_address(&limits::GUESSES_FROM_ADDRESS, &address).await?;
         return Err(ApiError::new(ErrorCode::UnknownAccount, "This address has no account yet.").on("email"));
     }
-    let stored = user.as_ref().map(|user| user.password_hash.clone());
-    let right = check_password(&state, &address, body.email.as_str(), body.password, stored).await?;
-    let user = user.filter(|_| right).ok_or_else(refused)?;
-
-    // The password may have been changed, or the account deleted, while the hash was computed.
-    let mut transaction = begin_as(&state.pool, user.id).await?;
-    sqlx::query("SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE")
-        .bind(user.id)
-        .bind(&user.password_hash)
-        .fetch_optional(&mut *transaction)
-        .await?
-        .ok_or_else(refused)?;
-    let claims = session::start(&mut transaction, user.id, body.key.as_deref()).await?;
-    transaction.commit().await?;
-    session::respond(&state, &claims, body.cookie == Some(true))
+    let guesser = Guesser::Anyone { address: &address, email: &body.email };
+    let options = SessionOptions { cookie: body.cookie, key: body.key };
+    sign_in_as(&state, guesser, user, &body.password, &options).await
 }
 
 /// Exchanges a refresh token for new tokens.
@@ -144,8 +138,7 @@ pub async fn logout(
     responses((status = 204, description = "Signed out everywhere.")))]
 pub async fn logout_all(state: State, caller: Caller) -> ApiResult<HttpResponse> {
     let mut transaction = caller.begin(&state).await?;
-    sqlx::query("DELETE FROM sessions WHERE user_id = $1")
-        .bind(caller.user_id)
+    sqlx::query!("DELETE FROM sessions WHERE user_id = $1", caller.user_id)
         .execute(&mut *transaction)
         .await?;
     transaction.commit().await?;

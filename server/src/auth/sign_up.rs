@@ -7,12 +7,16 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    Email, limits,
+    Email,
+    guessing::Guesser,
+    limits,
     password::NewPassword,
-    session::{self, Tokens},
-    users,
+    session::{self, SessionOptions, Tokens},
+    sign_in::sign_in_as,
+    users::{self, User},
 };
 use crate::{
+    account::wrapped_keys::{self, WrappedKeys},
     database::begin_as,
     error::{ApiError, ApiResult, ErrorCode},
     http::{Body, ClientAddress},
@@ -30,6 +34,8 @@ pub struct RegisterRequest {
     email: Email,
     #[garde(dive)]
     password: NewPassword,
+    #[garde(dive)]
+    keys: Option<WrappedKeys>,
     /// Put the refresh token in an HttpOnly cookie instead of the body.
     cookie: Option<bool>,
     /// A random secret. Every refresh of this session must then repeat it.
@@ -42,6 +48,8 @@ pub struct ConfirmRequest {
     email: Email,
     #[garde(dive)]
     password: NewPassword,
+    #[garde(dive)]
+    keys: Option<WrappedKeys>,
     /// The six digits from the message. Spaces and dashes are ignored.
     code: String,
     cookie: Option<bool>,
@@ -69,19 +77,21 @@ pub async fn register(
     attempt.count_address(&limits::SIGN_UPS_AND_RESETS_FROM_ADDRESS, &address).await?;
     let taken = users::find(&state, &body.email).await?.is_some();
     let Some(mailer) = &state.mailer else {
-        return if taken { Err(users::email_taken()) } else { create_account(&state, body, None).await };
+        let email_taken = ApiError::new(ErrorCode::EmailTaken, "This address already has an account.");
+        let created = if taken { None } else { create_account(&state, &body).await? };
+        return or_repeat(&state, &address, body, created, email_taken.on("email")).await;
     };
 
     attempt.count(&limits::MAIL_TO_EMAIL, body.email.as_str()).await?;
     // A code is stored either way, so that both answers take as long. The password is not kept:
     // it comes again with the code, so nobody can plant one on an address that is not theirs.
     let code = format!("{:06}", random_number() % 1_000_000);
-    sqlx::query(
+    sqlx::query!(
         "INSERT INTO signup_codes VALUES ($1, now() + make_interval(mins => $2))
          ON CONFLICT (digest) DO UPDATE SET expires_at = excluded.expires_at",
+        code_digest(&state, &body.email, &code),
+        CODE_MINUTES
     )
-    .bind(code_digest(&state, &body.email, &code))
-    .bind(CODE_MINUTES)
     .execute(&state.pool)
     .await?;
     let mail = match taken {
@@ -101,44 +111,67 @@ pub async fn register(
 pub async fn confirm(
     state: State,
     address: ClientAddress,
-    Body(ConfirmRequest { email, password, code, cookie, key }): Body<ConfirmRequest>,
+    Body(ConfirmRequest { email, password, keys, code, cookie, key }): Body<ConfirmRequest>,
 ) -> ApiResult<HttpResponse> {
     let mut attempt = Attempt::new(&state);
     attempt.count_address(&limits::GUESSES_FROM_ADDRESS, &address).await?;
     attempt.count(&limits::CODES_FOR_EMAIL, email.as_str()).await?;
     attempt.count(&limits::CODES_FOR_EMAIL_DAILY, email.as_str()).await?;
     let digest = code_digest(&state, &email, &code.replace(|c: char| c.is_whitespace() || c == '-', ""));
-    let known = sqlx::query("SELECT FROM signup_codes WHERE digest = $1 AND expires_at > now()")
-        .bind(&digest)
-        .fetch_optional(&state.pool)
-        .await?;
-    if known.is_none() || users::find(&state, &email).await?.is_some() {
-        return Err(ApiError::new(ErrorCode::InvalidCode, "That code is wrong or has expired.").on("code"));
+    let known =
+        sqlx::query!("SELECT digest FROM signup_codes WHERE digest = $1 AND expires_at > now()", digest)
+            .fetch_optional(&state.pool)
+            .await?;
+    let refusal = ApiError::new(ErrorCode::InvalidCode, "That code is wrong or has expired.").on("code");
+    let body = RegisterRequest { email, password, keys, cookie, key };
+    let mut created = None;
+    if known.is_some() && users::find(&state, &body.email).await?.is_none() {
+        attempt.forgive().await?;
+        created = create_account(&state, &body).await?;
+        sqlx::query!("DELETE FROM signup_codes WHERE digest = $1", digest).execute(&state.pool).await?;
     }
-    attempt.forgive().await?;
-    create_account(&state, RegisterRequest { email, password, cookie, key }, Some(digest)).await
+    or_repeat(&state, &address, body, created, refusal).await
 }
 
 fn code_digest(state: &AppState, email: &Email, code: &str) -> Vec<u8> {
     state.secret.digest("sign-up code", &format!("{} {code}", email.as_str()))
 }
 
-async fn create_account(
-    state: &AppState,
-    body: RegisterRequest,
-    code: Option<Vec<u8>>,
-) -> ApiResult<HttpResponse> {
-    let password_hash = state.passwords.hash(body.password).await?;
-    let user_id = Uuid::new_v4();
-    let mut transaction = begin_as(&state.pool, user_id).await?;
-    users::create(&mut transaction, user_id, &body.email, &password_hash).await?;
-    if let Some(digest) = code {
-        sqlx::query("DELETE FROM signup_codes WHERE digest = $1")
-            .bind(digest)
-            .execute(&mut *transaction)
-            .await?;
+/// None if the address has been taken meanwhile.
+async fn create_account(state: &AppState, body: &RegisterRequest) -> ApiResult<Option<HttpResponse>> {
+    let user = User {
+        id: Uuid::new_v4(),
+        password_hash: state.passwords.hash(&body.password).await?,
+        // An app that sends no keys is still 0.1.0.
+        password_as_typed: body.keys.is_none(),
+    };
+    let mut transaction = begin_as(&state.pool, user.id).await?;
+    if !users::create(&mut transaction, &user, &body.email).await? {
+        return Ok(None);
     }
-    let claims = session::start(&mut transaction, user_id, body.key.as_deref()).await?;
-    transaction.commit().await?;
-    session::respond(state, &claims, body.cookie == Some(true))
+    wrapped_keys::change(&mut transaction, user.id, body.keys.as_ref(), &[]).await?;
+    let options = SessionOptions { cookie: body.cookie, key: body.key.clone() };
+    session::start(state, transaction, user.id, &options).await.map(Some)
+}
+
+/// When no account was made, signs in if an earlier copy of this very request made it.
+async fn or_repeat(
+    state: &AppState,
+    address: &ClientAddress,
+    body: RegisterRequest,
+    created: Option<HttpResponse>,
+    refusal: ApiError,
+) -> ApiResult<HttpResponse> {
+    if let Some(answer) = created {
+        return Ok(answer);
+    }
+    let user = users::find(state, &body.email).await?;
+    let user_id = user.as_ref().map(|user| user.id).unwrap_or_default();
+    if !wrapped_keys::are_stored(&state.pool, user_id, body.keys.as_ref()).await? {
+        return Err(refusal);
+    }
+    let guesser = Guesser::Anyone { address, email: &body.email };
+    let options = SessionOptions { cookie: body.cookie, key: body.key };
+    let answer = sign_in_as(state, guesser, user, &body.password.0, &options).await;
+    answer.map_err(|error| if error.code == ErrorCode::InvalidCredentials { refusal } else { error })
 }

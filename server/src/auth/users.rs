@@ -1,27 +1,32 @@
 //! The `users` table.
 
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::Email;
+use super::{Caller, Email};
 use crate::{
     account,
     database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
+    error::{ApiError, ApiResult},
     state::AppState,
 };
 
-#[derive(sqlx::FromRow)]
 pub struct User {
     pub id: Uuid,
     pub password_hash: String,
+    /// The hash is of the password itself, as 0.1.0 sent it, and not of a secret derived from it.
+    pub password_as_typed: bool,
 }
 
 pub async fn stored_with_email(pool: &PgPool, email: &Email) -> sqlx::Result<Option<User>> {
-    sqlx::query_as("SELECT id, password_hash FROM user_by_email($1)")
-        .bind(email.as_str())
-        .fetch_optional(pool)
-        .await
+    sqlx::query_as!(
+        User,
+        r#"SELECT id AS "id!", password_hash AS "password_hash!", password_as_typed AS "password_as_typed!"
+           FROM user_by_email($1)"#,
+        email.as_str(),
+    )
+    .fetch_optional(pool)
+    .await
 }
 
 /// Like `stored_with_email`, but a deleted account that a restore has brought back under a running
@@ -35,52 +40,64 @@ pub async fn find(state: &AppState, email: &Email) -> ApiResult<Option<User>> {
     }
 }
 
-/// The transaction must be acting as `id`.
-pub async fn create(
-    transaction: &mut Transaction,
-    id: Uuid,
-    email: &Email,
-    password_hash: &str,
-) -> ApiResult<()> {
-    let created = sqlx::query(
-        "WITH created AS (INSERT INTO users (id, email, password_hash) VALUES ($1, $2, $3) RETURNING id)
-         INSERT INTO journals (user_id) SELECT id FROM created",
+/// Has a transaction of its own, so that no connection is held while hashing.
+pub async fn signed_in(state: &AppState, caller: Caller) -> ApiResult<User> {
+    let mut transaction = caller.begin(state).await?;
+    let user = sqlx::query_as!(
+        User,
+        "SELECT id, password_hash, password_as_typed FROM users WHERE id = $1",
+        caller.user_id
     )
-    .bind(id)
-    .bind(email.as_str())
-    .bind(password_hash)
+    .fetch_optional(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+    user.ok_or_else(ApiError::account_deleted)
+}
+
+/// False if the address is taken. The transaction must be acting as the new user.
+pub async fn create(transaction: &mut Transaction, user: &User, email: &Email) -> sqlx::Result<bool> {
+    let created = sqlx::query!(
+        "INSERT INTO users (id, email, password_hash, password_as_typed) VALUES ($1, $2, $3, $4)
+         ON CONFLICT DO NOTHING",
+        user.id,
+        email.as_str(),
+        user.password_hash,
+        user.password_as_typed,
+    )
     .execute(&mut **transaction)
-    .await;
-    match created {
-        Err(sqlx::Error::Database(error)) if error.is_unique_violation() => Err(email_taken()),
-        other => Ok(other.map(drop)?),
-    }
+    .await?;
+    Ok(created.rows_affected() == 1)
 }
 
-pub fn email_taken() -> ApiError {
-    ApiError::new(ErrorCode::EmailTaken, "This address already has an account.").on("email")
-}
-
-/// Whoever knew the old password, or holds a reset link, loses access: only `keep_session` stays.
+/// Gives the user the hash in `new`, unless theirs is no longer `old_hash`: then nothing changes, and
+/// this is false. Whoever knew the old password, or holds a reset link, loses access: only
+/// `keep_session` stays.
 pub async fn replace_password(
-    connection: &mut PgConnection,
-    id: Uuid,
-    password_hash: &str,
+    transaction: &mut Transaction,
+    old_hash: &str,
+    new: &User,
     keep_session: Option<Uuid>,
-) -> sqlx::Result<()> {
+) -> sqlx::Result<bool> {
     // First, since it waits for any sign-in with the old password, whose session is then seen below.
-    sqlx::query("UPDATE users SET password_hash = $2 WHERE id = $1")
-        .bind(id)
-        .bind(password_hash)
-        .execute(&mut *connection)
-        .await?;
-    sqlx::query(
+    let replaced = sqlx::query!(
+        "UPDATE users SET password_hash = $3, password_as_typed = $4 WHERE id = $1 AND password_hash = $2",
+        new.id,
+        old_hash,
+        new.password_hash,
+        new.password_as_typed,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    if replaced.rows_affected() == 0 {
+        return Ok(false);
+    }
+    sqlx::query!(
         "WITH links AS (DELETE FROM password_resets WHERE user_id = $1)
          DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
+        new.id,
+        keep_session,
     )
-    .bind(id)
-    .bind(keep_session)
-    .execute(connection)
-    .await
-    .map(drop)
+    .execute(&mut **transaction)
+    .await?;
+    Ok(true)
 }

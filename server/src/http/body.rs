@@ -28,7 +28,7 @@ impl<T: DeserializeOwned + Validate<Context = ()>> FromRequest for Body<T> {
         let (request, payload) = (request.clone(), Payload::from_request(request, payload).into_inner());
         Box::pin(async move {
             let bytes = read_body(&request, payload.map_err(ApiError::internal)?, MAX_BODY_BYTES).await?;
-            Ok(Self(parse_valid(&bytes, &())?))
+            Ok(Self(parse_valid(&bytes)?))
         })
     }
 }
@@ -112,9 +112,9 @@ pub fn parse<'a, T: Deserialize<'a>>(json: &'a [u8]) -> Result<T, Fault> {
     })
 }
 
-pub fn parse_valid<T: DeserializeOwned + Validate>(json: &[u8], context: &T::Context) -> Result<T, Fault> {
+fn parse_valid<T: DeserializeOwned + Validate<Context = ()>>(json: &[u8]) -> Result<T, Fault> {
     let value: T = parse(json)?;
-    match value.validate_with(context).err().as_ref().and_then(|report| report.iter().next()) {
+    match value.validate().err().as_ref().and_then(|report| report.iter().next()) {
         Some((path, error)) => Err(Fault::new(&camel_case(&path.to_string()), error.message())),
         None => Ok(value),
     }
@@ -128,9 +128,4 @@ fn camel_case(name: &str) -> String {
         let (initial, rest) = word.split_at(word.len().min(1));
         name + &initial.to_uppercase() + rest
     })
-}
-
-/// A `garde` rule for any text that is stored: Postgres cannot hold NUL.
-pub fn plain_text<C>(text: &str, _: &C) -> garde::Result {
-    if text.contains('\0') { Err(garde::Error::new("must not contain NUL")) } else { Ok(()) }
 }

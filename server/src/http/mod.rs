@@ -2,6 +2,7 @@
 
 mod body;
 mod client_address;
+mod paging;
 mod time_limit;
 
 use std::time::Instant;
@@ -17,8 +18,9 @@ use actix_web::{
     middleware::Next,
 };
 
-pub use body::{Body, Fault, parse, parse_valid, plain_text, read_body};
+pub use body::{Body, parse, read_body};
 pub use client_address::ClientAddress;
+pub use paging::Paging;
 pub use time_limit::{TIME_LIMIT, limit_time, separate_wait};
 
 use crate::error::{ApiError, ErrorCode};

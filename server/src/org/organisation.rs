@@ -13,7 +13,7 @@ use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     http::Body,
     state::State,
-    sync::Stamp,
+    timestamp::Stamp,
 };
 
 const MAX_NAME_CHARS: usize = 80;

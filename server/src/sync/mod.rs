@@ -1,36 +1,34 @@
-//! Pushing and pulling a person's rows. Rows are validated here and merged in Postgres
-//! (migrations/0003_sync.sql).
+//! Storing and handing back a person's sealed records. Their versions are compared in Postgres
+//! (`sync_records`, in migrations/0007_sealed_records.sql).
 
-mod batch;
 mod cursor;
 mod exchange;
-mod keys;
 mod listing;
+mod record;
 mod request;
-mod rows;
-pub mod schema;
-mod table;
-mod values;
 
 use actix_web::web;
 use utoipa::OpenApi;
 
-pub use values::Stamp;
+pub use record::JournalId;
 
-const MAX_REQUEST_BYTES: usize = 8 * 1024 * 1024;
-const MAX_REQUEST_ROWS: usize = 2_000;
-const MAX_PAGE_ROWS: i32 = 2_000;
+const MIB: usize = 1024 * 1024;
+const MAX_REQUEST_BYTES: usize = 8 * MIB;
+const MAX_REQUEST_RECORDS: usize = 1_000;
+const MAX_RECORD_BYTES: usize = MIB;
+pub const PAGE_RECORDS: i32 = 1_000;
 /// A page ends early at this size, so that it arrives within the app's timeout on a poor signal.
-const PAGE_BYTES: i32 = 1024 * 1024;
-/// Tombstones included. Ten years with twenty tags a day come to about 100,000.
-const MAX_ACCOUNT_ROWS: i64 = 500_000;
+pub const PAGE_BYTES: i32 = 2 * MIB as i32;
+const MAX_JOURNALS: i32 = 20;
+/// Fifty years of ordinary days come to 35 MB, and with a page of writing on each to 110 MB.
+const MAX_ACCOUNT_BYTES: i64 = 512 * MIB as i64;
 
 #[derive(OpenApi)]
-#[openapi(paths(exchange::sync, listing::list_rows), components(schemas(table::Table)))]
+#[openapi(paths(exchange::sync, listing::list_records))]
 pub struct Api;
 
 pub fn routes(config: &mut web::ServiceConfig) {
     config
         .service(web::resource("/sync").post(exchange::sync))
-        .service(web::resource("/users/{userId}/{table}").get(listing::list_rows));
+        .service(web::resource("/users/{userId}/{rest:.*}").get(listing::list_records));
 }

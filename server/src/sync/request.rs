@@ -1,91 +1,135 @@
-//! The body of `POST /sync`. Rows stay unparsed here, so that a bad one can be refused alone.
+//! The body of `POST /sync`. Each record is read by itself, so that a bad one is refused alone.
 
-use std::{collections::BTreeMap, fmt, num::NonZeroU64};
+use std::{fmt, num::NonZeroU64};
 
+use base64::{Engine, prelude::BASE64_STANDARD};
 use serde::{
-    Deserialize, Deserializer,
-    de::{Error, MapAccess, SeqAccess, Visitor},
+    Deserialize, Deserializer, Serialize,
+    de::{IgnoredAny, SeqAccess, Visitor},
 };
 use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
-use super::{MAX_REQUEST_ROWS, cursor::Cursor, schema};
-
-const MAX_TABLES: usize = 32;
-const MAX_TABLE_NAME_BYTES: usize = 64;
+use super::{JournalId, MAX_RECORD_BYTES, MAX_REQUEST_RECORDS, record::is_key};
+use crate::http::parse;
 
 #[derive(Deserialize, ToSchema)]
 pub struct SyncRequest<'a> {
+    /// When absent, the account's default journal.
+    pub journal: Option<JournalId>,
     /// The last one received, or null at first.
-    #[schema(value_type = Option<String>)]
-    pub cursor: Option<Cursor>,
-    /// The most rows wanted in this page, for a slow connection. A page never holds over 2,000.
+    pub cursor: Option<String>,
+    /// The most records wanted in this page, for a slow connection.
     #[schema(value_type = Option<u64>, minimum = 1)]
     pub limit: Option<NonZeroU64>,
     #[serde(borrow)]
-    #[schema(schema_with = schema::changes_input, required = false)]
-    pub changes: Option<Pushed<'a>>,
+    #[schema(value_type = Option<Vec<SentRecord>>)]
+    pub records: Option<Unread<'a>>,
+    /// What 0.1.0 sends.
+    #[schema(ignore, value_type = Option<Object>)]
+    pub changes: Option<IgnoredAny>,
 }
 
-/// Rows by the name of their table.
+#[derive(Deserialize, ToSchema)]
+struct SentRecord {
+    #[schema(pattern = "^[a-z][a-z0-9/-]{0,63}$")]
+    key: String,
+    /// The version that this one was merged from, or null for a new record.
+    base: Option<i64>,
+    /// Base64, of at most 1 MiB.
+    sealed: String,
+}
+
+/// A record that was not stored. The rest of its request was.
+#[derive(Serialize, ToSchema)]
+pub struct Rejection {
+    /// The record's place in the request, from 0.
+    pub index: usize,
+    pub code: RejectionCode,
+    /// A sentence for a person.
+    pub reason: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum RejectionCode {
+    AccountFull,
+    TooLarge,
+    Invalid,
+}
+
+/// The sound records of a request, as the parallel arrays that Postgres takes, and the rest.
 #[derive(Default)]
-pub struct Pushed<'a>(pub BTreeMap<String, Vec<&'a RawValue>>);
-
-impl Pushed<'_> {
-    pub fn has_too_many_rows(&self) -> bool {
-        self.0.values().map(Vec::len).sum::<usize>() > MAX_REQUEST_ROWS
-    }
+pub struct Batch {
+    pub indexes: Vec<usize>,
+    pub keys: Vec<String>,
+    pub bases: Vec<Option<i64>>,
+    pub sealed: Vec<Vec<u8>>,
+    pub rejected: Vec<Rejection>,
 }
 
-// The two visitors stop collecting at the limits, so that megabytes of tiny items take no memory.
-
-impl<'de: 'a, 'a> Deserialize<'de> for Pushed<'a> {
-    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        deserializer.deserialize_map(Pushed::default())
-    }
-}
-
-impl<'de: 'a, 'a> Visitor<'de> for Pushed<'a> {
-    type Value = Self;
-
-    fn expecting(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
-        formatter.write_str("rows by table")
-    }
-
-    fn visit_map<A: MapAccess<'de>>(mut self, mut map: A) -> Result<Self, A::Error> {
-        while let Some(name) = map.next_key::<String>()? {
-            if self.0.len() == MAX_TABLES || name.len() > MAX_TABLE_NAME_BYTES {
-                return Err(Error::custom("names tables that do not exist"));
-            }
-            let rows = map.next_value::<Option<Rows>>()?.unwrap_or_default();
-            if self.0.insert(name, rows.0).is_some() {
-                return Err(Error::custom("names a table twice"));
+impl Batch {
+    pub fn read(records: Unread) -> Self {
+        let mut batch = Self::default();
+        for (index, json) in records.0.into_iter().enumerate() {
+            if let Err((code, reason)) = batch.add(index, json) {
+                batch.rejected.push(Rejection { index, code, reason });
             }
         }
-        Ok(self)
+        batch
+    }
+
+    fn add(&mut self, index: usize, json: &RawValue) -> Result<(), (RejectionCode, String)> {
+        let invalid = |fault: &str| (RejectionCode::Invalid, format!("The record is not valid ({fault})."));
+        let record: SentRecord = parse(json.get().as_bytes()).map_err(|fault| invalid(&fault.to_string()))?;
+        if !is_key(&record.key) {
+            return Err(invalid("key: must match [a-z][a-z0-9/-]{0,63}"));
+        }
+        if self.keys.contains(&record.key) {
+            return Err(invalid("key: is in this request twice"));
+        }
+        let sealed = BASE64_STANDARD.decode(record.sealed).map_err(|_| invalid("sealed: is not base64"))?;
+        if sealed.is_empty() {
+            return Err(invalid("sealed: is empty"));
+        }
+        if sealed.len() > MAX_RECORD_BYTES {
+            return Err((RejectionCode::TooLarge, "A record may hold at most 1 MiB.".into()));
+        }
+        self.indexes.push(index);
+        self.keys.push(record.key);
+        self.bases.push(record.base);
+        self.sealed.push(sealed);
+        Ok(())
     }
 }
 
+/// Collects one record past the limit and no more, so that megabytes of tiny items take no memory.
 #[derive(Default)]
-struct Rows<'a>(Vec<&'a RawValue>);
+pub struct Unread<'a>(Vec<&'a RawValue>);
 
-impl<'de> Deserialize<'de> for Rows<'de> {
-    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        deserializer.deserialize_seq(Rows::default())
+impl Unread<'_> {
+    pub fn is_too_long(&self) -> bool {
+        self.0.len() > MAX_REQUEST_RECORDS
     }
 }
 
-impl<'de> Visitor<'de> for Rows<'de> {
+impl<'de: 'a, 'a> Deserialize<'de> for Unread<'a> {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        deserializer.deserialize_seq(Unread::default())
+    }
+}
+
+impl<'de: 'a, 'a> Visitor<'de> for Unread<'a> {
     type Value = Self;
 
     fn expecting(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
-        formatter.write_str("a list of rows")
+        formatter.write_str("a list of records")
     }
 
     fn visit_seq<A: SeqAccess<'de>>(mut self, mut items: A) -> Result<Self, A::Error> {
-        while let Some(row) = items.next_element()? {
-            if self.0.len() <= MAX_REQUEST_ROWS {
-                self.0.push(row);
+        while let Some(record) = items.next_element()? {
+            if !self.is_too_long() {
+                self.0.push(record);
             }
         }
         Ok(self)

@@ -4,28 +4,29 @@ use serde_json::json;
 
 use crate::{
     sessions::access_token_expiring,
-    support::{PASSWORD, TestServer, rows, side_by_side},
+    support::{PASSWORD, TestServer, records::days, side_by_side},
 };
 
 #[test]
 fn deletion_leaves_no_trace_in_any_table_and_spares_other_people() {
     let server = TestServer::start();
     let (person, other) = (server.register(), server.register());
-    person.push(rows::one_of_each());
-    other.push(rows::one_of_each());
+    person.push(days(0..1, "x"));
+    other.push(days(0..1, "x"));
+    person.post("/account/keys", json!({ "keys": "wrapped" })).ok();
     server.run(&["reset-link", &person.email]);
     server.client().login(&person.email, "a wrong guess");
-    assert!(server.database.tables_holding(&person.id).len() >= 7);
+    assert!(server.database.tables_holding(&person.id).len() >= 6);
 
     assert_eq!(person.delete("/account").status, 204);
     assert_eq!(server.database.tables_holding(&person.id), [""; 0]);
     assert_eq!(server.database.tables_holding(&person.email), [""; 0]);
-    assert_eq!(other.push(json!({}))["changes"], rows::one_of_each());
+    assert_eq!(other.records().len(), 1);
 
     let again =
         server.client().post("/auth/register", json!({ "email": person.email, "password": PASSWORD })).ok();
     assert_ne!(again["userId"], json!(person.id));
-    assert!(server.sign_in(&person).rows("checkins").is_empty());
+    assert!(server.sign_in(&person).records().is_empty());
 }
 
 #[test]
@@ -54,7 +55,11 @@ fn every_token_of_a_deleted_account_says_so() {
 
     let expired = server.client().with_token(&access_token_expiring(&other_device, 1));
     assert_eq!(expired.post("/sync", json!({})).failure(), (401, "account_deleted"));
+    let other =
+        server.client().post("/auth/register", json!({ "email": person.email, "password": PASSWORD })).ok();
     let still_says_so = || {
+        let asked = server.client().post("/auth/deleted", json!({ "userIds": [other["userId"], person.id] }));
+        assert_eq!(asked.ok()["deleted"], json!([person.id]));
         assert_eq!(other_device.post("/sync", json!({})).failure(), (401, "account_deleted"));
         assert_eq!(server.client().refresh(&other_device.refresh_token).failure(), (401, "account_deleted"));
     };
@@ -69,6 +74,10 @@ fn an_account_that_is_merely_missing_is_not_called_deleted() {
     let server = TestServer::start();
     let person = server.register();
     server.database.execute("DELETE FROM users");
+    assert_eq!(
+        server.client().post("/auth/deleted", json!({ "userIds": [person.id] })).ok()["deleted"],
+        json!([])
+    );
     assert_eq!(person.post("/sync", json!({})).failure(), (401, "session_ended"));
     assert_eq!(server.client().refresh(&person.refresh_token).failure(), (401, "session_ended"));
 }
@@ -77,10 +86,10 @@ fn an_account_that_is_merely_missing_is_not_called_deleted() {
 fn nothing_is_deleted_if_the_deletion_cannot_be_listed() {
     let server = TestServer::start();
     let person = server.register();
-    person.push(rows::one_of_each());
+    person.push(days(0..1, "x"));
     fs::remove_dir_all(&server.data_dir).unwrap();
     assert_eq!(person.delete("/account").failure(), (503, "unavailable"));
-    assert_eq!(person.rows("checkins").len(), 1);
+    assert_eq!(person.records().len(), 1);
 }
 
 #[test]
@@ -89,11 +98,11 @@ fn syncs_that_race_with_deletion_leave_nothing() {
     let person = server.register();
     side_by_side(5, |device| {
         if device == 0 {
-            person.push(rows::reflections(0..200, "first"));
+            person.push(days(0..200, "first"));
             return drop(person.delete("/account").ok());
         }
         loop {
-            let answer = person.post("/sync", json!({ "changes": rows::reflections(0..20, "racing") }));
+            let answer = person.post("/sync", json!({ "records": days(0..20, "racing") }));
             if answer.status != 200 {
                 return assert_eq!(answer.failure(), (401, "account_deleted"));
             }

@@ -6,7 +6,7 @@ const NEW_PASSWORD: &str = "tea and toast at midnight";
 
 fn reset_token(server: &TestServer, email: &str) -> String {
     let link = server.run(&["reset-link", email]);
-    link.trim().split_once("/app/reset-password#token=").unwrap().1.to_owned()
+    link.trim().split_once("/app/reset-password#token=").unwrap().1.split('&').next().unwrap().to_owned()
 }
 
 #[test]

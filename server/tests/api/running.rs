@@ -1,6 +1,9 @@
 use serde_json::json;
 
-use crate::support::{PASSWORD, TestServer, rows};
+use crate::support::{
+    PASSWORD, TestServer,
+    records::{days, sealed},
+};
 
 fn complaint(server: &TestServer, name: &str, value: &str) -> String {
     let output = server.command().env(name, value).output().unwrap();
@@ -36,16 +39,22 @@ fn the_committed_description_is_current() {
 fn logs_hold_nothing_personal_even_at_debug_level() {
     let mut server = TestServer::start_with(&[("RUST_LOG", "debug")]);
     let person = server.register();
-    person.push(rows::one_of_each());
-    person.rows("goals");
+    person.push(days(0..1, "Late meeting"));
+    person.records();
     person.post("/sync", json!({ "cursor": "Late meeting" }));
     person.get("/account").ok();
 
     let log = server.stop().join("\n");
-    assert!(log.contains("/users/{userId}/{table}"));
-    for private in
-        [&person.email, &person.id, &person.access_token, &person.refresh_token, PASSWORD, "Late meeting"]
-    {
+    assert!(log.contains("/users/{userId}/"));
+    for private in [
+        &person.email,
+        &person.id,
+        &person.access_token,
+        &person.refresh_token,
+        PASSWORD,
+        "Late meeting",
+        &sealed("Late meeting"),
+    ] {
         assert!(!log.contains(private), "{private}");
     }
 }
@@ -56,7 +65,7 @@ fn a_database_restored_without_its_grants_works_after_a_start() {
     let person = server.register();
     server.database.execute("REVOKE ALL ON ALL TABLES IN SCHEMA public FROM pg_database_owner");
     server.restart();
-    server.sign_in(&person).push(rows::one_of_each());
+    server.sign_in(&person).push(days(0..1, "x"));
 }
 
 #[test]
@@ -70,17 +79,17 @@ fn expired_counts_are_removed_and_live_ones_kept() {
 }
 
 #[test]
-fn entries_can_be_partitioned_with_no_change_to_the_server() {
+fn records_can_be_partitioned_with_no_change_to_the_server() {
     let mut server = TestServer::start();
     let person = server.register();
-    let cursor = person.push(rows::one_of_each())["cursor"].clone();
-    let script = include_str!("../../operations/partition-entries.sql");
+    let cursor = person.push(days(0..1, "x"))["cursor"].clone();
+    let script = include_str!("../../operations/partition-records.sql");
     server.database.execute(&format!("SET ROLE {}; {script}", server.database.name));
     server.restart();
 
     let person = server.sign_in(&person);
-    let answer = person.sync(&cursor, rows::one_of_each());
-    assert_eq!((&answer["reset"], &answer["changes"]), (&json!(false), &rows::one_of_each()));
+    assert_eq!(person.sync(&cursor, days(1..2, "x"))["reset"], false);
+    assert_eq!(person.records().len(), 2);
     person.delete("/account").ok();
-    assert!(server.database.query("SELECT key FROM entries").is_empty());
+    assert!(server.database.query("SELECT key FROM records").is_empty());
 }

@@ -10,7 +10,7 @@ fn a_new_account_is_signed_in_and_empty() {
     let account = person.get("/account").ok();
     assert_eq!((&account["userId"], &account["email"]), (&json!(person.id), &json!(person.email)));
     assert_eq!((&account["role"], &account["org"]), (&json!("member"), &json!(null)));
-    assert!(person.rows("checkins").is_empty());
+    assert!(person.records().is_empty());
 }
 
 #[test]

@@ -28,7 +28,8 @@ fn every_screen_is_the_page_under_a_strict_policy() {
             let page = server.client().get(path);
             let policy = page.header("content-security-policy");
             assert!(
-                policy.contains("script-src 'self';") && policy.contains("frame-ancestors 'none'"),
+                policy.contains("script-src 'self' 'wasm-unsafe-eval';")
+                    && policy.contains("frame-ancestors 'none'"),
                 "{path}"
             );
             assert_eq!(page.header("cache-control"), "no-cache");

@@ -130,21 +130,21 @@ impl Person {
     }
 
     #[track_caller]
-    pub fn sync(&self, cursor: &Value, changes: Value) -> Value {
-        self.post("/sync", json!({ "cursor": cursor, "changes": changes })).ok()
+    pub fn sync(&self, cursor: &Value, records: Value) -> Value {
+        self.post("/sync", json!({ "cursor": cursor, "records": records })).ok()
     }
 
-    /// Pushes rows that must all be accepted, and returns the answer.
+    /// Pushes records that must all be stored, and returns the answer.
     #[track_caller]
-    pub fn push(&self, changes: Value) -> Value {
-        let answer = self.sync(&Value::Null, changes);
-        assert_eq!(answer["rejected"], json!([]));
+    pub fn push(&self, records: Value) -> Value {
+        let answer = self.sync(&Value::Null, records);
+        assert_eq!((&answer["rejected"], &answer["conflicts"]), (&json!([]), &json!([])));
         answer
     }
 
-    /// The first page of a table's live rows.
+    /// The first page of the account's records.
     #[track_caller]
-    pub fn rows(&self, table: &str) -> Vec<Value> {
-        self.get(&format!("/users/{}/{table}", self.id)).ok()["rows"].as_array().unwrap().clone()
+    pub fn records(&self) -> Vec<Value> {
+        self.get(&format!("/users/{}/records", self.id)).ok()["rows"].as_array().unwrap().clone()
     }
 }

@@ -1,6 +1,6 @@
 mod client;
 mod database;
-pub mod rows;
+pub mod records;
 mod server;
 
 pub use client::{Answer, Client, PASSWORD, Person};
