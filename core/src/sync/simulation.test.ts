@@ -7,10 +7,10 @@ const FIRST_SEED = Number(process.env.SYNC_SEED ?? 1);
 test(
   `three devices converge, with nothing lost or brought back, in ${RUNS} seeded runs`,
   async () => {
-    let rowsChecked = 0;
+    let textsChecked = 0;
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++)
-      rowsChecked += await simulate(seed, new ModelServer([3, 10, 2000][seed % 3]));
-    expect(rowsChecked).toBeGreaterThan(RUNS * 3);
+      textsChecked += await simulate(seed, new ModelServer([3, 10, 2000][seed % 3]));
+    expect(textsChecked).toBeGreaterThan(RUNS * 3);
   },
   60_000 + RUNS * 1000,
 );

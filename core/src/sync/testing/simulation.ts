@@ -1,206 +1,212 @@
-import assert from 'node:assert/strict';
-import { foldName, TABLES } from '../../journal';
-import { scoresOf } from '../../scoring';
-import { idOf } from '../rows';
-import { Device, log, morning, reflect, tag, untag } from './device';
-import { Ledger } from './ledger';
+import { deepStrictEqual, ok } from 'node:assert';
+import { takeJournal } from '..';
+import { byPassword, Keyring, recordCipher } from '../../keys';
+import { addressOf } from '../../store/address';
+import { fieldsOf } from '../../store/row-entry';
+import { checkIn, Device, log, reflect, tag, unlog, unreflect, untag } from '../../store/testing/device';
+import { seeded } from '../../tags/testing/seeded';
 
-const DATES = ['2026-03-02', '2026-03-03', '2026-03-04', '2026-03-05'];
-const NAMES = ['Walk', 'walk', 'Meeting', 'Commute'];
-const MINUTE = 60_000;
-const YEAR = 365 * 24 * 60 * MINUTE;
-const SKEWS = [0, 0, 2 * MINUTE, -40 * MINUTE, 50 * MINUTE, 3 * YEAR, -3 * YEAR, -55 * YEAR];
-const STEPS = 70;
+const DATES = ['2026-03-08', '2026-03-09', '2026-03-10'];
+/** On this date each device sets a rating of its own in one check-in, so none is ever opposed. */
+const SHARED_DATE = '2026-03-07';
+const OWN_RATINGS = ['energy', 'mood', 'sleep'];
+const NAMES = ['Walk', ' walk', 'Late meeting', 'Nap'];
+const HOUR = 3_600_000;
+const STEPS = 40;
 
-class Mishap extends Error {}
+const wordsOf = (text = '') => text.split(/\s+/).filter(Boolean);
+const textOn = (app, date) => app.day(date)?.reflection?.text ?? '';
 
-function generator(seed) {
-  let state = Math.imul(seed, 0x9e3779b1);
-  return (count) => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return Math.floor((state / 2 ** 32) * count);
-  };
+/** What the people did, from which the end state is judged. It knows nothing of how merging works. */
+class Expectations {
+  /** Every word written is unique. */
+  written = new Map();
+  erased = new Set();
+  ratings = {};
+  /** Time zones that an edit saw and replaced. Each is unique. */
+  replacedZones = new Set();
+  deletedTags = new Set();
+  laterFields = {};
 }
 
-/** Three devices, one with two tabs, on bad clocks and worse lines. */
-class Simulation {
-  ledger = new Ledger();
-  /** By tag id: its folded name. */
-  names = new Map();
-  /** Names whose deletion was tried, and tags whose deletion was saved. */
-  deletedNames = new Set();
-  deleted = new Map();
-  /** Tags that a device knew of as it deleted one of their name. */
-  doomed = new Set();
-  delayed = [];
-  apps = [];
-  restore;
+/** Three devices, one with two tabs, edit and sync with every fault that we know of. Throws if anything is lost, and returns how many texts were written. */
+export async function simulate(seed: number, server, journalKey = new Uint8Array(32).fill(7)) {
+  const random = seeded(seed);
+  const below = (count) => Math.floor(random() * count);
+  const pick = (items) => items[below(items.length)];
+  const bytes = (length) => Uint8Array.from({ length }, () => below(256));
+  const hex = (length) => Array.from({ length }, () => below(16).toString(16)).join('');
+  const newId = () => `${hex(8)}-${hex(4)}-4${hex(3)}-8${hex(3)}-${hex(12)}`;
+  let count = 0;
+  const unique = () => `w${count++}`;
 
-  constructor(
-    private server,
-    private below,
-    private steady,
-  ) {
-    this.devices = [0, 1, 2].map(() => new Device(server, this.newId));
-  }
+  const expected = new Expectations();
+  let password = bytes(32);
+  let presentKey = journalKey;
+  let wrappedKeys = [{ id: unique(), keys: new Keyring([], bytes).setPassword(presentKey, password).keys }];
+  const changeKeys = ({ keys, eraseKeys }) =>
+    (wrappedKeys = [...wrappedKeys.filter(({ id }) => !eraseKeys.includes(id)), { id: unique(), keys }]);
+  const signIn = (device) => {
+    device.password = password;
+    device.cipher = recordCipher(new Keyring(wrappedKeys, bytes).open(byPassword(password))[0], bytes);
+  };
 
-  pick = (items) => items[this.below(items.length)];
-  hex = (length) => Array.from({ length }, () => this.below(16).toString(16)).join('');
-  newId = () => `${this.hex(8)}-${this.hex(4)}-4000-8000-${this.hex(12)}`;
-
-  async play() {
-    for (const device of this.devices) device.skew = this.pick(SKEWS);
-    for (const device of [...this.devices, this.devices[0]]) this.apps.push(await device.launch());
-    if (this.steady) for (const app of this.apps) await app.sync();
-
-    for (let step = 0; step < STEPS; step++) {
-      const at = this.below(this.apps.length);
-      const roll = this.below(100);
-      if (roll < 52) await this.mayCrash(at, () => this.edit(at));
-      else if (roll < 85) await this.mayCrash(at, () => this.syncBadly(at));
-      else if (roll < 89) await this.relaunch(at);
-      else if (roll < 93) await this.deliverLate();
-      else if (roll < 96 && !this.steady) this.apps[at].device.skew = this.pick(SKEWS);
-      else if (roll < 98) this.restore = this.server.backUp?.();
-      else this.restore?.();
-    }
-    while (this.delayed.length > 0) await this.deliverLate();
-    for (let round = 0; round < 3; round++) for (const app of this.apps) await app.sync();
-  }
-
-  async relaunch(at) {
-    this.apps[at] = await this.apps[at].device.launch();
-  }
-
-  async deliverLate() {
-    const [request] = this.delayed.splice(this.below(this.delayed.length), 1);
-    if (request) await this.server.transport(request);
-  }
-
-  /** The app may die just before or just after any write. */
-  async mayCrash(at, task) {
-    const { storage } = this.apps[at].device;
-    let countdown = this.below(6) === 0 ? this.below(6) : Infinity;
-    storage.onWrite = () => {
-      if (countdown-- === 0) throw new Mishap();
-    };
-    await task().catch((error) => {
-      if (!(error instanceof Mishap)) throw error;
-    });
-    storage.onWrite = () => undefined;
-    if (countdown < 0) await this.relaunch(at);
-  }
-
-  async syncBadly(at) {
-    const { device } = this.apps[at];
-    const { line } = device;
+  let faulty = true;
+  const late = [];
+  const devices = OWN_RATINGS.map((rating) => {
+    const device = Object.assign(new Device(server, newId), { rating, draft: null });
+    device.skew = pick([0, 0, -400 * 24, -3, 30]) * HOUR;
+    signIn(device);
     device.line = async (request) => {
-      this.server.advance?.(1000);
-      const roll = this.below(16);
-      if (roll <= 1) this.delayed.push(request);
-      if (roll === 0) throw new Mishap();
-      const answer = await line(request);
-      if (roll === 2) throw new Mishap();
-      if (roll === 3) return line(request);
-      if (roll === 4 && !this.steady) await this.edit(at);
+      const fault = faulty ? below(14) : -1;
+      if (fault === 0) throw new Error('Lost on the way there');
+      if (fault === 1) late.push(request);
+      if (fault === 1 || device.password !== password) throw new Error('Timed out, or the session has ended');
+      const answer = await server.sync(request);
+      if (fault === 2) throw new Error('Lost on the way back');
+      if (fault === 3 && below(3) === 0) await actions.changePassword();
       return answer;
     };
-    await this.apps[at].sync().finally(() => (device.line = line));
+    return device;
+  });
+  const apps = await Promise.all([...devices, devices[0]].map((device) => device.launch()));
+
+  /** Saves, and now and then crashes around the write. Resolves with whether the save is stored. */
+  async function save(app, changes, options?) {
+    const { storage } = app.device;
+    const crashAt = pick(['before', 'after', ...Array(18).fill(null)]);
+    storage.onWrite = (moment) => ok(moment !== crashAt, 'Crashed');
+    const crashed = await app.save(changes, options).then(
+      () => false,
+      (error) => (ok(error.message === 'Crashed', error), true),
+    );
+    storage.onWrite = () => undefined;
+    if (crashed) apps[apps.indexOf(app)] = await app.device.launch();
+    return !crashed || crashAt === 'after';
   }
 
-  async edit(at) {
-    this.server.advance?.(1000 * (1 + this.below(200)));
-    const app = this.apps[at];
-    const { tags } = await app.whenComplete();
-    const date = this.pick(DATES);
-    const name = this.pick(NAMES);
-    const known = this.pick(tags.filter((each) => foldName(each.name) === foldName(name)));
-    const roll = this.below(20);
-
-    if (roll < 7) return this.change(app, reflect(date, 'A long day'), this.below(4) === 0);
-    if (roll < 13) return this.change(app, morning(date, 1 + this.below(5)), this.below(4) === 0);
-    if (!known) {
-      const id = this.newId();
-      this.names.set(id, foldName(name));
-      return app.save([tag(id, name)], { weak: this.below(4) === 0 });
-    }
-    if (roll < 19) return this.change(app, log(known.id, date), false);
-    if (this.below(2) === 0) return;
-    this.deletedNames.add(foldName(name));
-    for (const { entry } of app.store.contents.rowsOf('tags'))
-      if (this.names.get(entry.id) === foldName(name)) this.doomed.add(entry.id);
-    await app.save([untag(known.id)]);
-    this.deleted.set(known.id, foldName(name));
+  async function write(app, date, startedFrom, keptWords) {
+    const word = unique();
+    if (!(await save(app, [reflect(date, [...keptWords, word].join(' '), startedFrom)]))) return;
+    expected.written.set(word, date);
+    for (const seen of wordsOf(startedFrom)) if (!keptWords.includes(seen)) expected.erased.add(seen);
   }
 
-  /** Puts a new version of a row or removes it, and notes what came of that. */
-  async change(app, { table, put }, weak) {
-    const key = idOf({ table, entry: put });
-    const shown = async () =>
-      (await app.rows())[table].find((entry) => idOf({ table, entry }) === key)?.id ?? null;
-    const saw = await shown();
-    const change =
-      this.below(4) === 0 ? { table, remove: put } : { table, put: { ...put, id: this.newId() } };
-    let saved = false;
-    try {
-      await app.save([change], { weak });
-      saved = true;
-    } finally {
-      const version = await shown();
-      if (saved && !weak) assert.equal(version, change.put?.id ?? null, `A save of ${key} does not show`);
-      if (version !== saw)
-        this.ledger.note(key, { device: this.devices.indexOf(app.device), version, saw, weak });
-    }
+  let restore;
+  const actions = {
+    async sync(app) {
+      const crashAt = pick(['before', 'after', ...Array(12).fill(null)]);
+      let writes = below(3);
+      app.device.storage.onWrite = (moment) => ok(moment !== crashAt || writes-- > 0, 'Crashed');
+      if (below(3) === 0) signIn(app.device);
+      const error = await app.sync().catch((error) => error);
+      app.device.storage.onWrite = () => undefined;
+      ok(!error || error.problem || error.message === 'Crashed', error);
+      if (error?.message === 'Crashed' && below(2)) apps[apps.indexOf(app)] = await app.device.launch();
+    },
+    async addToText(app) {
+      const date = pick(DATES);
+      await write(app, date, textOn(app, date), wordsOf(textOn(app, date)));
+    },
+    rewriteText: (app, date = pick(DATES)) => write(app, date, textOn(app, date), []),
+    async deleteText(app) {
+      const date = pick(DATES);
+      const seen = wordsOf(textOn(app, date));
+      if (await save(app, [unreflect(date)])) for (const word of seen) expected.erased.add(word);
+    },
+    async draft(app) {
+      const { draft } = app.device;
+      const date = pick(DATES);
+      app.device.draft = draft ? null : { date, startedFrom: textOn(app, date) };
+      if (draft) await write(app, draft.date, draft.startedFrom, wordsOf(draft.startedFrom));
+    },
+    async rate(app) {
+      const own = { [app.device.rating]: 1 + below(5) };
+      if (await save(app, [checkIn(SHARED_DATE, 'morning', { ...app.day(SHARED_DATE)?.morning, ...own })]))
+        Object.assign(expected.ratings, own);
+    },
+    async setZone(app) {
+      const { settings } = app.journal.get();
+      if (await save(app, [{ table: 'settings', put: { ...settings, timezone: unique() } }]))
+        expected.replacedZones.add(settings.timezone);
+    },
+    async tag(app) {
+      const chosen = pick(app.journal.get().tags);
+      const step = chosen ? below(6) : 0;
+      if (step === 0) await save(app, [tag(newId(), pick(NAMES))]);
+      else if (step === 1) await save(app, [tag(chosen.id, pick(NAMES))]);
+      else if (step === 2 && (await save(app, [untag(chosen.id)]))) expected.deletedTags.add(chosen.id);
+      else await save(app, [pick([log, log, unlog])(chosen.id, pick(DATES))]);
+    },
+    async import(app) {
+      const importId = pick(['first', 'second']);
+      if (below(3) === 0) return app.undoImport(importId);
+      await save(app, [reflect(pick(DATES), unique()), checkIn(pick(DATES), 'evening', { day: 1 })], {
+        importId,
+      });
+    },
+    /** A later release sets a field that the others do not know, in the check-in that they all edit. */
+    async writeLaterField(app) {
+      const fields = { [unique()]: below(100) };
+      const address = addressOf('checkins', { localDate: SHARED_DATE, kind: 'morning' });
+      await app.transact((transaction) =>
+        transaction.merge(address.record, {
+          [address.row]: [{ id: newId(), at: 0, says: 'present', fields }],
+        }),
+      );
+      Object.assign(expected.laterFields, fields);
+    },
+    moveClock: (app) => void (app.device.skew = (below(200) - 100) * 24 * HOUR),
+    deliverLate: () => late.length > 0 && server.sync(late.splice(below(late.length), 1)[0]),
+    backUpOrRestore: async () => (restore && below(2) ? restore() : (restore = await server.backUp())),
+    changePassword() {
+      password = bytes(32);
+      changeKeys(new Keyring(wrappedKeys, bytes).setPassword(presentKey, password));
+    },
+    /** After a reset, someone starts an empty journal. The earlier one is merged into it at the end. */
+    startEmptyJournal() {
+      if (presentKey !== journalKey || below(3)) return;
+      presentKey = bytes(32);
+      actions.changePassword();
+    },
+  };
+  const weighted = [...Object.keys(actions), ...Array(10).fill('sync'), 'addToText', 'rate', 'tag', 'tag'];
+
+  for (let step = 0; step < STEPS; step++) {
+    server.advance(below(HOUR));
+    const app = pick(apps);
+    const action = pick(weighted);
+    // A tab syncs on what it last saw, but a person edits what is on the screen.
+    if (action !== 'sync') await app.refresh();
+    await actions[action](app);
   }
 
-  async check() {
-    const rows = {};
-    for (const table of TABLES) {
-      const id = (entry) => idOf({ table, entry });
-      rows[table] = [...(await this.server.rows(table))].sort((a, b) => (id(a) < id(b) ? -1 : 1));
-    }
-    for (const app of [...this.apps, await this.devices[1].launch()]) {
-      assert.deepEqual(await app.rows(), rows, 'A device and the server differ');
-      assert.equal(app.store.contents.unsent.size, 0, 'Something is still unsent');
-    }
-    const scores = rows.scores.map(({ updatedAt, ...score }) => score);
-    assert.deepEqual(scores, scoresOf(this.apps[0].history()), 'The scores are not those of the entries');
-
-    const survivors = new Map(rows.tags.map(({ id, name }) => [foldName(name), id]));
-    assert.equal(survivors.size, rows.tags.length, 'Two tags have one name');
-    for (const [id, name] of this.deleted) {
-      const alone = [...this.names.values()].filter((other) => other === name).length === 1;
-      assert.ok(!alone || survivors.get(name) !== id, `The deleted tag ${name} came back`);
-    }
-    for (const key of this.ledger.keys()) {
-      const [table, localDate, tagId] = key.split('/');
-      const find = (id) => rows[table].find((entry) => idOf({ table, entry }) === id)?.id ?? null;
-      const name = this.names.get(tagId);
-      const namesakes = [...this.names].filter(([, other]) => other === name).map(([id]) => id);
-      if (table !== 'taglogs' || (namesakes.length === 1 && !this.deletedNames.has(name))) {
-        this.ledger.check(key, find(key), this.steady);
-      } else if (!this.doomed.has(tagId)) {
-        const logs = namesakes.map((id) => `taglogs/${localDate}/${id}`);
-        const removed = (other) => this.ledger.wasRemoved(other) || this.doomed.has(other.split('/')[2]);
-        const unlogged = this.ledger.keys().some((other) => logs.includes(other) && removed(other));
-        assert.ok(unlogged || find(`taglogs/${localDate}/${survivors.get(name)}`), `A merge lost ${key}`);
-      }
-    }
+  faulty = false;
+  devices.forEach(signIn);
+  await takeJournal(apps[1], server, recordCipher(journalKey, bytes));
+  for (const app of [...apps, ...apps]) await app.sync();
+  const newcomer = new Device(server, newId);
+  signIn(newcomer);
+  const fresh = await newcomer.launch();
+  await fresh.sync();
+  for (const app of apps) {
+    deepStrictEqual(await app.whenComplete(), fresh.journal.get(), 'A device differs from the server');
+    deepStrictEqual(app.unsentChanges(), []);
   }
+  judge(fresh, expected);
+  return expected.written.size;
 }
 
-/**
- * Plays one seeded run against an empty account, and throws unless the devices converge with nothing lost
- * or brought back. The server needs `transport`, `now` and `rows`. With `advance`, every other run keeps its
- * clocks steady, and the last edit must win. With `backUp`, it is also restored from backups.
- */
-export async function simulate(seed, server) {
-  const simulation = new Simulation(server, generator(seed), Boolean(server.advance) && seed % 2 === 0);
-  try {
-    await simulation.play();
-    await simulation.check();
-  } catch (error) {
-    throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });
-  }
-  return simulation.ledger.keys().length;
+function judge(app, expected: Expectations) {
+  for (const [word, date] of expected.written)
+    ok(expected.erased.has(word) || wordsOf(textOn(app, date)).includes(word), `${word} is lost`);
+  const morning = app.day(SHARED_DATE)?.morning;
+  for (const [rating, value] of Object.entries(expected.ratings)) deepStrictEqual(morning[rating], value);
+  const { settings, tags } = app.journal.get();
+  ok(!expected.replacedZones.has(settings.timezone), 'A setting lost to one that it replaced');
+  ok(!tags.some(({ id }) => expected.deletedTags.has(id)), 'A deleted tag is back');
+  deepStrictEqual(new Set(tags.map(({ name }) => name.trim().toLowerCase())).size, tags.length);
+  const { record, row } = addressOf('checkins', { localDate: SHARED_DATE, kind: 'morning' });
+  const stored = fieldsOf(app.store.records.get(record)?.rows[row] ?? []);
+  for (const [field, value] of Object.entries(expected.laterFields)) deepStrictEqual(stored[field], value);
 }
