@@ -117,7 +117,7 @@ test('one all-1s day in a calm month reads as one hard day, on Today and on Tren
   await expect.poll(async () => (await account.api.rows('scores')).pop()?.trend).toBe('rising');
 });
 
-test('a day shows all that was entered, and can be edited while open and deleted from, offline too', async ({
+test('a day shows all that was entered, and can be edited and deleted from, offline too', async ({
   page,
   context,
   account,
@@ -162,7 +162,7 @@ test('a day shows all that was entered, and can be edited while open and deleted
   await expectPicked(page, 'Monday 2 March: 33, Watch');
   await button(page, 'Day before').click();
   await expect(heading(page, 'Sunday 1 March')).toBeVisible();
-  await expect(button(page, /Edit$/)).toHaveCount(0);
+  await expect(button(page, /Edit$/)).toHaveCount(2);
   await button(page, 'Day after').click();
   await expect(heading(page, 'Monday 2 March')).toBeVisible();
 
