@@ -247,6 +247,28 @@ test('paging reaches the first entry and no further, and a year lists its months
   await expect(heading(page, 'Saturday 14 February')).toBeVisible();
 });
 
+test('a short history fills the chart, which can show a rating and mark a tag', async ({ page, account }) => {
+  const tag = { id: randomUUID(), name: 'Late meeting', kind: 'drainer', archived: false };
+  await account.api.push({
+    ...ending([...times(10, 4), 0, 2]),
+    tags: [tag],
+    taglogs: ['2026-02-25', TODAY].map((localDate) => ({ tagId: tag.id, localDate })),
+  });
+  await start(page, account);
+  await openTrend(page);
+  await expect(chartOf(page)).toHaveAttribute('aria-valuemax', '12');
+  await button(page, 'Show: Score').click();
+  await page.getByRole('radio', { name: 'Energy' }).click();
+  await expect(heading(page, 'Energy averaged 3.8 of 5')).toBeVisible();
+  await button(page, 'Mark: no tag').click();
+  await page.getByRole('radio', { name: 'Late meeting' }).click();
+  await expect(page.getByTestId('marks')).toHaveAttribute('d', /^(M[^M]+){2}$/);
+  await expectPicked(page, 'Wednesday 4 March: 2, drained. Late meeting');
+  await chartOf(page).press('ArrowLeft');
+  await expectPicked(page, 'Tuesday 3 March: Not recorded');
+  await expectAccessible(page);
+});
+
 test('searching reflections ignores case and accents, and a result leads to its day', async ({
   page,
   account,

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { CheckIn } from '../features/checkin/CheckIn';
 import { Support } from '../features/support/Support';
-import { Breakdown } from '../features/today/Breakdown';
 import { Today } from '../features/today/Today';
 import { SignInAgain } from '../features/welcome/SignInAgain';
 import { SignInToDelete } from '../features/welcome/SignInToDelete';
@@ -25,7 +24,7 @@ export const SIGNED_OUT_SCREENS: Screens = { Welcome, DeleteAccount: SignInToDel
 export const SIGNED_IN_SCREENS: Screens = {
   Today,
   CheckIn,
-  Breakdown,
+  Breakdown: deferred(async () => (await import('../features/today/Breakdown')).Breakdown),
 
   Trend: deferred(async () => (await import('../features/trend/Trend')).Trend),
   Day: deferred(async () => (await import('../features/trend/Day')).Day),

@@ -94,12 +94,20 @@ export function Progress({ label, share }: { label: string; share: number }) {
   );
 }
 
+interface BadgeProps {
+  text: string;
+  /** It has an edge. */
+  strong?: boolean;
+  /** Whether it tells of less strain or of more. */
+  tone?: 'plain' | 'helpful' | 'harmful';
+}
+
 /** A short label in a box, such as "Offline" or "Matters +10". */
-export function Badge({ text, strong }: { text: string; strong?: boolean }) {
+export function Badge({ text, strong, tone = 'plain' }: BadgeProps) {
   const washes = useWashes();
   return (
-    <View style={[styles.badge, strong ? washes.strong : washes.plain]}>
-      <Text variant="label" tone={strong ? 'accent' : 'soft'}>
+    <View style={[styles.badge, washes[tone], !strong && styles.unedged]}>
+      <Text variant="label" tone={strong || tone !== 'plain' ? 'ink' : 'soft'}>
         {text}
       </Text>
     </View>
@@ -126,10 +134,13 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.s,
     paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: 4,
   },
+  unedged: { borderColor: 'transparent' },
 });
 const useWashes = themedStyles((theme) => ({
-  plain: { backgroundColor: theme.wash },
-  strong: { backgroundColor: theme.accentWash },
+  plain: { backgroundColor: theme.wash, borderColor: theme.edge },
+  helpful: { backgroundColor: theme.bandWash.low, borderColor: theme.band.low },
+  harmful: { backgroundColor: theme.bandWash.elevated, borderColor: theme.band.elevated },
 }));

@@ -46,8 +46,8 @@ const dark: Theme = {
   onAccent: '#1B1C16',
   error: '#EDA27F',
   scrim: 'rgba(0, 0, 0, 0.65)',
-  band: { low: '#8FC29C', watch: '#D9BC62', elevated: '#E3A070', high: '#D0A0C4' },
-  bandWash: { low: '#222E23', watch: '#322E1A', elevated: '#37281C', high: '#322430' },
+  band: { low: '#8FC29C', watch: '#E2D46A', elevated: '#F0946A', high: '#D0A0C4' },
+  bandWash: { low: '#222E23', watch: '#393817', elevated: '#46251A', high: '#35233A' },
 };
 
 const ThemeContext = createContext(light);

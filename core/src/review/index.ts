@@ -1,3 +1,4 @@
+export * from './measures';
 export * from './period';
 export * from './period-words';
 export * from './scores';

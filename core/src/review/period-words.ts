@@ -10,10 +10,11 @@ import {
   longViewWords,
   standingOn,
   TREND_MIN_SCORED_DAYS,
+  TREND_POINTS,
   trendWords,
   type History,
 } from '../scoring';
-import { periodBefore, type Period, type Span } from './period';
+import { nameOfPeriodBefore, periodBefore, type Period, type Span } from './period';
 import { dayScores, tallyOf } from './scores';
 
 export interface PeriodWords {
@@ -100,7 +101,8 @@ function inBand(value: number): string {
 }
 
 function compared(mean: number, earlier: number, span: Span): string {
-  const before = `the ${typeof span === 'number' ? `${span} days` : span} before`;
+  const before = nameOfPeriodBefore(span);
   if (mean === earlier) return `That is the same as in ${before}.`;
+  if (Math.abs(mean - earlier) < TREND_POINTS) return `That is much like the ${earlier} of ${before}.`;
   return `That is ${mean > earlier ? 'up' : 'down'} from ${earlier} in ${before}.`;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays } from '../calendar';
-import { lengthOf, monthsOf, periodAfter, periodAround, periodBefore, periodName } from './period';
+import { fitted, lengthOf, monthsOf, periodAfter, periodAround, periodBefore, periodName } from './period';
 
 const TODAY = '2026-03-04';
 
@@ -18,6 +18,13 @@ test.each([
 test('a year is twelve months that end with today, leap day included', () => {
   const months = monthsOf(periodAround('year', '2024-03-04', '2024-03-04'));
   expect(months.map(lengthOf)).toEqual([30, 31, 30, 31, 31, 30, 31, 30, 31, 31, 29, 4]);
+});
+
+test('a page is fitted to the history, down to a week', () => {
+  const lengths = [200, 19, 1].map((age) =>
+    lengthOf(fitted(periodAround(90, TODAY, TODAY), addDays(TODAY, -age))),
+  );
+  expect(lengths).toEqual([90, 20, 7]);
 });
 
 test('pages hold their date, meet without overlap and stop at today', () => {

@@ -56,3 +56,17 @@ export function periodName({ span, first, last }: Period): string {
   const short = (date: LocalDate) => (span === 'year' ? monthName(date).slice(0, 3) : shortDate(date));
   return `${short(first)}${firstYear === lastYear ? '' : ` ${firstYear}`} to ${short(last)} ${lastYear}`;
 }
+
+/** `the 30 days before` */
+export function nameOfPeriodBefore(span: Span): string {
+  return `the ${typeof span === 'number' ? `${span} days` : span} before`;
+}
+
+const FEWEST_DAYS_DRAWN = 7;
+
+/** The period without the days before a history began, so that a short one fills its chart. */
+export function fitted(period: Period, historyBegins: LocalDate): Period {
+  const latestStart = addDays(period.last, 1 - FEWEST_DAYS_DRAWN);
+  const first = historyBegins < latestStart ? historyBegins : latestStart;
+  return first > period.first ? { ...period, first } : period;
+}

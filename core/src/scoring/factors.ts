@@ -26,6 +26,8 @@ export const FACTOR_NAMES: Record<FactorKey, string> = {
 };
 
 const LEADING = 3;
+/** Less than one stop of any rating is worth. */
+const SLIGHT_POINTS = 2;
 
 export interface ExplainedFactor extends Factor {
   /** What was answered, where the factor is a rating. */
@@ -64,5 +66,7 @@ export function factorWords({ key, points, answer, first }: ExplainedFactor): {
   if (first) return { label: `${name} ${answer!.rating} of 5`, direction: answer!.word };
   const label = `${name} ${signed(points)}`;
   if (!answer) return { label, direction: points ? `${points > 0 ? 'more' : 'less'} strain` : 'not scored' };
-  return { label, direction: points ? `${points > 0 ? 'worse' : 'better'} than usual` : 'as usual' };
+  if (points === 0) return { label, direction: 'as usual' };
+  const way = points > 0 ? 'worse' : 'better';
+  return { label, direction: Math.abs(points) <= SLIGHT_POINTS ? `slightly ${way}` : `${way} than usual` };
 }

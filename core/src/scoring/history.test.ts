@@ -12,6 +12,7 @@ import {
   round,
   scoresOf,
   standingOn,
+  trendWords,
 } from '.';
 
 const FIRST = '2026-03-02';
@@ -200,6 +201,16 @@ describe('trend', () => {
     const rising = history.rated.filter(({ trend }) => trend === 'rising');
     expect(rising.length).toBeGreaterThan(20);
     expect(rising.filter(({ localDate }) => standingOn(history, localDate).oneHardDay)).toEqual([]);
+  });
+
+  test.each([
+    [[...times(20, 4), 2], 'Steady over the week, but worse just now'],
+    [[...times(20, 2), 4], 'Steady over the week, but better just now'],
+    [[...times(20, 4), 2, 2, 2, 4, 5, 5, 5], 'A worse week, but your score is back down'],
+    [[...times(20, 3), 5, 5, 5, 3, 2, 2, 2], 'A better week, but your score is back up'],
+  ])('says so when the weekly means hide where the score is now (%#)', (ratings, headline) => {
+    const standing = standingOn(historyFrom(ratings.map(all)), addDays(FIRST, ratings.length - 1));
+    expect(trendWords(standing).headline).toBe(headline);
   });
 
   test('reads a hard week as rising, and the week after it as falling', () => {

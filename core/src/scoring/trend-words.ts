@@ -1,6 +1,6 @@
 import { weekdayName, shortDate } from '../calendar';
-import { counted } from '../journal';
-import { round } from './exact';
+import { counted, type Trend } from '../journal';
+import { atLeast, round } from './exact';
 import type { Standing } from './standing';
 import { TREND_MIN_SCORED_DAYS, TREND_POINTS } from './trend';
 
@@ -12,7 +12,7 @@ export interface TrendWords {
 export const inFull = ({ headline, detail }: TrendWords) => `${headline}. ${detail}`;
 
 /** The trend in words. They speak of the score, which lags: it can rise in a week whose own days were easier. */
-export function trendWords({ trend, means, afterGap, oneHardDay, source, old }: Standing): TrendWords {
+export function trendWords({ value, trend, means, afterGap, oneHardDay, source, old }: Standing): TrendWords {
   if (old) return { headline: 'No recent trend', detail: 'There has been no check-in in the last 7 days.' };
   if (trend === 'unknown' || !means) {
     const missing = counted(TREND_MIN_SCORED_DAYS - source.scoredDays, 'more day');
@@ -35,7 +35,15 @@ export function trendWords({ trend, means, afterGap, oneHardDay, source, old }: 
   const onlyByRounding = trend === 'steady' && Math.abs(recent - previous) >= TREND_POINTS;
   const nearMiss = onlyByRounding ? ` That is just short of a ${recent > previous ? 'rise' : 'fall'}.` : '';
   return {
-    headline: headlines[trend],
+    headline: turnOf(trend, value - means.previous) ?? headlines[trend],
     detail: `Your score averaged ${recent} over the last 7 days, and ${earlier}.${nearMiss}`,
   };
+}
+
+/** Two weekly means can hide where the score is now. `lead` is how far that lies above the earlier week. */
+function turnOf(trend: Trend, lead: number): string | null {
+  if (trend === 'rising') return atLeast(0, lead) ? 'A worse week, but your score is back down' : null;
+  if (trend === 'falling') return atLeast(lead, 0) ? 'A better week, but your score is back up' : null;
+  if (!atLeast(Math.abs(lead), 2 * TREND_POINTS)) return null;
+  return `Steady over the week, but ${lead > 0 ? 'worse' : 'better'} just now`;
 }

@@ -37,7 +37,7 @@ export function Today() {
             {wide && due}
             <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />
-            <TodaysTags day={day} />
+            <TodaysTags today={now.localDate} />
             <CheckIns now={now} />
           </>
         }

@@ -1,21 +1,40 @@
-import { type Day } from '@burnout/core/journal';
+import { onDate, type LocalDate } from '@burnout/core/calendar';
+import { byUse, tagLogChange } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useJournal } from '../../data/journal';
-import { Button, Section, TagRows } from '../../ui';
+import { useJournal, useJournalStore } from '../../data/journal';
+import { Chip, Inline, Section, TAG_GLYPHS, trySaving } from '../../ui';
 
-export function TodaysTags({ day }: { day: Day | undefined }) {
+const CHIPS_SHOWN = 6;
+
+/** The most used tags and any others logged today, each one tap. */
+export function TodaysTags({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
-  const logged = useJournal().tags.filter((tag) => day?.tagIds.includes(tag.id));
+  const store = useJournalStore();
+  const journal = useJournal();
+  const logged = onDate(journal.days, today)?.tagIds ?? [];
+  const shown = [...byUse(journal, today), ...journal.tags.filter(({ archived }) => archived)].filter(
+    ({ id, archived }, rank) => (rank < CHIPS_SHOWN && !archived) || logged.includes(id),
+  );
   return (
-    <Section title="Boosters and drainers today" rows>
-      <TagRows tags={logged} />
-      <Button
-        kind="quiet"
-        icon={Plus}
-        label={logged.length ? 'Log another' : 'Log a booster or drainer'}
-        onPress={() => navigation.navigate('Tags')}
-      />
+    <Section title="Boosters and drainers today">
+      <Inline wrap>
+        {shown.map(({ id, name, kind }) => (
+          <Chip
+            key={id}
+            icon={TAG_GLYPHS[kind]}
+            label={name}
+            checked={logged.includes(id)}
+            onPress={() => trySaving(store.save([tagLogChange(id, today, !logged.includes(id))]))}
+          />
+        ))}
+        <Chip
+          icon={Plus}
+          label={shown.length ? 'Another' : 'Log a booster or drainer'}
+          spoken={shown.length ? 'Another booster or drainer' : undefined}
+          onPress={() => navigation.navigate('Tags')}
+        />
+      </Inline>
     </Section>
   );
 }

@@ -99,7 +99,7 @@ export function Pages({ today }: { today: LocalDate }) {
               title={longDate(detailed, today)}
               back={{
                 label: 'Day before',
-                disabled: picked === first && !hasEarlier(first),
+                disabled: !hasEarlier(picked),
                 onPress: () => pick(addDays(picked, -1)),
               }}
               forward={{

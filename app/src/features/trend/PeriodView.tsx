@@ -1,25 +1,44 @@
+import { between } from '@burnout/core/calendar';
 import { BANDS, counted, type Band } from '@burnout/core/journal';
-import { dayScores, periodWords, tallyOf } from '@burnout/core/review';
-import { useMemo } from 'react';
+import { dayScores, fitted, measureWords, periodWords, tallyOf } from '@burnout/core/review';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHistory } from '../../data/journal';
+import { useHistory, useJournal } from '../../data/journal';
 import { BandLabel, Inline, Stack, Text, textWidth } from '../../ui';
-import { ScoreLine } from './ScoreLine';
 import type { PageProps } from './chart-points';
+import { LensPicker, type Lens } from './Lens';
+import { MeasureLine } from './MeasureLine';
+import { ScoreLine } from './ScoreLine';
 import { Year } from './Year';
 
 /** One page: what it shows in words, its picture, and its days by band. */
-export function PeriodView(props: PageProps) {
-  const { period, today } = props;
+export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'>) {
   const history = useHistory();
-  const { scores, words, tally } = useMemo(
-    () => ({
-      scores: dayScores(history, period),
-      words: periodWords(history, period, today),
+  const { days, tags, complete } = useJournal();
+  const [lens, setLens] = useState<Lens>({ measure: null, tagId: null });
+  const { measure, tagId } = lens;
+
+  const { drawn, scores, words, tally } = useMemo(() => {
+    const isGrid = period.span === 'year' && !measure;
+    const drawn = complete && !isGrid ? fitted(period, days[0]!.localDate) : period;
+    return {
+      drawn,
+      scores: dayScores(history, drawn),
+      words: measure
+        ? { ...measureWords(days, period, measure, today), trend: null }
+        : periodWords(history, period, today),
       tally: tallyOf(history, period),
-    }),
-    [history, period, today],
-  );
+    };
+  }, [history, days, complete, period, measure, today]);
+  const marking = useMemo(() => {
+    const tag = tags.find(({ id }) => id === tagId);
+    if (!tag) return null;
+    const logged = between(days, period.first, period.last).filter((day) => day.tagIds.includes(tag.id));
+    return { name: tag.name, dates: new Set(logged.map(({ localDate }) => localDate)) };
+  }, [days, tags, tagId, period]);
+
+  const page = { ...pick, period: drawn, today, marking };
+  const ScorePicture = period.span === 'year' ? Year : ScoreLine;
   return (
     <>
       <Stack gap="xs">
@@ -33,12 +52,9 @@ export function PeriodView(props: PageProps) {
         ) : null}
         {words.trend && <Text variant="small">{words.trend}</Text>}
       </Stack>
-      {period.span === 'year' ? (
-        <Year {...props} scores={scores} />
-      ) : (
-        <ScoreLine {...props} scores={scores} />
-      )}
-      {tally.scoredDays > 0 && <BandDays days={tally.bandDays} />}
+      <LensPicker lens={lens} today={today} onChange={setLens} />
+      {measure ? <MeasureLine {...page} measure={measure} /> : <ScorePicture {...page} scores={scores} />}
+      {!measure && tally.scoredDays > 0 && <BandDays days={tally.bandDays} />}
     </>
   );
 }

@@ -5,17 +5,18 @@ import { useMemo } from 'react';
 import { BandChart } from '../../ui/charts';
 import { pointOf, type PictureProps } from './chart-points';
 
-export function ScoreLine({ period, scores, today, picked, onPick }: PictureProps) {
+export function ScoreLine({ period, scores, today, marking, picked, onPick }: PictureProps) {
   const navigation = useNavigation();
   const points = useMemo(
-    () => scores.map((score) => pointOf(score, today, period.span === 7)),
-    [scores, today, period],
+    () => scores.map((score) => pointOf(score, { period, today, marking })),
+    [scores, today, period, marking],
   );
   return (
     <BandChart
       label={`Score by day, ${periodName(period)}`}
       points={points}
-      picked={daysBetween(period.first, picked)}
+      markName={marking?.name}
+      picked={Math.max(0, daysBetween(period.first, picked))}
       onPick={(index) => onPick(scores[index]!.localDate)}
       onOpen={(index) => navigation.navigate('Day', { localDate: scores[index]!.localDate })}
     />

@@ -1,13 +1,6 @@
-import { between, daysBetween, type LocalDate } from '@burnout/core/calendar';
+import { between, daysBetween } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
-import {
-  monthsOf,
-  periodAround,
-  periodName,
-  tallyOf,
-  type DayScore,
-  type Period,
-} from '@burnout/core/review';
+import { monthsOf, periodAround, periodName, tallyOf, type Period } from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -18,21 +11,28 @@ import { pointOf, type PictureProps } from './chart-points';
 import { YearGrid } from './YearGrid';
 
 /** Up to twelve months at a glance, from the first with a scored day. Its list form is by month, and each month opens into its days. */
-export function Year({ period, scores: wholeYear, today, picked, onPick }: PictureProps) {
+export function Year({ period, scores: wholeYear, today, marking, picked, onPick }: PictureProps) {
   const firstScored =
     wholeYear.find(({ value, carriedFrom }) => value !== null && !carriedFrom)?.localDate ?? picked;
   const { first } = periodAround('month', firstScored < picked ? firstScored : picked, period.last);
   const months = useMemo(() => monthsOf({ ...period, first }), [period, first]);
   const scores = useMemo(() => between(wholeYear, first, period.last), [wholeYear, first, period]);
   const index = daysBetween(first, picked);
-  const point = pointOf(scores[index]!, today);
+  const point = pointOf(scores[index]!, { period, today, marking });
   const rows = months.map((month) => (
-    <Month key={month.first} month={month} scores={between(scores, month.first, month.last)} today={today} />
+    <Month
+      key={month.first}
+      month={month}
+      scores={between(scores, month.first, month.last)}
+      today={today}
+      marking={marking}
+    />
   ));
   return (
     <ChartFrame
       point={point}
       carried={scores.some(({ carriedFrom }) => carriedFrom)}
+      markName={marking?.name}
       list={
         <View role="list" aria-label="Score by month">
           {rows.reverse()}
@@ -43,6 +43,7 @@ export function Year({ period, scores: wholeYear, today, picked, onPick }: Pictu
         label={`Band by day, ${periodName(period)}`}
         months={months}
         scores={scores}
+        marked={marking?.dates}
         picked={index}
         point={point}
         onPick={(at) => onPick(scores[at]!.localDate)}
@@ -51,7 +52,12 @@ export function Year({ period, scores: wholeYear, today, picked, onPick }: Pictu
   );
 }
 
-function Month({ month, scores, today }: { month: Period; scores: DayScore[]; today: LocalDate }) {
+function Month({
+  month,
+  scores,
+  today,
+  marking,
+}: { month: Period } & Pick<PictureProps, 'scores' | 'today' | 'marking'>) {
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
   const { mean, scoredDays } = tallyOf(useHistory(), month);
@@ -68,7 +74,7 @@ function Month({ month, scores, today }: { month: Period; scores: DayScore[]; to
         <View style={{ paddingLeft: space.l }}>
           <PointList
             label={periodName(month)}
-            points={scores.map((score) => pointOf(score, today))}
+            points={scores.map((score) => pointOf(score, { period: month, today, marking }))}
             onOpen={(index) => navigation.navigate('Day', { localDate: scores[index]!.localDate })}
           />
         </View>

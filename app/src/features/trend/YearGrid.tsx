@@ -1,4 +1,4 @@
-import { daysBetween, monthName } from '@burnout/core/calendar';
+import { daysBetween, monthName, type LocalDate } from '@burnout/core/calendar';
 import { BANDS } from '@burnout/core/journal';
 import { lengthOf, type DayScore, type Period } from '@burnout/core/review';
 import { bandOf } from '@burnout/core/scoring';
@@ -6,25 +6,27 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
-import { axisWord, Picker, spokenPoint, useWidth, type ChartPoint } from '../../ui/charts';
+import { axisWord, markAt, Picker, spokenPoint, useWidth, type ChartPoint } from '../../ui/charts';
 
 interface Props {
   label: string;
   months: Period[];
   scores: DayScore[];
+  marked?: ReadonlySet<LocalDate>;
   picked: number;
   point: ChartPoint;
   onPick: (index: number) => void;
 }
 
 const COLUMNS = 31;
-const ROW = 28;
+const ROW = 30;
+const MARK = 6;
 const BAR_STEP = 5.5;
 const GUTTER = 32;
 const NUMBERED_DAYS = [1, 8, 15, 22, 29];
 
 /** A row a month and a bar a day, whose height and colour are its band. A day with no check-in is a dash. */
-export function YearGrid({ label, months, scores, picked, point, onPick }: Props) {
+export function YearGrid({ label, months, scores, marked, picked, point, onPick }: Props) {
   const theme = useTheme();
   const [width, measured] = useWidth();
   const cell = width / COLUMNS;
@@ -40,20 +42,21 @@ export function YearGrid({ label, months, scores, picked, point, onPick }: Props
 
   // A path for each kind of mark, since 365 elements would be slow to draw.
   const paths = useMemo(() => {
-    const drawn = { low: '', watch: '', elevated: '', high: '', carried: '', rules: '' };
+    const drawn = { low: '', watch: '', elevated: '', high: '', carried: '', rules: '', marks: '' };
     rows.forEach(({ start, length }, row) => {
-      const base = (row + 1) * ROW - 2;
+      const base = (row + 1) * ROW - MARK - 1;
       drawn.rules += `M0 ${base + 0.5}h${length * cell}`;
-      scores.slice(start, start + length).forEach(({ value, carriedFrom }, column) => {
-        if (value === null) return;
+      scores.slice(start, start + length).forEach(({ localDate, value, carriedFrom }, column) => {
         const middle = (column + 0.5) * cell;
+        if (marked?.has(localDate)) drawn.marks += markAt(middle, base + MARK + 1, MARK);
+        if (value === null) return;
         const band = bandOf(value);
         if (carriedFrom) drawn.carried += `M${middle - 1} ${base - 3}h2`;
         else drawn[band] += `M${middle} ${base}v${-(BANDS.indexOf(band) + 1) * BAR_STEP}`;
       });
     });
     return drawn;
-  }, [rows, scores, cell]);
+  }, [rows, scores, marked, cell]);
 
   const row = rows.filter(({ start }) => start <= picked).length - 1;
   const column = picked - rows[row]!.start;
@@ -88,6 +91,7 @@ export function YearGrid({ label, months, scores, picked, point, onPick }: Props
           {BANDS.map((band) => (
             <Path key={band} d={paths[band]} stroke={theme.band[band]} strokeWidth={cell * 0.7} />
           ))}
+          <Path d={paths.marks} fill={theme.accent} />
         </Svg>
         <View
           style={[

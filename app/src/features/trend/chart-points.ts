@@ -1,18 +1,18 @@
-import {
-  daysBetween,
-  fullDate,
-  longDate,
-  shortDate,
-  weekdayName,
-  type LocalDate,
-} from '@burnout/core/calendar';
+import { longDate, shortDate, weekdayName, type LocalDate } from '@burnout/core/calendar';
 import { type DayScore, type Period } from '@burnout/core/review';
 import type { ChartPoint } from '../../ui/charts';
+
+export interface Marking {
+  name: string;
+  dates: ReadonlySet<LocalDate>;
+}
 
 export interface PageProps {
   period: Period;
   today: LocalDate;
   picked: LocalDate;
+  /** The tag whose days are marked. */
+  marking: Marking | null;
   onPick: (date: LocalDate) => void;
 }
 
@@ -21,18 +21,34 @@ export interface PictureProps extends PageProps {
   scores: DayScore[];
 }
 
-export function pointOf(
-  { localDate, value, carriedFrom }: DayScore,
-  today: LocalDate,
-  byWeekday = false,
-): ChartPoint {
-  const since =
-    carriedFrom && (daysBetween(carriedFrom, localDate) < 365 ? shortDate : fullDate)(carriedFrom);
+type Context = Pick<PageProps, 'period' | 'today' | 'marking'>;
+
+export function namesOf(
+  date: LocalDate,
+  { period, today }: Omit<Context, 'marking'>,
+): Pick<ChartPoint, 'name' | 'tick'> {
   return {
-    name: longDate(localDate, today),
-    tick: byWeekday ? weekdayName(localDate).slice(0, 3) : shortDate(localDate),
+    name: longDate(date, today),
+    tick: period.span === 7 ? weekdayName(date).slice(0, 3) : shortDate(date),
+  };
+}
+
+export function noteOf(...parts: (string | false | null | undefined)[]): string | undefined {
+  return parts.filter(Boolean).join('. ') || undefined;
+}
+
+export function pointOf({ localDate, value, carriedFrom }: DayScore, context: Context): ChartPoint {
+  const since = carriedFrom && shortDate(carriedFrom);
+  const marked = context.marking?.dates.has(localDate);
+  return {
+    ...namesOf(localDate, context),
     value,
     carried: !!since,
-    note: value === null ? 'No score' : since ? `Carried over from ${since}` : undefined,
+    marked,
+    note: noteOf(
+      value === null && 'No score',
+      since && `Carried over from ${since}`,
+      marked && context.marking?.name,
+    ),
   };
 }

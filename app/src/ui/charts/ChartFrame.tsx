@@ -5,7 +5,7 @@ import { Button } from '../Button';
 import { Inline, Stack } from '../layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
-import { CARRIED_STROKE, type ChartPoint } from './points';
+import { CARRIED_STROKE, markAt, type ChartPoint } from './points';
 import { Readout } from './Readout';
 
 interface Props {
@@ -13,12 +13,14 @@ interface Props {
   point: ChartPoint;
   /** The picture has carried days, so it needs their key. */
   carried: boolean;
+  /** What the picture's marks stand for. */
+  markName?: string;
   list: ReactNode;
   children: ReactNode;
 }
 
 /** What every picture has around it: the picked point in words, a key, and the same figures as a list. */
-export function ChartFrame({ point, carried, list, children }: Props) {
+export function ChartFrame({ point, carried, markName, list, children }: Props) {
   const theme = useTheme();
   const [listed, setListed] = useState(false);
   return (
@@ -32,6 +34,16 @@ export function ChartFrame({ point, carried, list, children }: Props) {
           label={listed ? 'Hide the list' : 'Read as a list'}
           onPress={() => setListed(!listed)}
         />
+        {markName ? (
+          <Inline aria-hidden style={{ flexShrink: 1 }}>
+            <Svg width={10} height={10}>
+              <Path d={markAt(5, 10, 10)} fill={theme.accent} />
+            </Svg>
+            <Text variant="small" tone="soft">
+              {markName}
+            </Text>
+          </Inline>
+        ) : null}
         {carried && (
           <Inline aria-hidden>
             <Svg width={22} height={4}>

@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { MARGIN, xOf, yOf, type Geometry } from './geometry';
-import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
+import { brokenStretches, CARRIED_STROKE, markAt, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
@@ -35,6 +35,9 @@ export const Line = memo(function Line({
   // Each dot is a stroke with round ends and no length. The library's own are a touch target each, and slow to mount.
   const dots = points.map(({ value, carried }, index) =>
     value === null || carried ? '' : `M${xOf(geometry, index)} ${yOf(geometry, value)}h0.01`,
+  );
+  const marks = points.map(({ marked }, index) =>
+    marked ? markAt(xOf(geometry, index), yOf(geometry, 0) + MARGIN - 1, Math.min(9, Math.max(6, step))) : '',
   );
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -67,6 +70,7 @@ export const Line = memo(function Line({
           strokeWidth={Math.min(8, Math.max(3, step / 1.75))}
           strokeLinecap="round"
         />
+        <Path testID="marks" d={marks.join('')} fill={theme.accent} />
       </Svg>
     </View>
   );

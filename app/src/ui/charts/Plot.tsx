@@ -4,13 +4,14 @@ import { useTheme, useWide } from '../theme';
 import { geometryOf, indexAt, MARGIN, xOf, yOf } from './geometry';
 import { Line } from './Line';
 import { Picker } from './Picker';
-import { spokenPoint, type ChartPoint } from './points';
+import { spokenPoint, type ChartPoint, type Levels } from './points';
 import { GUTTER, Scale, TICK_ROW } from './Scale';
 import { useWidth } from './use-width';
 
 interface Props {
   label: string;
   points: readonly ChartPoint[];
+  levels?: Levels;
   picked: number;
   onPick: (index: number) => void;
 }
@@ -19,7 +20,7 @@ const KEY_STEPS = { ArrowDown: -1, ArrowUp: 1, PageDown: -7, PageUp: 7 };
 const RING = 16;
 
 /** The picture, as wide as its container. */
-export function Plot({ label, points, picked, onPick }: Props) {
+export function Plot({ label, points, levels, picked, onPick }: Props) {
   const theme = useTheme();
   const height = useWide() ? 280 : 200;
   const [width, measured] = useWidth();
@@ -30,7 +31,7 @@ export function Plot({ label, points, picked, onPick }: Props) {
     <View {...measured} style={{ marginLeft: GUTTER, height: height + 2 * MARGIN + TICK_ROW }}>
       {width > 0 && (
         <View aria-hidden testID="plot" style={[StyleSheet.absoluteFill, styles.untouchable]}>
-          <Scale points={points} geometry={geometry} />
+          <Scale levels={levels} points={points} geometry={geometry} />
           <View style={[styles.cursor, { left: x - 0.5, height, backgroundColor: theme.accent }]} />
           {point.value !== null && (
             <View

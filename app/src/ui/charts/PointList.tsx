@@ -11,12 +11,12 @@ interface Props {
 
 /** A chart in words, newest first. */
 export function PointList({ label, points, onOpen }: Props) {
-  const rows = points.map(({ name, value, note }, index) => (
+  const rows = points.map(({ name, value, reading, note }, index) => (
     <View key={name} role="listitem">
       <Row
         title={name}
         detail={note}
-        value={value === null ? undefined : valueWords(value)}
+        value={value === null ? undefined : (reading ?? valueWords(value))}
         onPress={onOpen && (() => onOpen(index))}
       />
     </View>

@@ -6,14 +6,14 @@ import { Text } from '../Text';
 import type { ChartPoint } from './points';
 
 /** The picked point in words. It keeps one height, so that the picture under it holds still during a drag. */
-export function Readout({ point: { name, value, note } }: { point: ChartPoint }) {
+export function Readout({ point: { name, value, reading, note } }: { point: ChartPoint }) {
   return (
     <View aria-hidden>
       <Inline spread style={styles.top}>
         <Text variant="strong">{name}</Text>
         {value !== null && (
           <Text variant="heading" style={styles.figure}>
-            {value}
+            {reading ?? value}
           </Text>
         )}
       </Inline>
@@ -21,7 +21,7 @@ export function Readout({ point: { name, value, note } }: { point: ChartPoint })
         <Text variant="small" tone="soft">
           {note ?? '\u00a0'}
         </Text>
-        {value !== null && <BandLabel band={bandOf(value)} />}
+        {value !== null && !reading && <BandLabel band={bandOf(value)} />}
       </Inline>
     </View>
   );

@@ -1,11 +1,11 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { Text, View } from 'react-native';
 import { useBandInks } from '../BandLabel';
 import { themedStyles, useTheme } from '../theme';
 import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
-import type { ChartPoint } from './points';
+import type { ChartPoint, Levels } from './points';
 
 /** The room that the scale's words take, to the left of the shaded area and under it. */
 export const GUTTER = 58;
@@ -22,14 +22,14 @@ export const axisWord = {
 
 const EDGES = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
 
-/** What lies behind the line: the shaded bands with their names and edges, and the dates. */
-export const Scale = memo(function Scale({
-  points,
-  geometry,
-}: {
+interface Props {
   points: readonly ChartPoint[];
   geometry: Geometry;
-}) {
+  levels?: Levels;
+}
+
+/** What lies behind the line: the shaded bands or plain levels, with their names, and the dates. */
+export const Scale = memo(function Scale({ points, geometry, levels }: Props) {
   const theme = useTheme();
   const styles = useStyles();
   const inks = useBandInks();
@@ -41,28 +41,30 @@ export const Scale = memo(function Scale({
   ];
   return (
     <>
-      {BANDS.map((band, rank) => {
-        const [top, bottom] = [yOf(geometry, EDGES[rank + 1]!), yOf(geometry, EDGES[rank]!)];
+      {(levels ? [] : BANDS).map((band, rank) => {
+        const [from, to] = [EDGES[rank]!, EDGES[rank + 1]!];
+        const top = yOf(geometry, to);
         return (
-          <View
-            key={band}
-            testID={`band-${band}`}
-            style={[styles.band, { top, height: bottom - top, backgroundColor: theme.bandWash[band] }]}
-          />
+          <Fragment key={band}>
+            <View
+              testID={`band-${band}`}
+              style={[
+                styles.band,
+                { top, height: yOf(geometry, from) - top, backgroundColor: theme.bandWash[band] },
+              ]}
+            />
+            <Text allowFontScaling={false} style={[inGutter((from + to) / 2), styles.name, inks[band]]}>
+              {BAND_DETAILS[band].name}
+            </Text>
+          </Fragment>
         );
       })}
-      {BANDS.map((band, rank) => (
-        <Text
-          key={band}
-          allowFontScaling={false}
-          style={[inGutter((EDGES[rank]! + EDGES[rank + 1]!) / 2), styles.name, inks[band]]}
-        >
-          {BAND_DETAILS[band].name}
-        </Text>
+      {levels?.map(({ at }) => (
+        <View key={at} style={[styles.band, { top: yOf(geometry, at) }]} />
       ))}
-      {EDGES.map((edge) => (
-        <Text key={edge} allowFontScaling={false} style={inGutter(edge)}>
-          {edge}
+      {(levels ?? EDGES.map((at) => ({ at, name: at }))).map(({ at, name }) => (
+        <Text key={at} allowFontScaling={false} style={inGutter(at)}>
+          {name}
         </Text>
       ))}
       {ticksOf(geometry, tickWidth).map(({ index, left }) => (

@@ -8,11 +8,18 @@ export interface ChartPoint {
   tick: string;
   /** From 0 to 100. Null is a gap, which no line crosses. */
   value: number | null;
+  /** What the value stands for, where it is a height and not a score: `4, fine`. */
+  reading?: string;
+  /** It gets a mark on the axis. Its note says why. */
+  marked?: boolean;
   /** The value is an earlier one, held over. */
   carried?: boolean;
   /** Why it is carried or missing, or anything else that its reader should know. */
   note?: string;
 }
+
+/** Named heights, from 0 to 100, for a chart that is not of scores and so has no bands. */
+export type Levels = readonly { at: number; name: string }[];
 
 /** `42, Watch` */
 export function valueWords(value: number): string {
@@ -20,12 +27,17 @@ export function valueWords(value: number): string {
 }
 
 /** All that a point says, for a screen reader. */
-export function spokenPoint({ name, value, note }: ChartPoint): string {
-  const said = [value === null ? undefined : valueWords(value), note].filter(Boolean);
+export function spokenPoint({ name, value, reading, note }: ChartPoint): string {
+  const said = [value === null ? undefined : (reading ?? valueWords(value)), note].filter(Boolean);
   return `${name}: ${said.join('. ') || 'no value'}`;
 }
 
 export const CARRIED_STROKE = { thickness: 1.5, strokeDashArray: [2, 3] };
+
+/** The path of a mark: a triangle that stands on `base`. */
+export function markAt(x: number, base: number, size: number): string {
+  return `M${x - size / 2} ${base}h${size}l${-size / 2} ${-size}z`;
+}
 
 export interface Stretch {
   startIndex: number;
