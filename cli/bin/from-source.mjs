@@ -77,6 +77,11 @@ if (process.env.npm_package_json === join(root, 'package.json') && process.env.I
   process.chdir(process.env.INIT_CWD);
 
 const [entry] = process.argv.splice(2, 1);
-const { register } = await import('tsx/esm/api');
-register({ tsconfig: false });
-await import(pathToFileURL(join(root, entry)).href);
+if (entry === '--bundled') {
+  const { bundleOf } = await import('./bundle.mjs');
+  await import(pathToFileURL(await bundleOf(root, process.argv.splice(2, 1)[0])).href);
+} else {
+  const { register } = await import('tsx/esm/api');
+  register({ tsconfig: false });
+  await import(pathToFileURL(join(root, entry)).href);
+}

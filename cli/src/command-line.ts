@@ -3,7 +3,7 @@ import { analyseCommand } from './analyse';
 import { VERSION } from './project';
 import { operatorCommands, serveCommand } from './serve/commands';
 import type { Store } from './serve/data-folder';
-import { reportProblem } from './system/problem';
+import { endQuietlyWithReader } from './system/problem';
 
 const EXAMPLES = `
 Examples:
@@ -27,7 +27,4 @@ export function commandLine(openStore: () => Store): Command {
   return program;
 }
 
-// A reader that has had enough, as `head` has, is no failure.
-process.stdout.on('error', (error: NodeJS.ErrnoException) =>
-  error.code === 'EPIPE' ? process.exit() : reportProblem(error),
-);
+endQuietlyWithReader();

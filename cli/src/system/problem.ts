@@ -7,3 +7,10 @@ export function reportProblem(error: unknown): never {
   console.error(plain ? error.message : error);
   process.exit(1);
 }
+
+/** A reader that has had enough, as `head` has, is no failure. */
+export function endQuietlyWithReader(): void {
+  process.stdout.on('error', (error: NodeJS.ErrnoException) =>
+    error.code === 'EPIPE' ? process.exit() : reportProblem(error),
+  );
+}

@@ -1,0 +1,9 @@
+// What `npm run analyse` runs: this one command, so that none of the others has to load.
+import { analyseCommand } from '.';
+import { endQuietlyWithReader, reportProblem } from '../system/problem';
+
+endQuietlyWithReader();
+await analyseCommand()
+  .showHelpAfterError('Add --help to see how it is used.')
+  .parseAsync()
+  .catch(reportProblem);
