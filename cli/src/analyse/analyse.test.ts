@@ -3,6 +3,7 @@ import { exportFiles, zipOf } from '@burnout/core/transfer';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DAYLIO } from '../../../core/src/transfer/testing/diaries';
 import { entriesIn, PROFILE } from '../../../core/src/transfer/testing/files';
 import { analyseCommand } from '.';
 
@@ -121,4 +122,33 @@ test('doubtful dates need --date-order', async () => {
   const path = file('date,mood,day\n01/02/2026,4,4\n01/03/2026,4,4\n');
   expect(await analyse(path)).toMatchObject({ code: 1, errors: expect.stringContaining('--date-order') });
   expect((await json('--date-order', 'month-first', path)).scores[0].localDate).toBe('2026-01-03');
+});
+
+test.each(['2072-03-04', '9999-12-31'])(
+  'a row mistyped as %s is named, and never becomes today',
+  async (date) => {
+    expect(await analyse(file(`${EXAMPLE}${date},1,1,1,1,1,,\n`))).toMatchObject({
+      code: 1,
+      errors: expect.stringMatching(/line 5, column 1 \(date\): .* is in the future$/),
+    });
+  },
+);
+
+test('a last date that stands alone in the past is pointed out, unless --today is given', async () => {
+  const path = file(`${EXAMPLE.replaceAll('2026', '2023')}2024-03-06,1,1,1,1,1,,\n`);
+  expect((await analyse(path)).errors).toContain('6 March 2024, after no entry for 366 days');
+  expect(await analyse('--today', '2023-03-05', path)).toMatchObject({ code: 0, errors: '' });
+});
+
+test('a problem that repeats is summed up', async () => {
+  const { errors } = await analyse(file(`date,mood\n${'soon,3\n'.repeat(5000)}`));
+  expect(errors).toMatch(/^.*line 2, .*; 4,999 more like this, on lines 3 to 5001$/);
+});
+
+test('--scales takes a Daylio scale as a rating', async () => {
+  const path = file(`${DAYLIO}2026-03-02,,,21:00,good,,,,\n`);
+  expect((await analyse(path)).errors).toContain('the scale “Stress” is left out');
+  expect((await json(path)).scores[0].strain).toBe(25);
+  expect((await json('--scales', 'stress=-day', path)).scores[0].strain).toBe(50);
+  await expect(analyse('--scales', 'Stress=calm', path)).rejects.toThrow('one of energy');
 });

@@ -1,6 +1,6 @@
-import { isLocalDate, parseClockTime, type LocalDate } from '@burnout/core/calendar';
-import { RATINGS, type Rating } from '@burnout/core/journal';
-import { DATE_ORDERS } from '@burnout/core/transfer';
+import { isLocalDate, parseClockTime } from '@burnout/core/calendar';
+import { RATING_KEYS, RATINGS, type Rating } from '@burnout/core/journal';
+import { DATE_ORDERS, type ScaleUse } from '@burnout/core/transfer';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { analysisOf, jsonOf } from './analysis';
 import { load, type LoadOptions } from './load';
@@ -8,7 +8,6 @@ import { reportOf } from './report';
 
 interface Options extends LoadOptions {
   json?: boolean;
-  today?: LocalDate;
 }
 
 function refuse(message: string): never {
@@ -28,6 +27,32 @@ function parseMoods(text: string, earlier = new Map<string, Rating>()): Map<stri
   return new Map([...earlier, ...placed]);
 }
 
+function parseScales(text: string, earlier = new Map<string, ScaleUse>()): Map<string, ScaleUse> {
+  const pairs = text.split(/(?<==[^=,;]*)[,;]/).filter((pair) => pair.trim());
+  const uses = pairs.map((pair) => {
+    const [, name, sign, rating] = /^(.*\S)\s*=\s*(-?)(\w+)\s*$/.exec(pair) ?? [];
+    const key = RATING_KEYS.find((known) => known === rating?.toLowerCase());
+    return name && key
+      ? ([name, { key, reversed: sign === '-' }] as const)
+      : refuse(`Give each scale one of ${RATING_KEYS.join(', ')}, as in "Rest=sleep,Stress=-recovery".`);
+  });
+  return new Map([...earlier, ...uses]);
+}
+
+/** The options that say how a file is read, for any command that reads one. */
+export function withReadingOptions(command: Command): Command {
+  return command
+    .option('--moods <list>', 'rate a diary\'s own moods from 1 to 5, as in "solid=4,okay=3"', parseMoods)
+    .option(
+      '--scales <list>',
+      'take Daylio scales as ratings, with a minus where high is bad, as in "Rest=sleep,Stress=-recovery"',
+      parseScales,
+    )
+    .addOption(
+      new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(DATE_ORDERS),
+    );
+}
+
 /** Whether the file could be scored. */
 async function analyse(file: string, options: Options): Promise<boolean> {
   const loaded = await load(file, options);
@@ -45,21 +70,19 @@ async function analyse(file: string, options: Options): Promise<boolean> {
 }
 
 export function analyseCommand(): Command {
-  return new Command('analyse')
+  return withReadingOptions(new Command('analyse'))
     .alias('analyze')
-    .description('score an export, a spreadsheet saved as CSV or a Daylio CSV, with no server')
+    .description('score any file that the app can import, with no server')
     .argument('<file...>', 'the files, each scored on its own')
     .option('--json', 'print one line of JSON for each file')
     .option('--today <date>', "score as of this date (default: the file's last)", (text) =>
-      isLocalDate(text) ? text : refuse('Give a date that exists, as YYYY-MM-DD.'),
-    )
-    .option('--moods <list>', 'rate your own Daylio moods from 1 to 5, as in "solid=4,okay=3"', parseMoods)
-    .addOption(
-      new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(DATE_ORDERS),
+      isLocalDate(text) && /^(19|20)/.test(text)
+        ? text
+        : refuse('Give a date that exists, from 1900 to 2099, as YYYY-MM-DD.'),
     )
     .option(
       '--day-start <time>',
-      "when a day starts, for a Daylio entry's time (default: 04:00)",
+      'when a day starts, for the times in a diary (default: 04:00)',
       (text) => parseClockTime(text) ?? refuse('Give a time, as in 15:00.'),
     )
     .action(async (files: string[], options: Options) => {

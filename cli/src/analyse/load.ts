@@ -1,26 +1,32 @@
-import type { ClockTime } from '@burnout/core/calendar';
+import type { ClockTime, LocalDate } from '@burnout/core/calendar';
 import { counted, foldName, type Entries, type Rating } from '@burnout/core/journal';
 import {
-  describeRemark,
   entriesOf,
   MAX_FILE_BYTES,
   placeMoods,
   quoted,
   readFile,
   refuseIfTooLarge,
+  sumUp,
   UnreadableFile,
   type DateOrder,
+  type Reading,
+  type ScaleUse,
 } from '@burnout/core/transfer';
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile as readWhole, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { getSystemErrorMap } from 'node:util';
+import { doubtAboutLastDate } from './last-date';
 
 export interface LoadOptions {
   moods?: Map<string, Rating>;
+  scales?: Map<string, ScaleUse>;
   dateOrder?: DateOrder;
   dayStart?: ClockTime;
+  /** The date to score as of, in place of the file's last. */
+  today?: LocalDate;
 }
 
 /** Entries come only with no errors: a score from part of a file would look right and be wrong. */
@@ -36,36 +42,63 @@ function explain(error: unknown): string {
   return `This file cannot be opened: ${cause}.`;
 }
 
-export async function load(
-  path: string,
-  { moods: placed = new Map(), dateOrder, dayStart }: LoadOptions,
-): Promise<Loaded> {
+async function bytesOf(path: string): Promise<Uint8Array> {
+  const file = await stat(path);
+  refuseIfTooLarge(file.size);
+  // A pipe has no size, so its read stops one byte past the limit.
+  return file.isFile() ? readWhole(path) : buffer(createReadStream(path, { end: MAX_FILE_BYTES }));
+}
+
+/** A misspelt name would otherwise be ignored with no sign. */
+function unusedNames(given: Iterable<string>, inFile: readonly { name: string }[], noun: string): string[] {
+  const names = new Set(inFile.map(({ name }) => foldName(name)));
+  const unused = names.size > 0 ? [...given].filter((name) => !names.has(foldName(name))) : [];
+  return unused.map((name) => `no ${noun} is named ${quoted(name)}`);
+}
+
+function loadedFrom(
+  reading: Reading,
+  { moods: placed = new Map(), scales = new Map() }: LoadOptions,
+): Loaded {
+  const errors = sumUp(reading.problems);
+  const moods = placeMoods(reading.moods, placed);
+  const unplaced = moods.filter(({ rating }) => rating === null);
+  if (unplaced.length > 0) {
+    const names = unplaced.map(
+      ({ name, count }) => `${quoted(name)} (${counted(count, 'entry', 'entries')})`,
+    );
+    errors.push(
+      `These moods have no rating: ${names.join(', ')}. Place each from 1 (worst) to 5 (best), as in --moods "solid=4,okay=3".`,
+    );
+  }
+  if (errors.length > 0) return { errors };
+  const used = new Set([...scales.keys()].map(foldName));
+  const notes = [
+    ...sumUp(reading.notes),
+    ...reading.scales
+      .filter(({ name }) => !used.has(foldName(name)))
+      .map(({ name }) => `the scale ${quoted(name)} is left out; --scales takes it as a rating`),
+    ...unusedNames(scales.keys(), reading.scales, 'scale'),
+    ...unusedNames(placed.keys(), moods, 'mood'),
+  ];
+  return { entries: entriesOf(reading, moods, scales), notes };
+}
+
+export async function load(path: string, options: LoadOptions): Promise<Loaded> {
   try {
-    refuseIfTooLarge((await stat(path)).size);
-    // A pipe has no size, so the read stops one byte past the limit.
-    const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES }));
-    const reading = await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, dayStart });
-    const errors = reading.problems.map(describeRemark);
-    const moods = placeMoods(reading.moods, placed);
-    const unplaced = moods.filter(({ rating }) => rating === null);
-    if (unplaced.length > 0) {
-      const names = unplaced.map(
-        ({ name, count }) => `${quoted(name)} (${counted(count, 'entry', 'entries')})`,
+    const bytes = await bytesOf(path);
+    const { dateOrder, dayStart } = options;
+    const upTo = async (today?: LocalDate) =>
+      loadedFrom(
+        await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, dayStart, today }),
+        options,
       );
-      errors.push(
-        `These moods have no rating: ${names.join(', ')}. Place each from 1 (worst) to 5 (best), as in --moods "solid=4,okay=3".`,
-      );
-    }
-    if (errors.length > 0) return { errors };
-    // A misspelt name would otherwise leave that mood at Daylio's default, with no sign.
-    const inFile = new Set(moods.map(({ name }) => foldName(name)));
-    const unused =
-      reading.format === 'daylio' ? [...placed.keys()].filter((name) => !inFile.has(foldName(name))) : [];
-    const notes = [
-      ...reading.notes.map(describeRemark),
-      ...unused.map((name) => `no mood is named ${quoted(name)}`),
-    ];
-    return { entries: entriesOf(reading, moods), notes };
+    const loaded = await upTo();
+    if ('errors' in loaded || options.today) return loaded;
+    const { latest, note } = doubtAboutLastDate(loaded.entries);
+    // Read again with the limit, which names each line past it.
+    if (latest) return await upTo(latest);
+    return note ? { ...loaded, notes: [...loaded.notes, note] } : loaded;
   } catch (error) {
     return { errors: [explain(error)] };
   }

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { addDays } from '../calendar';
 import { cleanText, DEFAULT_SETTINGS, foldName, journalOf, NO_RATINGS } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
-import { countOf, exportFiles, planImport, RESTORED_TABLES, zipOf } from '.';
+import { countOf, exportFiles, planImport, RESTORED_TABLES, takenSettings, zipOf } from '.';
 import { longSpreadsheet, noEntries, PROFILE, read } from './testing/files';
 
 const NOW = '2026-06-01T10:00:00.000Z';
@@ -105,7 +105,7 @@ test(
         expect([...reading.problems, ...reading.notes]).toEqual([]);
         for (const table of RESTORED_TABLES)
           expect(new Set(plan.additions[table])).toEqual(new Set(entries[table]));
-        expect(plan.settings).toEqual(settings);
+        expect(takenSettings(plan.settings)).toEqual(settings);
         const scores = JSON.parse(files.find(({ name }) => name === 'scores.json').text);
         expect(scores).toEqual(scoresOf(historyOf(journalOf(entries).days)));
         expect(scoresOf(historyOf(journalOf(plan.additions).days))).toEqual(scores);

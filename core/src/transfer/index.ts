@@ -1,20 +1,23 @@
 export * from './export';
 export * from './plan';
-export { entriesOf, placeMoods } from './read/moods';
+export { MAX_FILE_BYTES, refuseIfTooLarge } from './read/limits';
+export { entriesOf, placeMoods, type ScaleUse, type ScaleUses } from './read/moods';
 export { readFile } from './read/read-file';
 export {
   DATE_ORDERS,
-  describeRemark,
-  MAX_FILE_BYTES,
+  FORMAT_NAMES,
+  isDiary,
   quoted,
-  refuseIfTooLarge,
   UnreadableFile,
   type DateOrder,
   type Mood,
   type Reading,
   type Remark,
+  type Scale,
 } from './read/reading';
+export { describeRemark, sumUp } from './read/remarks';
 export * from './receipt';
+export * from './settings';
 export { RESTORED_TABLES, TABLE_NAMES } from './tables';
 export * from './summary/comparison';
 export * from './summary/page';

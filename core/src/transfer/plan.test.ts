@@ -61,14 +61,19 @@ test('a tag can change its kind, or be left out with its logs', async () => {
   });
 });
 
-test('settings come back only where a new account has not chosen its own', async () => {
+test('an export’s settings are offered, and ticked where the person has not chosen their own', async () => {
   const incoming = {
     ...noEntries(),
-    settings: [{ ...DEFAULT_SETTINGS, dayStart: '15:00', morningReminder: '16:00' }],
+    settings: [{ ...DEFAULT_SETTINGS, dayStart: '02:00', morningReminder: '16:00', healthLinked: true }],
   };
-  const fresh = { ...noEntries(), settings: [{ ...DEFAULT_SETTINGS, morningReminder: '08:00' }] };
-  expect(planImport(incoming, fresh).settings).toEqual({ dayStart: '15:00' });
-  expect(planImport(incoming, await entriesIn(SHEET)).settings).toEqual({});
+  const existing = {
+    ...(await entriesIn(SHEET)),
+    settings: [{ ...DEFAULT_SETTINGS, morningReminder: '08:00' }],
+  };
+  expect(planImport(incoming, existing).settings).toMatchObject([
+    { title: 'Day start: 02:00', detail: 'Now 04:00', taken: true },
+    { title: 'Morning reminder: 16:00', detail: 'Now 08:00', taken: false },
+  ]);
 });
 
 describe('the receipt', () => {

@@ -1,7 +1,8 @@
 import { countBy, groupBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
-import { DEFAULT_SETTINGS, foldName } from '../journal';
-import type { Change, Entries, Settings, Tag, TagKind } from '../journal';
+import { foldName } from '../journal';
+import type { Change, Entries, Tag, TagKind } from '../journal';
+import { offeredSettings, type OfferedSetting } from './settings';
 import { DATED_TABLES, keyOf, RESTORED_TABLES, type DatedTable, type RestoredTable } from './tables';
 
 /** What the person decided for a new tag, by its id. */
@@ -17,22 +18,7 @@ export interface ImportPlan {
   span: { days: number; first: LocalDate; last: LocalDate } | null;
   /** The file's tags that the journal lacks, most logged first, whatever was chosen for them. */
   newTags: { tag: Tag; logCount: number }[];
-  /** An export's settings to bring back. */
-  settings: Partial<Settings>;
-}
-
-/** The others describe a device or its permissions. */
-const PORTABLE_SETTINGS = ['dayStart', 'morningReminder', 'eveningReminder', 'country'] as const;
-
-/** Only in a journal with no check-ins does a default mean “not chosen yet”. */
-function settingsToRestore(incoming: Entries, existing: Entries): Partial<Settings> {
-  const [exported] = incoming.settings;
-  if (!exported || existing.checkins.length > 0) return {};
-  const current = existing.settings[0] ?? DEFAULT_SETTINGS;
-  const unset = PORTABLE_SETTINGS.filter(
-    (key) => current[key] === DEFAULT_SETTINGS[key] && exported[key] !== current[key],
-  );
-  return Object.fromEntries(unset.map((key) => [key, exported[key]]));
+  settings: OfferedSetting[];
 }
 
 /** A tag is already there if its id is, as after a rename, or its name is. */
@@ -85,7 +71,7 @@ export function planImport(incoming: Entries, existing: Entries): ImportPlan {
     newTags: unmatched
       .map((tag) => ({ tag, logCount: logCounts[tag.id] ?? 0 }))
       .sort((a, b) => b.logCount - a.logCount),
-    settings: settingsToRestore(incoming, existing),
+    settings: offeredSettings(incoming, existing),
   };
 }
 

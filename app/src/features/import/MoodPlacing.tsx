@@ -16,8 +16,7 @@ export function MoodPlacing({
   return (
     <Section title="Your moods">
       <Text variant="small" tone="soft">
-        Daylio’s file has only their names. Place each from 1 (awful) to 5 (great). An ordinary, fine day is a
-        4.
+        The file has only their names. Place each from 1 (awful) to 5 (great). An ordinary, fine day is a 4.
       </Text>
       {moods.map(({ name, count, rating }) => (
         <Choice

@@ -1,27 +1,26 @@
 import { fullDate } from '@burnout/core/calendar';
-import { counted, type Entries, type Rating } from '@burnout/core/journal';
+import { counted, type Entries, type Rating, type Settings } from '@burnout/core/journal';
 import {
   countOf,
   entriesOf,
+  FORMAT_NAMES,
+  isDiary,
   placeMoods,
   planImport,
   TABLE_NAMES,
+  takenSettings,
   withTagChoices,
 } from '@burnout/core/transfer';
-import type { ImportPlan, Mood, TagChoices } from '@burnout/core/transfer';
+import type { ImportPlan, Mood, ScaleUses, TagChoices } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { entryCount, figure } from './figures';
 import { MoodPlacing } from './MoodPlacing';
 import { Remarks } from './Remarks';
+import { ScaleChoices } from './ScaleChoices';
+import { SettingChoices } from './SettingChoices';
 import { TagSorting } from './TagSorting';
 import type { OpenFile } from './use-import';
-
-const FORMAT_NAMES = {
-  export: 'An export from this app',
-  spreadsheet: 'A spreadsheet',
-  daylio: 'A Daylio diary',
-};
 
 /** The moods that wait for a place lead, and the rest read as a scale from the best down. */
 const neededFirst = (moods: Mood[]) => [...moods].sort((a, b) => (b.rating ?? 6) - (a.rating ?? 6));
@@ -39,7 +38,7 @@ function Span({ span }: Pick<ImportPlan, 'span'>) {
 
 interface Props {
   file: OpenFile;
-  onConfirm: (name: string, entries: Entries, choices: TagChoices) => void;
+  onConfirm: (name: string, entries: Entries, choices: TagChoices, settings: Partial<Settings>) => void;
   onChoose: () => void;
   onCancel: () => void;
 }
@@ -47,13 +46,25 @@ interface Props {
 export function Preview({ file: { name, reading, existing }, onConfirm, onChoose, onCancel }: Props) {
   const [placed, setPlaced] = useState<ReadonlyMap<string, Rating>>(new Map());
   const [choices, setChoices] = useState<TagChoices>(new Map());
+  const [uses, setUses] = useState<ScaleUses>(new Map());
+  const [ticked, setTicked] = useState<Partial<Record<keyof Settings, boolean>>>({});
   const moods = useMemo(() => placeMoods(neededFirst(reading.moods), placed), [reading, placed]);
   // A tap on a mood shows at once, and the years of entries that follow from it come after.
   const settled = useDeferredValue(moods);
-  const plan = useMemo(() => planImport(entriesOf(reading, settled), existing), [reading, settled, existing]);
+  const settledUses = useDeferredValue(uses);
+  const plan = useMemo(
+    () => planImport(entriesOf(reading, settled, settledUses), existing),
+    [reading, settled, settledUses, existing],
+  );
+  const offered = plan.settings.map((setting) => ({
+    ...setting,
+    taken: ticked[setting.key] ?? setting.taken,
+  }));
+  const settings = takenSettings(offered);
   const additions = useMemo(() => withTagChoices(plan.additions, choices), [plan, choices]);
   const count = countOf(additions);
   const unplaced = moods.filter(({ rating }) => !rating).length;
+  const nothingNew = count + unplaced + Object.keys(settings).length === 0;
   const tables = TABLE_NAMES.filter(([table]) => additions[table].length + plan.alreadyThere[table] > 0);
   const { problems, shortened, notes } = reading;
   const caveats = [
@@ -67,7 +78,7 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
       subtitle={`${FORMAT_NAMES[reading.format]}: ${name}`}
       onBack={onCancel}
       footer={
-        count + unplaced === 0 ? (
+        nothingNew ? (
           <Button kind="main" label="Choose another file" onPress={onChoose} />
         ) : (
           <>
@@ -78,16 +89,16 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
             )}
             <Button
               kind="main"
-              label={unplaced > 0 ? 'Import' : `Import ${entryCount(count)}`}
+              label={unplaced > 0 || count === 0 ? 'Import' : `Import ${entryCount(count)}`}
               disabled={unplaced > 0}
-              onPress={() => onConfirm(name, entriesOf(reading, moods), choices)}
+              onPress={() => onConfirm(name, entriesOf(reading, moods, uses), choices, settings)}
             />
           </>
         )
       }
     >
       <Span span={plan.span} />
-      {count + unplaced === 0 && (
+      {nothingNew && (
         <Note
           text={
             tables.length > 0
@@ -96,12 +107,13 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
           }
         />
       )}
-      {count + unplaced > 0 && caveats.length > 0 && (
+      {!nothingNew && caveats.length > 0 && (
         <Note text={`${caveats.join(', and ')}. The reasons are below.`} />
       )}
       {moods.length > 0 && (
         <MoodPlacing moods={moods} onPlace={(mood, rating) => setPlaced(new Map(placed).set(mood, rating))} />
       )}
+      {reading.scales.length > 0 && <ScaleChoices scales={reading.scales} uses={uses} onChange={setUses} />}
       {tables.length > 0 && (
         <Section title="What will be added" rows>
           {tables.map(([table, title]) => (
@@ -116,14 +128,9 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
               }
             />
           ))}
-          {Object.keys(plan.settings).length > 0 && (
-            <Row
-              title="Settings"
-              detail="Your day start, reminders and country, where you have not set them again"
-            />
-          )}
         </Section>
       )}
+      <SettingChoices offered={offered} onChange={(key, taken) => setTicked({ ...ticked, [key]: taken })} />
       <Remarks
         title="Rows that cannot be read"
         advice="You can mend these and import the file again. Nothing is added twice."
@@ -138,7 +145,7 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
       {reading.format !== 'export' && plan.newTags.length > 0 && (
         <TagSorting
           newTags={plan.newTags}
-          suggested={reading.format === 'daylio'}
+          suggested={isDiary(reading)}
           choices={choices}
           onChange={setChoices}
         />

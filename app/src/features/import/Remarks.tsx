@@ -1,4 +1,5 @@
-import { describeRemark, type Remark } from '@burnout/core/transfer';
+import { sumUp, type Remark } from '@burnout/core/transfer';
+import { useMemo } from 'react';
 import { Section, Text } from '../../ui';
 import { figure } from './figures';
 import { Shortlist } from './Shortlist';
@@ -12,6 +13,7 @@ export function Remarks({
   advice?: string;
   remarks: readonly Remark[];
 }) {
+  const lines = useMemo(() => sumUp(remarks), [remarks]);
   if (remarks.length === 0) return null;
   return (
     <Section title={title} aside={figure(remarks.length)}>
@@ -20,10 +22,10 @@ export function Remarks({
           {advice}
         </Text>
       ) : null}
-      <Shortlist items={remarks} first={5} noun={title}>
-        {(remark, index) => (
+      <Shortlist items={lines} first={5} noun={title}>
+        {(line, index) => (
           <Text key={index} variant="small">
-            {`${describeRemark(remark).replace(/^line/, 'Line')}.`}
+            {`${line.replace(/^line/, 'Line').replace(/^entry/, 'Entry')}.`}
           </Text>
         )}
       </Shortlist>

@@ -6,6 +6,14 @@ import type { ReactNode } from 'react';
 import { Button, Note, Row, Screen, Section, Text } from '../../ui';
 import type { Problem } from './use-import';
 
+/** Where each app keeps its export. */
+const APPS = [
+  ['Daylio', 'More, then Export Entries, then CSV.'],
+  ['Bearable', 'Profile and settings, then My Data, then export as CSV.'],
+  ['How We Feel', 'Settings, then download your data as CSV.'],
+  ['Pixy', 'Settings, then Data, then Export.'],
+] as const;
+
 export function Start({
   problem,
   onChoose,
@@ -23,11 +31,15 @@ export function Start({
     >
       {problem && <Note problem {...problem} />}
       {children}
-      <Section title="What you can import" rows>
-        <Row icon={BookOpen} title="A Daylio diary" detail="In Daylio, export your entries as CSV." />
+      <Section title="From another app" rows>
+        {APPS.map(([title, detail]) => (
+          <Row key={title} icon={BookOpen} title={title} detail={detail} />
+        ))}
+      </Section>
+      <Section title="From your own files" rows>
         <Row
           icon={Sheet}
-          title="A spreadsheet, saved as CSV"
+          title="A spreadsheet, as .xlsx or CSV"
           detail="One row a day, with a date column and ratings from 1 to 5 under any of energy, mood, sleep, day and recovery. It may also have boosters, drainers, reflection, goal, sleep_minutes, steps, exercise_minutes and hrv_ms."
         />
         <Row

@@ -44,8 +44,8 @@ export function TagSorting({ newTags, suggested, choices, onChange }: Props) {
     >
       {suggested && (
         <Text variant="small" tone="soft">
-          Each activity’s kind is suggested from how those days, and the days after, went for you. Change any
-          that look wrong.
+          Each one’s kind is suggested from how those days, and the days after, went for you. Change any that
+          look wrong.
         </Text>
       )}
       {many && rare.length > 0 && (

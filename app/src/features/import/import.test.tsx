@@ -18,9 +18,9 @@ test('a picked diary is imported and scored, and no copy of it stays on the phon
   const account = await renderApp();
   await press(/Import your history/);
   await press('Choose a file');
-  phoneFiles.toPick = { name: 'huge.csv', content: DIARY, size: 51 * 1024 * 1024 };
+  phoneFiles.toPick = { name: 'huge.csv', content: DIARY, size: 251 * 1024 * 1024 };
   await press('Choose a file');
-  await seeText(/over the limit of 50 MB/);
+  await seeText(/over the limit of 250 MB/);
 
   phoneFiles.toPick = { name: 'mój dziennik 100%.csv', content: DIARY };
   await press('Choose a file');

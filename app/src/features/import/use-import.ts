@@ -1,4 +1,4 @@
-import type { Entries } from '@burnout/core/journal';
+import type { Entries, Settings } from '@burnout/core/journal';
 import {
   countOf,
   planImport,
@@ -73,7 +73,7 @@ export function useImport() {
     if (file) await read(file);
   }
 
-  async function confirm(name: string, entries: Entries, choices: TagChoices) {
+  async function confirm(name: string, entries: Entries, choices: TagChoices, taken: Partial<Settings>) {
     setStep({ at: 'saving', share: 0 });
     try {
       // Planned again, for entries that arrived from another device while the preview was open.
@@ -81,7 +81,7 @@ export function useImport() {
       const plan = planImport(entries, existing);
       const additions = withTagChoices(plan.additions, choices);
       // Before the first pull, the account's own settings are not known.
-      const settings = pulledOnce ? plan.settings : {};
+      const settings = pulledOnce ? taken : {};
       const earlier = last.current();
       const receipt =
         earlier?.unfinished && earlier.fileName === name

@@ -1,4 +1,3 @@
-import { unzipSync, type UnzipFileFilter } from 'fflate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
 import { cleanText, ENTRY_SCHEMAS, foldName, type Entry, type Table } from '../../journal';
@@ -6,10 +5,11 @@ import { forEachPausing } from '../../sync';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
 import { keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';
-import { emptyReading, refuseIfTooLarge, UnreadableFile, type Reading, type ReadOptions } from './reading';
+import { refuseIfTooManyValues } from './json';
+import { FILE_LIMITS, refuseOver } from './limits';
+import { emptyReading, UnreadableFile, type Reading, type ReadOptions } from './reading';
 import { textOf } from './text';
-
-const MAX_ZIP_ENTRIES = 1000;
+import { damagedZip, unpack } from './zip-file';
 
 const MANIFEST = v.object({
   format: v.literal(EXPORT_FORMAT),
@@ -17,37 +17,10 @@ const MANIFEST = v.object({
   crc32: v.optional(v.record(v.string(), v.number()), {}),
 });
 
-const damaged = (what: string) =>
-  new UnreadableFile('cutOff', `This ZIP is cut off or damaged: ${what}. Download or export it again.`);
-
-export function isZip(bytes: Uint8Array): boolean {
-  return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2]! < 0x08;
-}
-
-function unzip(bytes: Uint8Array, filter: UnzipFileFilter) {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch (error) {
-    throw error instanceof UnreadableFile ? error : damaged('it cannot be unpacked');
-  }
-}
-
-/** Reads only the ZIP's directory. fflate unpacks no more than the sizes given there. */
-function pathsIn(bytes: Uint8Array): string[] {
-  const paths: string[] = [];
-  let unpacked = 0;
-  unzip(bytes, ({ name, size, originalSize }) => {
-    refuseIfTooLarge((unpacked += Math.max(size, originalSize)));
-    if (paths.push(name) > MAX_ZIP_ENTRIES) throw notAnExport(paths);
-    return false;
-  });
-  return paths;
-}
-
 function notAnExport(paths: string[]): UnreadableFile {
   const has = (pattern: RegExp) => paths.some((path) => pattern.test(path));
   const message = has(/^(xl\/|Index\/|content\.xml)/)
-    ? 'This is a workbook. Save the sheet as “CSV UTF-8”, and choose that file.'
+    ? 'This kind of workbook cannot be read. Save it as .xlsx or “CSV UTF-8”, and choose that file.'
     : has(/backup\.daylio$/)
       ? 'This is a Daylio backup. In Daylio, export your entries as CSV, and choose that file.'
       : 'This ZIP is not an export from this app. If it holds a CSV file, unpack it and choose that file.';
@@ -55,19 +28,19 @@ function notAnExport(paths: string[]): UnreadableFile {
 }
 
 /** Finds the export in any folder, since some browsers unpack a download and people then pack it again. */
-function openArchive(bytes: Uint8Array) {
-  const paths = pathsIn(bytes);
+function openArchive(bytes: Uint8Array, paths: string[]) {
   const manifestPath = paths.find((path) => `/${path}`.endsWith(`/${MANIFEST_FILE}`));
   if (!manifestPath) throw notAnExport(paths);
   const open = (file: string): { text: string; json: unknown } => {
     const path = manifestPath.slice(0, -MANIFEST_FILE.length) + file;
-    const content = unzip(bytes, ({ name }) => name === path)[path];
-    if (!content) throw damaged(`${file} is missing`);
+    const content = unpack(bytes, (name) => name === path, FILE_LIMITS.exportBytes)[path];
+    if (!content) throw damagedZip(`${file} is missing`);
+    refuseIfTooManyValues(content);
     try {
       const text = textOf(content);
       return { text, json: JSON.parse(text) };
     } catch {
-      throw damaged(`${file} cannot be read`);
+      throw damagedZip(`${file} cannot be read`);
     }
   };
   const manifest = v.safeParse(MANIFEST, open(MANIFEST_FILE).json);
@@ -89,8 +62,12 @@ const reasonOf = ([issue]: readonly v.BaseIssue<unknown>[]) =>
 const isStorable = (value: unknown) => typeof value !== 'string' || cleanText(value) === value.trim();
 
 /** Scores are not read: they follow from the entries. */
-export async function readArchive(bytes: Uint8Array, options: ReadOptions): Promise<Reading> {
-  const { open, checksums } = openArchive(bytes);
+export async function readArchive(
+  bytes: Uint8Array,
+  paths: string[],
+  options: ReadOptions,
+): Promise<Reading> {
+  const { open, checksums } = openArchive(bytes, paths);
   const reading = emptyReading('export');
   // The export may come from a time zone where it is already tomorrow.
   const latest = options.today && addDays(options.today, 1);
@@ -104,7 +81,7 @@ export async function readArchive(bytes: Uint8Array, options: ReadOptions): Prom
     return 'localDate' in entry ? outOfRange(entry.localDate, latest) : null;
   };
   const take = (table: Table, row: unknown, file: string, line: number) => {
-    const parsed = v.safeParse(ENTRY_SCHEMAS[table], row);
+    const parsed = v.safeParse(ENTRY_SCHEMAS[table], row, { abortEarly: true });
     const reason = parsed.success ? objection(table, parsed.output) : reasonOf(parsed.issues);
     if (reason !== null) reading.problems.push({ file, line, reason });
     else if (parsed.success) {
@@ -118,7 +95,9 @@ export async function readArchive(bytes: Uint8Array, options: ReadOptions): Prom
     await options.pause();
     const file = `${table}.json`;
     const { text, json: rows } = open(file);
-    if (!Array.isArray(rows)) throw damaged(`${file} is not a list`);
+    if (!Array.isArray(rows)) throw damagedZip(`${file} is not a list`);
+    if (table === 'tags') refuseOver(rows.length, FILE_LIMITS.exportTags, 'different tags');
+    refuseOver(reading.taken + reading.problems.length + rows.length, FILE_LIMITS.entries, 'entries');
     // An export has one entry a line, under the opening bracket.
     await forEachPausing(rows.entries(), options.pause, ([index, row]) => take(table, row, file, index + 2));
     if (checksums[file] !== checksumOf(text)) {

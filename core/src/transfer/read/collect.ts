@@ -1,5 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import { cleanText, foldName, LIMITS, shorten, type Tag, type TagKind } from '../../journal';
+import { FILE_LIMITS, refuseOver } from './limits';
+import { isMissing } from './numbers';
 import { quoted, type Reading } from './reading';
 
 /** Adds a remark about the cell that is being read. */
@@ -14,23 +16,26 @@ export function fitted(text: string, limit: number, what: string, note: Note): s
   return cleanText(short);
 }
 
-/** The names in a cell such as `Walk | Lunch outside`. */
-export function namesIn(cell: string): string[] {
-  return cell
-    .split('|')
-    .map((name) => cleanText(name.replace(/[\s\p{Cc}]+/gu, ' ')))
-    .filter(Boolean);
-}
+export const plainName = (written: string) => cleanText(written.replace(/[\s\p{Cc}]+/gu, ' '));
 
 /** Turns names into one tag each, and at most one log a day. */
 export class TagCollector {
   private readonly tags = new Map<string, { tag: Tag; dates: Set<LocalDate> }>();
   private readonly said = new Set<string>();
+  private namesRead = 0;
 
   constructor(
     private readonly reading: Reading,
     private readonly newId: () => string,
   ) {}
+
+  /** The names in a cell such as `Walk | Lunch outside`. */
+  namesIn(cell: string, separator: string | RegExp = '|'): string[] {
+    if (!cell) return [];
+    const parts = cell.split(separator);
+    refuseOver((this.namesRead += parts.length), FILE_LIMITS.entries, 'logs of boosters and drainers');
+    return parts.map(plainName).filter((name) => !isMissing(name));
+  }
 
   log(written: string, kind: TagKind, localDate: LocalDate, note: Note): void {
     const noteOnce: Note = (list, reason) => {
@@ -45,7 +50,7 @@ export class TagCollector {
     if (!known) {
       known = { tag: { id: this.newId(), name, kind, archived: false }, dates: new Set() };
       this.tags.set(key, known);
-      this.reading.entries.tags.push(known.tag);
+      refuseOver(this.reading.entries.tags.push(known.tag), FILE_LIMITS.tags, 'different tags');
     }
     if (known.tag.kind !== kind)
       noteOnce('notes', `${quoted(name)} came first as a ${known.tag.kind}, and stays one`);

@@ -5,6 +5,8 @@ import { BadCell, quoted, UnreadableFile, type DateOrder, type ReadOptions } fro
 const EARLIEST: LocalDate = '1900-01-01';
 /** Day 0 of the numbers that a spreadsheet shows for a date with no format. */
 const SERIAL_EPOCH: LocalDate = '1899-12-30';
+/** Later than any clock, for callers that give no date of their own. */
+const LATEST: LocalDate = '2099-12-31';
 const TIME_OF_DAY = /[T\s]\d{1,2}:\d\d.*$/;
 const LONGEST_DATE = 80;
 
@@ -86,10 +88,14 @@ function refuseIfYearFirst(cells: readonly DateCell[]): void {
   );
 }
 
+/** The time that follows a date in one cell, or nothing. */
+export const timeAfterDate = (cell: string) =>
+  (cell.length > LONGEST_DATE ? '' : TIME_OF_DAY.exec(cell.normalize('NFKC'))?.[0].slice(1)) ?? '';
+
 /** Why the journal cannot hold a date, if it cannot. */
-export function outOfRange(date: LocalDate, latest: LocalDate | undefined): string | null {
+export function outOfRange(date: LocalDate, latest: LocalDate = LATEST): string | null {
   if (date < EARLIEST) return `${fullDate(date)} is before 1900`;
-  return latest && date > latest ? `${fullDate(date)} is in the future` : null;
+  return date > latest ? `${fullDate(date)} is in the future` : null;
 }
 
 /** Looks at a whole column first, and gives a reader for its cells. */

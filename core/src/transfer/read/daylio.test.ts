@@ -1,5 +1,6 @@
 import { addDays } from '../../calendar';
 import { describeRemark, entriesOf, placeMoods } from '..';
+import { DAYLIO } from '../testing/diaries';
 import { entriesIn, named, read } from '../testing/files';
 
 const HEADER = 'full_date,date,weekday,time,mood,activities,note_title,note';
@@ -89,4 +90,25 @@ test('a row with a wrong time is listed', async () => {
 
 test('a spreadsheet of numeric moods is not taken for a diary', async () => {
   expect((await read('year,date,weekday,mood\n2026,2026-03-04,Wednesday,4\n')).format).toBe('spreadsheet');
+});
+
+test('a scale is left out until it is given a rating, and can be reversed', async () => {
+  const reading = await read(DAYLIO);
+  expect(reading.scales).toMatchObject([
+    { name: 'Stress', low: 1, high: 5 },
+    { name: 'Pep', low: 1, high: 10 },
+  ]);
+  expect(reading.notes.map(describeRemark)).toEqual([
+    'line 2, column 7 (scales): “Bed: 6:30” is not a rating, and is not imported',
+  ]);
+  expect(entriesOf(reading).checkins).toMatchObject([{ recovery: null }, { recovery: null }]);
+  const uses = new Map([
+    ['stress', { key: 'recovery', reversed: true }],
+    ['Pep', { key: 'energy', reversed: false }],
+  ]);
+  expect(entriesOf(reading, reading.moods, uses).checkins).toMatchObject([
+    { localDate: '2026-03-04', day: 4, recovery: 2 },
+    { localDate: '2026-03-03', day: 3, recovery: 5 },
+    { localDate: '2026-03-04', kind: 'morning', energy: 4 },
+  ]);
 });

@@ -1,22 +1,21 @@
 import { groupBy } from 'es-toolkit/array';
 import { meanBy } from 'es-toolkit/math';
-import { foldName, journalOf, NO_RATINGS, RATINGS } from '../../journal';
-import type { CheckIn, Entries, Rating, Tag } from '../../journal';
+import { foldName, journalOf, NO_RATINGS, RATINGS_OF } from '../../journal';
+import type { CheckIn, Entries, Rating, RatingKey, Tag } from '../../journal';
 import { historyOf, round } from '../../scoring';
-import type { Mood, Reading } from './reading';
+import { isDiary, type Mood, type Reading } from './reading';
 
-/** Daylio's own names in English, German, French, Italian and Polish. */
-const DEFAULT_NAMES: Record<Rating, string[]> = {
-  5: ['rad', 'super', 'alla grande', 'wspaniale'],
-  4: ['good', 'gut', 'bien', 'bene', 'dobrze'],
-  3: ['meh', 'ok', 'mouais', 'così così', 'tak sobie'],
-  2: ['bad', 'schlecht', 'mauvais', 'male', 'źle'],
-  1: ['awful', 'lausig', 'horrible', 'malissimo', 'okropnie'],
-};
-
-export function defaultRatingOf(name: string): Rating | null {
-  return RATINGS.find((rating) => DEFAULT_NAMES[rating].includes(foldName(name))) ?? null;
+/** The rating that a scale stands for. It is reversed if a high number is bad, as with stress. */
+export interface ScaleUse {
+  key: RatingKey;
+  reversed: boolean;
 }
+
+/** By the scale's name. A scale that is not here is not imported. */
+export type ScaleUses = ReadonlyMap<string, ScaleUse>;
+
+/** A diary has one mood where a day has two check-ins. */
+export const MOOD_RATINGS = { morning: 'mood', evening: 'day' } as const;
 
 /** The person's own placings, by name in any case, go before the defaults. */
 export function placeMoods(moods: readonly Mood[], placed: ReadonlyMap<string, Rating>): Mood[] {
@@ -24,14 +23,36 @@ export function placeMoods(moods: readonly Mood[], placed: ReadonlyMap<string, R
   return moods.map((mood) => ({ ...mood, rating: byName.get(foldName(mood.name)) ?? mood.rating }));
 }
 
-function checkInsOf(logs: Reading['moodLogs'], moods: readonly Mood[]): CheckIn[] {
+function moodRatings({ moodLogs }: Reading, moods: readonly Mood[]): Reading['ratingLogs'] {
   const ratings = new Map(moods.map(({ name, rating }) => [name, rating]));
-  const placed = logs.filter(({ mood }) => ratings.get(mood));
-  return Object.values(groupBy(placed, ({ localDate, kind }) => localDate + kind)).map((inSlot) => {
-    const { localDate, kind } = inSlot[0]!;
-    const rating = round(meanBy(inSlot, ({ mood }) => ratings.get(mood)!));
-    return { localDate, kind, ...NO_RATINGS, [kind === 'morning' ? 'mood' : 'day']: rating };
+  return moodLogs.flatMap(({ localDate, kind, mood }) => {
+    const value = ratings.get(mood);
+    return value ? [{ localDate, key: MOOD_RATINGS[kind], value }] : [];
   });
+}
+
+function scaleRatings({ scales }: Reading, uses: ScaleUses): Reading['ratingLogs'] {
+  const byName = new Map([...uses].map(([name, use]) => [foldName(name), use]));
+  return scales.flatMap(({ name, low, high, logs }) => {
+    const use = byName.get(foldName(name));
+    if (!use) return [];
+    return logs.map(({ localDate, value }) => {
+      const share = (use.reversed ? high - value : value - low) / (high - low);
+      return { localDate, key: use.key, value: 1 + 4 * share };
+    });
+  });
+}
+
+/** Several values for one rating are averaged. */
+function checkInsOf(logs: Reading['ratingLogs']): CheckIn[] {
+  const checkIns = new Map<string, CheckIn>();
+  for (const values of Object.values(groupBy(logs, ({ localDate, key }) => localDate + key))) {
+    const { localDate, key } = values[0]!;
+    const kind = RATINGS_OF.morning.includes(key) ? 'morning' : 'evening';
+    const checkIn = checkIns.get(localDate + kind) ?? { localDate, kind, ...NO_RATINGS };
+    checkIns.set(localDate + kind, { ...checkIn, [key]: round(meanBy(values, ({ value }) => value)) });
+  }
+  return [...checkIns.values()];
 }
 
 /**
@@ -55,9 +76,17 @@ function withSuggestedKinds({ tags, taglogs }: Entries, checkins: CheckIn[]): Ta
   return tags.map((tag) => ({ ...tag, kind: round(totals.get(tag.id) ?? 0) > 0 ? 'drainer' : 'booster' }));
 }
 
-/** A file's entries, given where its moods are placed. Only a diary has moods. */
-export function entriesOf(reading: Reading, moods: readonly Mood[] = reading.moods): Entries {
-  if (reading.format !== 'daylio') return reading.entries;
-  const checkins = checkInsOf(reading.moodLogs, moods);
+/** A file's entries, given where its moods are placed and what its scales stand for. Only a diary has those. */
+export function entriesOf(
+  reading: Reading,
+  moods: readonly Mood[] = reading.moods,
+  uses: ScaleUses = new Map(),
+): Entries {
+  if (!isDiary(reading)) return reading.entries;
+  const checkins = checkInsOf([
+    ...moodRatings(reading, moods),
+    ...reading.ratingLogs,
+    ...scaleRatings(reading, uses),
+  ]);
   return { ...reading.entries, checkins, tags: withSuggestedKinds(reading.entries, checkins) };
 }

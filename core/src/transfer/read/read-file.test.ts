@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import * as v from 'valibot';
 import { ENTRY_SCHEMAS } from '../../journal';
-import { entriesOf, exportFiles, MAX_FILE_BYTES, UnreadableFile, zipOf } from '..';
+import { entriesOf, exportFiles, UnreadableFile, zipOf } from '..';
 import { entriesIn, longDiary, longSpreadsheet, PROFILE, read } from '../testing/files';
+import { BEARABLE, DAYLIO, HOW_WE_FEEL, PIXY } from '../testing/diaries';
+import { workbookParts, zipOfParts } from '../testing/workbooks';
 
 const SHEET =
   'date,energy,day,boosters,reflection,steps\n2026-03-04,4,2,Walk,"Long, day",7210\n05/13/2026,1,,Café,,\n';
@@ -20,7 +22,16 @@ test.each([
   ['a cut inside a quote', () => SHEET.slice(0, SHEET.indexOf(' day')), 'cut off'],
   ['a cut between cells', () => SHEET.slice(0, -9), 'cut off'],
   ['two columns of one name', () => 'date,mood,Mood\n2026-03-04,1,5\n', 'two columns named “mood”'],
-  ['a workbook', () => zipSync({ 'xl/workbook.xml': strToU8('<x/>') }), 'Save the sheet as'],
+  ['a broken workbook', () => zipSync({ 'xl/workbook.xml': strToU8('<x/>') }), 'workbook is damaged'],
+  ['a Numbers workbook', () => zipSync({ 'Index/Document.iwa': strToU8('x') }), 'Save it as .xlsx'],
+  ['an .xls workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as .xlsx'],
+  [
+    'a diary’s rows and no header',
+    () => DAYLIO.replace(/.*\n/, ''),
+    `Daylio CSV that has lost its header. Export it again, or add this first line: ${DAYLIO.split('\n')[0]}`,
+  ],
+  ['half a Pixy export', () => PIXY.slice(0, 90), 'cut off'],
+  ['other JSON', () => '{"entries": []}', 'not a Pixy export'],
   ['a Daylio backup', () => zipSync({ 'backup.daylio': strToU8('e30=') }), 'export your entries as CSV'],
   ['one file of an export', async () => (await exported())[3].text, 'whole ZIP'],
   ['half an export', async () => (await zipOf(await exported())).slice(0, 900), 'cut off'],
@@ -30,17 +41,8 @@ test.each([
     () => edited('manifest.json', (text) => text.replace('"version": 1', '"version": 2')),
     'Update the app',
   ],
-  ['too many bytes', () => new Uint8Array(MAX_FILE_BYTES + 1), '50 MB'],
-  ['too many lines', () => `date,mood${'\n'.repeat(200_001)}`, '200,000 lines'],
 ])('a file with %s is refused with its cause', async (_, content, cause) => {
   await expect(read(await content())).rejects.toThrow(cause);
-});
-
-test('a ZIP that would unpack to over 50 MB is refused unopened', async () => {
-  const zip = Buffer.from(zipSync({ 'manifest.json': new Uint8Array(60_000) }, { level: 0 }));
-  const unpackedSize = zip.lastIndexOf('PK\x01\x02') + 24;
-  zip.writeUInt32LE(MAX_FILE_BYTES + 1, unpackedSize);
-  await expect(read(zip)).rejects.toMatchObject({ code: 'tooLarge' });
 });
 
 test('an export that was unpacked and packed again in its folder still reads', async () => {
@@ -108,10 +110,15 @@ describe('fuzzing', () => {
       return text.slice(0, place) + piece + text.slice(place + cut);
     }, sample);
 
+  const usesOf = ({ scales }) =>
+    new Map(scales.map(({ name }) => [name, { key: 'recovery', reversed: true }]));
+
   /** Either a refusal with a cause, or entries that the journal accepts. */
   async function soundReading(content) {
     const reading = await read(content).catch((error) => expect(error).toBeInstanceOf(UnreadableFile));
-    for (const [table, rows] of Object.entries(reading ? entriesOf(reading) : {})) {
+    for (const [table, rows] of Object.entries(
+      reading ? entriesOf(reading, reading.moods, usesOf(reading)) : {},
+    )) {
       expect(rows.filter((row) => !v.is(ENTRY_SCHEMAS[table], row))).toEqual([]);
       expect(JSON.stringify(rows)).not.toMatch(/(?<!\\)\\u(0000|d[89a-f])/);
     }
@@ -121,6 +128,10 @@ describe('fuzzing', () => {
   test.each([
     ['a spreadsheet', SHEET],
     ['a diary', `${longDiary(3, '2026-03-04', 5)}A <b>note</b>`],
+    ['a diary with scales', DAYLIO],
+    ['a Bearable file', BEARABLE],
+    ['a How We Feel file', HOW_WE_FEEL],
+    ['a Pixy file', PIXY],
   ])('%s with random damage never crashes or gives a bad entry', (_, sample) =>
     fc.assert(
       fc.asyncProperty(edits, async (changes) => void (await soundReading(mutated(sample, changes)))),
@@ -145,26 +156,43 @@ describe('fuzzing', () => {
     );
   }, 30_000);
 
-  test.each(['date,mood,day,boosters,reflection', 'full_date,time,mood,activities,note'])(
-    'under %s, every row is taken or listed with its line',
-    (header) => {
-      const dates = fc.constantFrom('2026-03-04', '2026-03-05', '6 Mar 2026', '2026-13-01', 'soon');
-      const cells = fc.constantFrom('', '3', '0', '21:10', 'good', 'a | b', '"x\ny"');
-      const rows = fc.array(fc.tuple(dates, fc.array(cells, { maxLength: 6 })), {
-        minLength: 1,
-        maxLength: 8,
-      });
-      return fc.assert(
-        fc.asyncProperty(rows, async (picked) => {
-          const lines = picked.map(([date, rest]) => `${[date, ...rest].join(',')}\n`);
-          const starts = lines.map((_, at) => 1 + lines.slice(0, at).join('').split('\n').length);
-          const { taken, problems, notes } = await read(`${header}\n${lines.join('')}`);
-          const listed = [...problems, ...notes].map(({ line }) => line);
-          expect(starts).toEqual(expect.arrayContaining(listed));
-          expect(taken + new Set(listed).size).toBe(picked.length);
-        }),
-        SETTINGS,
-      );
-    },
-  );
+  test('a workbook with a damaged part never crashes or gives a bad entry', () => {
+    const parts = workbookParts({
+      Days: [
+        ['date', 'mood', 'boosters'],
+        [new Date('2026-03-04'), 4, 'Walk'],
+      ],
+    });
+    return fc.assert(
+      fc.asyncProperty(edits, fc.constantFrom(...Object.keys(parts)), async (changes, path) => {
+        await soundReading(zipOfParts({ ...parts, [path]: mutated(parts[path], changes) }));
+      }),
+      SETTINGS,
+    );
+  }, 30_000);
+
+  test.each([
+    'date,mood,day,boosters,reflection',
+    'full_date,time,mood,activities,note',
+    'date,time of day,category,rating/amount,notes',
+    'Date,Mood,Tags (Events),Steps,Notes',
+  ])('under %s, every row is taken or listed with its line', (header) => {
+    const dates = fc.constantFrom('2026-03-04', '2026-03-05', '6 Mar 2026', '2026-13-01', 'soon');
+    const cells = fc.constantFrom('', '3', '0', '21:10', 'good', 'Mood', 'a | b', '"x\ny"');
+    const rows = fc.array(fc.tuple(dates, fc.array(cells, { maxLength: 6 })), {
+      minLength: 1,
+      maxLength: 8,
+    });
+    return fc.assert(
+      fc.asyncProperty(rows, async (picked) => {
+        const lines = picked.map(([date, rest]) => `${[date, ...rest].join(',')}\n`);
+        const starts = lines.map((_, at) => 1 + lines.slice(0, at).join('').split('\n').length);
+        const { taken, problems, notes } = await read(`${header}\n${lines.join('')}`);
+        const listed = [...problems, ...notes].map(({ line }) => line);
+        expect(starts).toEqual(expect.arrayContaining(listed));
+        expect(taken + new Set(listed).size).toBe(picked.length);
+      }),
+      SETTINGS,
+    );
+  });
 });

@@ -1,28 +1,32 @@
-import { isZip, readArchive } from './archive';
-import { isDaylio, isDaylioHeader, readDaylio } from './daylio';
-import { refuseIfTooLarge, UnreadableFile, type Reading, type ReadOptions } from './reading';
-import { isSpreadsheetHeader, readSpreadsheet } from './spreadsheet';
-import { tableOf } from './table';
+import { FILE_LIMITS, refuseIfTooLarge } from './limits';
+import { UnreadableFile, type Reading, type ReadOptions } from './reading';
 import { textOf } from './text';
 
-function unknownFormat(text: string): UnreadableFile {
-  const message = /^(\[\s*\{)?"?(id|localDate)"?[,:]/.test(text)
-    ? 'This looks like one file from an export. Choose the whole ZIP instead.'
-    : 'This is not an export from this app, a Daylio CSV or a spreadsheet saved as CSV. A spreadsheet needs ' +
-      'a header row with “date” and at least one of energy, mood, sleep, day and recovery.';
-  return new UnreadableFile('unknownFormat', message);
+const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2]! < 0x08;
+/** The container of .xls files, and of any workbook that has a password. */
+const isCompoundFile = (bytes: Uint8Array) => bytes[0] === 0xd0 && bytes[1] === 0xcf && bytes[2] === 0x11;
+
+async function readZip(bytes: Uint8Array, options: ReadOptions): Promise<Reading> {
+  const paths = (await import('./zip-file')).pathsIn(bytes);
+  return paths.includes('xl/workbook.xml')
+    ? (await import('./workbook')).readWorkbook(bytes, options)
+    : (await import('./archive')).readArchive(bytes, paths, options);
 }
 
-/** Reads any file that can be imported, whatever its name, or throws an UnreadableFile. */
+/** Reads any file that can be imported, whatever its name, or throws an UnreadableFile. Loads only its reader. */
 export async function readFile(bytes: Uint8Array, options: ReadOptions): Promise<Reading> {
   refuseIfTooLarge(bytes.length);
-  if (isZip(bytes)) return readArchive(bytes, options);
-
+  if (isZip(bytes)) return readZip(bytes, options);
+  if (isCompoundFile(bytes)) {
+    throw new UnreadableFile(
+      'unknownFormat',
+      'This looks like an old .xls workbook, or one with a password. Save it as .xlsx with no password.',
+    );
+  }
+  refuseIfTooLarge(bytes.length, FILE_LIMITS.bytes);
   const text = textOf(bytes);
   if (!/\S/.test(text)) throw new UnreadableFile('empty', 'This file is empty.');
   await options.pause();
-  const table = tableOf(text, (keys) => isSpreadsheetHeader(keys) || isDaylioHeader(keys));
-  if (!table) throw unknownFormat(text);
-  if (table.rows.length === 0) throw new UnreadableFile('empty', 'This file has a header, but no rows.');
-  return isDaylio(table) ? readDaylio(table, options) : readSpreadsheet(table, options);
+  if (/^\s*\{/.test(text)) return (await import('./pixy')).readPixy(bytes, text, options);
+  return (await import('./csv')).readCsv(text, options);
 }

@@ -1,8 +1,6 @@
 import type { ClockTime, LocalDate, Slot } from '../../calendar';
-import { shorten, TABLES, type Entries, type Rating } from '../../journal';
+import { shorten, TABLES, type Entries, type Rating, type RatingKey } from '../../journal';
 import type { Pause } from '../../sync';
-
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -23,23 +21,45 @@ export interface Remark {
   /** The file inside an export. */
   file?: string;
   line: number;
+  /** `line` counts the entries of a JSON file, which may be all on one line. */
+  isEntry?: boolean;
   column?: { number: number; name: string };
   reason: string;
 }
 
-/** A diary's name for a mood. It has a rating only if it is one of Daylio's own. */
+/** A diary's name for a mood. It has a rating only if it is a well-known one. */
 export interface Mood {
   name: string;
   count: number;
   rating: Rating | null;
 }
 
+/** Something that a Daylio diary measures, such as stress. The person may take it as one of the ratings. */
+export interface Scale {
+  name: string;
+  low: number;
+  high: number;
+  logs: { localDate: LocalDate; value: number }[];
+}
+
+export const FORMAT_NAMES = {
+  export: 'An export from this app',
+  spreadsheet: 'A spreadsheet',
+  daylio: 'A Daylio diary',
+  bearable: 'A Bearable diary',
+  howWeFeel: 'A How We Feel diary',
+  pixy: 'A Pixy diary',
+};
+
 export interface Reading {
-  format: 'export' | 'spreadsheet' | 'daylio';
-  /** A diary has no check-ins here: they come from `moodLogs`, once its moods are placed. */
+  format: keyof typeof FORMAT_NAMES;
+  /** A diary has no check-ins here: `entriesOf` makes them, once its moods are placed. */
   entries: Entries;
   moods: Mood[];
   moodLogs: (Slot & { mood: string })[];
+  /** The ratings that a diary gives as numbers, from 1 to 5. */
+  ratingLogs: { localDate: LocalDate; key: RatingKey; value: number }[];
+  scales: Scale[];
   /** How many rows gave entries. Every other row is in `problems` or `notes`. */
   taken: number;
   /** Rows left out because they are wrong. */
@@ -60,6 +80,8 @@ export function emptyReading(format: Reading['format']): Reading {
     entries: noEntries(),
     moods: [],
     moodLogs: [],
+    ratingLogs: [],
+    scales: [],
     taken: 0,
     problems: [],
     notes: [],
@@ -77,29 +99,21 @@ export class UnreadableFile extends Error {
   }
 }
 
-/** One cell is wrong, so its row is left out. */
-export class BadCell extends Error {
+/** One cell is wrong, so its row is left out. It is no Error, since a stack for each of many rows is slow. */
+export class BadCell {
   constructor(
     readonly index: number | undefined,
-    reason: string,
-  ) {
-    super(reason);
-  }
+    readonly reason: string,
+  ) {}
 }
 
-export function refuseIfTooLarge(bytes: number): void {
-  if (bytes <= MAX_FILE_BYTES) return;
-  throw new UnreadableFile('tooLarge', 'This file is over the limit of 50 MB, counting its unpacked size.');
-}
+export const NOTHING_TO_IMPORT = 'this row has nothing to import';
+
+/** A diary is another app's export: its tags come with no kind, and a check-in may sum up several entries. */
+export const isDiary = ({ format }: Reading) => format !== 'export' && format !== 'spreadsheet';
 
 /** A cell's text, short enough for a message and with no control characters for a terminal to act on. */
 export function quoted(text: string): string {
   const start = shorten(text.slice(0, 100), 40);
   return `“${start.replace(/\p{Cc}/gu, ' ')}${start.length < text.length ? '…' : ''}”`;
-}
-
-/** `line 4, column 2 (energy): “7” is not a whole number from 1 to 5` */
-export function describeRemark({ file, line, column, reason }: Remark): string {
-  const place = [file, `line ${line}`, column && `column ${column.number} (${column.name})`];
-  return `${place.filter(Boolean).join(', ')}: ${reason}`;
 }

@@ -1,7 +1,8 @@
-import Papa from 'papaparse';
+import { cleanText } from '../../journal';
 import { forEachPausing, type Pause } from '../../sync';
 import type { Note } from './collect';
-import { BadCell, quoted, UnreadableFile, type Reading, type Remark } from './reading';
+import { FILE_LIMITS, refuseOver } from './limits';
+import { BadCell, NOTHING_TO_IMPORT, quoted, UnreadableFile, type Reading, type Remark } from './reading';
 
 export interface Row {
   /** The line on which the row starts. */
@@ -20,69 +21,37 @@ export interface Table {
   endsMidLine: boolean;
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_CHARACTERS = 20_000;
-/** Over fifty years of a busy diary. */
-const MAX_LINES = 200_000;
-
 /** A scale after a name, as in `Mood (1-5)`, is no part of it. */
-const keyOf = (name: string) =>
+export const keyOf = (name: string) =>
   name
+    .slice(0, 100)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\b(1 to|out of) 5\b|[^a-z]/g, '');
 export const isBlank = (cell: string) => cell.trim() === '';
 
-/** Finds the delimiter and the header together, since a title above the header misleads a guess. */
-export function tableOf(saved: string, isHeader: (keys: string[]) => boolean): Table | null {
-  const text = saved.replace(/\r\n?/g, '\n');
-  const lines = text.slice(0, HEADER_SEARCH_CHARACTERS).split('\n');
-  let offset = 0;
-  for (const [index, line] of lines.entries()) {
-    for (const delimiter of DELIMITERS) {
-      const cells = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
-      const keys = cells.map(keyOf);
-      if (!isHeader(keys)) continue;
-      const rows = rowsOf(text.slice(offset + line.length + 1), delimiter, index + 2);
-      return { header: { line: index + 1, cells }, keys, rows, endsMidLine: !text.endsWith('\n') };
-    }
-    offset += line.length + 1;
+export function tableOf(header: Row, rows: Row[], endsMidLine: boolean): Table {
+  for (const { line, cells } of [header, ...rows]) {
+    refuseOver(cells.length, FILE_LIMITS.columns, `cells on line ${line}`);
+    const longest = cells.reduce((most, cell) => Math.max(most, cell.length), 0);
+    refuseOver(longest, FILE_LIMITS.cellCharacters, `characters in one cell, on line ${line}`);
   }
-  return null;
+  return { header, keys: header.cells.map(keyOf), rows, endsMidLine };
 }
 
-function rowsOf(text: string, delimiter: string, firstLine: number): Row[] {
-  const rows: Row[] = [];
-  let line = firstLine;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    // Fast mode splits the whole file at once, before the limit on lines can stop it.
-    fastMode: false,
-    step({ data: cells, errors }) {
-      if (errors.some(({ code }) => code === 'MissingQuotes')) {
-        throw new UnreadableFile(
-          'cutOff',
-          `This file is cut off, or a quote that opens on line ${line} never closes. Save or export it again.`,
-        );
-      }
-      const last = cells.reduce((sum, cell) => sum + (cell.match(/\n/g)?.length ?? 0), line);
-      if (last > MAX_LINES) throw new UnreadableFile('tooLarge', 'This file has over 200,000 lines.');
-      if (errors.length > 0) {
-        const swallowed = last > line ? `, so lines ${line} to ${last} cannot be read` : '';
-        rows.push({ line, cells, damage: `a quote is out of place${swallowed}` });
-      } else if (!cells.every(isBlank)) rows.push({ line, cells });
-      line = last + 1;
-    },
-  });
-  return rows;
+export const textIn = ({ cells }: Row, index: number) => cleanText(cells[index] ?? '');
+
+export function refuseIfSlipped(table: Table, { cells }: Row): void {
+  if (cells.slice(table.keys.length).every(isBlank)) return;
+  throw new BadCell(undefined, 'this row has more cells than the header, so they may have slipped');
 }
 
 /** A last line that stops short, where no other does, has lost its end. */
 export function refuseIfCutOff({ header, rows, endsMidLine }: Table, spareCells = 0): void {
   const width = header.cells.length;
+  const isShort = ({ cells, damage }: Row) => !damage && cells.length < width - spareCells;
   const last = rows[rows.length - 1];
-  if (!last || !endsMidLine || rows.find((row) => row.cells.length < width - spareCells) !== last) return;
+  if (!last || !endsMidLine || rows.find(isShort) !== last) return;
   throw new UnreadableFile(
     'cutOff',
     `This file seems cut off: line ${last.line} stops after ${last.cells.length} of ${width} cells. Save or export it again.`,
@@ -112,22 +81,32 @@ export function notesFor(table: Table, reading: Reading): (line: number, index: 
   return (line, index) => (list, reason) => void reading[list].push(remarkAt(table, line, index, reason));
 }
 
-/** Accounts for every row: `take` throws a BadCell, says that there was nothing to take, or has taken it. */
+/** Lists the named columns that are not among `used`. */
+export function noteUnreadColumns(table: Table, reading: Reading, used: readonly number[]): void {
+  table.header.cells.forEach((name, index) => {
+    if (isBlank(name) || used.includes(index)) return;
+    reading.notes.push(remarkAt(table, table.header.line, index, 'this column is not imported'));
+  });
+}
+
+/** Accounts for every row: `take` throws a BadCell, says why it is not read, or says whether it took anything. */
 export async function takeRows(
   table: Table,
   reading: Reading,
   pause: Pause,
-  take: (row: Row) => boolean,
+  take: (row: Row) => boolean | { unread: string },
 ): Promise<void> {
-  const isHeader = ({ cells }: Row) => table.keys.every((key, index) => key === keyOf(cells[index] ?? ''));
+  const named = [...table.keys.entries()].filter(([, key]) => key);
+  const isHeader = ({ cells }: Row) => named.every(([index, key]) => key === keyOf(cells[index] ?? ''));
   await forEachPausing(table.rows, pause, (row) => {
     try {
       if (row.damage) throw new BadCell(undefined, row.damage);
-      if (!isHeader(row) && take(row)) reading.taken++;
-      else reading.notes.push({ line: row.line, reason: 'this row has nothing to import' });
+      const outcome = !isHeader(row) && take(row);
+      if (outcome === true) reading.taken++;
+      else reading.notes.push({ line: row.line, reason: outcome ? outcome.unread : NOTHING_TO_IMPORT });
     } catch (error) {
       if (!(error instanceof BadCell)) throw error;
-      reading.problems.push(remarkAt(table, row.line, error.index, error.message));
+      reading.problems.push(remarkAt(table, row.line, error.index, error.reason));
     }
   });
 }

@@ -2,7 +2,8 @@
 import { WEEKDAY_NAMES } from '../../calendar';
 import { RATINGS } from '../../journal';
 import { isMissing, MOST_HOURS, numberIn } from './numbers';
-import { describeRemark, quoted, UnreadableFile } from './reading';
+import { quoted, UnreadableFile } from './reading';
+import { describeRemark } from './remarks';
 import { remarkAt, type Table } from './table';
 
 const WEEKDAY = new RegExp(`^(${WEEKDAY_NAMES.map((name) => name.slice(0, 3)).join('|')})`, 'i');

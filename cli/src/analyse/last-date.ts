@@ -1,0 +1,32 @@
+// A file is scored as of its last date, so one mistyped year there would change the whole result.
+import { addDays, daysBetween, fullDate, utcDateAt, type LocalDate } from '@burnout/core/calendar';
+import { journalOf, type Entries } from '@burnout/core/journal';
+
+/** After this long a gap, the entries before it no longer count towards the score. */
+const GAP_DAYS = 28;
+/** Too few days to be a diary that was taken up again. */
+const FEW_DAYS = 2;
+
+export interface Doubt {
+  /** Entries after this date are mistakes: they are in the future, and far from the rest. */
+  latest?: LocalDate;
+  note?: string;
+}
+
+export function doubtAboutLastDate(entries: Entries, now = Date.now()): Doubt {
+  const dates = journalOf(entries).days.map(({ localDate }) => localDate);
+  // It is already tomorrow somewhere.
+  const tomorrow = addDays(utcDateAt(now), 1);
+  const gapBefore = (at: number) => (at > 0 ? daysBetween(dates[at - 1]!, dates[at]!) : 0);
+  const stray = dates.findIndex((date, at) => date > tomorrow && gapBefore(at) > GAP_DAYS);
+  if (stray > 0) return { latest: dates[stray - 1] };
+
+  const last = dates.at(-1);
+  const resumed = dates.findLastIndex((_, at) => gapBefore(at) > GAP_DAYS);
+  const note = (what: string) => ({
+    note: `the file is scored as of its last date, ${fullDate(last!)}, ${what}. If that is a slip, mend it or give --today`,
+  });
+  if (last && last > tomorrow) return note('which is in the future');
+  if (resumed < 0 || dates.length - resumed > FEW_DAYS) return {};
+  return note(`after no entry for ${gapBefore(resumed) - 1} days`);
+}
