@@ -8,6 +8,7 @@ import {
   goTo,
   heading,
   run,
+  setClock,
   signIn,
   submitWelcome,
   test,
@@ -55,6 +56,7 @@ test('with the server unreachable, deletion fails and removes nothing', async ({
   context,
   account,
 }) => {
+  await setClock(page, '2026-03-04T07:00:00Z');
   await signIn(page, account);
   await expect(dial(page)).toHaveAccessibleName(/score 25 /);
   await goTo(page, 'Settings', 'Delete account');

@@ -17,6 +17,7 @@ export type Routes = {
 
   Trend: undefined;
   Day: { localDate: string };
+  Review: { week?: string } | undefined;
   Search: undefined;
 
   Tags: undefined;
@@ -59,6 +60,7 @@ export const PATHS: Record<RouteName, string> = {
 
   Trend: 'trend',
   Day: 'day/:localDate',
+  Review: 'review',
   Search: 'reflections',
 
   Tags: 'tags',

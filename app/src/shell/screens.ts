@@ -28,6 +28,7 @@ export const SIGNED_IN_SCREENS: Screens = {
 
   Trend: deferred(async () => (await import('../features/trend/Trend')).Trend),
   Day: deferred(async () => (await import('../features/trend/Day')).Day),
+  Review: deferred(async () => (await import('../features/review/Review')).Review),
   Search: deferred(async () => (await import('../features/search/Search')).Search),
 
   Tags: deferred(async () => (await import('../features/tags/Tags')).Tags),

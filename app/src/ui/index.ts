@@ -11,6 +11,7 @@ export * from './glyphs';
 export * from './Icon';
 export * from './layout';
 export * from './NotMedicalNotice';
+export * from './Pager';
 export * from './PasswordField';
 export * from './RatingControl';
 export * from './Row';

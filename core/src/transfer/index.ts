@@ -25,3 +25,4 @@ export * from './summary/summary';
 export * from './team-weeks';
 export * from './undo';
 export * from './zip';
+export * from './summary/glance';

@@ -1,22 +1,40 @@
 import { fullDate, type LocalDate } from '@burnout/core/calendar';
 import {
-  comparisonsOf,
+  glanceOf,
+  OWN_LINE_LIMITS,
   SUMMARY_LENGTHS,
   summaryOf,
   summaryPage,
+  type OwnLines,
   type SummaryLength,
 } from '@burnout/core/transfer';
 import FileText from 'lucide-react-native/icons/file-text';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
+import * as v from 'valibot';
 import { useNow } from '../../data/clock';
-import { useHistory, useJournal } from '../../data/journal';
+import { useDeviceValue, useHistory, useJournal } from '../../data/journal';
 import { files } from '../../platform/files';
-import { Button, Empty, Note, Row, Screen, Section, Segmented, Stack, Text } from '../../ui';
+import {
+  Button,
+  Empty,
+  Field,
+  Note,
+  overLimit,
+  Row,
+  Screen,
+  Section,
+  Segmented,
+  space,
+  Stack,
+  Text,
+  trySaving,
+} from '../../ui';
 import { Reflections } from './Reflections';
 
 const LENGTHS = SUMMARY_LENGTHS.map((value) => ({ value, label: `Last ${value} days` }));
+const OWN_LINES_SCHEMA = v.object({ name: v.string(), help: v.string() });
 
 export function Summary() {
   const journal = useJournal();
@@ -29,14 +47,22 @@ export function Summary() {
     () => summaryOf(journal, history, today, length),
     [journal, history, today, length],
   );
-  const { strain, ratings, sleep } = comparisonsOf(summary);
+  const stored = useDeviceValue('summary-lines', OWN_LINES_SCHEMA);
+  const [typed, setTyped] = useState<OwnLines | null>(null);
+  const own = typed ?? stored.value ?? { name: '', help: '' };
+  const write = (lines: OwnLines) => {
+    setTyped(lines);
+    void trySaving(stored.set(lines));
+  };
+  const tooLong = overLimit(own.name, OWN_LINE_LIMITS.name) || overLimit(own.help, OWN_LINE_LIMITS.help);
+  const tagNames = summary.tags.map(({ tag }) => tag.name).join(', ');
   const hasEntries = summary.period.checkInDays > 0;
   const shares = files.hands === 'share';
 
   async function print() {
     setState('working');
     try {
-      await files.printPage(`wellbeing-summary-${today}`, summaryPage(summary, ticked));
+      await files.printPage(`wellbeing-summary-${today}`, summaryPage(summary, ticked, own));
       setState('idle');
     } catch {
       setState('failed');
@@ -51,11 +77,13 @@ export function Summary() {
         hasEntries && (
           <>
             {state === 'failed' && <Note problem text="The page could not be made. Please try again." />}
+            {tooLong && <Note problem text="Shorten what you typed, so that it fits the page." />}
             <Button
               kind="main"
               icon={shares ? Share : Printer}
               label={shares ? 'Share as PDF' : 'Print or save as PDF'}
               busy={state === 'working'}
+              disabled={tooLong}
               onPress={print}
             />
           </>
@@ -70,29 +98,31 @@ export function Summary() {
       </Stack>
       {hasEntries ? (
         <>
-          <Section title="On the page" aside="Ratings are out of 5" rows>
-            {[...strain, ...ratings, ...sleep].map(
-              ({ name, now, before }) =>
-                now !== null && (
-                  <Row
-                    key={name}
-                    title={name}
-                    value={now}
-                    detail={before === null ? undefined : `The ${length} days before: ${before}`}
-                  />
-                ),
-            )}
-            {summary.tags.length > 0 && (
-              <Row
-                title="Boosters and drainers that matter"
-                detail={summary.tags.map(({ tag }) => tag.name).join(', ')}
-              />
-            )}
+          <Section title="The page opens with" rows>
+            {glanceOf(summary).map(({ name, text }) => (
+              <Row key={name} title={name} detail={text} />
+            ))}
+            <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
+              {`It also has the chart of your score, and your average ratings and sleep.${tagNames && ` It names these tags: ${tagNames}.`}`}
+            </Text>
           </Section>
-          <Text tone="soft">
-            The page also has the chart of your score, and how the score is made. It does not have your name
-            or email address.
-          </Text>
+          <Section title="In your own words" aside="Optional">
+            <Field
+              label="Name"
+              autoComplete="name"
+              limit={OWN_LINE_LIMITS.name}
+              value={own.name}
+              onChangeText={(name) => write({ ...own, name })}
+            />
+            <Field
+              label="What I want help with"
+              hint="Both stay on this device. Your email address is never on the page."
+              multiline
+              limit={OWN_LINE_LIMITS.help}
+              value={own.help}
+              onChangeText={(help) => write({ ...own, help })}
+            />
+          </Section>
           <Reflections summary={summary} ticked={ticked} onChange={setTicked} />
         </>
       ) : (

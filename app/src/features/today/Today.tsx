@@ -8,6 +8,7 @@ import { CheckIns } from './CheckIns';
 import { DailyGoal } from './DailyGoal';
 import { DueCard, NothingDue } from './DueCard';
 import { ScorePanel } from './ScorePanel';
+import { ThisWeek } from './ThisWeek';
 import { TodaysTags } from './TodaysTags';
 import { WaitingInsights } from './WaitingInsights';
 
@@ -35,6 +36,7 @@ export function Today() {
         right={
           <>
             {wide && due}
+            <ThisWeek today={now.localDate} />
             <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />
             <TodaysTags today={now.localDate} />

@@ -2,14 +2,14 @@ import { addDays, daysBetween, longDate, onDate, type LocalDate } from '@burnout
 import { hasCheckIn } from '@burnout/core/journal';
 import { periodAfter, periodAround, periodBefore, periodName, type Span } from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useJournal } from '../../data/journal';
-import { Button, Loading, Row, Section, Segmented, space, Stack } from '../../ui';
+import { Button, Loading, Pager, Row, Section, Segmented, space, Stack } from '../../ui';
 import { DayDetails } from './DayDetails';
-import { Pager } from './Pager';
 import { PeriodView } from './PeriodView';
 
 const SPANS: { value: Span; label: string }[] = [
@@ -54,6 +54,12 @@ export function Pages({ today }: { today: LocalDate }) {
 
   const further = (
     <Section title="Look further" rows>
+      <Row
+        icon={CalendarCheck}
+        title="Weekly reviews"
+        detail="Each week’s shape, and what lay behind it"
+        onPress={() => navigation.navigate('Review')}
+      />
       <Row
         icon={Search}
         title="Your reflections"

@@ -3,8 +3,8 @@ import { BANDS, type Band } from '../../journal';
 import { BAND_DETAILS } from '../../scoring';
 import type { Summary } from './summary';
 
-const SIZE = { width: 690, height: 190 };
-const PLOT = { left: 28, right: 630, top: 8, bottom: 168, inset: 8 };
+const SIZE = { width: 690, height: 160 };
+const PLOT = { left: 28, right: 630, top: 8, bottom: 138, inset: 8 };
 const TICKS = 6;
 /** Pale enough for a grey printer. Each band also has its name beside it. */
 const WASHES: Record<Band, string> = {

@@ -1,4 +1,5 @@
-import { hoursAndMinutes, RATING_KEYS, RATING_NAMES } from '../../journal';
+import { RATING_KEYS, RATING_NAMES } from '../../journal';
+import { meanInWords } from '../../review';
 import { round, SHORT_SLEEP_MINUTES } from '../../scoring';
 import type { Period, Summary } from './summary';
 
@@ -25,7 +26,7 @@ export function comparisonsOf({
   return {
     ratings: RATING_KEYS.map((key) =>
       compare(RATING_NAMES[key], ({ meanRatings }) =>
-        worded(meanRatings[key], (mean) => (round(mean * 10) / 10).toFixed(1)),
+        worded(meanRatings[key], (mean) => meanInWords(key, mean)),
       ),
     ),
     strain: [
@@ -34,7 +35,7 @@ export function comparisonsOf({
     ],
     sleep: [
       compare('Average sleep', ({ meanSleepMinutes }) =>
-        worded(meanSleepMinutes, (mean) => hoursAndMinutes(round(mean))),
+        worded(meanSleepMinutes, (mean) => meanInWords('sleepMinutes', mean)),
       ),
       compare(`Nights under ${SHORT_SLEEP_MINUTES / 60} hours`, ({ nights, shortNights }) =>
         nights ? `${shortNights} of ${nights}` : null,

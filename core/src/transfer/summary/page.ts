@@ -1,21 +1,11 @@
 import { encode } from 'html-entities';
 import { fullDate, weekdayName, type LocalDate } from '../../calendar';
 import { counted, RATING_KEYS, RATING_NAMES, signed } from '../../journal';
-import {
-  ALPHA,
-  BAND_DETAILS,
-  EXERCISE_MINUTES,
-  HEALTH_POINTS,
-  inFull,
-  longViewWords,
-  round,
-  SHORT_SLEEP_MINUTES,
-  trendWords,
-  WEIGHTS,
-} from '../../scoring';
+import { ALPHA, BAND_DETAILS, HEALTH_POINTS, round, WEIGHTS } from '../../scoring';
 import { dayCountWords, EFFECT_WINDOW_DAYS, EVIDENCE_NAMES } from '../../tags';
 import { chartOf } from './chart';
 import { comparisonsOf, type Comparison } from './comparison';
+import { glanceOf } from './glance';
 import { STYLE } from './style';
 import type { Summary } from './summary';
 
@@ -26,16 +16,23 @@ function table(head: string[], rows: string[][], className = ''): string {
   return `<table class="${className}"><thead><tr>${heads}</tr></thead><tbody>${rows.map(cells).join('\n')}</tbody></table>`;
 }
 
+/** What the person adds for the doctor. Both are optional. */
+export interface OwnLines {
+  name: string;
+  help: string;
+}
+
+/** In characters. More would not leave the page room. */
+export const OWN_LINE_LIMITS = { name: 60, help: 300 } as const;
+
+function glance(summary: Summary, help: string): string {
+  const lines = [...(help ? [{ name: 'What I want help with', text: help }] : []), ...glanceOf(summary)];
+  const items = lines.map(({ name, text }) => `<dt>${name}</dt><dd dir="auto">${encode(text)}</dd>`);
+  return `<dl>${items.join('\n')}</dl>`;
+}
+
 function score(summary: Summary): string {
-  const { standing, longView } = summary;
-  const trend = standing && trendWords(standing);
-  const latest =
-    standing && trend
-      ? `<p class="reading">${standing.value} on ${fullDate(standing.source.localDate)}, in the ${BAND_DETAILS[standing.band].name.toLowerCase()} band</p>
-${longView ? `<p>${inFull(longViewWords(longView))}</p>` : ''}<p>${inFull(trend)}</p>`
-      : '<p>There are too few recent check-ins for a score.</p>';
-  return `<section><h2>Score, from 0 to 100: higher is more strain</h2>${latest}${chartOf(summary)}
-<p class="soft small">A gap in the line is a day with no check-in.</p></section>`;
+  return `<section><h2>Score, from 0 to 100: higher is more strain. A gap is a day with no check-in</h2>${chartOf(summary)}</section>`;
 }
 
 function averages(summary: Summary): string {
@@ -69,12 +66,11 @@ function tags({ tags: shown, weakerTags }: Summary): string {
 <p class="soft small">An early sign may be chance. A confirmed link holds after allowing for the weekday, that day’s own strain and the number of things logged. Neither shows a cause.${more}</p></section>`;
 }
 
-function method(): string {
+function footnote(): string {
   const weights = RATING_KEYS.map((key) => `${RATING_NAMES[key].toLowerCase()} ${WEIGHTS[key]}%`).join(', ');
   const { shortSleep, lowHrv, exercise } = HEALTH_POINTS;
-  return `<section><h2>How the score is made</h2>
-<p class="small">You rate how you are up to twice a day; an ordinary, fine day is a 4. A day’s strain is a weighted mean of the ratings (${weights}), scaled so that all 5s give 0 and all 1s give 100. Where measured, sleep under ${SHORT_SLEEP_MINUTES / 60} hours adds ${shortSleep}, unusually low heart rate variability adds ${lowHrv}, and ${EXERCISE_MINUTES} minutes of exercise takes off ${-exercise}. The score is a running average, of which each new day makes up ${round(ALPHA * 100)}%.</p></section>
-<p class="notice small"><strong>This is a wellbeing tool, not a medical device.</strong> It does not diagnose or treat any condition, and its score is not a validated clinical measure. Anyone who is struggling should talk to a doctor or a qualified professional.</p>`;
+  return `<footer><p><strong>This is a wellbeing tool, not a medical device.</strong> It does not diagnose or treat any condition, and its score is not a validated clinical measure. Anyone who is struggling should talk to a doctor or a qualified professional.</p>
+<p>A day’s strain is a weighted mean of self-ratings (${weights}): all 5s give 0, a fine day 25 and all 1s 100. Measured short sleep adds ${shortSleep}, low heart rate variability ${lowHrv}, and exercise takes off ${-exercise}. The score is its running average, ${round(ALPHA * 100)}% from each new day. High is ${BAND_DETAILS.high.from} or more.</p></footer>`;
 }
 
 function reflections(chosen: Summary['reflections']): string {
@@ -87,18 +83,20 @@ function reflections(chosen: Summary['reflections']): string {
 }
 
 /** A page that needs nothing else to print. A reflection is on it only if its date is ticked. */
-export function summaryPage(summary: Summary, ticked: ReadonlySet<LocalDate>): string {
+export function summaryPage(summary: Summary, ticked: ReadonlySet<LocalDate>, own?: OwnLines): string {
+  const [name, help] = [own?.name.trim() ?? '', own?.help.trim() ?? ''];
   const { first, last, checkInDays } = summary.period;
   return `<!doctype html>
 <html lang="en-GB"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>Wellbeing summary ${last}</title><style>${STYLE}</style></head>
-<body><main><h1>Wellbeing summary</h1>
+<body><main><h1>Wellbeing summary${name && ` <bdi>${encode(name)}</bdi>`}</h1>
 <p class="soft">${fullDate(first)} to ${fullDate(last)} · self-reported on ${checkInDays} of ${summary.length} days · Burnout Score Tracker</p>
+${glance(summary, help)}
 ${score(summary)}
 ${averages(summary)}
 ${tags(summary)}
-${method()}
+${footnote()}
 ${reflections(summary.reflections.filter(({ localDate }) => ticked.has(localDate)))}
 </main></body></html>
 `;

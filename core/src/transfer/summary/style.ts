@@ -4,12 +4,15 @@ export const STYLE = `
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { margin: 0 auto; max-width: 690px; background: #fff; color: #26281C; overflow-wrap: anywhere;
   font: 12px/1.4 -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif }
-h1, .reading { font-family: Georgia, serif; font-weight: 400 }
-h1 { margin: 0; font-size: 26px; line-height: 1.2 }
-h2 { margin: 15px 0 5px; padding-bottom: 3px; border-bottom: 1px solid #85836B; color: #4A5A1E;
+h1 { margin: 0; font: 400 24px/1.2 Georgia, serif }
+h1 bdi { margin-left: 8px; font-size: 16px }
+h2 { margin: 12px 0 4px; padding-bottom: 3px; border-bottom: 1px solid #85836B; color: #4A5A1E;
   font-size: 12px; letter-spacing: .3px; break-after: avoid }
 p { margin: 3px 0 }
-.reading { font-size: 16px }
+dl { display: grid; grid-template-columns: 96px 1fr; gap: 4px 12px; margin: 10px 0 0; padding: 10px 12px;
+  border: 1px solid #85836B; border-radius: 6px; font-size: 13px; line-height: 1.3 }
+dt { font-weight: 600 }
+dd { margin: 0 }
 .soft, thead th { color: #5F5F4B }
 .small { font-size: 11px }
 .pair { display: flex; justify-content: space-between }
@@ -23,7 +26,7 @@ thead th { font-size: 11px }
 .tags th:nth-child(4) { width: 22% }
 svg { display: block; width: 100%; margin-top: 6px }
 svg text { fill: #5F5F4B; font-size: 11px }
-.notice { margin-top: 12px; padding: 8px 12px; border: 1px solid #85836B; border-radius: 6px }
+footer { margin-top: 10px; color: #5F5F4B; font-size: 10px; line-height: 1.3 }
 .reflections { break-before: page }
 .reflection { margin: 10px 0; break-inside: avoid }
 .reflection p { white-space: pre-wrap }

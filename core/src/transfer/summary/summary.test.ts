@@ -1,8 +1,10 @@
+import { addDays } from '../../calendar';
 import { journalOf } from '../../journal';
 import { all, entriesFrom, run } from '../../journal/testing/builders';
 import { historyOf } from '../../scoring';
-import { comparisonsOf, summaryOf, summaryPage } from '..';
+import { comparisonsOf, glanceOf, summaryOf, summaryPage } from '..';
 
+const times = (count, day) => Array(count).fill(day);
 const TAG = { id: 'tag', name: '<img src=x> & "co"', kind: 'drainer', archived: false };
 
 /** 30 calm days to 30 January, then 30 in which every third day follows the tag and is bad, with a gap. */
@@ -31,6 +33,29 @@ test('the page has the evidence, the method and the notice, and its line breaks 
   expect(page).toContain('energy 25%');
   expect(page).toContain('not a medical device');
   expect(/<path d="([^"]*)"/.exec(page)[1].match(/M/g)).toHaveLength(2);
+});
+
+test.each([
+  [[...times(40, 4), ...times(3, 3)], 'None of 30 scored days.'],
+  [[...times(10, 4), ...times(40, 1)], '30 of 30 scored days. Without a break since 23 January.'],
+  [
+    [...times(30, 4), ...times(4, 1), ...times(6, 4), ...times(4, 1)],
+    '4 of 30 scored days, and 5 more elevated. First on 18 February, and without a break since 28 February.',
+  ],
+  [
+    [...times(30, 4), ...times(4, 1), ...times(6, 4)],
+    '2 of 30 scored days, and 3 more elevated. First on 22 February, last on 23 February.',
+  ],
+])('it opens with how many days were high, and since when (%#)', (ratings, text) => {
+  const journal = journalOf(entriesFrom(run(addDays('2026-03-01', 1 - ratings.length), ratings.map(all))));
+  const lines = glanceOf(summaryOf(journal, historyOf(journal.days), '2026-03-01', 30));
+  expect(lines[0]).toEqual({ name: 'High days', text });
+});
+
+test('the long view, a name and a request come before the chart, as text', () => {
+  const page = summaryPage(summary(), new Set(), { name: 'Jo <b>', help: 'Sleep & <i>work' });
+  expect(page).toMatch(/Jo &lt;b&gt;[^]*Sleep &amp; &lt;i&gt;work[^]*Climbing[^]*<svg/);
+  expect(summaryPage(summary(), new Set(), { name: ' ', help: '' })).not.toMatch(/<bdi|help with/);
 });
 
 test('only ticked reflections appear, and what people wrote stays text', () => {

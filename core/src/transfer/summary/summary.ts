@@ -1,10 +1,10 @@
-import { mean } from 'es-toolkit/math';
-import { addDays, between, type LocalDate } from '../../calendar';
+import { addDays, between, indexOfDate, type LocalDate } from '../../calendar';
 import { RATING_KEYS, type Day, type Journal, type RatingKey } from '../../journal';
+import { meanOf, valuesOf } from '../../review';
 import {
+  bandOf,
   isShortSleep,
-  longChangeOn,
-  ratingOn,
+  longViewOn,
   standingOn,
   type History,
   type LongView,
@@ -16,7 +16,7 @@ export const SUMMARY_LENGTHS = [30, 90] as const;
 export type SummaryLength = (typeof SUMMARY_LENGTHS)[number];
 
 /** More would push the summary onto a second page. */
-const MAX_TAGS = 6;
+const MAX_TAGS = 4;
 
 /** Means are null where there is nothing to average. */
 export interface Period {
@@ -38,6 +38,8 @@ export interface Summary {
   before: Period;
   standing: Standing | null;
   longView: LongView | null;
+  /** Where the score is high: the first scored day of its present run, which may be before the period. */
+  highSince: LocalDate | null;
   /** The tags that matter and fit on the page, strongest first. */
   tags: TagEffect[];
   /** How many more matter. */
@@ -46,9 +48,12 @@ export interface Summary {
   reflections: { localDate: LocalDate; text: string }[];
 }
 
-function meanOf(values: (number | null)[]): number | null {
-  const known = values.filter((value) => value !== null);
-  return known.length ? mean(known) : null;
+function highSince({ rated }: History, today: LocalDate): LocalDate | null {
+  let since = null;
+  for (let at = indexOfDate(rated, addDays(today, 1)) - 1; bandOf(rated[at]?.value ?? 0) === 'high'; at--) {
+    since = rated[at]!.localDate;
+  }
+  return since;
 }
 
 function periodOf(allDays: readonly Day[], history: History, last: LocalDate, length: number): Period {
@@ -57,7 +62,7 @@ function periodOf(allDays: readonly Day[], history: History, last: LocalDate, le
   const rated = between(history.rated, first, last);
   const scores = rated.flatMap(({ localDate, value }) => (value === null ? [] : [{ localDate, value }]));
   const nights = days.filter((day) => day.health?.sleepMinutes);
-  const meanRatings = RATING_KEYS.map((key) => [key, meanOf(days.map((day) => ratingOn(day, key)))]);
+  const meanRatings = RATING_KEYS.map((key) => [key, meanOf(valuesOf(days, key))]);
   return {
     first,
     last,
@@ -67,7 +72,7 @@ function periodOf(allDays: readonly Day[], history: History, last: LocalDate, le
     meanRatings: Object.fromEntries(meanRatings) as Period['meanRatings'],
     nights: nights.length,
     shortNights: nights.filter((day) => isShortSleep(day.health)).length,
-    meanSleepMinutes: meanOf(nights.map((day) => day.health!.sleepMinutes)),
+    meanSleepMinutes: meanOf(valuesOf(days, 'sleepMinutes')),
   };
 }
 
@@ -87,7 +92,8 @@ export function summaryOf(
     period,
     before: periodOf(journal.days, history, addDays(today, -length), length),
     standing: standingOn(history, today),
-    longView: longChangeOn(history, today),
+    longView: longViewOn(history, today),
+    highSince: highSince(history, today),
     tags: mattering.slice(0, MAX_TAGS),
     weakerTags: mattering.slice(MAX_TAGS).length,
     reflections: between(journal.days, period.first, today).flatMap(({ localDate, reflection }) =>

@@ -1,6 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { IconButton, Inline, space, Text } from '../../ui';
+import { IconButton } from './Button';
+import { Inline } from './layout';
+import { Text } from './Text';
+import { space } from './theme';
 
 interface Step {
   label: string;

@@ -1,0 +1,22 @@
+import { addDays, between, daysBetween, mondayOf, onDate, type LocalDate } from '../calendar';
+import { hasCheckIn, type Day } from '../journal';
+
+/** Today offers a review up to this many days after its Monday: the Wednesday after. */
+const OFFERED_UNTIL = 9;
+const DAYS_FOR_A_REVIEW = 2;
+
+/** The Monday of the newest week that is over. A week ends with Sunday's evening check-in, or with Sunday. */
+export function lastEndedWeek(days: readonly Day[], today: LocalDate): LocalDate {
+  const monday = mondayOf(today);
+  return daysBetween(monday, today) === 6 && onDate(days, today)?.evening ? monday : addDays(monday, -7);
+}
+
+export function hasReview(days: readonly Day[], monday: LocalDate): boolean {
+  return between(days, monday, addDays(monday, 6)).filter(hasCheckIn).length >= DAYS_FOR_A_REVIEW;
+}
+
+/** Whether the week that last ended is still news. */
+export function isReviewFresh(days: readonly Day[], today: LocalDate): boolean {
+  const monday = lastEndedWeek(days, today);
+  return daysBetween(monday, today) <= OFFERED_UNTIL && hasReview(days, monday);
+}

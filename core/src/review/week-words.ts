@@ -1,0 +1,74 @@
+import { counted, ratingWord, type Rating } from '../journal';
+import { atLeast, BAND_DETAILS, bandOf, round, TREND_POINTS } from '../scoring';
+import { meanInWords, meanOf } from './measures';
+import { DAYS_TO_COMPARE_WEEKS, type WeekReview } from './week';
+
+/** A week must be the hardest or easiest of this many for that to be news. */
+const WEEKS_FOR_A_RECORD = 6;
+/** How far one part of a week must lie from another to give it a shape. */
+const SHAPE_POINTS = 10;
+
+export function weekWords(review: WeekReview): { headline: string; detail: string } {
+  const { meanStrain, ratedDays, earlierMeans } = review;
+  if (meanStrain === null) return { headline: 'No check-ins in this week', detail: '' };
+  const strain = round(meanStrain);
+  if (ratedDays < DAYS_TO_COMPARE_WEEKS) {
+    return {
+      headline: `${counted(ratedDays, 'day')} to go on`,
+      detail: `Strain ${ratedDays === 1 ? 'was' : 'averaged'} ${strain}. That is too little to call it a good week or a bad one.`,
+    };
+  }
+  const before = earlierMeans[0] === undefined ? '' : `, and ${round(earlierMeans[0])} the week before`;
+  const average = `Strain averaged ${strain}${ratedDays < 7 ? ` over ${ratedDays} days` : ''}${before}.`;
+  return {
+    headline: headlineOf(meanStrain, earlierMeans),
+    detail: [shapeOf(review), average].filter(Boolean).join(' '),
+  };
+}
+
+const BY_BAND = {
+  low: 'A good week',
+  watch: 'A fair week',
+  elevated: 'A hard week',
+  high: 'A very hard week',
+};
+
+/** What kind of week it was comes first: "easier than last week" alone would flatter a dreadful one. */
+function headlineOf(mean: number, earlier: number[]): string {
+  const band = bandOf(round(mean));
+  const kind = BY_BAND[band];
+  if (earlier[0] === undefined) return kind;
+  const way = Math.sign(mean - earlier[0]);
+  const beaten = earlier.findIndex((other) => atLeast(way * (other - mean), 0));
+  const weeks = 1 + (beaten < 0 ? earlier.length : beaten);
+  const isHard = round(mean) >= BAND_DETAILS.elevated.from;
+  const link = isHard === way > 0 ? 'and' : 'though';
+  const spread = Math.max(...earlier.slice(0, weeks - 1).map((other) => Math.abs(mean - other)));
+  if (weeks >= WEEKS_FOR_A_RECORD && atLeast(spread, TREND_POINTS)) {
+    return `${kind}, ${link} your ${way > 0 ? 'hardest' : 'easiest'} in ${weeks} weeks`;
+  }
+  if (!atLeast(Math.abs(mean - earlier[0]), TREND_POINTS)) return `${kind}, much like the one before`;
+  return `${kind}, ${link} ${way > 0 ? 'harder' : 'easier'} than the one before`;
+}
+
+/** From Monday and Tuesday, Wednesday to Friday, and the weekend. Null where one of them is unknown. */
+function shapeOf({ strains, extremes }: WeekReview): string | null {
+  if (!extremes) return 'The days were much alike.';
+  const part = (from: number, to: number) =>
+    meanOf(strains.slice(from, to).flatMap(({ strain }) => strain ?? []));
+  const [start, middle, end] = [part(0, 2), part(2, 5), part(5, 7)];
+  if (start === null || middle === null || end === null) return null;
+  const above = (a: number, b: number) => atLeast(a - b, SHAPE_POINTS);
+  if (above(middle, start) && above(middle, end)) return 'It built up midweek, and eased at the weekend.';
+  if (above(start, middle) && above(end, middle)) return 'It eased midweek, and got harder at the weekend.';
+  if (above(end, start) || above(end, middle))
+    return above(middle, start) ? 'It got harder as it went on.' : 'The weekend was its hardest part.';
+  if (above(start, end) || above(middle, end))
+    return above(start, middle) ? 'It began hard, and then eased.' : 'It eased at the weekend.';
+  return null;
+}
+
+export function weakestWords({ key, mean, before }: NonNullable<WeekReview['weakest']>): string {
+  const earlier = before === null ? '' : ` The week before, it was ${meanInWords(key, before)}.`;
+  return `Nearest to “${ratingWord(key, round(mean) as Rating).toLowerCase()}”.${earlier}`;
+}

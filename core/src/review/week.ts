@@ -1,0 +1,100 @@
+import { maxBy, minBy } from 'es-toolkit/array';
+import { addDays, between, datesEnding, onDate, type LocalDate } from '../calendar';
+import { RATING_KEYS, type Goal, type Journal, type RatingKey, type Tag } from '../journal';
+import { atLeast, type History, type RatedDay } from '../scoring';
+import { meanOf, valuesOf } from './measures';
+
+/** Days whose strains lie closer than this have no best and no hardest. */
+const ALIKE_POINTS = 10;
+/** A week with fewer check-in days is not set against another. */
+export const DAYS_TO_COMPARE_WEEKS = 3;
+/** How far back a week is ranked. */
+const WEEKS_RANKED = 26;
+/** An ordinary, fine day. */
+const FINE = 4;
+
+export interface NotableDay {
+  localDate: LocalDate;
+  strain: number;
+  tags: Tag[];
+  reflection: string | null;
+}
+
+/** Monday to Sunday, from plain counts and means. */
+export interface WeekReview {
+  monday: LocalDate;
+  sunday: LocalDate;
+  /** Seven, with null for a day with no check-in. */
+  strains: { localDate: LocalDate; strain: number | null }[];
+  ratedDays: number;
+  meanStrain: number | null;
+  /** Mean strains of the weeks before, newest first, up to the first that has too few days. */
+  earlierMeans: number[];
+  /** Null when the days were much alike. */
+  extremes: { hardest: NotableDay; best: NotableDay } | null;
+  /** The rating with the lowest mean, unless even that was fine. */
+  weakest: { key: RatingKey; mean: number; before: number | null } | null;
+  /** Most logged first. */
+  logged: { tag: Tag; days: number }[];
+  goals: Goal[];
+}
+
+const weekOf = <T extends { localDate: LocalDate }>(list: readonly T[], monday: LocalDate) =>
+  between(list, monday, addDays(monday, 6));
+const meanStrainOf = (days: RatedDay[]) => meanOf(days.map(({ strain }) => strain));
+
+export function weekReviewOf(journal: Journal, history: History, monday: LocalDate): WeekReview {
+  const sunday = addDays(monday, 6);
+  const days = weekOf(journal.days, monday);
+  const rated = weekOf(history.rated, monday);
+  return {
+    monday,
+    sunday,
+    strains: datesEnding(sunday, 7).map((localDate) => ({
+      localDate,
+      strain: onDate(rated, localDate)?.strain ?? null,
+    })),
+    ratedDays: rated.length,
+    meanStrain: meanStrainOf(rated),
+    earlierMeans: earlierMeansOf(history, monday),
+    extremes: extremesOf(journal, rated),
+    weakest: weakestOf(journal, monday),
+    logged: journal.tags
+      .map((tag) => ({ tag, days: days.filter((day) => day.tagIds.includes(tag.id)).length }))
+      .filter((log) => log.days > 0)
+      .sort((a, b) => b.days - a.days),
+    goals: days.flatMap(({ goal }) => goal ?? []),
+  };
+}
+
+function earlierMeansOf({ rated }: History, monday: LocalDate): number[] {
+  const means: number[] = [];
+  while (means.length < WEEKS_RANKED - 1) {
+    const days = weekOf(rated, addDays(monday, -7 * (means.length + 1)));
+    if (days.length < DAYS_TO_COMPARE_WEEKS) break;
+    means.push(meanStrainOf(days)!);
+  }
+  return means;
+}
+
+function extremesOf({ days, tags }: Journal, rated: RatedDay[]): WeekReview['extremes'] {
+  const [hardest, best] = [maxBy(rated, ({ strain }) => strain), minBy(rated, ({ strain }) => strain)];
+  if (!hardest || !best || !atLeast(hardest.strain - best.strain, ALIKE_POINTS)) return null;
+  const notable = ({ localDate, strain }: RatedDay): NotableDay => {
+    const { tagIds, reflection } = onDate(days, localDate)!;
+    return {
+      localDate,
+      strain,
+      tags: tags.filter(({ id }) => tagIds.includes(id)),
+      reflection: reflection?.text || null,
+    };
+  };
+  return { hardest: notable(hardest), best: notable(best) };
+}
+
+function weakestOf({ days }: Journal, monday: LocalDate): WeekReview['weakest'] {
+  const meanIn = (week: LocalDate, key: RatingKey) => meanOf(valuesOf(weekOf(days, week), key));
+  const means = RATING_KEYS.map((key) => ({ key, mean: meanIn(monday, key) ?? Infinity }));
+  const lowest = minBy(means, ({ mean }) => mean);
+  return lowest && lowest.mean < FINE ? { ...lowest, before: meanIn(addDays(monday, -7), lowest.key) } : null;
+}

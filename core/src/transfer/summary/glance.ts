@@ -1,0 +1,49 @@
+import { dateInWords, type LocalDate } from '../../calendar';
+import { counted } from '../../journal';
+import { BAND_DETAILS, bandOf, inFull, longViewWords, trendWords } from '../../scoring';
+import type { Summary } from './summary';
+
+/** One line of what a doctor reads first. */
+export interface GlanceLine {
+  name: string;
+  text: string;
+}
+
+type Wording = (summary: Summary, on: (date: LocalDate) => string) => string | null;
+
+const highDays: Wording = ({ period: { scores }, highSince, standing }, on) => {
+  if (scores.length === 0) return null;
+  const inBand = (band: string) => scores.filter(({ value }) => bandOf(value) === band);
+  const [high, elevated] = [inBand('high'), inBand('elevated').length];
+  const days = counted(scores.length, 'scored day');
+  if (high.length === 0) return `None of ${days}.${elevated ? ` ${elevated} elevated.` : ''}`;
+  const [first, last] = [high[0]!.localDate, high[high.length - 1]!.localDate];
+  const when =
+    highSince && !standing?.old
+      ? `${first < highSince ? `First on ${on(first)}, and without` : 'Without'} a break since ${on(highSince)}.`
+      : first === last
+        ? `That was ${on(first)}.`
+        : `First on ${on(first)}, last on ${on(last)}.`;
+  return `${high.length} of ${days}${elevated ? `, and ${elevated} more elevated` : ''}. ${when}`;
+};
+
+const latestScore: Wording = ({ standing }, on) => {
+  if (!standing) return 'There are too few recent check-ins for a score.';
+  const band = BAND_DETAILS[standing.band].name.toLowerCase();
+  return `${standing.value} on ${on(standing.source.localDate)}, in the ${band} band. ${trendWords(standing).headline}.`;
+};
+
+const LINES: [name: string, Wording][] = [
+  ['High days', highDays],
+  ['Latest score', latestScore],
+  ['Long view', ({ longView }) => longView && inFull(longViewWords(longView))],
+];
+
+/** The opening of a summary, as both the screen and the page show it. A line with nothing to say is left out. */
+export function glanceOf(summary: Summary): GlanceLine[] {
+  const on = (date: LocalDate) => dateInWords(date, summary.period.last);
+  return LINES.flatMap(([name, wording]) => {
+    const text = wording(summary, on);
+    return text ? { name, text } : [];
+  });
+}
