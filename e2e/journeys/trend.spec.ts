@@ -117,7 +117,7 @@ test('one all-1s day in a calm month reads as one hard day, on Today and on Tren
   await expect.poll(async () => (await account.api.rows('scores')).pop()?.trend).toBe('rising');
 });
 
-test('a day shows all that was entered, and can be edited while open and deleted from, offline too', async ({
+test('a day shows all that was entered, and can be edited and deleted from, offline too', async ({
   page,
   context,
   account,
@@ -162,7 +162,7 @@ test('a day shows all that was entered, and can be edited while open and deleted
   await expectPicked(page, 'Monday 2 March: 33, Watch');
   await button(page, 'Day before').click();
   await expect(heading(page, 'Sunday 1 March')).toBeVisible();
-  await expect(button(page, /Edit$/)).toHaveCount(0);
+  await expect(button(page, /Edit$/)).toHaveCount(2);
   await button(page, 'Day after').click();
   await expect(heading(page, 'Monday 2 March')).toBeVisible();
 
@@ -245,6 +245,28 @@ test('paging reaches the first entry and no further, and a year lists its months
   await expect(page.getByRole('list', { name: 'February 2026' }).getByRole('listitem')).toHaveCount(28);
   await button(page, 'Saturday 14 February 25, Low').click();
   await expect(heading(page, 'Saturday 14 February')).toBeVisible();
+});
+
+test('a short history fills the chart, which can show a rating and mark a tag', async ({ page, account }) => {
+  const tag = { id: randomUUID(), name: 'Late meeting', kind: 'drainer', archived: false };
+  await account.api.push({
+    ...ending([...times(10, 4), 0, 2]),
+    tags: [tag],
+    taglogs: ['2026-02-25', TODAY].map((localDate) => ({ tagId: tag.id, localDate })),
+  });
+  await start(page, account);
+  await openTrend(page);
+  await expect(chartOf(page)).toHaveAttribute('aria-valuemax', '12');
+  await button(page, 'Show: Score').click();
+  await page.getByRole('radio', { name: 'Energy' }).click();
+  await expect(heading(page, 'Energy averaged 3.8 of 5')).toBeVisible();
+  await button(page, 'Mark: no tag').click();
+  await page.getByRole('radio', { name: 'Late meeting' }).click();
+  await expect(page.getByTestId('marks')).toHaveAttribute('d', /^(M[^M]+){2}$/);
+  await expectPicked(page, 'Wednesday 4 March: 2, drained. Late meeting');
+  await chartOf(page).press('ArrowLeft');
+  await expectPicked(page, 'Tuesday 3 March: Not recorded');
+  await expectAccessible(page);
 });
 
 test('searching reflections ignores case and accents, and a result leads to its day', async ({
