@@ -1,5 +1,6 @@
 export * from './android-back';
 export * from './BandLabel';
+export * from './BothTextsKept';
 export * from './Button';
 export * from './Chip';
 export * from './Dial';

@@ -58,7 +58,7 @@ export function SyncStatus() {
       {drafts.length > 0 && (
         <Note
           icon={PencilLine}
-          text={`This device also has ${counted(drafts.length, 'unfinished check-in')}. A draft is not sent until you open it from Today and save it.`}
+          text={`This device also has ${counted(drafts.length, 'draft')}. A draft is not sent until you open it from Today and save it.`}
         />
       )}
     </Screen>

@@ -8,6 +8,7 @@ import { useDraftEdits } from '../../data/draft-edits';
 import { useDrafts } from '../../data/drafts';
 import { useJournal, useJournalStore } from '../../data/journal';
 import {
+  BothTextsKept,
   Button,
   Dialog,
   Field,
@@ -42,6 +43,7 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
   const values = formRatings(slot.kind, draft, day);
   const logged = useMemo(() => loggedTags(draft.tags, day), [draft.tags, day]);
   const { label, limit: usualLimit } = TEXTS[slot.kind];
+  const written = slot.kind === 'morning' ? day?.goal : day?.reflection;
   const limit = roomFor(draft.startedFrom, usualLimit);
 
   const leave = () => {
@@ -86,6 +88,7 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
           <Button kind="quiet" label="Discard draft" onPress={() => setDiscarding(true)} />
         </Note>
       )}
+      {written?.conflicted && <BothTextsKept />}
       {withRatings &&
         RATINGS_OF[slot.kind].map((key) => (
           <RatingControl

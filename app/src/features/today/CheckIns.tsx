@@ -1,4 +1,6 @@
 import {
+  addDays,
+  between,
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
   isSameSlot,
@@ -19,6 +21,8 @@ import { isSameForm, useDrafts } from '../../data/drafts';
 import { useFromJournal, useJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../ui';
 import { GoalDialog } from './GoalDialog';
+
+const DAYS_TO_MENTION = 7;
 
 /** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
 export function CheckIns({ now }: { now: Slot }) {
@@ -47,6 +51,7 @@ export function CheckIns({ now }: { now: Slot }) {
         );
       })}
       <Drafts now={now} due={!isDone(now)} onOpen={open} />
+      <TextsToTidy today={now.localDate} onOpen={open} />
       {earlierDates.map((localDate) => (
         <EarlierDay key={localDate} localDate={localDate} name={nameOf(localDate)} />
       ))}
@@ -74,6 +79,22 @@ function Drafts({ now, due, onOpen }: { now: Slot; due: boolean; onOpen: (slot: 
       {goalDate && <GoalDialog localDate={goalDate} onClose={() => setGoalDate(null)} />}
     </>
   );
+}
+
+/** A reflection that was written in two places would otherwise pass unnoticed. */
+function TextsToTidy({ today, onOpen }: { today: LocalDate; onOpen: (slot: Slot) => void }) {
+  const recent = between(useJournal().days, addDays(today, -DAYS_TO_MENTION), today);
+  return recent
+    .filter((day) => day.reflection?.conflicted)
+    .map(({ localDate }) => (
+      <Row
+        key={localDate}
+        icon={PencilLine}
+        title="Two reflections, both kept"
+        detail={longDate(localDate, today)}
+        onPress={() => onOpen({ localDate, kind: 'evening' })}
+      />
+    ));
 }
 
 const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { useNearDayName } from '../../data/clock';
 import { useFromJournal, useJournalStore } from '../../data/journal';
-import { Button, CheckRow, IconButton, Row, Section, trySaving } from '../../ui';
+import { BOTH_TEXTS_KEPT, Button, CheckRow, IconButton, Row, Section, trySaving } from '../../ui';
 import { GoalDialog } from './GoalDialog';
 
 const useGoal = (date: LocalDate) => useFromJournal(({ days }) => onDate(days, date)?.goal);
@@ -31,6 +31,7 @@ export const DailyGoal = memo(function DailyGoal({ today }: { today: LocalDate }
       {goal ? (
         <CheckRow
           title={goal.text}
+          detail={goal.conflicted && BOTH_TEXTS_KEPT}
           checked={goal.done}
           onChange={(done) => tick(goal, done)}
           control={pencil(today, 'Edit goal')}

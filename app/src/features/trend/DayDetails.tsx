@@ -16,6 +16,8 @@ import { memo } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal, useJournalStore } from '../../data/journal';
 import {
+  BOTH_TEXTS_KEPT,
+  BothTextsKept,
   Button,
   CHECK_IN_GLYPHS,
   CheckRow,
@@ -48,6 +50,7 @@ export const DayDetails = memo(function DayDetails({ localDate }: { localDate: L
       <CheckIns day={day} now={now} />
       {day.reflection && (
         <Section title="Reflection">
+          {day.reflection.conflicted && <BothTextsKept />}
           <Text selectable>{day.reflection.text}</Text>
           <Button
             kind="quiet"
@@ -107,6 +110,7 @@ function DayGoal({ goal }: { goal: Goal }) {
     <Section title="Goal" rows>
       <CheckRow
         title={goal.text}
+        detail={goal.conflicted && BOTH_TEXTS_KEPT}
         checked={goal.done}
         onChange={(done) => trySaving(store.save([goalTick(goal, done)]))}
         control={<IconButton icon={Pencil} label="Edit goal" tone="soft" onPress={edit} />}
