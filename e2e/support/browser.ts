@@ -22,7 +22,7 @@ export async function signIn(page: Page, account: Credentials & { api?: { url: s
 
 /**
  * Sets the device's clock, which runs on from there. Give an instant, such as `2026-03-04T07:00:00Z`; the zone
- * is UTC unless the test sets one. The server refuses dates over two days ahead, so use the past or today.
+ * is UTC unless the test sets one.
  */
 export async function setClock(page: Page, instant: string | Date) {
   await page.clock.setSystemTime(new Date(instant));

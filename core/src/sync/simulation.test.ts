@@ -9,7 +9,9 @@ test(
   async () => {
     let textsChecked = 0;
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed++)
-      textsChecked += await simulate(seed, new ModelServer([3, 10, 2000][seed % 3]));
+      textsChecked += await simulate(seed, new ModelServer([3, 10, 2000][seed % 3])).catch((cause) => {
+        throw new Error(`Seed ${seed} failed`, { cause });
+      });
     expect(textsChecked).toBeGreaterThan(RUNS * 3);
   },
   60_000 + RUNS * 1000,
