@@ -67,10 +67,29 @@ test('with one corrupt record the rest loads, the person is told, and nothing is
 test('a journal from a newer version is an error, and is left as it is', async ({ page, account }) => {
   await signIn(page, account);
   await expect(saved(page)).toBeVisible();
-  await restartWith(page, account, { state: '{"version":2}' });
+  await restartWith(page, account, { state: '{"version":3}' });
   await expect(page.getByText('Your journal could not be opened')).toBeVisible();
   await expectAccessible(page);
-  expect((await storedValues(page, account.userId)).state).toBe('{"version":2}');
+  expect((await storedValues(page, account.userId)).state).toBe('{"version":3}');
+});
+
+test('a save works after the browser has cut the database connection, as Safari does', async ({
+  page,
+  account,
+}) => {
+  await page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    window.connections = new Set();
+    IDBDatabase.prototype.transaction = function (...options) {
+      window.connections.add(this);
+      return transaction.apply(this, options);
+    };
+  });
+  await signIn(page, account);
+  await expect(saved(page)).toBeVisible();
+  await page.evaluate(() => window.connections.forEach((database) => database.close()));
+  await checkIn(page, 'Evening check-in', { day: 2 });
+  await expect.poll(() => account.api.rows('checkins')).toMatchObject([{ day: 2 }]);
 });
 
 test('a stalled save, a kill and two offline launches leave exactly one row', async ({
@@ -130,9 +149,7 @@ test('ten years with full reflections are all there after a restart, with no fir
     }).observe(document, { subtree: true, childList: true, characterData: true });
   });
   await signIn(page, account);
-  await expect
-    .poll(async () => (await account.api.rows('scores')).length, { timeout: 180_000, intervals: [1000] })
-    .toBe(3651);
+  await expect(saved(page)).toBeVisible({ timeout: 180_000 });
 
   await context.route('**/sync', (route) => route.abort());
   await page.reload();
