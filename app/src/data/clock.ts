@@ -2,11 +2,13 @@ import {
   isSameSlot,
   nearDayName,
   slotAt,
+  startOf,
   wallClockAt,
   type LocalDate,
+  type Schedule,
   type Slot,
 } from '@burnout/core/calendar';
-import { useRef, useSyncExternalStore } from 'react';
+import { useMemo, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useFromJournal } from './journal';
 
@@ -22,12 +24,20 @@ function watchClock(onChange: () => void): () => void {
   };
 }
 
-/** Today's date and the check-in that is due. It follows the clock and the person's day start. */
+/** The person's kinds of day and day starts. It keeps its identity while only other entries change. */
+export function useSchedule(): Schedule {
+  const rotas = useFromJournal((journal) => journal.rotas);
+  const daymarks = useFromJournal((journal) => journal.daymarks);
+  const settings = useFromJournal((journal) => journal.settings);
+  return useMemo(() => ({ rotas, daymarks, settings }), [rotas, daymarks, settings]);
+}
+
+/** Today's date and the check-in that is due. It follows the clock and the person's schedule. */
 export function useNow(): Slot {
-  const dayStart = useFromJournal(({ settings }) => settings.dayStart);
+  const schedule = useSchedule();
   const last = useRef<Slot>(null);
   return useSyncExternalStore(watchClock, () => {
-    const now = slotAt(wallClockAt(new Date()), dayStart);
+    const now = slotAt(wallClockAt(new Date()), schedule);
     if (!last.current || !isSameSlot(last.current, now)) last.current = now;
     return last.current;
   });
@@ -36,7 +46,7 @@ export function useNow(): Slot {
 /** Names the days around today. It follows the clock past midnight, where `useNow` does not change. */
 export function useNearDayName(): (date: LocalDate) => string {
   const today = useNow().localDate;
-  const dayStart = useFromJournal(({ settings }) => settings.dayStart);
+  const dayStart = startOf(useSchedule(), today);
   const calendarDate = useSyncExternalStore(watchClock, () => wallClockAt(new Date()).date);
   return (date) => nearDayName(date, today, calendarDate, dayStart);
 }

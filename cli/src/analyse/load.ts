@@ -1,4 +1,4 @@
-import type { ClockTime, LocalDate } from '@burnout/core/calendar';
+import type { Schedule, LocalDate } from '@burnout/core/calendar';
 import { counted, foldName, type Entries, type Rating } from '@burnout/core/journal';
 import {
   entriesOf,
@@ -24,7 +24,7 @@ export interface LoadOptions {
   moods?: Map<string, Rating>;
   scales?: Map<string, ScaleUse>;
   dateOrder?: DateOrder;
-  dayStart?: ClockTime;
+  schedule?: Schedule;
   /** The date to score as of, in place of the file's last. */
   today?: LocalDate;
 }
@@ -87,10 +87,10 @@ function loadedFrom(
 export async function load(path: string, options: LoadOptions): Promise<Loaded> {
   try {
     const bytes = await bytesOf(path);
-    const { dateOrder, dayStart } = options;
+    const { dateOrder, schedule } = options;
     const upTo = async (today?: LocalDate) =>
       loadedFrom(
-        await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, dayStart, today }),
+        await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, schedule, today }),
         options,
       );
     const loaded = await upTo();

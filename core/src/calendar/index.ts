@@ -1,4 +1,5 @@
 export * from './date-words';
+export * from './day-kinds';
 export * from './local-date';
 export * from './slots';
 export * from './wall-clock';

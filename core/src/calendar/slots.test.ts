@@ -8,11 +8,12 @@ import {
   openSlots,
   parseClockTime,
   slotAt,
+  steadySchedule,
   windowOf,
 } from '.';
 
 const slot = (date, time, dayStart = '04:00') =>
-  Object.values(slotAt({ date, minutes: minutesOf(time) }, dayStart)).join(' ');
+  Object.values(slotAt({ date, minutes: minutesOf(time) }, steadySchedule(dayStart))).join(' ');
 
 test.each([
   ['03:59', '2026-02-28 evening'],

@@ -1,4 +1,4 @@
-import { utcDateAt, type LocalDate } from './local-date';
+import { addDays, utcDateAt, type LocalDate } from './local-date';
 
 /** A time of day as `HH:mm`. */
 export type ClockTime = string;
@@ -10,6 +10,7 @@ export interface WallClock {
 }
 
 export const MINUTES_A_DAY = 1440;
+const MINUTE_MS = 60_000;
 
 export function isClockTime(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
@@ -25,8 +26,14 @@ export function clockTimeOf(minutes: number): ClockTime {
   return [Math.floor(wrapped / 60), wrapped % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
-/** Reads an instant in the device's zone. Date's local getters are right on Hermes, where Intl is not always. */
-export function wallClockAt(instant: Date): WallClock {
+/** Minutes since a date's midnight, which may run into another date, as a reading of the clock. */
+export function clockAfter(date: LocalDate, minutes: number): WallClock {
+  const days = Math.floor(minutes / MINUTES_A_DAY);
+  return { date: days ? addDays(date, days) : date, minutes: minutes - days * MINUTES_A_DAY };
+}
+
+/** Date's local getters are right on Hermes, where Intl is not always. */
+function readingAt(instant: Date): WallClock {
   const midnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
   return {
     date: utcDateAt(midnight),
@@ -34,7 +41,17 @@ export function wallClockAt(instant: Date): WallClock {
   };
 }
 
-/** When the device's clock shows this. Minutes past 1,440 run into the next date. */
+/**
+ * Reads an instant in the device's zone. When the clocks go back, the reading stands still until they have
+ * caught up, so that a day or window which has begun in the repeated hour does not end and begin again.
+ */
+export function wallClockAt(instant: Date): WallClock {
+  const clock = readingAt(instant);
+  const wasShownBefore = instant.getTime() - instantOf(clock).getTime() >= MINUTE_MS;
+  return wasShownBefore ? wallClockAt(new Date(instant.getTime() - MINUTE_MS)) : clock;
+}
+
+/** When the device's clock first shows this. Minutes past 1,440 run into the next date. */
 export function instantOf({ date, minutes }: WallClock): Date {
   return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)), 0, minutes);
 }

@@ -1,4 +1,4 @@
-import { addDays, MINUTES_A_DAY, minutesOf, wallClockAt, type ClockTime, type LocalDate } from '../calendar';
+import { clockAfter, slotAt, wallClockAt, type LocalDate, type Schedule } from '../calendar';
 import type { SleepSample } from './readings';
 import { HOUR_MS, lengthOf, subtract, union, type Span } from './spans';
 
@@ -17,25 +17,25 @@ export interface Sleep extends Span {
 }
 
 /** The date at this instant, for days that turn over `offset` minutes after the day start. */
-function dateAt(instant: number, dayStart: ClockTime, offset: number): LocalDate {
+function dateAt(instant: number, schedule: Schedule, offset: number): LocalDate {
   const { date, minutes } = wallClockAt(new Date(instant));
-  return addDays(date, Math.floor((minutes - minutesOf(dayStart) - offset) / MINUTES_A_DAY));
+  return slotAt(clockAfter(date, minutes - offset), schedule).localDate;
 }
 
 /** The day that someone who wakes at this instant wakes to. */
-export function wakingDate(instant: number, dayStart: ClockTime): LocalDate {
-  return dateAt(instant, dayStart, -EARLY_WAKING_MINUTES);
+export function wakingDate(instant: number, schedule: Schedule): LocalDate {
+  return dateAt(instant, schedule, -EARLY_WAKING_MINUTES);
 }
 
 /** Groups samples from any number of apps into nights and naps, counting each moment once. */
-export function sleepsOf(samples: readonly SleepSample[], dayStart: ClockTime): Sleep[] {
+export function sleepsOf(samples: readonly SleepSample[], schedule: Schedule): Sleep[] {
   const only = (state: SleepSample['state']) => samples.filter((sample) => sample.state === state);
   const asleep = union([...only('asleep'), ...subtract(only('session'), only('awake'))]);
 
   return union(asleep, LONGEST_BREAK_MS).map(({ start, end }) => {
     const asleepMs = lengthOf(asleep.filter((part) => part.start >= start && part.end <= end));
-    const localDate = wakingDate(end, dayStart);
-    const isNap = asleepMs < NAP.underMs && dateAt(start, dayStart, NAP.fromMinute) === localDate;
+    const localDate = wakingDate(end, schedule);
+    const isNap = asleepMs < NAP.underMs && dateAt(start, schedule, NAP.fromMinute) === localDate;
     return { start, end, localDate, asleepMs, isNap };
   });
 }

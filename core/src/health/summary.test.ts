@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { instantOf, minutesOf } from '../calendar';
+import { instantOf, minutesOf, steadySchedule } from '../calendar';
 import { daysFrom, NO_HEALTH } from '../journal/testing/builders';
 import { datesToRead, healthChanges, healthDeletion, healthRemovals, spanToRead, summarise } from '.';
 import { lengthOf, subtract, union } from './spans';
@@ -10,7 +10,7 @@ const span = (from, to) => ({ start: at(from), end: at(to) });
 const sample = (from, to, state = 'session') => ({ ...span(from, to), state });
 const DATES = ['2026-02-03', '2026-02-04', '2026-02-05'];
 const column = (key, readings, dayStart = '04:00') =>
-  summarise(readings, DATES, dayStart).map((day) => day[key]);
+  summarise(readings, DATES, steadySchedule(dayStart)).map((day) => day[key]);
 const slept = (sleep, dayStart) => column('sleepMinutes', { sleep }, dayStart);
 
 describe('sleep', () => {
@@ -65,7 +65,7 @@ describe('sleep', () => {
 test('a store with nothing in it gives nulls, never zeros', () => {
   const steps = DATES.map((localDate) => ({ localDate, count: 0 }));
   const hrv = { method: 'rmssd', samples: [{ time: at('4 05:00'), ms: 0 }] };
-  expect(summarise({ sleep: [], steps, exercise: [], hrv }, DATES, '04:00')).toEqual(
+  expect(summarise({ sleep: [], steps, exercise: [], hrv }, DATES, steadySchedule())).toEqual(
     DATES.map((localDate) => ({ localDate, ...NO_HEALTH })),
   );
 });

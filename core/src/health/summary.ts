@@ -1,4 +1,4 @@
-import { onDate, slotAt, wallClockAt, type ClockTime, type LocalDate } from '../calendar';
+import { onDate, slotAt, wallClockAt, type LocalDate, type Schedule } from '../calendar';
 import { LIMITS, type Change, type Day, type HealthDay } from '../journal';
 import { sleepsOf, wakingDate } from './nights';
 import type { Readings } from './readings';
@@ -14,18 +14,18 @@ function minutes(ms: number): number | null {
 }
 
 /** One summary for each date. Whatever was not measured is null, never 0. */
-export function summarise(readings: Readings, dates: readonly LocalDate[], dayStart: ClockTime): HealthDay[] {
-  const sleeps = sleepsOf(readings.sleep ?? [], dayStart);
+export function summarise(readings: Readings, dates: readonly LocalDate[], schedule: Schedule): HealthDay[] {
+  const sleeps = sleepsOf(readings.sleep ?? [], schedule);
   const workouts = union(readings.exercise ?? []).map((span) => ({
     ...span,
-    localDate: slotAt(wallClockAt(new Date(span.start)), dayStart).localDate,
+    localDate: slotAt(wallClockAt(new Date(span.start)), schedule).localDate,
   }));
 
   const hrvByDate = new Map(dates.map((date) => [date, [] as number[]]));
   for (const { time, ms } of readings.hrv?.samples ?? []) {
     // A reading before midnight goes with the night that it was taken in.
     const night = sleeps.find(({ start, end }) => start <= time && time <= end);
-    if (measured(ms, LIMITS.hrvMs)) hrvByDate.get(night?.localDate ?? wakingDate(time, dayStart))?.push(ms);
+    if (measured(ms, LIMITS.hrvMs)) hrvByDate.get(night?.localDate ?? wakingDate(time, schedule))?.push(ms);
   }
 
   return dates.map((localDate) => {

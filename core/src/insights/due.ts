@@ -3,9 +3,9 @@ import type { Journal } from '../journal';
 import { INSIGHTS_A_WEEK } from './limits';
 
 /** A missed evening that was filled in today counts, or a person who always catches up would get no insight. */
-function enteredAnEvening({ days, settings }: Journal, today: LocalDate): boolean {
-  const dayOf = (instant: string) => slotAt(wallClockAt(new Date(instant)), settings.dayStart).localDate;
-  return between(days, addDays(today, -BACKFILL_DAYS), today).some(
+function enteredAnEvening(journal: Journal, today: LocalDate): boolean {
+  const dayOf = (instant: string) => slotAt(wallClockAt(new Date(instant)), journal).localDate;
+  return between(journal.days, addDays(today, -BACKFILL_DAYS), today).some(
     ({ localDate, evening }) =>
       evening && (localDate === today || (evening.createdAt && dayOf(evening.createdAt) === today)),
   );

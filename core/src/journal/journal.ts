@@ -56,7 +56,7 @@ export function daysOf(entries: Partial<Entries>): Day[] {
 
 export function journalOf(entries: Partial<Entries>): Journal {
   return {
-    ...(Object.fromEntries(LIST_TABLES.map((table) => [table, entries[table] ?? []])) as Lists),
+    ...(Object.fromEntries(LIST_TABLES.map((table) => [table, entries[table] ?? []])) as unknown as Lists),
     days: daysOf(entries),
     tags: entries.tags ?? [],
     settings: entries.settings?.[0] ?? DEFAULT_SETTINGS,

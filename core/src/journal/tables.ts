@@ -1,5 +1,12 @@
 import * as v from 'valibot';
-import { CHECK_IN_KINDS, DEFAULT_DAY_START, type CheckInKind } from '../calendar';
+import {
+  CHECK_IN_KINDS,
+  DAY_KINDS,
+  DEFAULT_DAY_START,
+  DEFAULT_START_AFTER_NIGHT,
+  LONGEST_CYCLE_DAYS,
+  type CheckInKind,
+} from '../calendar';
 import { clockTime, flag, localDate, orNull, text, timestamp, upTo, uuid, wholeUpTo } from './fields';
 import { RATING_KEYS, RATINGS, RATINGS_OF } from './ratings';
 
@@ -146,6 +153,18 @@ export const TABLE_DEFINITIONS = {
       dismissedOn: orNull(localDate),
     },
   },
+  rotas: {
+    names: ['Rota', 'Rotas'],
+    key: ['localDate'],
+    storedIn: 'list',
+    fields: { localDate, cycle: v.pipe(v.string(), v.regex(/^[WNO]*$/), v.maxLength(LONGEST_CYCLE_DAYS)) },
+  },
+  daymarks: {
+    names: ['Kind of day', 'Marked days'],
+    key: ['localDate'],
+    storedIn: 'list',
+    fields: { localDate, kind: v.picklist(DAY_KINDS) },
+  },
   settings: {
     names: ['Settings', 'Settings'],
     key: [],
@@ -155,6 +174,11 @@ export const TABLE_DEFINITIONS = {
       dayStart: v.optional(clockTime, DEFAULT_DAY_START),
       morningReminder: orNull(clockTime),
       eveningReminder: orNull(clockTime),
+      startAfterNight: v.optional(clockTime, DEFAULT_START_AFTER_NIGHT),
+      /** The times of the two reminders that come after a night shift. Until set, they follow the late start. */
+      bedReminderAfterNight: orNull(clockTime),
+      wakeReminderAfterNight: orNull(clockTime),
+      remindWhenAway: flag,
       healthLinked: flag,
       onboarded: flag,
       country: orNull(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),

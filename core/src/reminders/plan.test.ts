@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays, clockTimeOf, minutesOf, slotAt } from '../calendar';
+import { addDays, clockTimeOf, minutesOf, NO_DAY_KINDS, slotAt } from '../calendar';
 import { DEFAULT_SETTINGS } from '../journal';
 import { daysFrom } from '../journal/testing/builders';
 import {
@@ -15,6 +15,7 @@ import {
 
 const BOTH = { morningReminder: '08:00', eveningReminder: '21:00' };
 const journal = (settings, byDate = {}) => ({
+  ...NO_DAY_KINDS,
   days: daysFrom(byDate),
   settings: { ...DEFAULT_SETTINGS, ...settings },
 });
@@ -73,7 +74,7 @@ describe('the plan', () => {
         const moments = [`2026-12-20 ${clockTimeOf(minutes)}`, ...lines(plan).map((line) => line.slice(-16))];
         expect(plan).toHaveLength(MAX_PENDING_REMINDERS);
         expect(moments).toEqual([...new Set(moments)].sort());
-        expect(plan.map(({ at }) => slotAt(at, dayStart))).toEqual(plan.map(({ slot }) => slot));
+        expect(plan.map(({ at }) => slotAt(at, journal(settings)))).toEqual(plan.map(({ slot }) => slot));
       }),
       { seed: 6, numRuns: 100 },
     );

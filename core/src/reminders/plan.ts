@@ -1,9 +1,9 @@
 import {
   addDays,
   CHECK_IN_KINDS,
+  isAway,
   isLocalDate,
   isSameSlot,
-  minutesOf,
   onDate,
   openSlots,
   slotAt,
@@ -11,7 +11,7 @@ import {
   type WallClock,
 } from '../calendar';
 import type { Journal } from '../journal';
-import { REMINDER_SETTING, reminderTimeProblem } from './times';
+import { canRing, reminderClock } from './times';
 
 /** Android holds 50 pending notifications and iOS 64. */
 export const MAX_PENDING_REMINDERS = 48;
@@ -34,7 +34,7 @@ export function slotOfReminder(id: string): Slot | null {
   return kind && isLocalDate(localDate) ? { localDate, kind } : null;
 }
 
-type Entered = Pick<Journal, 'days' | 'settings'>;
+type Entered = Pick<Journal, 'days' | 'settings' | 'rotas' | 'daymarks'>;
 
 function isDone({ days }: Entered, slot: Slot): boolean {
   return onDate(days, slot.localDate)?.[slot.kind] !== undefined;
@@ -45,21 +45,16 @@ function isDone({ days }: Entered, slot: Slot): boolean {
  * notification cannot skip the one day whose check-in is already done.
  */
 export function planReminders(journal: Entered, now: WallClock): Reminder[] {
-  const { settings } = journal;
-  const { dayStart } = settings;
-  const times = CHECK_IN_KINDS.flatMap((kind) => {
-    const time = settings[REMINDER_SETTING[kind]];
-    // A new day start can leave a time outside its window, where it would open the wrong check-in.
-    return time === null || reminderTimeProblem(kind, time, dayStart) ? [] : [{ kind, time }];
-  });
-  if (times.length === 0) return [];
+  const kinds = CHECK_IN_KINDS.filter((kind) => canRing(kind, journal.settings));
+  if (kinds.length === 0) return [];
 
   const plan: Reminder[] = [];
-  let localDate = slotAt(now, dayStart).localDate;
+  let { localDate } = slotAt(now, journal);
   for (; plan.length < MAX_PENDING_REMINDERS; localDate = addDays(localDate, 1)) {
-    for (const { kind, time } of times) {
+    if (isAway(journal, localDate) && !journal.settings.remindWhenAway) continue;
+    for (const kind of kinds) {
       const slot = { localDate, kind };
-      const at = { date: time < dayStart ? addDays(localDate, 1) : localDate, minutes: minutesOf(time) };
+      const at = reminderClock(slot, journal);
       const isAhead = at.date > now.date || (at.date === now.date && at.minutes > now.minutes);
       if (isAhead && !isDone(journal, slot)) plan.push({ id: reminderId(slot), slot, at });
     }
@@ -69,7 +64,7 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
 
 /** The ids of reminders that may stay on screen once they have rung: their check-in can still be made. */
 export function standingReminders(journal: Entered, now: WallClock): string[] {
-  return openSlots(slotAt(now, journal.settings.dayStart))
+  return openSlots(slotAt(now, journal))
     .filter((slot) => !isDone(journal, slot))
     .map(reminderId);
 }

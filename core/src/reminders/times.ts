@@ -1,10 +1,18 @@
 import {
+  addDays,
+  clockAfter,
   clockTimeOf,
+  lateStartOf,
   MINUTES_A_DAY,
   minutesOf,
+  startOf,
+  windowMinutes,
   windowOf,
   type CheckInKind,
   type ClockTime,
+  type DayKinds,
+  type Slot,
+  type WallClock,
 } from '../calendar';
 import type { Settings } from '../journal';
 
@@ -27,4 +35,40 @@ export function reminderTimeProblem(kind: CheckInKind, time: ClockTime, dayStart
   const sinceOpening = (at: ClockTime) => (minutesOf(at) - minutesOf(opens) + MINUTES_A_DAY) % MINUTES_A_DAY;
   if (sinceOpening(time) <= sinceOpening(closes)) return null;
   return `The ${kind} check-in is open from ${opens} to ${closes}, so it can’t ring at ${time}. Choose a time in between.`;
+}
+
+/** A new day start can leave a time outside its window, where it would open the wrong check-in. */
+export function canRing(kind: CheckInKind, settings: Settings): boolean {
+  const time = settings[REMINDER_SETTING[kind]];
+  return time !== null && !reminderTimeProblem(kind, time, settings.dayStart);
+}
+
+/** After a night shift, the evening check-in comes before bed and the morning's on waking. */
+export const NIGHT_REMINDER_SETTING = {
+  morning: 'wakeReminderAfterNight',
+  evening: 'bedReminderAfterNight',
+} as const satisfies Record<CheckInKind, keyof Settings>;
+
+/** 15:00 and 08:00 when the day after a night starts at 13:00. */
+const SUGGESTED_HOURS_FROM_LATE_START = { morning: 2, evening: -5 };
+
+export function nightReminderTime(kind: CheckInKind, settings: Settings): ClockTime {
+  const lateStart = lateStartOf(settings);
+  const chosen = settings[NIGHT_REMINDER_SETTING[kind]];
+  if (chosen && !reminderTimeProblem(kind, chosen, lateStart)) return chosen;
+  return clockTimeOf(minutesOf(lateStart) + SUGGESTED_HOURS_FROM_LATE_START[kind] * 60);
+}
+
+/** When a check-in's reminder rings, if it `canRing`. That is always within its window. */
+export function reminderClock(slot: Slot, schedule: DayKinds & { settings: Settings }): WallClock {
+  const { localDate, kind } = slot;
+  const { settings } = schedule;
+  // A morning is measured from its day's start, and an evening from its end.
+  const edgeDate = kind === 'morning' ? localDate : addDays(localDate, 1);
+  const isLate = startOf(schedule, edgeDate) !== settings.dayStart;
+  const time = isLate ? nightReminderTime(kind, settings) : settings[REMINDER_SETTING[kind]]!;
+  const { from, until } = windowMinutes(slot, schedule);
+  const wait = minutesOf(clockTimeOf(minutesOf(time) - from));
+  // The day after a last night is short, and its windows may miss the time.
+  return clockAfter(localDate, from + wait < until ? from + wait : kind === 'evening' ? from : until - 1);
 }

@@ -1,4 +1,4 @@
-import { CHECK_IN_NAMES, dayName, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, dayName, startOf, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
 import { RATINGS_OF, roomFor } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -28,7 +28,8 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
   const navigation = useNavigation();
   const now = useNow();
   const store = useJournalStore();
-  const { days, tags, settings } = useJournal();
+  const journal = useJournal();
+  const { days, tags } = journal;
   const drafts = useDrafts();
   const day = onDate(days, slot.localDate);
 
@@ -66,7 +67,7 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
     else saving.current = false;
   };
 
-  const date = dayName(slot.localDate, now.localDate, settings.dayStart);
+  const date = dayName(slot.localDate, now.localDate, startOf(journal, slot.localDate));
   const text = { label, value: draft.text, limit, onChangeText: write };
   return (
     <Screen

@@ -51,8 +51,8 @@ export function HealthReader() {
       const dates = datesToRead(day, checked.lastRead);
       const { readings, failed } = await readStore(health, checked.kinds, dates);
       if (!isWanted()) return;
-      const { days, settings } = latestJournal();
-      await store.save(healthChanges(summarise(readings, dates, settings.dayStart), days));
+      const journal = latestJournal();
+      await store.save(healthChanges(summarise(readings, dates, journal), journal.days));
       await note({ ...checked, failed, lastRead: failed ? checked.lastRead : day });
     } catch {
       await note({ failed: true });

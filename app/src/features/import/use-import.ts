@@ -58,8 +58,8 @@ export function useImport() {
   async function read(file: PickedFile, dateOrder?: DateOrder) {
     setStep({ at: 'reading' });
     try {
-      const { dayStart } = (await store.whenComplete()).settings;
-      const reading = await readFile(file.bytes, { newId, pause: locks.pause, today, dayStart, dateOrder });
+      const schedule = await store.whenComplete();
+      const reading = await readFile(file.bytes, { newId, pause: locks.pause, today, schedule, dateOrder });
       setStep({ at: 'preview', file: { name: file.name, reading, existing: await store.rows() } });
     } catch (error) {
       const doubtful = error instanceof UnreadableFile && error.code === 'ambiguousDates';

@@ -37,11 +37,11 @@ export function ReminderSchedule() {
 
 /** Rendered once there are screens to open, so that a tap waits through start-up and the app lock. */
 export function ReminderTaps({ open }: { open: (slot: Slot) => void }) {
-  const { days, settings } = useJournal();
+  const journal = useJournal();
   const follow = useEffectEvent((tapped: Slot) => {
     // The clock is read afresh: a tap can arrive before the app has noticed that it is in front again.
-    const slot = slotToOpen(tapped, slotAt(wallClockAt(new Date()), settings.dayStart));
-    if (!onDate(days, slot.localDate)?.[slot.kind]) open(slot);
+    const slot = slotToOpen(tapped, slotAt(wallClockAt(new Date()), journal));
+    if (!onDate(journal.days, slot.localDate)?.[slot.kind]) open(slot);
   });
   useEffect(() => notifications?.onTap((slot) => follow(slot)), []);
   return null;

@@ -7,7 +7,7 @@ import {
   longDate,
   onDate,
   openSlots,
-  windowOf,
+  windowOn,
   type LocalDate,
   type Slot,
 } from '@burnout/core/calendar';
@@ -27,7 +27,8 @@ const DAYS_TO_MENTION = 7;
 /** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
 export function CheckIns({ now }: { now: Slot }) {
   const navigation = useNavigation();
-  const { days, settings } = useJournal();
+  const journal = useJournal();
+  const { days } = journal;
   const slots = openSlots(now);
   const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
   const open = (slot: Slot) => navigation.navigate('CheckIn', slot);
@@ -40,7 +41,7 @@ export function CheckIns({ now }: { now: Slot }) {
         const slot = { localDate: now.localDate, kind };
         const row = { icon: CHECK_IN_GLYPHS[kind], title: CHECK_IN_NAMES[kind] };
         if (!slots.some((other) => isSameSlot(other, slot))) {
-          return <Row key={kind} {...row} detail={`Opens at ${windowOf(kind, settings.dayStart).opens}`} />;
+          return <Row key={kind} {...row} detail={`Opens at ${windowOn(slot, journal).opens}`} />;
         }
         if (isDone(slot))
           return <Row key={kind} {...row} detail="Done" value="Edit" onPress={() => open(slot)} />;

@@ -1,8 +1,9 @@
-import { CHECK_IN_NAMES, windowOf, type ClockTime, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, nextSlot, windowOn, type Slot } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSchedule } from '../../data/clock';
 import { useDrafts } from '../../data/drafts';
 import { CHECK_IN_GLYPHS, Icon, Inline, RADIUS, Text, Touchable, useTheme } from '../../ui';
 
@@ -30,15 +31,13 @@ export function DueCard({ slot }: { slot: Slot }) {
 }
 
 /** Takes the card's place once the due check-in is done. */
-export function NothingDue({ slot, dayStart }: { slot: Slot; dayStart: ClockTime }) {
-  const next = slot.kind === 'morning' ? 'evening' : 'morning';
+export function NothingDue({ slot }: { slot: Slot }) {
+  const next = nextSlot(slot);
+  const { opens } = windowOn(next, useSchedule());
   return (
     <Inline>
       <Icon glyph={Check} tone="soft" size={18} />
-      <Text
-        variant="small"
-        tone="soft"
-      >{`Checked in. Next: ${next}, from ${windowOf(next, dayStart).opens}.`}</Text>
+      <Text variant="small" tone="soft">{`Checked in. Next: ${next.kind}, from ${opens}.`}</Text>
     </Inline>
   );
 }

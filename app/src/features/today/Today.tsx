@@ -1,4 +1,4 @@
-import { dayName, onDate } from '@burnout/core/calendar';
+import { dayName, onDate, startOf } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
@@ -15,19 +15,15 @@ import { WaitingInsights } from './WaitingInsights';
 export function Today() {
   const now = useNow();
   const wide = useWide();
-  const { days, settings } = useJournal();
-  const day = onDate(days, now.localDate);
+  const journal = useJournal();
+  const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
-  const due = day?.[now.kind] ? (
-    <NothingDue slot={now} dayStart={settings.dayStart} />
-  ) : (
-    <DueCard slot={now} />
-  );
+  const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
   return (
     <Screen
       full
       title="Today"
-      subtitle={dayName(now.localDate, now.localDate, settings.dayStart)}
+      subtitle={dayName(now.localDate, now.localDate, startOf(journal, now.localDate))}
       actions={!wide && <SyncMark />}
     >
       {!wide && due}

@@ -1,4 +1,4 @@
-import { addDays } from '../../calendar';
+import { addDays, steadySchedule } from '../../calendar';
 import { describeRemark, entriesOf, placeMoods } from '..';
 import { DAYLIO } from '../testing/diaries';
 import { entriesIn, named, read } from '../testing/files';
@@ -40,7 +40,7 @@ test('an entry falls on the day and check-in that its time gives, and several ar
     { localDate: '2026-03-04', kind: 'evening', mood: null, day: 2 },
     { localDate: '2026-03-04', kind: 'morning', mood: 3, day: null },
   ]);
-  expect(ratingsOf(await entriesIn(text, { dayStart: '15:00' }))).toEqual([
+  expect(ratingsOf(await entriesIn(text, { schedule: steadySchedule('15:00') }))).toEqual([
     ['2026-03-04', 'evening', 5],
     ['2026-03-04', 'morning', 2],
   ]);

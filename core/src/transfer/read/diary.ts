@@ -1,4 +1,4 @@
-import { DEFAULT_DAY_START, minutesOf, parseClockTime, slotAt } from '../../calendar';
+import { minutesOf, parseClockTime, slotAt, steadySchedule } from '../../calendar';
 import type { CheckInKind, LocalDate, Slot } from '../../calendar';
 import { foldName, LIMITS, RATINGS } from '../../journal';
 import type { HealthDay, Rating, RatingKey } from '../../journal';
@@ -44,7 +44,7 @@ export class Diary {
     if (!text) return this.momentIn(date, 'evening', columns);
     const time = text.length < 20 && parseClockTime(text);
     if (!time) throw new BadCell(columns.time, `${quoted(text)} is not a time, such as 21:10 or 9:05 PM`);
-    const slot = slotAt({ date, minutes: minutesOf(time) }, this.options.dayStart ?? DEFAULT_DAY_START);
+    const slot = slotAt({ date, minutes: minutesOf(time) }, this.options.schedule ?? steadySchedule());
     return { ...this.momentIn(slot.localDate, slot.kind, columns), when: `${date} ${time}` };
   }
 

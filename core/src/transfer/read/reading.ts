@@ -1,4 +1,4 @@
-import type { ClockTime, LocalDate, Slot } from '../../calendar';
+import type { Schedule, LocalDate, Slot } from '../../calendar';
 import { shorten, TABLES, type Entries, type Rating, type RatingKey } from '../../journal';
 import type { Pause } from '../../store';
 
@@ -9,7 +9,7 @@ export interface ReadOptions {
   /** Gives each new tag its id. */
   newId(): string;
   /** Decides which day and check-in a diary's time belongs to. */
-  dayStart?: ClockTime;
+  schedule?: Schedule;
   /** When given, rows after this date are left out. */
   today?: LocalDate;
   dateOrder?: DateOrder;
