@@ -17,7 +17,7 @@ const phone = (platform) => ({
   transform: { ...reactNative.transform, '^.+\\.(js|ts|tsx)$': babelForPhones, '\\.mjs$': babelForPhones },
   // These ship ES modules, JSX or TypeScript, and leave them to Metro.
   transformIgnorePatterns: [
-    'node_modules/(?!.*(react-native|@react-navigation/|@tanstack/|uuid/|@noble/|@scure/|gifted-charts))',
+    'node_modules/(?!.*(react-native|@react-navigation/|@tanstack/|uuid/|@noble/|@scure/|saxen/|gifted-charts))',
   ],
   testEnvironment: phoneSetup('environment.cjs'),
   globalSetup: phoneSetup('global-setup.cjs'),
@@ -33,7 +33,7 @@ export default {
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['babel-jest', { presets }] },
       // These ship only as ES modules.
-      transformIgnorePatterns: ['node_modules/(?!d3-random/|@noble/|@scure/)'],
+      transformIgnorePatterns: ['node_modules/(?!d3-random/|@noble/|@scure/|saxen/)'],
     },
     phone('android'),
     phone('ios'),
