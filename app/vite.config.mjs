@@ -51,6 +51,8 @@ const installable = VitePWA({
   },
   workbox: {
     globPatterns: ['**/*.{html,js,css,woff2}'],
+    // Its word lists are large, and a password is only ever chosen with a connection.
+    globIgnores: ['**/password-strength-*'],
     navigateFallbackAllowlist: [/^\/(app(\/|$)|\?|$)/],
     inlineWorkboxRuntime: true,
     skipWaiting: true,

@@ -1,13 +1,15 @@
+import { recordCipher } from '@burnout/core/keys';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { locks } from '../platform/locks';
 import { network } from '../platform/network';
+import { randomBytes } from '../platform/random';
 import { AccountsContext, useAccounts, useObservable, UserDataContext, type Accounts } from './context';
 import { createQueryClient } from './query-cache';
 import { createAuth } from './session/auth';
-import { SESSION_TOPIC, SessionStore } from './session/session-store';
+import { SESSION_TOPIC, SessionStore, type Session } from './session/session-store';
 import { Tokens } from './session/tokens';
 import { createUserData } from './user-data';
 import { onWaking } from './wakings';
@@ -36,7 +38,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
   const { address } = useObservable(accounts.store.server);
 
   useEffect(() => {
-    const load = () => void accounts.store.load().then(() => accounts.tokens.finishSignOut());
+    const load = () => void accounts.store.load().then(() => accounts.tokens.tidyUp());
     load();
     const stops = [locks.listen(SESSION_TOPIC, load), onWaking(load), informQueries()];
     return () => stops.forEach((stop) => stop());
@@ -45,7 +47,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
   return (
     <AccountsContext value={accounts}>
       {session.status === 'signedIn' ? (
-        <SignedIn key={`${session.stay} ${address}`} userId={session.userId} expired={session.expired}>
+        <SignedIn key={`${session.signInId} ${address}`} session={session}>
           {children}
         </SignedIn>
       ) : (
@@ -55,23 +57,24 @@ export function DataProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function SignedIn({ userId, expired, children }: { userId: string; expired: boolean; children: ReactNode }) {
+function SignedIn({ session, children }: { session: Session & { status: 'signedIn' }; children: ReactNode }) {
+  const { userId, expired, journalKey } = session;
   const { tokens } = useAccounts();
   const [data] = useState(() => createUserData(userId, tokens.apiFor(userId)));
 
   useEffect(() => data.open(), [data]);
   useEffect(() => {
     if (expired) {
-      // Sync has stopped, and this device must still hear if the account has since been deleted.
+      // A session that a restored server or a locked keychain had seemed to end may work again.
       const ask = () => void data.api.GET('/account').catch(() => undefined);
       ask();
       return onWaking(ask);
     }
-    data.loop.start();
+    if (journalKey) data.loop.start(recordCipher(journalKey, randomBytes));
     // After signing in again, what failed meanwhile is fetched.
     void data.queryClient.refetchQueries({ predicate: (query) => query.state.status === 'error' });
     return () => data.loop.stop();
-  }, [data, expired]);
+  }, [data, expired, journalKey]);
 
   return (
     <UserDataContext value={data}>

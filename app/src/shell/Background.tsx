@@ -1,4 +1,5 @@
 import { CountryHandover } from '../data/support-country';
+import { useKeyStatus, useMerging } from '../data/keys';
 import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
@@ -7,6 +8,8 @@ import { TagsWarmUp } from '../features/tags/TagsWarmUp';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
 export function Background() {
+  useKeyStatus();
+  useMerging();
   return (
     <>
       <InsightMaker />

@@ -1,4 +1,5 @@
 import { useJournalLoad } from '../data/journal';
+import { useSession } from '../data/session';
 import { LockGate } from '../features/lock/LockGate';
 import { useOnboardingStage } from '../features/onboarding/stage';
 import { OrganisationEnded } from '../features/organisation/Ended';
@@ -6,12 +7,16 @@ import { ReminderTaps } from '../features/reminders/background';
 import { SupportPage } from '../features/support/Support';
 import { Loading } from '../ui';
 import { Background } from './Background';
-import { usePreloadedScreens } from './deferred';
+import { deferred, usePreloadedScreens } from './deferred';
 import { Failure } from './ErrorBoundary';
 import { Frame } from './Frame';
 import { navigation } from './navigation';
 import { Navigator } from './Navigator';
 import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS } from './screens';
+
+const RecoveryKeyStep = deferred(
+  async () => (await import('../features/account/RecoveryKey')).RecoveryKeyPage,
+);
 
 export function SignedIn({ fromHome }: { fromHome: boolean }) {
   const { status, retry } = useJournalLoad();
@@ -37,8 +42,10 @@ export function SignedIn({ fromHome }: { fromHome: boolean }) {
 
 function ByStage({ fromHome }: { fromHome: boolean }) {
   const stage = useOnboardingStage();
+  const session = useSession();
   usePreloadedScreens(stage !== 'unknown');
   if (stage === 'unknown') return <Loading text="Opening your journal…" />;
+  if (session.status === 'signedIn' && session.offerRecoveryKey) return <RecoveryKeyStep />;
   if (stage === 'due') return <Navigator screens={ONBOARDING_SCREENS} home="Onboarding" />;
   return (
     <>

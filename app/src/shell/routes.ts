@@ -8,6 +8,10 @@ export type Routes = {
   SignInAgain: undefined;
   Account: undefined;
   ChangePassword: undefined;
+  PasswordCheck: undefined;
+  RecoveryKey: undefined;
+  LockedJournal: undefined;
+  Upgrade: undefined;
   SyncStatus: undefined;
   DeleteAccount: undefined;
 
@@ -51,6 +55,10 @@ export const PATHS: Record<RouteName, string> = {
   SignInAgain: 'sign-in',
   Account: 'account',
   ChangePassword: 'account/password',
+  PasswordCheck: 'account/password-check',
+  RecoveryKey: 'account/recovery-key',
+  LockedJournal: 'account/locked-journal',
+  Upgrade: 'upgrade',
   SyncStatus: 'sync',
   DeleteAccount: 'delete-account',
 

@@ -16,6 +16,7 @@ const OPEN_TO_ALL: Screens = {
   // Never deferred: a crisis line must not wait for a download.
   Support,
   ResetPassword: deferred(async () => (await import('../features/welcome/ResetPassword')).ResetPassword),
+  Upgrade: deferred(async () => (await import('../features/welcome/Upgrade')).Upgrade),
   Privacy: deferred(async () => (await import('../features/privacy/Privacy')).Privacy),
 };
 
@@ -52,6 +53,9 @@ export const SIGNED_IN_SCREENS: Screens = {
   SignInAgain,
   Account: deferred(async () => (await import('../features/account/Account')).Account),
   ChangePassword: deferred(async () => (await import('../features/account/ChangePassword')).ChangePassword),
+  PasswordCheck: deferred(async () => (await import('../features/welcome/PasswordCheck')).PasswordCheck),
+  RecoveryKey: deferred(async () => (await import('../features/account/RecoveryKey')).RecoveryKey),
+  LockedJournal: deferred(async () => (await import('../features/account/LockedJournal')).LockedJournal),
   SyncStatus: deferred(async () => (await import('../features/account/SyncStatus')).SyncStatus),
   DeleteAccount: deferred(async () => (await import('../features/account/DeleteAccount')).DeleteAccount),
   ...OPEN_TO_ALL,

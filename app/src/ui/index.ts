@@ -25,4 +25,5 @@ export * from './theme';
 export * from './TimeField';
 export * from './toast';
 export * from './Touchable';
+export * from './UnlockField';
 export * from './Wordmark';

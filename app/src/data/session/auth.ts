@@ -1,50 +1,49 @@
 import { network } from '../../platform/network';
 import { ApiError, hasCode } from '../api/api-error';
-import { answerOf } from '../api/client';
+import type { WayIn } from '../keys/way-in';
+import { action, downloaded } from './action';
 import { serverAddressFrom } from './server-address';
-import type { SessionStore } from './session-store';
+import { signedInTo, type SessionStore } from './session-store';
 import type { Tokens } from './tokens';
-
-/** Whatever else goes wrong here is the device's storage or keychain. */
-function action<Args extends unknown[], T>(run: (...args: Args) => Promise<T>) {
-  return (...args: Args): Promise<T> =>
-    run(...args).catch((error: unknown) => {
-      throw error instanceof ApiError
-        ? error
-        : new ApiError('storage', "This device couldn't save the change. Try again.");
-    });
-}
-
-const tidy = (email: string) => email.trim().toLowerCase();
 
 /** What a person can do with their account. Each action rejects with an `ApiError`. */
 export function createAuth(store: SessionStore, tokens: Tokens) {
-  function signedInId(): string {
-    const session = store.session.get();
-    if (session.status !== 'signedIn') throw new ApiError('session_ended', 'Sign in first.');
-    return session.userId;
-  }
+  const signedInId = () => signedInTo(store).userId;
+  const passwords = async () => (await downloaded(import('./passwords'))).createPasswords(store, tokens);
+  let lastEmail = '';
 
   return {
-    signIn: action(async (email: string, password: string) => {
-      await tokens.signIn(tidy(email), (api, delivery) =>
-        answerOf(api.POST('/auth/login', { body: { email, password, ...delivery } })),
-      );
+    /** The address that was last tried, for a screen that carries on from a refusal. */
+    lastEmail: () => lastEmail,
+
+    /** Rejects with `journal_locked` if the password opens no journal, as after a reset: try again with `wayIn`. */
+    signIn: action(async (email: string, password: string, wayIn?: WayIn) => {
+      lastEmail = email;
+      await (await passwords()).signIn(email, password, wayIn);
     }),
 
-    register: action(async (email: string, password: string): Promise<'signedIn' | 'confirm'> => {
-      const signedIn = await tokens.signIn(tidy(email), async (api, delivery) => {
-        const answer = await answerOf(api.POST('/auth/register', { body: { email, password, ...delivery } }));
-        return 'accessToken' in answer ? answer : null;
-      });
-      return signedIn ? 'signedIn' : 'confirm';
-    }),
+    register: action(async (email: string, password: string) =>
+      (await passwords()).register(email, password),
+    ),
 
-    confirm: action(async (email: string, password: string, code: string) => {
-      await tokens.signIn(tidy(email), (api, delivery) =>
-        answerOf(api.POST('/auth/confirm', { body: { email, password, code, ...delivery } })),
-      );
-    }),
+    confirm: action(async (email: string, password: string, code: string) =>
+      (await passwords()).confirm(email, password, code),
+    ),
+
+    /** The only action that sends a password as typed. */
+    upgrade: action(async (email: string, oldPassword: string, newPassword: string) =>
+      (await passwords()).upgrade(email, oldPassword, newPassword),
+    ),
+
+    changePassword: action(async (currentPassword: string, newPassword: string) =>
+      (await passwords()).change(currentPassword, newPassword),
+    ),
+
+    verifyPassword: action(async (password: string) => (await passwords()).verify(password)),
+
+    resetPassword: action(async (email: string, token: string, password: string) =>
+      (await passwords()).reset(email, token, password),
+    ),
 
     /** Works offline, and wipes unsent entries too: warn first. */
     signOut: action(async () => tokens.end(signedInId())),
@@ -55,16 +54,8 @@ export function createAuth(store: SessionStore, tokens: Tokens) {
       await tokens.end(userId);
     }),
 
-    changePassword: action(async (currentPassword: string, newPassword: string) => {
-      await tokens.apiFor(signedInId()).POST('/auth/password', { body: { currentPassword, newPassword } });
-    }),
-
     requestReset: action(async (email: string) => {
       await tokens.publicApi().POST('/auth/reset/request', { body: { email } });
-    }),
-
-    resetPassword: action(async (token: string, password: string) => {
-      await tokens.publicApi().POST('/auth/reset', { body: { token, password } });
     }),
 
     /** Nothing changes on the device unless the server confirms. */

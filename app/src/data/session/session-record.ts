@@ -2,42 +2,65 @@ import * as v from 'valibot';
 import { appDatabase } from '../databases';
 
 const KEY = 'session';
-const VERSION = 1;
+const VERSION = 2;
+
+const user = v.object({
+  userId: v.string(),
+  email: v.string(),
+  /** New with each sign-in that follows a sign-out. */
+  signInId: v.string(),
+  /** Null for a session from 0.1.0, until a new password is chosen. */
+  journalId: v.nullable(v.string()),
+  expired: v.boolean(),
+  offerRecoveryKey: v.optional(v.boolean(), false),
+  /** The server holds entries that belong in this journal: another journal's, or 0.1.0's readable rows. */
+  merging: v.optional(v.boolean(), false),
+  /** When the password was last typed or asked for here, and how often it has been asked for since it was new. */
+  passwordAskedAt: v.optional(v.number(), 0),
+  passwordChecks: v.optional(v.number(), 0),
+});
 
 const schema = v.object({
-  user: v.nullable(
-    v.object({
-      userId: v.string(),
-      email: v.string(),
-      expired: v.boolean(),
-      /** New with each sign-in that follows a sign-out. */
-      stay: v.string(),
-    }),
-  ),
+  user: v.nullable(user),
   reason: v.optional(v.literal('deleted')),
-  /** Whose journal is to be wiped. It is noted first, so that a crash cannot leave the journal behind. */
-  toWipe: v.optional(v.string()),
-  /** Likewise, whose journal is to be cut down to what is unsent, now that someone else has signed in. */
+  /** People whose unsent entries may still be on this device, since someone else signed in after them. */
+  formerUserIds: v.optional(v.array(v.string()), []),
+  /** Whose journals are to be wiped. */
+  toWipe: v.optional(v.array(v.string()), []),
+  /** Whose journal is to be cut down to what is unsent. */
   toWipeSent: v.optional(v.string()),
   /** A refresh token is left to revoke. */
-  toRevoke: v.optional(v.boolean()),
+  toRevoke: v.optional(v.boolean(), false),
   /** In a browser, the refresh cookie is useless without this. Signing out erases it, even offline. */
   cookieKey: v.optional(v.string()),
   serverAddress: v.optional(v.string()),
 });
+
+const fromVersion1 = v.pipe(
+  v.looseObject({ user: v.nullable(v.looseObject({ stay: v.string() })), toWipe: v.optional(v.string()) }),
+  v.transform((old): unknown => ({
+    ...old,
+    user: old.user && { ...old.user, signInId: old.user.stay, journalId: null },
+    toWipe: old.toWipe ? [old.toWipe] : [],
+  })),
+  schema,
+);
+
 const envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.number() }));
 
-/** Who is signed in on this device. It holds no token. */
+/** Who is signed in on this device. It holds no token and no key. */
 export type SessionRecord = v.InferOutput<typeof schema>;
-export type SessionUser = NonNullable<SessionRecord['user']>;
+export type SessionUser = v.InferOutput<typeof user>;
+
+export const NOBODY: SessionRecord = { user: null, formerUserIds: [], toWipe: [], toRevoke: false };
 
 /** Null on the first run. A damaged record counts as none: signing in again finds the journal untouched. */
 export async function readSessionRecord(): Promise<SessionRecord | null> {
   const stored = v.safeParse(envelope, (await appDatabase().getMany([KEY]))[KEY]);
   if (!stored.success) return null;
-  if (stored.output.version > VERSION)
-    throw new Error('The session was saved by a newer version of the app.');
-  const record = v.safeParse(schema, stored.output);
+  const { version } = stored.output;
+  if (version > VERSION) throw new Error('The session was saved by a newer version of the app.');
+  const record = v.safeParse(version === 1 ? fromVersion1 : schema, stored.output);
   return record.success ? record.output : null;
 }
 

@@ -3,9 +3,10 @@ import { newId } from '../../platform/random';
 import { secrets } from '../../platform/secrets';
 import { ApiError, hasCode } from '../api/api-error';
 import { answerOf, createApi, type Api } from '../api/client';
+import type { SignedIn } from './session-machine';
 import type { SessionStore } from './session-store';
 
-interface Issued {
+export interface Issued {
   userId: string;
   accessToken: string;
   refreshToken?: string | null;
@@ -16,6 +17,14 @@ interface Delivery {
   cookie: boolean;
   key?: string;
 }
+
+export type SignInRequest = (api: Api, delivery: Delivery) => Promise<Issued | null>;
+
+/** Finds the journal key, given the account's client and the key that this device already holds of it. */
+export type OpenJournal = (
+  api: Api,
+  heldKey: Uint8Array | null,
+) => Promise<{ journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging'>>;
 
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');
 const accountReplaced = () =>
@@ -48,32 +57,41 @@ export class Tokens {
     });
   }
 
-  /** Returns false if the server issued no tokens, as when it wants the address confirmed. */
-  signIn(email: string, request: (api: Api, delivery: Delivery) => Promise<Issued | null>): Promise<boolean> {
+  /**
+   * Nothing changes on the device until the journal is open, so a kill on the way leaves the session as it was.
+   * Returns false if the server issued no tokens, as when it wants the address confirmed.
+   */
+  signIn(email: string, request: SignInRequest, openJournal: OpenJournal): Promise<boolean> {
     return this.lock(async () => {
       await this.revokeIfDue();
       const cookieKey = secrets.inCookie ? newId() : undefined;
       const issued = await request(this.publicApi(), { cookie: secrets.inCookie, key: cookieKey });
       if (!issued) return false;
-      const { user } = await this.store.read();
-      // The earlier account may have been lost in a restore, which leaves this device with the only copy.
-      if (user?.email === email && user.userId !== issued.userId) throw accountReplaced();
+      const { userId } = issued;
+      const { journalKey, ...journal } = await this.admit(email, issued, openJournal).catch(async (error) => {
+        await this.logOut(issued.refreshToken ?? undefined);
+        throw error;
+      });
       await this.keep(issued);
-      await this.store.begin(issued.userId, email, cookieKey);
+      await this.store.begin(
+        { type: 'signedIn', userId, email, cookieKey, signInId: newId(), at: Date.now(), ...journal },
+        journalKey,
+      );
       return true;
     });
   }
 
   /** Signs out on this device at once, and tells the server when it can. */
   async end(userId: string, reason?: 'deleted'): Promise<void> {
-    await this.store.end(userId, reason);
+    await this.store.dispatch(reason ? { type: reason, userIds: [userId] } : { type: 'signedOut', userId });
     if (this.access?.userId === userId) this.access = undefined;
-    void this.finishSignOut();
+    void this.tidyUp();
   }
 
   /** Never rejects: what is left undone is tried again on the next launch or reconnection. */
-  finishSignOut(): Promise<void> {
-    return this.lock(() => this.revokeIfDue()).catch(() => undefined);
+  async tidyUp(): Promise<void> {
+    const chores = [this.lock(() => this.revokeIfDue()), this.wipeDeleted()];
+    await Promise.allSettled(chores);
   }
 
   /** A token is never shown to a server other than the one that issued it. */
@@ -81,8 +99,34 @@ export class Tokens {
     return this.lock(async () => {
       this.access = undefined;
       await secrets.refreshToken.clear();
-      await this.store.update(({ user }) => ({ user: user && { ...user, expired: true }, serverAddress }));
+      await this.store.dispatch({ type: 'serverChanged', serverAddress });
     });
+  }
+
+  private async admit(email: string, { userId, accessToken }: Issued, openJournal: OpenJournal) {
+    const { user } = await this.store.read();
+    // Unless it was deleted, the earlier account was lost in a restore, and this device has the only copy.
+    if (user?.email === email && user.userId !== userId && !(await this.wipeDeleted([user.userId])))
+      throw accountReplaced();
+    const session = this.store.session.get();
+    const api = createApi(this.store.server.get().address, {
+      accessToken: async () => accessToken,
+      onError: async () => undefined,
+    });
+    return openJournal(
+      api,
+      session.status === 'signedIn' && session.userId === userId ? session.journalKey : null,
+    );
+  }
+
+  /** Asks after the accounts that have entries here, and no token that would hear of their deletion. */
+  private async wipeDeleted(only?: string[]): Promise<boolean> {
+    const { user, formerUserIds } = await this.store.read();
+    const userIds = only ?? [...formerUserIds, ...(user?.expired ? [user.userId] : [])];
+    if (userIds.length === 0) return false;
+    const { deleted } = await answerOf(this.publicApi().POST('/auth/deleted', { body: { userIds } }));
+    await this.store.dispatch({ type: 'deleted', userIds: deleted });
+    return deleted.length > 0;
   }
 
   private async accessToken(userId: string, refused?: string): Promise<string> {
@@ -109,10 +153,10 @@ export class Tokens {
       );
       if (issued.userId !== userId) throw sessionEnded();
       await this.keep(issued);
-      await this.store.setExpired(userId, false);
+      await this.store.dispatch({ type: 'resumed', userId });
       return issued.accessToken;
     } catch (error) {
-      if (hasCode(error, 'session_ended')) await this.store.setExpired(userId, true);
+      if (hasCode(error, 'session_ended')) await this.store.dispatch({ type: 'expired', userId });
       throw error;
     }
   }
@@ -128,14 +172,17 @@ export class Tokens {
     if (!toRevoke) return;
     const refreshToken = (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
     await secrets.refreshToken.clear();
-    if (refreshToken || secrets.inCookie) {
-      try {
-        await this.publicApi().POST('/auth/logout', { body: { refreshToken } });
-      } catch {
-        // Only the server can clear its cookie. A phone's token is gone either way.
-        if (secrets.inCookie) return;
-      }
-    }
-    await this.store.update((record) => ({ ...record, toRevoke: undefined }));
+    const told = (!!refreshToken || secrets.inCookie) && (await this.logOut(refreshToken));
+    // Only the server can clear its cookie. A phone's token is gone either way.
+    if (told || !secrets.inCookie) await this.store.dispatch({ type: 'revoked' });
+  }
+
+  private logOut(refreshToken: string | undefined): Promise<boolean> {
+    return this.publicApi()
+      .POST('/auth/logout', { body: { refreshToken } })
+      .then(
+        () => true,
+        () => false,
+      );
   }
 }

@@ -13,13 +13,15 @@ export function ChangePassword() {
   const [next, setNext] = useState('');
   const change = useServerAction(async () => {
     checkPassword(current, 'currentPassword');
-    checkPassword(next, 'newPassword');
     await auth.changePassword(current, next);
     toast('Password changed');
     navigation.goBack();
   });
   return (
-    <Screen title="Change password" subtitle="Your other devices will ask you to sign in again.">
+    <Screen
+      title="Change password"
+      subtitle="Your other devices will ask you to sign in again. Your recovery key stays the same."
+    >
       <SessionEnded />
       <PasswordField
         label="Current password"

@@ -2,6 +2,7 @@ import { counted } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDrafts } from '../../data/drafts';
+import { useKeyStatus } from '../../data/keys';
 import { useServerAction } from '../../data/server-action';
 import { useAuth } from '../../data/session';
 import { useSyncStatus } from '../../data/sync';
@@ -33,8 +34,9 @@ export function SignOut({ everywhere, onCancel }: { everywhere: boolean; onCance
   const navigation = useNavigation();
   const auth = useAuth();
   const warning = useWarning();
+  const { status } = useKeyStatus();
   const signOut = useServerAction(everywhere ? auth.signOutEverywhere : auth.signOut);
-  const leaveFor = (screen: 'SyncStatus' | 'Export') => () => {
+  const leaveFor = (screen: 'SyncStatus' | 'Export' | 'RecoveryKey') => () => {
     onCancel();
     navigation.navigate(screen);
   };
@@ -51,6 +53,14 @@ export function SignOut({ everywhere, onCancel }: { everywhere: boolean; onCance
       cancelLabel="Stay signed in"
       onCancel={onCancel}
     >
+      {status?.recoveryKeySaved === false && (
+        <View>
+          <Text>
+            You have not saved your recovery key. Without it or your password, nobody can open your journal.
+          </Text>
+          <Button kind="quiet" label="Show my recovery key" onPress={leaveFor('RecoveryKey')} />
+        </View>
+      )}
       {everywhere && (
         <Text>
           Your other devices stop syncing until you sign in on them again. What is already on them stays

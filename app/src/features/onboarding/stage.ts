@@ -1,17 +1,19 @@
 import { hasCheckIn } from '@burnout/core/journal';
 import { useState } from 'react';
 import { useFromJournal } from '../../data/journal';
+import { useMerging } from '../../data/keys';
 import { useSyncStatus } from '../../data/sync';
 
 /** Whether an account is new is known only from the server, since it may have been set up on another device. */
 export function useOnboardingStage(): 'unknown' | 'due' | 'past' {
   const begun = useFromJournal(({ settings, days }) => settings.onboarded || days.some(hasCheckIn));
   const { pulledOnce, state } = useSyncStatus();
+  const merging = useMerging();
   // Remembered, so that a line which comes and goes does not take an open form away each time.
   const [cutOff, setCutOff] = useState(false);
-  if (!cutOff && !pulledOnce && state !== 'syncing') setCutOff(true);
+  if (!cutOff && ((!pulledOnce && state !== 'syncing') || merging === 'waiting')) setCutOff(true);
   if (begun) return 'past';
-  if (pulledOnce) return 'due';
+  if (pulledOnce && merging === 'none') return 'due';
   // With no connection, checking in matters more than setting up.
   return cutOff ? 'past' : 'unknown';
 }

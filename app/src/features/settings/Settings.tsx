@@ -5,11 +5,13 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { useJournal } from '../../data/journal';
+import { useKeyStatus } from '../../data/keys';
 import { useAccount, useSession } from '../../data/session';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, NotMedicalNotice, Row, Screen, Section, SYNC_GLYPHS } from '../../ui';
@@ -20,6 +22,7 @@ export function Settings() {
   const { settings } = useJournal();
   const session = useSession();
   const account = useAccount().data;
+  const locked = useKeyStatus().status?.lockedJournals.length;
   const sync = useSyncWords();
   return (
     <Screen full title="Settings">
@@ -60,6 +63,14 @@ export function Settings() {
                 detail={sync.sentence}
                 onPress={() => navigate('SyncStatus')}
               />
+              {!!locked && (
+                <Row
+                  icon={LockKeyhole}
+                  title="Locked journal"
+                  detail="From before your password was reset"
+                  onPress={() => navigate('LockedJournal')}
+                />
+              )}
               <Row
                 icon={Download}
                 title="Export"

@@ -4,6 +4,7 @@ import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, Icon, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
+import { AccountPrompt, UpgradePrompt } from './AccountPrompts';
 import { CheckIns } from './CheckIns';
 import { DailyGoal } from './DailyGoal';
 import { DueCard, NothingDue } from './DueCard';
@@ -27,6 +28,7 @@ export function Today() {
       actions={!wide && <SyncMark />}
     >
       {!wide && due}
+      <UpgradePrompt />
       <Columns
         left={<ScorePanel today={now.localDate} />}
         right={
@@ -40,6 +42,7 @@ export function Today() {
           </>
         }
       />
+      <AccountPrompt />
     </Screen>
   );
 }

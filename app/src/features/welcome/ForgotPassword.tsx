@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { checkEmail } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
-import { useAuth, useServerConfig } from '../../data/session';
-import { Dialog, Field } from '../../ui';
+import { useAuth, useServerConfig, useSession } from '../../data/session';
+import { Dialog, Field, Text } from '../../ui';
 
 export function ForgotPassword({ email: typed, onClose }: { email: string; onClose: () => void }) {
   const auth = useAuth();
@@ -13,13 +13,20 @@ export function ForgotPassword({ email: typed, onClose }: { email: string; onClo
     await auth.requestReset(email);
   });
 
-  const shared = { title: 'Reset your password', onCancel: onClose };
+  const outlook = (
+    <Text tone="soft">
+      {useSession().status === 'signedIn'
+        ? "Don't sign out of this device. Your journal is on it, and opens again when you sign in here with the new password."
+        : 'A reset erases nothing. Your journal then opens with your recovery key, or on a device that still has it.'}
+    </Text>
+  );
+  const shared = { title: 'Reset your password', onCancel: onClose, children: outlook };
   if (mail === false) {
     return (
       <Dialog
         {...shared}
         cancelLabel="Close"
-        text="This server sends no mail. Whoever runs it can print a reset link for you. Your entries stay as they are."
+        text="This server sends no mail. Whoever runs it can print a reset link for you."
       />
     );
   }
@@ -37,6 +44,7 @@ export function ForgotPassword({ email: typed, onClose }: { email: string; onClo
       {...shared}
       action={{ label: 'Send reset link', busy: request.busy, onPress: () => request.run() }}
     >
+      {outlook}
       <Field
         label="Send the link to"
         value={email}

@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useServerConfig } from '../../data/session';
 import { Button, Dialog, Field, Problem, Text, toast } from '../../ui';
+import { UpgradeOffer } from './UpgradeOffer';
 
 interface Props {
   email: string;
   password: string;
+  onForgot: () => void;
   onCancel: () => void;
 }
 
 /** One confirmation against typos, then the mailed code where the server asks for one. */
-export function NewAccount({ email, password, onCancel }: Props) {
+export function NewAccount({ email, password, onForgot, onCancel }: Props) {
   const auth = useAuth();
   const mail = useServerConfig().data?.mail;
   const [code, setCode] = useState<string | null>(null);
@@ -21,17 +23,28 @@ export function NewAccount({ email, password, onCancel }: Props) {
   });
   const confirm = useServerAction(() => auth.confirm(email, password, (code ?? '').replace(/[\s-]/g, '')));
   const address = <Text variant="strong">{email.trim()}</Text>;
+  const create = { label: 'Create account', busy: register.busy, onPress: () => register.run() };
 
+  // This server never says whether an address has an account, so a typo and a newcomer look the same.
+  if (code === null && mail) {
+    return (
+      <Dialog title="That email and password do not match" cancelLabel="Try again" onCancel={onCancel}>
+        {address}
+        <Text>New here? Check the spelling, and we will mail you a code.</Text>
+        <Button {...create} />
+        <Problem text={register.error?.message} />
+        <Text>Been here before?</Text>
+        <Button label="Reset my password" onPress={onForgot} />
+        <UpgradeOffer onLeave={onCancel} />
+      </Dialog>
+    );
+  }
   if (code === null) {
     return (
       <Dialog
         title="Create an account?"
-        text={
-          mail
-            ? "That address and password don't match an account. If you are new here, check the spelling and we will mail you a code."
-            : 'There is no account for this address yet. Check the spelling before you go on.'
-        }
-        action={{ label: 'Create account', busy: register.busy, onPress: () => register.run() }}
+        text="There is no account for this address yet. Check the spelling before you go on."
+        action={create}
         cancelLabel="Go back"
         onCancel={onCancel}
       >

@@ -1,51 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { checkPassword, PASSWORD_HINT } from '../../data/credentials';
+import { hasCode } from '../../data/api';
+import { PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
-import { useAuth } from '../../data/session';
-import { Button, PasswordField, Problem, Screen, toast } from '../../ui';
+import { useAuth, useSession } from '../../data/session';
+import { Button, PasswordField, Problem, Screen, Text, toast } from '../../ui';
+import { LockedOut } from './LockedOut';
 
-/** The link opens in a browser. Its token is in the fragment, which no server or proxy is sent. */
-function tokenOfLink(): string {
-  return (Platform.OS === 'web' && new URLSearchParams(location.hash.slice(1)).get('token')) || '';
+/** The link opens in a browser. Its token and address are in the fragment, which no server or proxy is sent. */
+function readLink() {
+  const parts = new URLSearchParams(Platform.OS === 'web' ? location.hash.slice(1) : '');
+  return { token: parts.get('token') ?? '', email: parts.get('email') ?? '' };
 }
 
 export function ResetPassword() {
   const navigation = useNavigation();
   const auth = useAuth();
-  const [token] = useState(tokenOfLink);
+  const session = useSession();
+  const [{ token, email }] = useState(readLink);
   const [password, setPassword] = useState('');
+  const [locked, setLocked] = useState(false);
+  // A first sign-in has replaced these screens by the time that it is done.
+  const leave = () => navigation.canGoBack() && navigation.goBack();
   const reset = useServerAction(async () => {
-    checkPassword(password);
-    await auth.resetPassword(token, password);
-    toast('Password changed. Sign in with the new one.');
-    navigation.goBack();
+    await auth.resetPassword(email, token, password);
+    // Signing in would clear someone else's journal from this device.
+    const someoneElse = session.status === 'signedIn' && session.email !== email;
+    try {
+      if (!someoneElse) await auth.signIn(email, password);
+      toast('Password changed');
+    } catch (error) {
+      if (hasCode(error, 'journal_locked')) return setLocked(true);
+      toast('Password changed. Sign in with the new one.');
+    }
+    leave();
   });
+  const whole = !!token && !!email;
   const fieldError = reset.errorAt('password');
   return (
-    <Screen
-      title="Choose a new password"
-      subtitle="Your entries stay as they are. Every device will ask you to sign in again."
-    >
+    <Screen title="Choose a new password" subtitle={email}>
+      <Text>
+        Choose one that you have never used here. Nothing is erased, and your other devices will ask you to
+        sign in again.
+      </Text>
       <PasswordField
         isNew
         label="New password"
         hint={PASSWORD_HINT}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={() => reset.run()}
+        onSubmitEditing={() => whole && reset.run()}
         error={fieldError}
       />
-      {!token && <Problem text="This link is incomplete. Open the whole link, or ask for a new one." />}
+      {!whole && <Problem text="This link is incomplete. Open the whole link, or ask for a new one." />}
       {!fieldError && <Problem text={reset.error?.message} />}
       <Button
         kind="main"
         label="Change password"
-        disabled={!token}
+        disabled={!whole}
         busy={reset.busy}
         onPress={() => reset.run()}
       />
+      {locked && <LockedOut email={email} password={password} onSignedIn={leave} onCancel={leave} />}
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import { useRef, useState, type ComponentRef } from 'react';
 import type { TextInput } from 'react-native';
-import { ApiError } from '../../data/api';
-import { checkEmail, checkPassword, PASSWORD_HINT } from '../../data/credentials';
+import { ApiError, hasCode } from '../../data/api';
+import { checkEmail, checkNewPassword, checkPassword, PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useServerConfig } from '../../data/session';
 import { Button, Field, PasswordField, Problem, Stack, toast } from '../../ui';
 import { ForgotPassword } from './ForgotPassword';
+import { LockedOut } from './LockedOut';
 import { NewAccount } from './NewAccount';
+import { UpgradeOffer } from './UpgradeOffer';
 
 interface Props {
   /** An address without an account leads to a new one. */
@@ -22,7 +24,7 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
   const config = useServerConfig();
   const [email, setEmail] = useState(knownEmail);
   const [password, setPassword] = useState('');
-  const [asking, setAsking] = useState<'create' | 'reset' | null>(null);
+  const [asking, setAsking] = useState<'create' | 'reset' | 'unlock' | null>(null);
   const passwordField = useRef<ComponentRef<typeof TextInput>>(null);
   const someoneElse = knownEmail && email.trim().toLowerCase() !== knownEmail;
 
@@ -35,10 +37,12 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
     } catch (error) {
       const code = error instanceof ApiError && error.code;
       if (code === 'unreachable' || code === 'unavailable') toast("Can't sign in right now");
+      if (code === 'journal_locked') return setAsking('unlock');
       // A server with mail never says whether an address has an account, so any refusal may be a newcomer.
       const maybeNew = code === 'invalid_credentials' && (await config.refetch()).data?.mail;
-      if (offersAccount && (code === 'unknown_account' || maybeNew)) setAsking('create');
-      else throw error;
+      if (!offersAccount || !(code === 'unknown_account' || maybeNew)) throw error;
+      if (!maybeNew) await checkNewPassword(password, email);
+      setAsking('create');
     }
   });
   const edit = (set: (text: string) => void) => (text: string) => {
@@ -77,11 +81,17 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
         error={signIn.errorAt('password')}
       />
       <Problem text={signIn.errorAt()} />
+      {hasCode(signIn.error, 'invalid_credentials') && <UpgradeOffer />}
       <Stack gap="xs">
         <Button kind="main" label="Continue" busy={signIn.busy} onPress={submit} />
         <Button kind="quiet" label="Forgot your password?" onPress={() => setAsking('reset')} />
       </Stack>
-      {asking === 'create' && <NewAccount email={email} password={password} onCancel={close} />}
+      {asking === 'create' && (
+        <NewAccount email={email} password={password} onForgot={() => setAsking('reset')} onCancel={close} />
+      )}
+      {asking === 'unlock' && (
+        <LockedOut email={email} password={password} onSignedIn={onSignedIn} onCancel={close} />
+      )}
       {asking === 'reset' && <ForgotPassword email={email} onClose={close} />}
     </Stack>
   );

@@ -48,6 +48,8 @@ export const files: Files = {
 
   saveCsv: ({ name, text }) => shareFile(name, 'text/csv', (path) => writeFile(path, text, 'utf8')),
 
+  saveText: ({ name, text }) => shareFile(name, 'text/plain', (path) => writeFile(path, text, 'utf8')),
+
   async printPage(name, html) {
     await shareFile(`${name}.pdf`, 'application/pdf', async (path) => {
       // As published, this library logs the page on Android. The patch in app/patches takes that out.

@@ -38,6 +38,8 @@ export const files: Files = {
 
   saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),
 
+  saveText: async ({ name, text }) => download(name, text, 'text/plain'),
+
   async printPage(_name, html) {
     document.getElementById(FRAME_ID)?.remove();
     const frame = Object.assign(document.createElement('iframe'), {

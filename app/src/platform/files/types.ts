@@ -14,6 +14,8 @@ export interface Files {
   saveZip(name: string, contents: readonly ExportFile[]): Promise<boolean>;
   /** The same, for one CSV file. */
   saveCsv(file: ExportFile): Promise<boolean>;
+  /** The same, for one plain text file. */
+  saveText(file: ExportFile): Promise<boolean>;
   /** Prints a self-contained page, or shares it as a PDF. `name` has no extension. */
   printPage(name: string, html: string): Promise<void>;
 }
