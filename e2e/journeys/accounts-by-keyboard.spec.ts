@@ -10,8 +10,7 @@ import {
   signIn,
   test,
 } from '../support';
-
-const NEW_PASSWORD = 'tea on the back step';
+import { NEW_PASSWORD } from '../support/keys';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -45,6 +44,9 @@ test('Welcome, its dialogs and the deletion address work by keyboard', async ({ 
   await expect(page.getByRole('alert')).toHaveText('Enter a password.');
   await type(page, 'Password', PASSWORD, 'Enter');
   await chooseInDialog(page, 'Create account');
+  await expect(button(page, 'Copy')).toBeVisible();
+  await expectScreen(page, 'Save your recovery key');
+  await choose(page, "I've saved it");
   await expect(page.getByText(/^Step 1 of/)).toBeVisible();
 
   await page.goto('/app/delete-account');

@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
 import {
+  all,
+  entriesFrom,
+  run,
   button,
   checkIn,
   expect,
@@ -12,10 +16,9 @@ import {
   submitWelcome,
   test,
 } from '../support';
+import { keepRecoveryKey, killAfter, loseAnswer, NEW_PASSWORD, shownKey, submitReset } from '../support/keys';
 
-const NEW_PASSWORD = 'tea on the back step';
-
-test('a new address leads to an account after one confirmation', async ({ page, api }) => {
+test('a new address leads to an account and its recovery key, even if an answer is lost', async ({ page, api }) => {
   const email = newEmail();
   await page.goto('/');
   await expect(page.getByText('not a medical device')).toBeVisible();
@@ -23,12 +26,66 @@ test('a new address leads to an account after one confirmation', async ({ page, 
   await expect(page.getByRole('alert')).toContainText('12 to 256 characters');
   await expectAccessible(page);
 
+  await submitWelcome(page, { email, password: 'password1234' });
+  await expect(page.getByRole('alert')).toContainText('commonly used');
   await submitWelcome(page, { email: ` ${email.toUpperCase()} `, password: PASSWORD });
   await expect(heading(page, 'Create an account?')).toBeVisible();
   await expectAccessible(page);
+  await loseAnswer(page, 'POST /auth/register');
   await button(page, 'Create account').click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+  await button(page, 'Create account').click();
+
+  const key = await shownKey(page);
+  await expectAccessible(page);
+  const download = page.waitForEvent('download');
+  await button(page, 'Save').click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain(key);
+  await button(page, 'Print').click();
+  await page.reload();
+  expect(await keepRecoveryKey(page)).toBe(key);
   await expect(page.getByText(/^Step 1 of/)).toBeVisible();
-  expect(await api.post('/auth/login', { email, password: PASSWORD })).toHaveProperty('userId');
+  await api.signIn({ email, password: PASSWORD });
+});
+
+test('a recovery key that was put off is asked for after a week of entries, and the password now and then', async ({ page, api }) => {
+  const person = { email: newEmail(), password: PASSWORD };
+  const openOn = async (date: string) => {
+    await setClock(page, `${date}T21:00:00Z`);
+    await page.goto('/');
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  };
+  await setClock(page, '2026-03-01T09:00:00Z');
+  await page.goto('/');
+  await submitWelcome(page, person);
+  await button(page, 'Create account').click();
+  const key = await shownKey(page);
+  await button(page, 'Later').click();
+  await expect(page.getByText(/^Step 1 of/)).toBeVisible();
+
+  const signedIn = await api.signIn(person);
+  await signedIn.push(entriesFrom(run('2026-03-01', Array(6).fill(all(4)))));
+  await openOn('2026-03-07');
+  await expect(button(page, 'Another time')).toBeHidden();
+  await checkIn(page, 'Evening check-in', { day: 4 });
+  await button(page, 'Show my key').click();
+  expect(await keepRecoveryKey(page)).toBe(key);
+  await expect(button(page, 'Another time')).toBeHidden();
+
+  await openOn('2026-03-08');
+  await button(page, 'Try it').click();
+  await page.getByRole('textbox', { name: 'Password' }).fill(NEW_PASSWORD);
+  await button(page, 'Check it').click();
+  await expect(page.getByRole('alert')).toContainText("That isn't it");
+  await expectAccessible(page);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await button(page, 'Check it').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  await openOn('2026-04-06');
+  await expect(button(page, 'Try it')).toBeHidden();
+  await openOn('2026-04-08');
+  await button(page, 'Another time').click();
+  await expect(button(page, 'Try it')).toBeHidden();
 });
 
 test('a wrong password is refused, and no connection says so', async ({ page, context, account }) => {
@@ -90,6 +147,9 @@ test('after a change of password, another device keeps its entries and sends the
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await expectAccessible(page);
   await page.getByLabel('Current password').fill(PASSWORD);
+  await loseAnswer(page, 'POST /auth/password');
+  await button(page, 'Change password').click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   await button(page, 'Change password').click();
   await expect(heading(page, 'Your account')).toBeVisible();
 
@@ -104,6 +164,21 @@ test('after a change of password, another device keeps its entries and sends the
   expect(await api.withToken(accessToken).rows('checkins')).toMatchObject([{ day: 2 }]);
 });
 
+test('a kill at each step of a password change leaves a password that opens the journal', async ({ page, account, newDevice }) => {
+  await signIn(page, account);
+  for (const [request, password] of [['GET /account/keys', PASSWORD], ['POST /auth/password', NEW_PASSWORD]]) {
+    await killAfter(page, request, async (tab) => {
+      await tab.goto('/app/account/password');
+      await tab.getByLabel('Current password').fill(PASSWORD);
+      await tab.getByLabel('New password').fill(NEW_PASSWORD);
+      await button(tab, 'Change password').click();
+    });
+    await signIn(await newDevice(), { ...account, password });
+  }
+  await page.reload();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+});
+
 test('signing out everywhere ends the other sessions', async ({ page, account }) => {
   await signIn(page, account);
   await goTo(page, 'Settings', 'Password and sign-out', 'Sign out everywhere');
@@ -113,22 +188,6 @@ test('signing out everywhere ends the other sessions', async ({ page, account })
     .click();
   await expect(button(page, 'Continue')).toBeVisible();
   expect((await account.api.request('GET', '/account')).status).toBe(401);
-});
-
-test("without mail, the operator's link resets a password", async ({ page, startStack }) => {
-  const stack = await startStack();
-  const account = await stack.api.register();
-  await page.goto(stack.url);
-  await button(page, 'Forgot your password?').click();
-  await expect(page.getByText('Whoever runs it can print a reset link')).toBeVisible();
-
-  const [link] = /http\S+/.exec(await stack.server.command('reset-link', account.email));
-  await page.goto(link);
-  await page.getByLabel('New password').fill(NEW_PASSWORD);
-  await expectAccessible(page);
-  await button(page, 'Change password').click();
-  await submitWelcome(page, { ...account, password: NEW_PASSWORD });
-  await expect(heading(page, 'Today')).toBeVisible();
 });
 
 test('with mail, an account is confirmed by a code and its password is reset by a link', async ({
@@ -145,18 +204,23 @@ test('with mail, an account is confirmed by a code and its password is reset by 
   const code = await mailbox.nextCode(email);
   await page.getByLabel('Code', { exact: true }).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expectAccessible(page);
+  await loseAnswer(page, 'POST /auth/confirm');
   await button(page, 'Confirm').click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+  await button(page, 'Confirm').click();
+  const key = await keepRecoveryKey(page);
   await expect(page.getByText(/^Step 1 of/)).toBeVisible();
 
   const other = await newDevice();
   await other.goto(stack.url);
-  await button(other, 'Forgot your password?').click();
-  await other.getByLabel('Send the link to').fill(email);
+  await submitWelcome(other, { email, password: NEW_PASSWORD });
+  await expect(heading(other, 'That email and password do not match')).toBeVisible();
+  await expectAccessible(other);
+  await button(other, 'Reset my password').click();
   await button(other, 'Send reset link').click();
   await expect(other.getByText('a link to choose a new password is on its way')).toBeVisible();
-  await other.goto(await mailbox.nextLink(email));
-  await other.getByLabel('New password').fill(NEW_PASSWORD);
-  await button(other, 'Change password').click();
-  await submitWelcome(other, { email, password: NEW_PASSWORD });
+  await submitReset(other, await mailbox.nextLink(email));
+  await other.getByLabel('Your recovery key').fill(key);
+  await button(other, 'Open my journal').click();
   await expect(other.getByText(/^Step 1 of/)).toBeVisible();
 });

@@ -150,6 +150,30 @@ test('someone else’s sign-in is warned of, and leaves nothing of a journal tha
   expect(await storedValues(page, account.userId)).toEqual({});
 });
 
+test('a deleted account is wiped from a device that has lost its token, when the address signs in anew', async ({ page, context, account, api }) => {
+  await context.clearCookies();
+  await page.goto('/app/sign-in');
+  await expect(heading(page, 'Sign in again')).toBeVisible();
+  await account.api.delete('/account');
+  await api.register({ email: account.email });
+  await submitWelcome(page, account);
+  await expect(page.getByText('0 of 3 so far')).toBeVisible();
+  expect(await storedValues(page, account.userId)).toEqual({});
+});
+
+test('unsent entries of a deleted account go from a device where someone else has signed in', async ({ page, context, account, api }) => {
+  await context.route('**/sync', (route) => route.abort());
+  await checkIn(page, 'Evening check-in', { day: 1 });
+  await page.goto('/app/sign-in');
+  await submitWelcome(page, await api.register());
+  await expect(page.getByText('0 of 3 so far')).toBeVisible();
+  expect(await storedValues(page, account.userId)).not.toEqual({});
+  await account.api.delete('/account');
+  await page.reload();
+  await expect.poll(() => storedValues(page, account.userId)).toEqual({});
+  await expect(heading(page, 'Today')).toBeVisible();
+});
+
 test('an account that is merely missing wipes nothing, even once its address has a new one', async ({
   page,
   account,

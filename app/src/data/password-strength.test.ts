@@ -7,7 +7,7 @@ test.each([
   ['qwertyuiop123', 'commonly used'],
   ['aaaaaaaaaaaaaa', 'Repeated characters'],
   ['Summer2026!!!', 'too easy to guess'],
-  ['i love my dog', 'commonly used'],
+  ['i love you baby', 'commonly used'],
   ['ada.lovelace1815', 'Your address'],
   ['burnout score tracker', 'name of this app'],
 ])('%j is refused, with the reason', (password, reason) => {

@@ -23,7 +23,7 @@ const squeezed = (text: string) => text.toLowerCase().replace(SEPARATORS, '');
 export function weaknessOf(password: string, email: string, replaced?: string): string | null {
   const known = [email, ...email.split(SEPARATORS), 'burnout', 'score', 'tracker'];
   if (replaced) known.push(replaced, squeezed(replaced));
-  // Scores of 4 and 3 mean over 10^10 and 10^8 guesses. Spaces alone would lift "i love my dog" past the first.
+  // Scores of 4 and 3 mean over 10^10 and 10^8 guesses. Spaces alone would lift "i love you baby" past the first.
   const weak = [
     { result: zxcvbn.check(password, known), least: 4 },
     { result: zxcvbn.check(password.replace(SEPARATORS, ''), known), least: 3 },

@@ -20,14 +20,14 @@ export const keysOf = (email: string, password: string) =>
   downloaded(passwordKeysOf(email, password, argon2id));
 
 export async function fetchKeys(api: Api) {
-  const { keys, journals, readableRows } = await answerOf(api.GET('/account/keys'));
-  return { ring: new Keyring(keys, randomBytes), journals, readableRows };
+  const { keys, journals } = await answerOf(api.GET('/account/keys'));
+  return { ring: new Keyring(keys, randomBytes), journals };
 }
 
 export type AccountKeys = Awaited<ReturnType<typeof fetchKeys>>;
 
-export const hasMergeDue = ({ ring, readableRows }: AccountKeys, journalKey: Uint8Array) =>
-  readableRows || ring.open(byJournal(journalKey)).length > 0;
+export const hasMergeDue = ({ ring }: AccountKeys, journalKey: Uint8Array) =>
+  ring.open(byJournal(journalKey)).length > 0;
 
 /** The keys of the journals that a recovery key or an earlier password opens. Neither is sent anywhere. */
 export async function unlockedBy({ by, typed }: Unlock, email: string, { ring }: AccountKeys) {

@@ -51,6 +51,9 @@ export function useMerging(): 'none' | 'running' | 'waiting' {
     queryFn: () => withKeys((keys) => keys.merge()).then(() => null),
     enabled: due,
     retry: true,
+    retryDelay: (failures) => Math.min(1000 * 2 ** failures, HOUR_MS),
+    // Another may fall due just as one ends.
+    refetchInterval: 5000,
   });
   useEffect(() => {
     if (due) return () => void queryClient.invalidateQueries({ queryKey: STATUS });

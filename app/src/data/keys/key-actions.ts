@@ -76,8 +76,7 @@ export function createKeyActions(store: SessionStore, data: UserData) {
     /** The server erases nothing until it has all of it in this journal, so this can be cut short and run again. */
     merge: () =>
       locks.named('burnout-merge')(async () => {
-        const { ring, readableRows } = await fetchKeys(api);
-        if (readableRows) await data.sealReadableRows();
+        const { ring } = await fetchKeys(api);
         for (const other of ring.open(byJournal(journalKey))) {
           if (journalIdOf(other) === journalId) continue;
           await data.mergeJournal(recordCipher(other, randomBytes));

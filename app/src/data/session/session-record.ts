@@ -13,7 +13,7 @@ const user = v.object({
   journalId: v.nullable(v.string()),
   expired: v.boolean(),
   offerRecoveryKey: v.optional(v.boolean(), false),
-  /** The server holds entries that belong in this journal: another journal's, or 0.1.0's readable rows. */
+  /** Another journal of the account has been opened, and is still to be merged into this one. */
   merging: v.optional(v.boolean(), false),
   /** When the password was last typed or asked for here, and how often it has been asked for since it was new. */
   passwordAskedAt: v.optional(v.number(), 0),

@@ -69,7 +69,7 @@ export class Tokens {
       if (!issued) return false;
       const { userId } = issued;
       const { journalKey, ...journal } = await this.admit(email, issued, openJournal).catch(async (error) => {
-        await this.logOut(issued.refreshToken ?? undefined);
+        if (!hasCode(error, 'unreachable')) await this.logOut(issued.refreshToken ?? undefined);
         throw error;
       });
       await this.keep(issued);

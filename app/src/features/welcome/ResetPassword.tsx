@@ -25,6 +25,8 @@ export function ResetPassword() {
   const leave = () => navigation.canGoBack() && navigation.goBack();
   const reset = useServerAction(async () => {
     await auth.resetPassword(email, token, password);
+    // The link is spent, and the screens that follow a sign-in must not open on it.
+    history.replaceState(history.state, '', '/app/today');
     // Signing in would clear someone else's journal from this device.
     const someoneElse = session.status === 'signedIn' && session.email !== email;
     try {

@@ -34,6 +34,7 @@ export function Upgrade() {
     if (upgraded) navigation.dispatch(StackActions.popToTop());
   }, [upgraded, navigation]);
 
+  if (upgraded) return null;
   return (
     <Screen title="Choose a new password" subtitle={here?.email}>
       <Stack>

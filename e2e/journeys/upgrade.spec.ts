@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+import { button, expect, expectAccessible, heading, setClock, signIn, submitWelcome } from '../support';
+import { keepRecoveryKey, killAfter, NEW_PASSWORD, resetLink, submitReset } from '../support/keys';
+import { giveReleasedStorage, RELEASED, test } from '../support/released';
+
+const { person } = RELEASED;
+const renewed = { ...person, password: NEW_PASSWORD };
+const ENTERED = ['checkins', 'goals', 'reflections', 'tags', 'taglogs', 'health'];
+
+async function submitUpgrade(page: Page, next = NEW_PASSWORD) {
+  await page.getByLabel('Old password', { exact: true }).fill(person.password);
+  await page.getByLabel('New password', { exact: true }).fill(next);
+  await button(page, 'Encrypt my journal').click();
+}
+
+/** The account holds these rows, sealed, and nothing readable. */
+async function expectSealed(stack, expected) {
+  const api = await stack.api.signIn(renewed);
+  await expect.poll(async () => (await api.get('/account/keys')).readableRows).toBe(false);
+  for (const table of ENTERED) {
+    const rows = expected[table].map(({ id, updatedAt, ...row }) => expect.objectContaining(row));
+    await expect.poll(() => api.rows(table)).toEqual(expect.arrayContaining(rows));
+    expect(await api.rows(table)).toHaveLength(rows.length);
+  }
+}
+
+async function expectUnsentEdit(page: Page, stack) {
+  await page.goto(`${stack.url}/app/day/2026-03-02`);
+  await expect(page.getByText('A long Monday. Edited offline.')).toBeVisible();
+}
+
+test('a signed-in browser works until it is upgraded, and sends the old password once', async ({ page, context, startReleased }) => {
+  const stack = await startReleased();
+  await giveReleasedStorage(context, stack.url);
+  const asTyped = [];
+  context.on('request', (request) => {
+    const body = request.postData() ?? '';
+    if (body.includes(person.password) || body.includes(NEW_PASSWORD)) asTyped.push(request.url());
+  });
+  await expectUnsentEdit(page, stack);
+  await page.goto(stack.url);
+  await expectAccessible(page);
+  await button(page, 'Choose a new password').click();
+  await submitUpgrade(page, `${person.password} 2`);
+  await expect(page.getByRole('alert')).toContainText('too like your old password');
+  await expectAccessible(page);
+  await submitUpgrade(page);
+  await button(page, 'Later').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(page.getByText('Save your recovery key')).toBeHidden();
+
+  await expectSealed(stack, RELEASED.merged);
+  expect(asTyped).toEqual([`${stack.url}/auth/upgrade`]);
+  await page.goto(`${stack.url}/app/check-in/2026-03-03/evening`);
+  await expect(page.getByLabel('Reflection')).toHaveValue('Quieter today. And a draft');
+});
+
+test('a kill at each step of the upgrade loses nothing', async ({ page, context, startReleased }) => {
+  const stack = await startReleased();
+  await giveReleasedStorage(context, stack.url);
+  const upgrade = async (tab: Page) => {
+    await expectUnsentEdit(tab, stack);
+    await tab.goto(`${stack.url}/app/upgrade`);
+    await submitUpgrade(tab);
+  };
+  for (const request of ['POST /auth/upgrade', 'POST /auth/login', 'GET /account/keys', 'GET /account/readable-rows'])
+    await killAfter(page, request, upgrade);
+  for (const request of ['POST /sync', 'DELETE /account/readable-rows'])
+    await killAfter(page, request, (tab) => tab.goto(stack.url));
+  await page.goto(stack.url);
+  await keepRecoveryKey(page);
+  await expectSealed(stack, RELEASED.merged);
+});
+
+test('a new device upgrades the account, and the old browser follows with the new password', async ({ page, context, newDevice, startReleased }) => {
+  const stack = await startReleased();
+  const other = await newDevice();
+  await setClock(other, RELEASED.now);
+  await other.goto(stack.url);
+  await submitWelcome(other, person);
+  await button(other, 'Replace my old password').click();
+  await submitUpgrade(other);
+  await keepRecoveryKey(other);
+  await expect(heading(other, 'Today')).toBeVisible();
+  await expectSealed(stack, RELEASED.server);
+
+  await giveReleasedStorage(context, stack.url);
+  await page.goto(stack.url);
+  await button(page, 'Choose a new password').click();
+  await button(page, 'Sign in again').click();
+  await submitWelcome(page, renewed);
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expectSealed(stack, RELEASED.merged);
+});
+
+test('someone who forgot their password before upgrading gets everything back from a reset link', async ({ page, newDevice, startReleased }) => {
+  const stack = await startReleased();
+  await setClock(page, RELEASED.now);
+  await submitReset(page, await resetLink(stack, person.email));
+  await keepRecoveryKey(page);
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expectSealed(stack, RELEASED.server);
+  await signIn(await newDevice(), { ...renewed, api: stack.api });
+});
