@@ -18,7 +18,10 @@ import {
 } from '../support';
 import { keepRecoveryKey, killAfter, loseAnswer, NEW_PASSWORD, shownKey, submitReset } from '../support/keys';
 
-test('a new address leads to an account and its recovery key, even if an answer is lost', async ({ page, api }) => {
+test('a new address leads to an account and its recovery key, even if an answer is lost', async ({
+  page,
+  api,
+}) => {
   const email = newEmail();
   await page.goto('/');
   await expect(page.getByText('not a medical device')).toBeVisible();
@@ -48,7 +51,10 @@ test('a new address leads to an account and its recovery key, even if an answer 
   await api.signIn({ email, password: PASSWORD });
 });
 
-test('a recovery key that was put off is asked for after a week of entries, and the password now and then', async ({ page, api }) => {
+test('a recovery key that was put off is asked for after a week of entries, and the password now and then', async ({
+  page,
+  api,
+}) => {
   const person = { email: newEmail(), password: PASSWORD };
   const openOn = async (date: string) => {
     await setClock(page, `${date}T21:00:00Z`);
@@ -164,9 +170,16 @@ test('after a change of password, another device keeps its entries and sends the
   expect(await api.withToken(accessToken).rows('checkins')).toMatchObject([{ day: 2 }]);
 });
 
-test('a kill at each step of a password change leaves a password that opens the journal', async ({ page, account, newDevice }) => {
+test('a kill at each step of a password change leaves a password that opens the journal', async ({
+  page,
+  account,
+  newDevice,
+}) => {
   await signIn(page, account);
-  for (const [request, password] of [['GET /account/keys', PASSWORD], ['POST /auth/password', NEW_PASSWORD]]) {
+  for (const [request, password] of [
+    ['GET /account/keys', PASSWORD],
+    ['POST /auth/password', NEW_PASSWORD],
+  ]) {
     await killAfter(page, request, async (tab) => {
       await tab.goto('/app/account/password');
       await tab.getByLabel('Current password').fill(PASSWORD);

@@ -1,5 +1,17 @@
 import type { Page } from '@playwright/test';
-import { button, checkIn, expect, expectAccessible, goTo, heading, PASSWORD, setClock, signIn, submitWelcome, test } from '../support';
+import {
+  button,
+  checkIn,
+  expect,
+  expectAccessible,
+  goTo,
+  heading,
+  PASSWORD,
+  setClock,
+  signIn,
+  submitWelcome,
+  test,
+} from '../support';
 import { keepRecoveryKey, killAfter, NEW_PASSWORD, resetLink, submitReset } from '../support/keys';
 
 const TEXT = 'Written before the reset';
@@ -38,14 +50,18 @@ async function startEmpty(page: Page) {
   await button(page, 'I have none of these').click();
   await button(page, 'Start empty').click();
   const key = await keepRecoveryKey(page);
-  await button(page, 'Skip').or(button(page, 'Not now')).first().click();
+  await button(page, 'Skip').click();
   await expect(page.getByText(/^Step 2 of/)).toBeVisible();
-  await button(page, 'Skip').or(button(page, 'Not now')).first().click();
+  await button(page, 'Skip').click();
   await expect(heading(page, 'Today')).toBeVisible();
   return key;
 }
 
-test('a device that still holds the journal brings it back everywhere', async ({ page, newDevice, startStack }) => {
+test('a device that still holds the journal brings it back everywhere', async ({
+  page,
+  newDevice,
+  startStack,
+}) => {
   const { stack, account, renewed } = await start(startStack);
   await signIn(page, account);
   const other = await newDevice();
@@ -63,7 +79,11 @@ test('a device that still holds the journal brings it back everywhere', async ({
   await expectWhole(other, stack);
 });
 
-test('the newest recovery key opens the journal, and an earlier one or a typo does not', async ({ page, newDevice, startStack }) => {
+test('the newest recovery key opens the journal, and an earlier one or a typo does not', async ({
+  page,
+  newDevice,
+  startStack,
+}) => {
   const { stack, account } = await start(startStack);
   await signIn(page, account);
   const replaced = await makeRecoveryKey(page);
@@ -81,7 +101,11 @@ test('the newest recovery key opens the journal, and an earlier one or a typo do
   await expectWhole(other, stack);
 });
 
-test('the earlier password opens the journal, after a kill at each step of the reset', async ({ page, newDevice, startStack }) => {
+test('the earlier password opens the journal, after a kill at each step of the reset', async ({
+  page,
+  newDevice,
+  startStack,
+}) => {
   const { stack, account, renewed } = await start(startStack);
   const link = await resetLink(stack, account.email);
   for (const request of ['POST /auth/reset', 'POST /auth/login', 'GET /account/keys'])
@@ -104,7 +128,11 @@ test('the earlier password opens the journal, after a kill at each step of the r
   await expect(heading(other, 'Today')).toBeVisible();
 });
 
-test('an empty journal takes in the locked one later, whose recovery key goes on working', async ({ page, newDevice, startStack }) => {
+test('an empty journal takes in the locked one later, whose recovery key goes on working', async ({
+  page,
+  newDevice,
+  startStack,
+}) => {
   const { stack, account } = await start(startStack);
   const first = await newDevice();
   await signIn(first, account);

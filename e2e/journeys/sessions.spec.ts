@@ -150,7 +150,12 @@ test('someone else’s sign-in is warned of, and leaves nothing of a journal tha
   expect(await storedValues(page, account.userId)).toEqual({});
 });
 
-test('a deleted account is wiped from a device that has lost its token, when the address signs in anew', async ({ page, context, account, api }) => {
+test('a deleted account is wiped from a device that has lost its token, when the address signs in anew', async ({
+  page,
+  context,
+  account,
+  api,
+}) => {
   await context.clearCookies();
   await page.goto('/app/sign-in');
   await expect(heading(page, 'Sign in again')).toBeVisible();
@@ -161,7 +166,12 @@ test('a deleted account is wiped from a device that has lost its token, when the
   expect(await storedValues(page, account.userId)).toEqual({});
 });
 
-test('unsent entries of a deleted account go from a device where someone else has signed in', async ({ page, context, account, api }) => {
+test('unsent entries of a deleted account go from a device where someone else has signed in', async ({
+  page,
+  context,
+  account,
+  api,
+}) => {
   await context.route('**/sync', (route) => route.abort());
   await checkIn(page, 'Evening check-in', { day: 1 });
   await page.goto('/app/sign-in');

@@ -29,7 +29,11 @@ async function expectUnsentEdit(page: Page, stack) {
   await expect(page.getByText('A long Monday. Edited offline.')).toBeVisible();
 }
 
-test('a signed-in browser works until it is upgraded, and sends the old password once', async ({ page, context, startReleased }) => {
+test('a signed-in browser works until it is upgraded, and sends the old password once', async ({
+  page,
+  context,
+  startReleased,
+}) => {
   const stack = await startReleased();
   await giveReleasedStorage(context, stack.url);
   const asTyped = [];
@@ -63,7 +67,12 @@ test('a kill at each step of the upgrade loses nothing', async ({ page, context,
     await tab.goto(`${stack.url}/app/upgrade`);
     await submitUpgrade(tab);
   };
-  for (const request of ['POST /auth/upgrade', 'POST /auth/login', 'GET /account/keys', 'GET /account/readable-rows'])
+  for (const request of [
+    'POST /auth/upgrade',
+    'POST /auth/login',
+    'GET /account/keys',
+    'GET /account/readable-rows',
+  ])
     await killAfter(page, request, upgrade);
   for (const request of ['POST /sync', 'DELETE /account/readable-rows'])
     await killAfter(page, request, (tab) => tab.goto(stack.url));
@@ -72,7 +81,12 @@ test('a kill at each step of the upgrade loses nothing', async ({ page, context,
   await expectSealed(stack, RELEASED.merged);
 });
 
-test('a new device upgrades the account, and the old browser follows with the new password', async ({ page, context, newDevice, startReleased }) => {
+test('a new device upgrades the account, and the old browser follows with the new password', async ({
+  page,
+  context,
+  newDevice,
+  startReleased,
+}) => {
   const stack = await startReleased();
   const other = await newDevice();
   await setClock(other, RELEASED.now);
@@ -93,7 +107,11 @@ test('a new device upgrades the account, and the old browser follows with the ne
   await expectSealed(stack, RELEASED.merged);
 });
 
-test('someone who forgot their password before upgrading gets everything back from a reset link', async ({ page, newDevice, startReleased }) => {
+test('someone who forgot their password before upgrading gets everything back from a reset link', async ({
+  page,
+  newDevice,
+  startReleased,
+}) => {
   const stack = await startReleased();
   await setClock(page, RELEASED.now);
   await submitReset(page, await resetLink(stack, person.email));

@@ -8,6 +8,7 @@ test.each([
   ['aaaaaaaaaaaaaa', 'Repeated characters'],
   ['Summer2026!!!', 'too easy to guess'],
   ['i love you baby', 'commonly used'],
+  ['this is my password', 'too easy to guess'],
   ['ada.lovelace1815', 'Your address'],
   ['burnout score tracker', 'name of this app'],
 ])('%j is refused, with the reason', (password, reason) => {

@@ -23,11 +23,10 @@ const squeezed = (text: string) => text.toLowerCase().replace(SEPARATORS, '');
 export function weaknessOf(password: string, email: string, replaced?: string): string | null {
   const known = [email, ...email.split(SEPARATORS), 'burnout', 'score', 'tracker'];
   if (replaced) known.push(replaced, squeezed(replaced));
-  // Scores of 4 and 3 mean over 10^10 and 10^8 guesses. Spaces alone would lift "i love you baby" past the first.
-  const weak = [
-    { result: zxcvbn.check(password, known), least: 4 },
-    { result: zxcvbn.check(password.replace(SEPARATORS, ''), known), least: 3 },
-  ].find(({ result, least }) => result.score < least)?.result;
+  // A score of 4 means over 10^10 guesses. Spaces alone would lift "this is my password" to that.
+  const weak = [password, password.replace(/\s/g, '')]
+    .map((form) => zxcvbn.check(form, known))
+    .find(({ score }) => score < 4);
   const reused = replaced && squeezed(password).includes(squeezed(replaced));
   if (reused) return 'This is too like your old password.';
   return weak ? (weak.feedback.warning ?? 'This password is too easy to guess.') : null;

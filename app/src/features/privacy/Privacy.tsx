@@ -2,14 +2,19 @@ import { Screen, Section, Text } from '../../ui';
 
 /** The short form of docs/privacy.md. */
 const SECTIONS = {
-  'What is kept': [
-    'Your email address, a scrambled form of your password, your settings and time zone, and what you enter or import: ratings, goals, reflections, boosters and drainers. Your scores and insights are kept with them, and so is any organisation that you are in.',
-    'It is stored on your devices and on the server that you sign in to. It is not end-to-end encrypted, so whoever runs that server could read it. Ask who that is if you don’t know.',
-    'Anyone who can unlock your device or open your browser can read the copy there. Signing out wipes it.',
+  'Your journal is encrypted': [
+    'Ratings, scores, goals, reflections, tags, health data and settings are encrypted on your device before they are sent. The server stores them and cannot read them. It never gets your password or your recovery key.',
+    'So nobody can open your journal for you. If you forget your password, you need your recovery key or a device that still has the journal.',
+    'The copy on your device is not encrypted by the app. Anyone who can unlock the device or open your browser can read it, and so may an employer who manages that device. Signing out wipes it.',
+  ],
+  'What the server knows': [
+    'Your email address, when you sign in, and your organisation and team. It knows which dates have an entry, roughly how large each is, and when it was sent.',
+    'Whoever runs it could try to guess your password, so choose a hard one. They could also alter the web app that they serve, which encryption cannot stop. Ask who that is if you don’t know.',
+    'An account from before encryption stays readable on the server until you choose a new password, and in older backups until those are discarded.',
   ],
   'Health data': [
     'If you link Health Connect or Apple Health, the app reads sleep, steps, exercise and heart rate variability. It never writes to them.',
-    'Your phone turns these into one summary a day, and only that summary goes to your account. It is used for your score and insights, and for nothing else. You can end access in the health store at any time. Past summaries stay until you remove them in Settings.',
+    'Your phone turns these into one summary a day, and only that summary goes to your account, encrypted. It is used for your score and insights, and for nothing else. You can end access in the health store at any time. Past summaries stay until you remove them in Settings.',
   ],
   'What an employer sees': [
     'Nothing, unless you join their organisation. Then its admins and members see how many people have joined and how many had a score each week. With at least five of those, they see the team’s median score, and with at least ten, the share of the team in each band.',
