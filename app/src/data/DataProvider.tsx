@@ -1,12 +1,11 @@
-import { recordCipher } from '@burnout/core/keys';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { locks } from '../platform/locks';
 import { network } from '../platform/network';
-import { randomBytes } from '../platform/random';
 import { AccountsContext, useAccounts, useObservable, UserDataContext, type Accounts } from './context';
+import { startSync } from './keys/start-sync';
 import { createQueryClient } from './query-cache';
 import { createAuth } from './session/auth';
 import { SESSION_TOPIC, SessionStore, type Session } from './session/session-store';
@@ -70,10 +69,9 @@ function SignedIn({ session, children }: { session: Session & { status: 'signedI
       ask();
       return onWaking(ask);
     }
-    if (journalKey) data.loop.start(recordCipher(journalKey, randomBytes));
     // After signing in again, what failed meanwhile is fetched.
     void data.queryClient.refetchQueries({ predicate: (query) => query.state.status === 'error' });
-    return () => data.loop.stop();
+    return journalKey ? startSync(data, journalKey) : undefined;
   }, [data, expired, journalKey]);
 
   return (

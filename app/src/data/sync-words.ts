@@ -21,9 +21,15 @@ export function useSyncWords(): SyncWords {
   const { state, unsent, refused, unreadable, pulledOnce } = useSyncStatus();
   const { damaged } = useJournalLoad();
   const waiting = `${counted(unsent, 'change')} saved on this device only`;
+  const count = unsent ? ` ${counted(unsent, 'change')} waiting.` : '';
 
+  if (state === 'upgradeDue')
+    return {
+      level: 'problem',
+      short: 'Paused',
+      sentence: `Sync is paused until you choose a new password.${count}`,
+    };
   if (state === 'expired') {
-    const count = unsent ? ` ${counted(unsent, 'change')} waiting.` : '';
     return {
       level: 'problem',
       short: 'Signed out',

@@ -1,5 +1,4 @@
 import { byJournal, formatRecoveryKey, journalIdOf, newRecoveryKey, recordCipher } from '@burnout/core/keys';
-import { locks } from '../../platform/locks';
 import { randomBytes } from '../../platform/random';
 import { ApiError } from '../api/api-error';
 import { signedInTo, type SessionStore } from '../session/session-store';
@@ -74,16 +73,15 @@ export function createKeyActions(store: SessionStore, data: UserData) {
     deleteLocked: erase,
 
     /** The server erases nothing until it has all of it in this journal, so this can be cut short and run again. */
-    merge: () =>
-      locks.named('burnout-merge')(async () => {
-        const { ring } = await fetchKeys(api);
-        for (const other of ring.open(byJournal(journalKey))) {
-          if (journalIdOf(other) === journalId) continue;
-          await data.mergeJournal(recordCipher(other, randomBytes));
-          await erase(journalIdOf(other));
-        }
-        await store.dispatch({ type: 'merged', userId });
-      }),
+    async merge() {
+      const { ring } = await fetchKeys(api);
+      for (const other of ring.open(byJournal(journalKey))) {
+        if (journalIdOf(other) === journalId) continue;
+        await data.mergeJournal(recordCipher(other, randomBytes));
+        await erase(journalIdOf(other));
+      }
+      await store.dispatch({ type: 'merged', userId });
+    },
   };
 }
 

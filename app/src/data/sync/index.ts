@@ -5,7 +5,7 @@ import { useObservable, useUserData } from '../context';
 import { useSession } from '../session';
 
 export interface SyncStatus extends Omit<LoopStatus, 'state'> {
-  state: LoopStatus['state'] | 'expired';
+  state: LoopStatus['state'] | 'expired' | 'upgradeDue';
   syncNow(): void;
 }
 
@@ -13,10 +13,11 @@ export function useSyncStatus(): SyncStatus {
   const { loop } = useUserData();
   const status = useObservable(loop.status);
   const session = useSession();
-  const expired = session.status === 'signedIn' && session.expired;
+  const here = session.status === 'signedIn' ? session : null;
+  const halted = here?.access === 'upgradeDue' ? here.access : here?.expired ? 'expired' : null;
   return useMemo(
-    () => ({ ...status, state: expired ? 'expired' : status.state, syncNow: loop.syncNow }),
-    [status, expired, loop],
+    () => ({ ...status, state: halted ?? status.state, syncNow: loop.syncNow }),
+    [status, halted, loop],
   );
 }
 

@@ -4,25 +4,26 @@ import { View } from 'react-native';
 import { useDrafts } from '../../data/drafts';
 import { useKeyStatus } from '../../data/keys';
 import { useServerAction } from '../../data/server-action';
-import { useAuth } from '../../data/session';
+import { useAuth, useSession } from '../../data/session';
 import { useSyncStatus } from '../../data/sync';
 import { Button, Dialog, Problem, Text } from '../../ui';
 
 /** What signing out could lose, or null if the account has everything. */
 function useWarning(): { title: string; text: string } | null {
-  const { state, unsent } = useSyncStatus();
+  const { unsent } = useSyncStatus();
+  const session = useSession();
   const { drafts } = useDrafts();
   const atRisk = [
     unsent > 0 && counted(unsent, 'unsent change'),
-    drafts.length > 0 && counted(drafts.length, 'unfinished check-in'),
+    drafts.length > 0 && counted(drafts.length, 'draft'),
   ].filter(Boolean);
   if (atRisk.length > 0) {
     return {
       title: 'Some entries are not saved to your account',
-      text: `Signing out would erase ${atRisk.join(' and ')}, which only this device has.${drafts.length > 0 ? ' An export leaves out unfinished check-ins.' : ''}`,
+      text: `Signing out would erase ${atRisk.join(' and ')}, which only this device has.${drafts.length > 0 ? ' An export leaves out drafts.' : ''}`,
     };
   }
-  if (state !== 'expired') return null;
+  if (session.status !== 'signedIn' || !session.expired) return null;
   // An ended session looks the same as an account that the server has lost.
   return {
     title: 'Sign out without checking?',

@@ -35,6 +35,8 @@ export function SyncStatus() {
       >
         {state === 'expired' ? (
           <Button kind="main" label="Sign in again" onPress={() => navigation.navigate('SignInAgain')} />
+        ) : state === 'upgradeDue' ? (
+          <Button kind="main" label="Choose a new password" onPress={() => navigation.navigate('Upgrade')} />
         ) : (
           <SyncNow />
         )}
