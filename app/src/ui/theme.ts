@@ -47,7 +47,7 @@ const dark: Theme = {
   error: '#EDA27F',
   scrim: 'rgba(0, 0, 0, 0.65)',
   band: { low: '#8FC29C', watch: '#E2D46A', elevated: '#F0946A', high: '#D0A0C4' },
-  bandWash: { low: '#222E23', watch: '#393817', elevated: '#46251A', high: '#35233A' },
+  bandWash: { low: '#222E23', watch: '#36351A', elevated: '#41261C', high: '#322436' },
 };
 
 const ThemeContext = createContext(light);

@@ -47,8 +47,11 @@ function headlineOf(mean: number, earlier: number[]): string {
   if (weeks >= WEEKS_FOR_A_RECORD && atLeast(spread, TREND_POINTS)) {
     return `${kind}, ${link} your ${way > 0 ? 'hardest' : 'easiest'} in ${weeks} weeks`;
   }
-  if (!atLeast(Math.abs(mean - earlier[0]), TREND_POINTS)) return `${kind}, much like the one before`;
-  return `${kind}, ${link} ${way > 0 ? 'harder' : 'easier'} than the one before`;
+  const change = Math.abs(mean - earlier[0]);
+  if (!atLeast(change, TREND_POINTS)) return `${kind}, much like the one before`;
+  // Today's trend, which follows the slower score, may still say "steady" of a small change.
+  const degree = atLeast(change, 2 * TREND_POINTS) ? '' : 'a little ';
+  return `${kind}, ${link} ${degree}${way > 0 ? 'harder' : 'easier'} than the one before`;
 }
 
 /** From Monday and Tuesday, Wednesday to Friday, and the weekend. Null where one of them is unknown. */

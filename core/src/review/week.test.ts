@@ -49,6 +49,7 @@ test.each([
   [[...weeks(1, 1), ...weeks(1, 2)], 'A very hard week, though easier than the one before'],
   [[...weeks(1, 5), ...weeks(1, 4)], 'A good week, though harder than the one before'],
   [[...weeks(1, 3), ...weeks(1, 4)], 'A good week, and easier than the one before'],
+  [[...weeks(1, 4), 4, 4, 2, 4, 4, 4, 4], 'A fair week, though a little harder than the one before'],
   [weeks(9, 3), 'A hard week, much like the one before'],
   [[...weeks(1, 2), ...weeks(7, 4), ...weeks(1, 3)], 'A hard week, and your hardest in 8 weeks'],
   [[...weeks(7, 4), ...weeks(1, 0), ...weeks(1, 3)], 'A hard week'],

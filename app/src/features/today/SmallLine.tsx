@@ -1,4 +1,4 @@
-import { addDays, between, dayNumber, type LocalDate } from '@burnout/core/calendar';
+import { addDays, between, dayNumber, shortDate, type LocalDate } from '@burnout/core/calendar';
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { View } from 'react-native';
@@ -51,7 +51,9 @@ export function SmallLine({ date }: { date: LocalDate }) {
         </Svg>
       </View>
       <Inline spread aria-hidden>
-        <Text variant="small" tone="soft">{`${length - 1} days ago`}</Text>
+        <Text variant="small" tone="soft">
+          {shortDate(scored[0]!.localDate)}
+        </Text>
         <Text variant="small" tone="soft">
           Today
         </Text>
