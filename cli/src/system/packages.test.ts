@@ -45,3 +45,11 @@ test('a failed install ends on the line to run', async () => {
   program('apt-get', 'exit 100');
   await expect(install()).rejects.toThrow(/PostgreSQL is not installed[^]*apt-get install/);
 });
+
+test('another package manager is not run: its line is printed', async () => {
+  runAs(0);
+  rmSync(join(bin, 'apt-get'));
+  await expect(install()).rejects.toThrow('Install it, put it on PATH');
+  program('dnf', `echo "$@" > "${bin}/installed"`);
+  await expect(install()).rejects.toThrow('sudo dnf install postgresql-server');
+});
