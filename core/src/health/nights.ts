@@ -27,11 +27,25 @@ export function wakingDate(instant: number, dayStart: ClockTime): LocalDate {
   return dateAt(instant, dayStart, -EARLY_WAKING_MINUTES);
 }
 
+const isNear = (a: Span, b: Span) =>
+  a.start - b.end <= LONGEST_BREAK_MS && b.start - a.end <= LONGEST_BREAK_MS;
+
+/**
+ * Some sources record only time in bed. That overstates sleep, so it may miss a short night but never invents one,
+ * and it gives way to any sleep that was measured in the same night.
+ */
+function timeAsleep(samples: readonly SleepSample[]): Span[] {
+  const only = (state: SleepSample['state']) => samples.filter((sample) => sample.state === state);
+  const measured = [...only('asleep'), ...subtract(only('session'), only('awake'))];
+  const measuredNights = union(only('inBed'), LONGEST_BREAK_MS).filter((night) =>
+    measured.some((part) => isNear(part, night)),
+  );
+  return union([...measured, ...subtract(only('inBed'), [...only('awake'), ...measuredNights])]);
+}
+
 /** Groups samples from any number of apps into nights and naps, counting each moment once. */
 export function sleepsOf(samples: readonly SleepSample[], dayStart: ClockTime): Sleep[] {
-  const only = (state: SleepSample['state']) => samples.filter((sample) => sample.state === state);
-  const asleep = union([...only('asleep'), ...subtract(only('session'), only('awake'))]);
-
+  const asleep = timeAsleep(samples);
   return union(asleep, LONGEST_BREAK_MS).map(({ start, end }) => {
     const asleepMs = lengthOf(asleep.filter((part) => part.start >= start && part.end <= end));
     const localDate = wakingDate(end, dayStart);

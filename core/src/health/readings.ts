@@ -7,8 +7,11 @@ export const HEALTH_KINDS = ['sleep', 'steps', 'exercise', 'hrv'] as const;
 export type HealthKind = (typeof HEALTH_KINDS)[number];
 
 export interface SleepSample extends Span {
-  /** A `session` is sleep except where some sample says `awake`; `asleep` is sleep whatever others say. */
-  state: 'asleep' | 'awake' | 'session';
+  /**
+   * A `session` is sleep except where some sample says `awake`; `asleep` is sleep whatever others say.
+   * `inBed` counts as a session in a night that has no other sleep.
+   */
+  state: 'asleep' | 'awake' | 'session' | 'inBed';
 }
 
 /** What a health store gave. A kind that was not allowed, or whose read failed, is absent. */

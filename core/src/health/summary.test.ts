@@ -38,6 +38,13 @@ describe('sleep', () => {
     ]);
   });
 
+  test('is the time in bed only in a night with nothing better, however that is broken up', () => {
+    const inBed = [sample('3 22:00', '3 22:40', 'inBed'), sample('3 23:00', '4 06:00', 'inBed')];
+    expect(slept(inBed)[1]).toBe(460);
+    expect(slept([...inBed, sample('4 01:00', '4 05:30', 'asleep')])[1]).toBe(270);
+    expect(slept([...inBed, sample('4 14:00', '4 14:30', 'asleep')])[1]).toBe(490);
+  });
+
   test('leaves out time awake, unless another app saw sleep then', () => {
     const night = [sample('3 23:00', '4 07:00'), sample('4 02:00', '4 03:00', 'awake')];
     expect(slept(night)[1]).toBe(420);

@@ -98,6 +98,14 @@ test('split, doubled and missing records become true summaries, and an unworn wa
   expect(screen.queryByText(/Short sleep/)).toBeNull();
 });
 
+test('time in bed stands in for sleep only in a night with no stages', async () => {
+  healthData.sleep = [span('2 23:00', '3 06:00'), { ...FIVE_HOURS, inBedOnly: true }];
+  await summaries(await link(), [
+    { localDate: '2026-03-03', sleepMinutes: 420 },
+    { localDate: '2026-03-04', sleepMinutes: 300 },
+  ]);
+});
+
 test('a walk across midnight counts on one day', async () => {
   healthData.steps = [
     span('3 23:50', '4 00:10', { count: 1500 }),

@@ -1,4 +1,10 @@
-import { calendarDay, DAYS_READ_AT_LINKING, HEALTH_KINDS, type Span } from '@burnout/core/health';
+import {
+  calendarDay,
+  DAYS_READ_AT_LINKING,
+  HEALTH_KINDS,
+  type SleepSample,
+  type Span,
+} from '@burnout/core/health';
 import {
   AuthorizationRequestStatus,
   CategoryValueSleepAnalysis,
@@ -17,7 +23,11 @@ const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const STEPS = 'HKQuantityTypeIdentifierStepCount';
 const HRV = 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN';
 const ACCESS = { toRead: [SLEEP, STEPS, 'HKWorkoutTypeIdentifier', HRV] } as const;
-const NOT_SLEEP: number[] = [CategoryValueSleepAnalysis.inBed, CategoryValueSleepAnalysis.awake];
+/** Every other value is a stage of sleep. */
+const STATES: Record<number, SleepSample['state']> = {
+  [CategoryValueSleepAnalysis.inBed]: 'inBed',
+  [CategoryValueSleepAnalysis.awake]: 'awake',
+};
 
 /** Without a strict start, a sample that crosses midnight matches on both of its days. */
 function filterOf({ start, end }: Span) {
@@ -55,13 +65,11 @@ export const healthKit: HealthStore = {
 
   read: {
     sleep: async (span) =>
-      (await queryCategorySamples(SLEEP, query(span)))
-        .filter(({ value }) => !NOT_SLEEP.includes(value))
-        .map(({ startDate, endDate }) => ({
-          start: startDate.getTime(),
-          end: endDate.getTime(),
-          state: 'asleep',
-        })),
+      (await queryCategorySamples(SLEEP, query(span))).map(({ startDate, endDate, value }) => ({
+        start: startDate.getTime(),
+        end: endDate.getTime(),
+        state: STATES[value] ?? 'asleep',
+      })),
 
     steps: (_span, dates) =>
       Promise.all(

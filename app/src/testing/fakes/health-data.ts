@@ -7,7 +7,7 @@ const fresh = () => ({
   allowed: [],
   /** Kinds whose reads fail, as when a quota is spent or an iPhone is locked. */
   failing: [],
-  /** `{ start, end, awake?: [{ start, end }] }`, with times as Date reads them. */
+  /** `{ start, end, awake?: [{ start, end }], inBedOnly? }`, with times as Date reads them. */
   sleep: [],
   /** `{ start, end, count, source }` */
   steps: [],

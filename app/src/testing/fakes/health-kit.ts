@@ -38,10 +38,11 @@ export async function requestAuthorization({ toRead, toShare = [] }) {
   return true;
 }
 
-/** Each night comes as time in bed, which is longer, with stages inside it. */
+/** Each night comes as time in bed, which is longer, with stages inside it. An iPhone without a watch has no stages. */
 export async function queryCategorySamples(identifier, options) {
   const { inBed, awake, asleepCore } = CategoryValueSleepAnalysis;
-  return matching(identifier, options).flatMap(({ start, end, awake: wakings = [] }) => {
+  return matching(identifier, options).flatMap(({ start, end, awake: wakings = [], inBedOnly }) => {
+    if (inBedOnly) return [{ ...dates({ start, end }), value: inBed }];
     const edges = [start, ...wakings.flatMap((waking) => [waking.start, waking.end]), end];
     const stages = edges.slice(1).map((to, index) => ({
       ...dates({ start: edges[index], end: to }),
