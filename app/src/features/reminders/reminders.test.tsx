@@ -13,6 +13,7 @@ import {
   relaunch,
   renderApp,
   saveCheckIn,
+  seeHeading,
   seeText,
   setClock,
   setZone,
@@ -84,7 +85,7 @@ test.each([
   ['in the background', (tap) => whileAway(() => tap({}))],
   ['shut', (tap) => relaunch(() => tap({ startsApp: true }))],
 ])(
-  'Wednesday’s evening reminder, tapped on Thursday morning with the app %s, opens Wednesday evening',
+  'Wednesday’s evening reminder, tapped on Thursday morning with the app %s, opens Wednesday evening once',
   async (_, arrive) => {
     await withReminders();
     await arrive((how) => {
@@ -93,7 +94,11 @@ test.each([
       centre.tap('2026-03-04/evening', how);
     });
     await seeText('Backfill for Wednesday 4 March');
-    await saveCheckIn({ day: 3 });
+
+    await relaunch();
+    await seeHeading('Today');
+    await press('Settings');
+    expect(screen.queryByText(/^Backfill for/, { includeHiddenElements: true })).toBeNull();
   },
 );
 

@@ -12,8 +12,20 @@ function tapped(id: string | undefined) {
   else waiting = slot;
 }
 
+/**
+ * The library keeps the latest tap until it is taken, even one that it has also sent as an event. With none kept,
+ * Android answers from the intent that first opened the activity, however long ago, and without a `pressAction`.
+ */
+async function takeKeptTap(): Promise<string | undefined> {
+  const kept = await notifee.getInitialNotification().catch(() => null);
+  return kept?.pressAction ? kept.notification.id : undefined;
+}
+
 function receive({ type, detail }: Event) {
-  if (type === EventType.PRESS) tapped(detail.notification?.id);
+  if (type !== EventType.PRESS) return;
+  tapped(detail.notification?.id);
+  // Otherwise the next listener would follow it a second time.
+  void takeKeptTap();
 }
 
 export function listenForTaps(): void {
@@ -27,11 +39,7 @@ export function onTap(next: (slot: Slot) => void): () => void {
   waiting = null;
   if (held) next(held);
   // On Android, the tap that started the app may come only this way.
-  else
-    notifee.getInitialNotification().then(
-      (initial) => tapped(initial?.notification.id),
-      () => undefined,
-    );
+  else void takeKeptTap().then(tapped);
   return () => {
     listener = null;
   };

@@ -14,7 +14,10 @@ const fresh = () => ({
   channelBlocked: false,
   pending: new Map(),
   displayed: new Map(),
-  launchedBy: null,
+  /** The latest tap, until the app asks for it. */
+  keptTap: null,
+  /** On Android, the notification in the intent that opened the activity. It outlasts the process. */
+  inIntent: null,
   openedSettings: [],
 });
 
@@ -43,7 +46,8 @@ export const notificationCentre = {
   tap(id, { startsApp = false } = {}) {
     const detail = { notification: this.displayed.get(id), pressAction: { id: 'default' } };
     if (!this.displayed.delete(id)) throw new Error(`No notification ${id} is on screen.`);
-    if (startsApp) this.launchedBy = detail;
+    this.keptTap = detail;
+    if (startsApp && Platform.OS === 'android') this.inIntent = { notification: detail.notification };
     if (Platform.OS === 'ios')
       DeviceEventEmitter.emit('app.notifee.notification-event-background', { type: PRESS, detail });
     else if (!startsApp) DeviceEventEmitter.emit('app.notifee.notification-event', { type: PRESS, detail });
@@ -87,8 +91,8 @@ export const NotifeeApiModule = {
   cancelDisplayedNotification: (id) => cancel([id], DISPLAYED),
   cancelAllNotifications: () => cancel([...centre.pending.keys(), ...centre.displayed.keys()], ALL),
   async getInitialNotification() {
-    const initial = centre.launchedBy;
-    centre.launchedBy = null;
+    const initial = centre.keptTap ?? centre.inIntent;
+    centre.keptTap = null;
     return initial;
   },
   openNotificationSettings: async () => void centre.openedSettings.push('notifications'),
