@@ -91,3 +91,16 @@ test('a new release arrives without costing a draft or an unsent entry', async (
     rmSync(folder, { recursive: true });
   }
 });
+
+test('the browser is asked once to keep the storage, since Firefox prompts at each request', async ({
+  page,
+  account,
+}) => {
+  let requests = 0;
+  await page.exposeFunction('countRequest', () => void requests++);
+  await page.addInitScript(() => (navigator.storage.persist = window.countRequest));
+  await signIn(page, account);
+  await page.reload();
+  await goTo(page, 'Settings');
+  expect(requests).toBe(1);
+});
