@@ -20,7 +20,10 @@ test('every native module is autolinked on each platform that it has code for', 
     Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform]);
   const holding = (test) => DEPENDENCIES.filter((name) => name !== 'react-native' && test(name));
 
-  const android = holding((name) => existsSync(inPackage(name, 'android/build.gradle')));
+  // A module in C++ alone has no Gradle script.
+  const android = holding((name) =>
+    ['build.gradle', 'CMakeLists.txt'].some((file) => existsSync(inPackage(name, 'android', file))),
+  );
   const ios = holding((name) => readdirSync(inPackage(name)).some((file) => file.endsWith('.podspec')));
   expect(android).toContain('react-native-health-connect');
   expect(ios).toContain('@kingstinct/react-native-healthkit');
@@ -30,12 +33,19 @@ test('every native module is autolinked on each platform that it has code for', 
   expect(project.ios.xcodeProject.name).toMatch(/^BurnoutTracker\./);
 });
 
-test('codegen runs for both platforms, and makes the class that our own module extends', async () => {
+test('codegen runs for both platforms, and our own module implements the class that it makes', async () => {
   const script = inPackage('react-native', 'scripts/generate-codegen-artifacts.js');
   await run(process.execPath, script, '--path', inApp(), '--targetPlatform', 'all', '--outputPath', scratch);
   const made = (name) => read(filesIn(scratch).find((file) => basename(file) === name));
 
-  expect(made('NativeSecureWindowAndroidSpec.java')).toContain('abstract void setSecure(boolean secure)');
-  expect(made('NativeKeychainManagerSpec.java')).toContain('isPasscodeAuthAvailable');
-  expect(made('RCTThirdPartyComponentsProvider.mm')).toContain('RNSScreenStack');
+  const declared = [...made('NativeAppLockAndroidSpec.java').matchAll(/abstract \w+ (\w+)\((.*)\);/g)];
+  const inKotlin = (parameters) =>
+    parameters.replace(
+      /(\w)(\w+) (\w+)/g,
+      (_, first, rest, name) => `${name}: ${first.toUpperCase()}${rest}`,
+    );
+  const module = read(inApp('android/app/src/main/java/app/burnouttracker/AppLockModule.kt'));
+  expect(declared).toHaveLength(3);
+  for (const [, name, parameters] of declared)
+    expect(module).toContain(`override fun ${name}(${inKotlin(parameters)})`);
 });

@@ -8,3 +8,4 @@ export { notificationCentre } from './fakes/notify-kit';
 export { storage } from './fakes/storage';
 export { system } from './fakes/system';
 export * from './render-app';
+export * from './touch';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { deviceLock } from '../../platform/lock';
+import { deviceLock } from '../../platform/app-lock';
 import { useDeviceValue } from '../journal';
 import { systemAnswer } from './foreground';
 

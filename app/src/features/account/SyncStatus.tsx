@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useRef } from 'react';
 import { useDrafts } from '../../data/drafts';
 import { useJournalLoad } from '../../data/journal';
+import { useLocalNetworkOffer } from '../../data/phone/local-network';
 import { useSyncStatus } from '../../data/sync';
 import { useSyncWords } from '../../data/sync-words';
 import { Button, Empty, Note, Screen, SYNC_GLYPHS, Text, toast } from '../../ui';
@@ -18,7 +19,8 @@ function timeOf(instant: number): string {
 
 export function SyncStatus() {
   const navigation = useNavigation();
-  const { state, lastSavedAt } = useSyncStatus();
+  const { state, lastSavedAt, syncNow } = useSyncStatus();
+  const offer = useLocalNetworkOffer(syncNow);
   const { damaged } = useJournalLoad();
   const { drafts } = useDrafts();
   const { level, sentence } = useSyncWords();
@@ -42,6 +44,11 @@ export function SyncStatus() {
           <Text variant="small" tone="soft" center>{`Last change synced on ${timeOf(lastSavedAt)}`}</Text>
         )}
       </Empty>
+      {offer && state === 'offline' && (
+        <Note text={offer.text}>
+          <Button label={offer.label} onPress={offer.accept} />
+        </Note>
+      )}
       {damaged > 0 && (
         <Note
           title="Part of this device's storage is damaged"

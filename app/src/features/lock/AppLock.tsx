@@ -1,5 +1,5 @@
 import { useAppLock, useHasScreenLock } from '../../data/phone/app-lock';
-import { deviceLock } from '../../platform/lock';
+import { deviceLock } from '../../platform/app-lock';
 import { Note, Screen, SwitchRow, Text, toast, trySaving } from '../../ui';
 
 export function AppLock() {

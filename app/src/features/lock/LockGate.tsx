@@ -1,7 +1,7 @@
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 import { useAppLock } from '../../data/phone/app-lock';
-import { deviceLock, type DeviceLock } from '../../platform/lock';
+import { deviceLock, type DeviceLock } from '../../platform/app-lock';
 import { IsCovered, Loading } from '../../ui';
 import { LockScreen } from './LockScreen';
 

@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentType } from 'react';
 import { AppState, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
-import type { DeviceLock } from '../../platform/lock';
+import type { DeviceLock } from '../../platform/app-lock';
 import { Button, Empty, Inline, space, useAndroidBack, useTheme } from '../../ui';
 
 interface Props {

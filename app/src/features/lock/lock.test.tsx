@@ -34,6 +34,8 @@ async function withLock(options = {}) {
 }
 
 test('the lock is off until the person passes once, and the task switcher follows it', async () => {
+  // Android 10 has fewer kinds of prompt than those before and after it.
+  system.apiLevel = 29;
   await renderApp();
   await openScreen('AppLock');
   keychain.passes = false;
@@ -79,6 +81,14 @@ test('support is one tap from the lock screen, and the journal stays locked behi
   else await press('Back');
   await seeText(LOCKED);
   expect(system.exits).toBe(0);
+});
+
+test('the lock asks even if the phone itself has only just been unlocked', async () => {
+  await withLock();
+  Object.assign(keychain, { justUnlocked: true, passes: false, prompts: 0 });
+  await whileAway();
+  await eventually(() => expect(keychain.prompts).toBe(1));
+  expect(screen.getByText(LOCKED)).toBeOnTheScreen();
 });
 
 test('a dialog does not stay above the lock', async () => {

@@ -7,7 +7,7 @@ import { useFromJournal } from '../../data/journal';
 import { useAppLock } from '../../data/phone/app-lock';
 import { useHealthStatus } from '../../data/phone/health';
 import { useReminderSummary } from '../../data/phone/reminders';
-import { deviceLock } from '../../platform/lock';
+import { deviceLock } from '../../platform/app-lock';
 import { healthStore } from '../../platform/health';
 import { Row } from '../../ui';
 

@@ -1,8 +1,10 @@
 import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
+import { hasCode } from '../../data/api';
+import { useLocalNetworkOffer } from '../../data/phone/local-network';
 import { useServerAction } from '../../data/server-action';
-import { useAuth } from '../../data/session';
-import { Dialog, Field, Row } from '../../ui';
+import { useAuth, useServerConfig } from '../../data/session';
+import { Button, Dialog, Field, Note, Row } from '../../ui';
 
 /** Lets a self-hoster point the phone app at their own server. */
 export function ServerAddress() {
@@ -12,6 +14,8 @@ export function ServerAddress() {
     await setServerAddress(typed ?? '');
     setTyped(null);
   });
+  const config = useServerConfig();
+  const offer = useLocalNetworkOffer(() => void config.refetch());
   return (
     <>
       <Row
@@ -20,6 +24,11 @@ export function ServerAddress() {
         detail={serverAddress || 'Not set'}
         onPress={() => setTyped(serverAddress)}
       />
+      {offer && hasCode(config.error, 'unreachable') && (
+        <Note text={offer.text}>
+          <Button label={offer.label} onPress={offer.accept} />
+        </Note>
+      )}
       {typed !== null && (
         <Dialog
           title="Your server"

@@ -7,23 +7,40 @@ export const keychain = {
   /** Whether the person passes the next prompts. */
   passes: true,
   prompts: 0,
+  /** The phone itself was unlocked in the last five seconds. */
+  justUnlocked: false,
+  prompt() {
+    this.prompts += 1;
+    return this.passes;
+  },
   reset() {
-    Object.assign(this, { items: new Map(), hasPasscode: true, passes: true, prompts: 0 });
+    Object.assign(this, {
+      items: new Map(),
+      hasPasscode: true,
+      passes: true,
+      prompts: 0,
+      justUnlocked: false,
+    });
   },
 };
 
 const refusal = (code) => Object.assign(new Error(code), { code });
 
 function prompt() {
-  keychain.prompts += 1;
-  if (!keychain.passes) throw refusal('E_AUTH_CANCELED');
+  if (!keychain.prompt()) throw refusal('E_AUTH_CANCELED');
+}
+
+/** Android asks on writing, and any unlock of the last five seconds counts as the answer. */
+function promptOnAndroid() {
+  // androidx.biometric has no prompt there for strong biometrics or the passcode.
+  if ([28, 29].includes(Platform.Version)) throw refusal('E_INTERNAL_ERROR');
+  if (!keychain.justUnlocked) prompt();
 }
 
 export const RNKeychainManager = {
   async setGenericPasswordForOptions({ service, accessControl }, username, password) {
     if (accessControl && !keychain.hasPasscode) throw refusal('E_PASSCODE_NOT_SET');
-    // Android asks on writing, and the key then stays usable for five seconds. iOS asks on reading.
-    if (accessControl && Platform.OS === 'android') prompt();
+    if (accessControl && Platform.OS === 'android') promptOnAndroid();
     keychain.items.set(service, { username, password, accessControl });
     return { service, storage: 'keychain' };
   },

@@ -1,16 +1,19 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { ownAddress } from '../../../../e2e/support/api';
+import { system } from './system';
 
 export const SERVER = process.env.PHONE_TEST_SERVER;
 
 /** The phone's connection. It reaches the test server and nothing else. */
 export const network = {
   online: true,
+  /** The server is on the phone's own network, which Android 17 keeps from apps without permission. */
+  serverIsLocal: false,
   /** Addresses other than the server's that the app asked for. A test fails unless this ends empty. */
   strayRequests: [],
   address: ownAddress(),
   reset() {
-    Object.assign(this, { online: true, strayRequests: [], address: ownAddress() });
+    Object.assign(this, { online: true, serverIsLocal: false, strayRequests: [], address: ownAddress() });
   },
   setOnline(online) {
     this.online = online;
@@ -32,6 +35,11 @@ export const RNCNetInfo = {
   removeListeners() {},
 };
 
+const isKeptFromServer = () =>
+  network.serverIsLocal &&
+  system.apiLevel >= 37 &&
+  system.permissions.get('android.permission.ACCESS_LOCAL_NETWORK') !== 'granted';
+
 const realFetch = globalThis.fetch;
 const underWay = new Set<Promise<unknown>>();
 
@@ -41,7 +49,8 @@ export async function phoneFetch(input, init) {
   const isArranging = request.headers.has('x-forwarded-for');
   const isStray = !request.url.startsWith(`${SERVER}/`);
   if (isStray) network.strayRequests.push(request.url);
-  if (isStray || !(isArranging || network.online)) throw new TypeError('Network request failed');
+  if (isStray || !(isArranging || (network.online && !isKeptFromServer())))
+    throw new TypeError('Network request failed');
   if (!isArranging) request.headers.set('x-forwarded-for', network.address['x-forwarded-for']);
   // The server drops a kept connection while a cold transform blocks this process, and the next request would fail.
   request.headers.set('connection', 'close');

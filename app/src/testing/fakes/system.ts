@@ -1,8 +1,9 @@
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import { keychain } from './keychain';
 
 const listeners = new Set<(state: string) => void>();
 
-/** The rest of the phone: whether the app is in front, its window, Back, the clipboard and Android's time picker. */
+/** The rest of the phone: whether the app is in front, its window, Back, the clipboard, and Android's time picker and permissions. */
 export const system = {
   hiddenInTaskSwitcher: false,
   /** How often Back has left the app. */
@@ -10,7 +11,19 @@ export const system = {
   /** What the person picks in Android's time dialog: a Date, or null to dismiss it. */
   pickedTime: null,
   clipboard: '',
+  /** The messages that the share sheet was opened on. */
+  sharedTexts: [],
+  shareSheetFails: false,
+  /** Android's API level. */
+  apiLevel: 35,
+  /** What the person answers to Android's permission prompts, and what they have answered. */
+  permissionAnswer: 'granted' as 'granted' | 'denied' | 'never_ask_again',
+  permissions: new Map(),
   reset() {
+    Object.assign(this, { sharedTexts: [], shareSheetFails: false });
+    Object.assign(this, { apiLevel: 35, permissionAnswer: 'granted', permissions: new Map() });
+    if (Platform.OS === 'android')
+      jest.spyOn(Platform, 'Version', 'get').mockImplementation(() => this.apiLevel);
     Object.assign(this, { hiddenInTaskSwitcher: false, exits: 0, pickedTime: null, clipboard: '' });
     AppState.currentState = 'active';
     AppState.addEventListener = (type, listener) => {
@@ -33,10 +46,30 @@ const RNCClipboard = {
   removeListeners() {},
 };
 
+function shareText({ message }) {
+  if (system.shareSheetFails) throw new Error('E_UNABLE_TO_OPEN_DIALOG');
+  system.sharedTexts.push(message);
+}
+
+const PermissionsAndroid = {
+  checkPermission: async (name) => system.permissions.get(name) === 'granted',
+  async requestPermission(name) {
+    const isSettled = ['granted', 'never_ask_again'].includes(system.permissions.get(name));
+    if (!isSettled) system.permissions.set(name, system.permissionAnswer);
+    return system.permissions.get(name);
+  },
+};
+
 export const systemModules = {
   android: {
     RNCClipboard,
-    SecureWindowAndroid: { setSecure: (secure) => (system.hiddenInTaskSwitcher = secure) },
+    AppLockAndroid: {
+      hasScreenLock: async () => keychain.hasPasscode,
+      authenticate: async () => keychain.hasPasscode && keychain.prompt(),
+      setSecure: (secure) => (system.hiddenInTaskSwitcher = secure),
+    },
+    PermissionsAndroid,
+    ShareModule: { share: async (content) => (shareText(content), { action: 'sharedAction' }) },
     DeviceEventManager: { invokeDefaultBackPressHandler: () => (system.exits += 1) },
     RNCTimePicker: {
       ...unusedPicker,
@@ -51,6 +84,12 @@ export const systemModules = {
   },
   ios: {
     RNCClipboard,
+    ActionSheetManager: {
+      showShareActionSheetWithOptions(content, _failed, closed) {
+        shareText(content);
+        closed(true, 'com.apple.UIKit.activity.Message');
+      },
+    },
     SettingsManager: {
       getConstants: () => ({ settings: {} }),
       setValues: ({ coverWhenInactive }) => (system.hiddenInTaskSwitcher = coverWhenInactive),

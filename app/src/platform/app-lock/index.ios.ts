@@ -1,15 +1,12 @@
-import { Platform, Settings } from 'react-native';
+import { Settings } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
   getGenericPassword,
-  getSupportedBiometryType,
   isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
-  STORAGE_TYPE,
 } from 'react-native-keychain';
-import SecureWindow from './NativeSecureWindowAndroid';
 import type { DeviceLock } from './types';
 
 export type * from './types';
@@ -18,16 +15,14 @@ const GUARDED = {
   service: 'app-lock',
   accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
   accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-  storage: STORAGE_TYPE.AES_GCM,
 };
 
 export const deviceLock: DeviceLock | null = {
-  // Before Android 11 the library can ask for biometrics only.
-  isAvailable: async () => (await isPasscodeAuthAvailable()) || (await getSupportedBiometryType()) !== null,
+  isAvailable: isPasscodeAuthAvailable,
 
   /**
-   * The system asks before it lets a guarded item be used: Android on writing, iOS on reading. The item is
-   * made anew each time, because a new fingerprint or passcode can leave an old one unreadable for ever.
+   * iOS asks before it lets a guarded item be read. The item is made anew each time, because a new
+   * passcode can leave an old one unreadable for ever.
    */
   async authenticate(reason) {
     const options = { ...GUARDED, authenticationPrompt: { title: reason } };
@@ -40,9 +35,6 @@ export const deviceLock: DeviceLock | null = {
     }
   },
 
-  hideInTaskSwitcher(hidden) {
-    // SceneDelegate.swift reads this flag.
-    if (Platform.OS === 'ios') Settings.set({ coverWhenInactive: hidden });
-    else SecureWindow?.setSecure(hidden);
-  },
+  // SceneDelegate.swift reads this flag.
+  hideInTaskSwitcher: (hidden) => Settings.set({ coverWhenInactive: hidden }),
 };
