@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { ensureChromium } from '../cli/src/system/chromium';
+import { CHROMIUM_ARGS, ensureChromium } from '../cli/src/system/chromium';
 
 export default defineConfig({
   testDir: '.',
@@ -20,6 +20,6 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: await ensureChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: await ensureChromium(), args: CHROMIUM_ARGS },
   },
 });

@@ -13,5 +13,13 @@ function findChromium(): string | undefined {
   return named || (NAMES.map((name) => findProgram(name)).find(Boolean) ?? MAC_APPS.find(isProgram));
 }
 
+/** Chromium calls its maker's hosts even when told not to, so no name but loopback's resolves. */
+export const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-proxy-server',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+];
+
 /** The system's own browser, for the tests and benchmarks. */
 export const ensureChromium = () => findOrInstall('Chromium', findChromium);
