@@ -17,7 +17,7 @@ const phone = (platform) => ({
   transform: { ...reactNative.transform, '^.+\\.(js|ts|tsx)$': babelForPhones, '\\.mjs$': babelForPhones },
   // These ship ES modules, JSX or TypeScript, and leave them to Metro.
   transformIgnorePatterns: [
-    'node_modules/(?!.*(react-native|@react-navigation/|@tanstack/|uuid/|gifted-charts))',
+    'node_modules/(?!.*(react-native|@react-navigation/|@tanstack/|uuid/|saxen/|gifted-charts))',
   ],
   testEnvironment: phoneSetup('environment.cjs'),
   globalSetup: phoneSetup('global-setup.cjs'),
@@ -31,9 +31,9 @@ export default {
       displayName: 'node',
       roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.(ts|mjs)$': ['babel-jest', { presets }] },
-      // It ships only as an ES module.
-      transformIgnorePatterns: ['node_modules/(?!d3-random/)'],
+      transform: { '\\.(ts|mjs)$|saxen': ['babel-jest', { presets }] },
+      // These ship only as ES modules.
+      transformIgnorePatterns: ['node_modules/(?!d3-random/|saxen/)'],
     },
     phone('android'),
     phone('ios'),

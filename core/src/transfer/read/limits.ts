@@ -14,6 +14,7 @@ export const FILE_LIMITS = {
   cells: 4_000_000,
   cellCharacters: 100_000,
   jsonValues: 6_000_000,
+  jsonDepth: 50,
   entries: 1_000_000,
   tags: 2000,
   exportTags: 20_000,

@@ -1,4 +1,5 @@
 // The formats that come as a table, whether in a CSV file or in a workbook's sheet.
+import { clamp } from 'es-toolkit/math';
 import { RATING_KEYS } from '../../journal';
 import { UnreadableFile, type Reading, type ReadOptions } from './reading';
 import type { Table } from './table';
@@ -37,8 +38,8 @@ export const isHeader = (keys: string[]) =>
 export function noHeader(cells: readonly string[]): UnreadableFile {
   const [first = '', , , fourth = ''] = cells.map((cell) => cell.trim().slice(0, 40));
   const refusal = (message: string) => new UnreadableFile('unknownFormat', message);
-  if (/\d{4}/.test(first) && /^\d\d?:\d\d/.test(fourth) && cells.length >= 7) {
-    const header = DAYLIO_HEADERS[Math.min(cells.length, 9) - 7]!;
+  if (/\d{4}/.test(first) && /^\d\d?:\d\d/.test(fourth) && cells.length >= 5) {
+    const header = DAYLIO_HEADERS[clamp(cells.length, 7, 9) - 7]!;
     const line = first.length === 4 ? header.replace('full_date', 'year') : header;
     return refusal(
       `This looks like a Daylio CSV that has lost its header. Export it again, or add this first line: ${line}`,

@@ -1,6 +1,6 @@
 import { sumUp } from '..';
 import { entriesIn, named, read } from '../testing/files';
-import { workbookOf } from '../testing/workbooks';
+import { workbookOf, workbookParts, zipOfParts } from '../testing/workbooks';
 
 const HEADER = ['Date', 'Energy', 'Boosters', 'HRV (ms)'];
 
@@ -36,4 +36,30 @@ test('a diary that was saved as a workbook keeps its times', async () => {
     { localDate: '2026-03-04', day: 4 },
     { localDate: '2026-03-03', day: 2 },
   ]);
+});
+
+test('other writers’ spellings read too: prefixes, no addresses, rich and inline text, formulas, 1904', async () => {
+  const parts = workbookParts({ Days: [['date', 'mood', 'reflection', 'steps']] });
+  const row = [
+    '<x:c s="1"><x:v>44623</x:v></x:c>',
+    '<x:c><x:f>AVERAGE(A1:A9)</x:f><x:v>2.9999999999999996</x:v></x:c>',
+    '<x:c t="inlineStr"><x:is><x:r><x:t>Tea &amp; </x:t></x:r><x:r><x:t>&#x1F642;_x000D_\nok</x:t></x:r><x:rPh><x:t>no</x:t></x:rPh></x:is></x:c>',
+    '<x:c s="2"><x:v>900</x:v></x:c>',
+  ];
+  const workbook = zipOfParts({
+    ...parts,
+    'xl/workbook.xml': parts['xl/workbook.xml'].replace('<sheets>', '<workbookPr date1904="1"/>$&'),
+    'xl/styles.xml':
+      '<styleSheet><numFmt numFmtId="164" formatCode="d mmm"/><numFmt numFmtId="165" formatCode="[Red]0 &quot;a day&quot;"/>' +
+      '<cellXfs><xf/><xf numFmtId="164"/><xf numFmtId="165"/></cellXfs></styleSheet>',
+    'xl/worksheets/sheet1.xml': parts['xl/worksheets/sheet1.xml'].replace(
+      '</sheetData>',
+      `<x:row>${row.join('')}</x:row>$&`,
+    ),
+  });
+  expect(await entriesIn(workbook)).toMatchObject({
+    checkins: [{ localDate: '2026-03-04', mood: 3 }],
+    reflections: [{ text: 'Tea & 🙂\nok' }],
+    healthdays: [{ steps: 900 }],
+  });
 });

@@ -20,7 +20,7 @@ export function workbookParts(sheets) {
     ...Object.fromEntries(
       each((name, id) => [
         `xl/worksheets/sheet${id}.xml`,
-        `<worksheet><sheetData>${sheets[name].map(row).join('')}</sheetData></worksheet>`,
+        `<worksheet xmlns:r="${RELATIONS}"><sheetData>${sheets[name].map(row).join('')}</sheetData></worksheet>`,
       ]),
     ),
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((name, id) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`).join('')}</sheets></workbook>`,
