@@ -3,14 +3,12 @@ import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
 import { TimeZone } from '../features/reminders/TimeZone';
-import { TagsWarmUp } from '../features/tags/TagsWarmUp';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
 export function Background() {
   return (
     <>
       <InsightMaker />
-      <TagsWarmUp />
       <ReminderSchedule />
       <HealthReader />
       <TimeZone />

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import type { Insight, Journal } from '../journal';
+import type { Journal } from '../journal';
 import type { History } from '../scoring';
 import type { PatternKind } from './topics';
 
@@ -10,13 +10,18 @@ export interface Facts {
   today: LocalDate;
 }
 
+/** A pattern that holds today. */
 export interface Finding {
   kind: PatternKind;
   subject?: string;
   /** The person's own numbers, in words that claim no cause. */
   pattern: string;
-  /** Null for a plain count, which needs no test. */
-  evidence: Insight['evidence'];
+  /** Null for a plain count or average, which needs no test. */
+  evidence: 'early' | 'confirmed' | null;
+  /** The answer to "How sure?". */
+  basis: string;
+  /** True, but too slight for a new card. One that is already on show stays. */
+  slight?: boolean;
 }
 
 export type Rule = (facts: Facts) => Finding[];

@@ -3,5 +3,8 @@ export * from './catalogue';
 export * from './due';
 export * from './generate';
 export * from './limits';
+export * from './rules';
+export * from './stored';
 export * from './suggestions';
 export * from './topics';
+export * from './words';

@@ -1,11 +1,13 @@
 import { match, P } from 'ts-pattern';
 import type { Insight, Tag } from '../journal';
+import type { Evidence } from '../tags';
 
 export const PATTERN_TITLES = {
   highWeek: 'A week in the high band',
   lowSleep: 'A run of low sleep',
   drainer: 'A drainer to watch',
   rising: 'Strain is rising',
+  climbing: 'Strain has been climbing',
   booster: 'A booster that has lapsed',
   weekends: 'Weekends have been harder',
   weekday: 'One day is harder',
@@ -15,7 +17,7 @@ export const PATTERN_TITLES = {
 export type PatternKind = keyof typeof PATTERN_TITLES;
 
 /** `lowSleep`, or with what the pattern is about: `weekday:Monday`, `drainer:<tag id>`. */
-export function topicOf(kind: PatternKind, subject?: string): string {
+export function topicOf({ kind, subject }: { kind: PatternKind; subject?: string }): string {
   return subject === undefined ? kind : `${kind}:${subject}`;
 }
 
@@ -30,17 +32,15 @@ export function tagIdOf(insight: Insight): string | null {
   return kind === 'drainer' || kind === 'booster' ? (insight.topic?.split(':')[1] ?? null) : null;
 }
 
-/** A card's heading. One about a tag leads with the tag's present name. */
-export function titleOf(insight: Insight, tags: readonly Tag[]): string {
+/** An insight's heading. One about a tag leads with the tag's present name, and a rise is a fact only once confirmed. */
+export function titleOf(insight: Insight, tags: readonly Tag[], evidence: Evidence | null = null): string {
   const tagId = tagIdOf(insight);
-  const tag = tags.find(({ id }) => id === tagId);
-  return match({ kind: kindOf(insight), evidence: insight.evidence, name: tag?.name })
-    .with({ kind: 'rising', evidence: 'early' }, () => 'Strain may be rising')
+  return match({ kind: kindOf(insight), evidence, name: tags.find(({ id }) => id === tagId)?.name })
+    .with({ kind: 'rising', evidence: P.not('confirmed') }, () => 'Strain may be rising')
     .with(
       { kind: P.string, name: P.string },
       ({ kind, name }) => `${name}: ${PATTERN_TITLES[kind].toLowerCase()}`,
     )
     .with({ kind: P.string }, ({ kind }) => PATTERN_TITLES[kind])
-    .with({ kind: null }, () => 'A pattern in your days')
-    .exhaustive();
+    .otherwise(() => 'A pattern in your days');
 }

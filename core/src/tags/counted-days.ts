@@ -1,3 +1,4 @@
+import { mean } from 'jstat';
 import { addDays, between, dayNumber, type LocalDate } from '../calendar';
 import { hasCheckIn, type Journal } from '../journal';
 import type { History } from '../scoring';
@@ -10,7 +11,12 @@ export interface CountedDay {
   /** Null when only tags were entered. */
   strain: number | null;
   nextStrain: number;
+  /** The mean strain of the days around these two, which tells a hard spell from an easy one. */
+  surroundingStrain: number | null;
 }
+
+/** From a day. The day itself and the next one are left out. */
+const SURROUNDING_DAYS = [-3, -2, -1, 2, 3, 4];
 
 /** The counted days among the `windowDays` that end today, oldest first. */
 export function countedDays(
@@ -20,7 +26,7 @@ export function countedDays(
   windowDays: number,
 ): CountedDay[] {
   const first = addDays(today, 1 - windowDays);
-  const rated = between(history.rated, first, addDays(today, 1));
+  const rated = between(history.rated, addDays(first, SURROUNDING_DAYS[0]!), addDays(today, 1));
   const strains = new Map(rated.map((day) => [day.dayNumber, day.strain]));
   const known = new Set(journal.tags.map((tag) => tag.id));
   const counted: CountedDay[] = [];
@@ -29,7 +35,15 @@ export function countedDays(
     const number = dayNumber(localDate);
     const nextStrain = strains.get(number + 1);
     if (nextStrain === undefined || !(hasCheckIn(day) || tagIds.some((id) => known.has(id)))) continue;
-    counted.push({ localDate, dayNumber: number, tagIds, strain: strains.get(number) ?? null, nextStrain });
+    const around = SURROUNDING_DAYS.flatMap((offset) => strains.get(number + offset) ?? []);
+    counted.push({
+      localDate,
+      dayNumber: number,
+      tagIds,
+      strain: strains.get(number) ?? null,
+      nextStrain,
+      surroundingStrain: around.length > 0 ? mean(around) : null,
+    });
   }
   return counted;
 }

@@ -1,8 +1,13 @@
 import { counted } from '../journal';
-import type { Evidence, TagEffect } from './effects';
+import type { TagEffect } from './effects';
+import type { Evidence } from './evidence';
 import { EFFECT_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE } from './limits';
 
-export const EVIDENCE_NAMES: Record<Evidence, string> = { early: 'Early sign', confirmed: 'Confirmed' };
+export const EVIDENCE_NAMES: Record<Evidence, string> = {
+  early: 'Early sign',
+  confirmed: 'Confirmed',
+  unlikely: 'Probably chance',
+};
 
 /** `6 days with, 12 without` */
 export function dayCountWords({ loggedDays, unloggedDays }: TagEffect): string {
@@ -36,27 +41,19 @@ export function effectSentence(found: TagEffect): string {
 export function evidenceSentence({ evidence, test }: TagEffect): string | null {
   if (!evidence) return null;
   if (!test) return 'This may be chance: there are too few days yet to check it.';
-  if (test.effect === null) {
-    return 'This may be down to when it happens: it cannot yet be told apart from the weekday or from how that day already was.';
+  if (!test.estimate) {
+    return 'This may be down to when it happens: it cannot yet be told apart from the weekday or from how those days already were.';
   }
-  const allowing = 'allowing for the weekday, how that day already was and how many things you track';
-  return evidence === 'confirmed'
-    ? `The link holds over ${test.loggedDays + test.unloggedDays} days, ${allowing}.`
-    : `This may be chance: it does not yet stand out after ${allowing}.`;
-}
-
-/** What has become of evidence that was reported earlier. Null while it stands. */
-export function evidenceSinceSentence(
-  earlier: Evidence,
-  { evidence, againstKind }: TagEffect,
-): string | null {
-  if (!evidence || againstKind) return 'Since then, your days have stopped showing this link.';
-  if (evidence === earlier) return null;
-  return `Since then, it has ${evidence === 'confirmed' ? 'been confirmed' : 'gone back to an early sign'}.`;
+  const allowing = 'allowing for the weekday and how hard those days already were';
+  return {
+    confirmed: `The link holds over ${test.days} days, ${allowing}.`,
+    early: `This may be chance: it does not yet stand out after ${allowing}.`,
+    unlikely: `This is probably chance: over the ${test.days} days when you were logging it, no clear link is left after ${allowing}.`,
+  }[evidence];
 }
 
 /** Null unless the effect runs against the tag's kind. */
-export function againstKindSentence({ tag, againstKind }: TagEffect): string | null {
-  if (!againstKind) return null;
+export function againstKindSentence({ tag, againstKind, evidence }: TagEffect): string | null {
+  if (!againstKind || evidence === 'unlikely') return null;
   return `You listed it as a ${tag.kind}, yet the days after it were ${tag.kind === 'booster' ? 'harder' : 'easier'}.`;
 }

@@ -1,12 +1,10 @@
-import { addDays, indexOfDate, type LocalDate } from '../calendar';
-import type { Insight, Journal, Tag } from '../journal';
+import { addDays, between, indexOfDate, type LocalDate } from '../calendar';
+import type { Journal, Tag } from '../journal';
 import { atLeast, round, type History } from '../scoring';
-import { countedDays } from './counted-days';
-import { positionsOfLogs, testTags, type TagTest } from './evidence';
+import { countedDays, type CountedDay } from './counted-days';
+import { evidenceFor, testTags, type Evidence, type TagTest } from './evidence';
 import { EFFECT_WINDOW_DAYS, EVIDENCE_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE } from './limits';
 import { logCounts } from './usage';
-
-export type Evidence = NonNullable<Insight['evidence']>;
 
 export interface TagEffect {
   tag: Tag;
@@ -28,11 +26,21 @@ export interface TagEffect {
   test: TagTest | null;
 }
 
+/** Where each tag was logged among the days, by tag id. */
+function positionsOfLogs(tags: readonly Tag[], days: readonly CountedDay[]): Map<string, number[]> {
+  const positions = new Map(tags.map((tag) => [tag.id, [] as number[]]));
+  days.forEach((day, at) => {
+    for (const id of day.tagIds) positions.get(id)?.push(at);
+  });
+  return positions;
+}
+
 /** What follows each tag, archived ones included, in the order of `journal.tags`. */
 export function tagEffects(journal: Journal, history: History, today: LocalDate): TagEffect[] {
   const longer = countedDays(journal, history, today, EVIDENCE_WINDOW_DAYS);
   const days = longer.slice(indexOfDate(longer, addDays(today, 1 - EFFECT_WINDOW_DAYS)));
-  const tests = testTags(journal.tags, longer);
+  const entered = between(journal.days, addDays(today, 1 - EVIDENCE_WINDOW_DAYS), today);
+  const tests = testTags(journal.tags, entered, longer);
   const positions = positionsOfLogs(journal.tags, days);
   const counts = logCounts(journal.days);
   const total = days.reduce((sum, day) => sum + day.nextStrain, 0);
@@ -49,7 +57,6 @@ export function tagEffects(journal: Journal, history: History, today: LocalDate)
     const difference = means ? means.logged - means.unlogged : 0;
     const matters = atLeast(Math.abs(difference), MATTERS_POINTS);
     const test = tests.get(tag.id) ?? null;
-    const confirmed = !!test?.survives && (test.effect ?? 0) * difference > 0;
     return {
       tag,
       logCount: counts.get(tag.id) ?? 0,
@@ -58,15 +65,20 @@ export function tagEffects(journal: Journal, history: History, today: LocalDate)
       means,
       effect: means && round(difference),
       matters,
-      evidence: matters ? (confirmed ? 'confirmed' : 'early') : null,
+      evidence: matters ? evidenceFor(difference, test) : null,
       againstKind: matters && difference > 0 === (tag.kind === 'booster'),
       test,
     };
   });
 }
 
+/** Whether a tag keeps its badge: it matters, and that is not probably chance. */
+export function hasBadge({ evidence }: TagEffect): boolean {
+  return evidence === 'confirmed' || evidence === 'early';
+}
+
 /** For sorting: confirmed tags, then early ones, each with the largest effect first, then the rest. */
 export function strongestFirst(a: TagEffect, b: TagEffect): number {
-  const rank = ({ evidence }: TagEffect) => (evidence === 'confirmed' ? 2 : evidence === 'early' ? 1 : 0);
-  return rank(b) - rank(a) || (a.matters ? Math.abs(b.effect ?? 0) - Math.abs(a.effect ?? 0) : 0);
+  const rank = (found: TagEffect) => (found.evidence === 'confirmed' ? 2 : Number(hasBadge(found)));
+  return rank(b) - rank(a) || (hasBadge(a) ? Math.abs(b.effect ?? 0) - Math.abs(a.effect ?? 0) : 0);
 }

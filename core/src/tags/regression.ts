@@ -1,82 +1,92 @@
 import { studentt } from 'jstat';
-import { weekdayOf } from '../calendar';
-import type { CountedDay } from './counted-days';
 import { MIN_NOISE_VARIANCE } from './limits';
 
-/** What the other terms must leave of a tag: about four days with it against four without. */
+/** What the other terms must leave of the treatment: about four days with it against four without. */
 const MIN_INFORMATION = 2;
 const NEGLIGIBLE = 1e-6;
 
-export interface Estimate {
-  /** Points of next-day strain. */
-  effect: number;
-  /** Two-sided. */
-  p: number;
+/** One day in a fit. */
+export interface Observation {
+  /** Each group, such as a weekday, gets a mean of its own. */
+  group: string;
+  /** What else to allow for. Every day has the same number of them. */
+  covariates: readonly number[];
+  outcome: number;
 }
 
+export interface Estimate {
+  /** Points of the outcome. */
+  effect: number;
+  standardError: number;
+  freedom: number;
+}
+
+/** One-sided: how often chance alone gives an effect this far in the direction of `sign`. */
+export function chanceOf({ effect, standardError, freedom }: Estimate, sign: number): number {
+  return studentt.cdf((-Math.sign(sign) * effect) / standardError, freedom);
+}
+
+// Plain loops throughout: this runs for each of 150 tags, and iterators are slow on a phone's interpreter.
 function dot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
   for (let at = 0; at < a.length; at++) sum += a[at]! * b[at]!;
   return sum;
 }
 
-/** What is left of a column after taking out each of the orthonormal `basis` columns. */
-function residualOf(column: readonly number[], basis: readonly number[][]): number[] {
-  const left = [...column];
-  for (const unit of basis) {
-    const share = dot(left, unit);
-    if (share !== 0) for (let at = 0; at < left.length; at++) left[at]! -= share * unit[at]!;
-  }
-  return left;
-}
-
-/** Gram–Schmidt. A column that adds nothing, such as a weekday never seen or a constant strain, drops out. */
-function basisOf(columns: readonly number[][]): number[][] {
-  const basis: number[][] = [];
-  for (const column of columns) {
-    const left = residualOf(column, basis);
-    const length = Math.sqrt(dot(left, left));
-    if (length > NEGLIGIBLE) basis.push(left.map((value) => value / length));
-  }
-  return basis;
+/** A function that takes each group's own mean out of a column. */
+function centring(days: readonly Observation[]) {
+  const names = [...new Set(days.map((day) => day.group))];
+  const groups = days.map((day) => names.indexOf(day.group));
+  const totalsOf = (column: readonly number[]) => {
+    const totals = names.map(() => 0);
+    for (let at = 0; at < column.length; at++) totals[groups[at]!]! += column[at]!;
+    return totals;
+  };
+  const sizes = totalsOf(days.map(() => 1));
+  const centre = (column: number[]) => {
+    const totals = totalsOf(column);
+    for (let at = 0; at < column.length; at++) column[at]! -= totals[groups[at]!]! / sizes[groups[at]!]!;
+    return column;
+  };
+  return { centre, groupCount: names.length };
 }
 
 /**
- * Least squares of next-day strain on the weekday, the day's own strain and one tag. The terms that all tags
- * share are fitted once (Frisch–Waugh–Lovell), so a tag costs only a pass over its own logs, where a
- * library's general fit would redo the whole matrix for each.
+ * Least squares of the outcome on the groups, the covariates and whether the day was treated. The other terms
+ * are taken out first (Frisch–Waugh–Lovell), so that one which adds nothing, such as a constant strain, drops
+ * out where a library's general fit would fail on it.
  *
- * The result takes the positions of a tag's days. It gives null for a tag that the shared terms already
- * explain, such as one logged on every Monday and no other day.
+ * Null when those terms already explain the treatment, as for a tag logged on every Monday and no other day.
  */
-export function tagRegression(days: readonly CountedDay[]): (logged: readonly number[]) => Estimate | null {
-  const weekdays = Array.from({ length: 7 }, () => days.map(() => 0));
-  days.forEach((day, at) => (weekdays[weekdayOf(day.dayNumber)]![at] = 1));
-  const basis = basisOf([
-    ...weekdays,
-    days.map((day) => (day.strain === null ? 1 : 0)),
-    days.map((day) => day.strain ?? 0),
-  ]);
-  const residuals = residualOf(
-    days.map((day) => day.nextStrain),
-    basis,
-  );
-  const unexplained = dot(residuals, residuals);
-  const freedom = days.length - basis.length - 1;
-
-  return (logged) => {
-    const sumOver = (column: readonly number[]) => {
-      let sum = 0;
-      for (let at = 0; at < logged.length; at++) sum += column[logged[at]!]!;
-      return sum;
-    };
-    let information = logged.length;
-    for (const unit of basis) information -= sumOver(unit) ** 2;
-    if (information < MIN_INFORMATION || freedom < 1) return null;
-
-    const effect = sumOver(residuals) / information;
-    const noise = Math.max(MIN_NOISE_VARIANCE, (unexplained - effect ** 2 * information) / freedom);
-    const t = effect / Math.sqrt(noise / information);
-    return { effect, p: 2 * studentt.cdf(-Math.abs(t), freedom) };
+export function estimateEffect(days: readonly Observation[], treated: readonly boolean[]): Estimate | null {
+  const { centre, groupCount } = centring(days);
+  const basis: { column: number[]; squares: number }[] = [];
+  const residualOf = (values: number[]) => {
+    const left = centre(values);
+    for (const { column, squares } of basis) {
+      const share = dot(left, column) / squares;
+      for (let at = 0; at < left.length; at++) left[at]! -= share * column[at]!;
+    }
+    return left;
   };
+  days[0]?.covariates.forEach((_, which) => {
+    const column = residualOf(days.map((day) => day.covariates[which]!));
+    const squares = dot(column, column);
+    if (squares > NEGLIGIBLE) basis.push({ column, squares });
+  });
+
+  const treatment = residualOf(treated.map(Number));
+  const information = dot(treatment, treatment);
+  const freedom = days.length - groupCount - basis.length - 1;
+  if (information < MIN_INFORMATION || freedom < 1) return null;
+
+  const outcome = residualOf(days.map((day) => day.outcome));
+  const effect = dot(treatment, outcome) / information;
+  const noise = Math.max(MIN_NOISE_VARIANCE, (dot(outcome, outcome) - effect ** 2 * information) / freedom);
+  return { effect, standardError: Math.sqrt(noise / information), freedom };
+}
+
+/** A covariate that some days lack, as the value and a mark of its absence. */
+export function orMissing(value: number | null): [number, number] {
+  return value === null ? [0, 1] : [value, 0];
 }

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
+import { insightWords } from '../insights';
 import { DEFAULT_SETTINGS, ENTRY_SCHEMAS, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
@@ -74,7 +75,11 @@ export async function exportFiles(
   const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
   const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
   const scores = scoresOf(historyOf(journalOf(entries).days));
-  const tables = { ...entries, taglogs, scores };
+  const insights = entries.insights.map((insight) => ({
+    ...insight,
+    ...insightWords(insight, entries.tags),
+  }));
+  const tables = { ...entries, taglogs, scores, insights };
   const inSpreadsheet: Partial<Record<Table, object[]>> = {
     taglogs: taglogs.map((log) => ({ ...log, tagName: names.get(log.tagId) })),
     scores: scores.map((score) => ({

@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit/math';
 import { between, fromDayNumber, indexOfDate } from '../calendar';
-import { findingsOn } from '../insights';
+import { findingsOn, topicOf } from '../insights';
 import { DEFAULT_SETTINGS, KEY_FIELDS, type Change, type Journal, type Settings } from '../journal';
 import { historyOf } from '../scoring';
 import { EVIDENCE_WINDOW_DAYS } from '../tags';
@@ -24,7 +24,7 @@ export function tagRemovals(receipt: Receipt, remaining: Journal): Change[] {
 
 /**
  * The insights that were made from the import: those made since, and while its entries were within reach of a
- * rule, that the remaining entries do not bear out. An answered one goes too, because it quotes the file.
+ * rule, that the remaining entries do not bear out. An answered one goes too.
  */
 export function insightRemovals({ importedOn, series }: Receipt, remaining: Journal): Change[] {
   const lastImported = series.reduce((last, { steps }) => Math.max(last, sum(steps)), 0);
@@ -35,7 +35,7 @@ export function insightRemovals({ importedOn, series }: Receipt, remaining: Jour
     const days = remaining.days.slice(0, indexOfDate(remaining.days, localDate) + 1);
     history = historyOf(days, history);
     const findings = findingsOn({ ...remaining, days }, history, localDate);
-    const stands = findings.some(({ pattern }) => pattern === insight.pattern);
+    const stands = findings.some((finding) => topicOf(finding) === insight.topic);
     return stands ? [] : [{ table: 'insights', remove: { localDate } }];
   });
 }

@@ -1,97 +1,76 @@
-import { longDate, type LocalDate } from '@burnout/core/calendar';
-import {
-  answerChange,
-  DAYS_QUIET_AFTER_DISMISSAL,
-  kindOf,
-  suggestionById,
-  tagIdOf,
-  titleOf,
-} from '@burnout/core/insights';
+import type { LocalDate } from '@burnout/core/calendar';
+import { answerChange, tagIdOf, type Card } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
-import { EVIDENCE_NAMES, evidenceSinceSentence, type Evidence } from '@burnout/core/tags';
+import { EVIDENCE_NAMES } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJournal, useJournalStore } from '../../data/journal';
-import { useTagEffects } from '../../data/tag-effects';
-import { Badge, Button, Inline, RADIUS, space, Stack, Text, toast, trySaving, useTheme } from '../../ui';
+import { useJournalStore } from '../../data/journal';
+import { Badge, Button, Dialog, Inline, RADIUS, space, Stack, Text, trySaving, useTheme } from '../../ui';
 import { GoalChip } from './GoalChip';
 import type { GoalChoice } from './use-goal-choice';
 
-const ANSWERED = {
-  tried: 'Noted. It is now under Tried.',
-  dismissed: `Dismissed. It will not come up for ${DAYS_QUIET_AFTER_DISMISSAL} days.`,
-};
-
-export function InsightCard({
-  insight,
-  today,
-  goal,
-}: {
-  insight: Insight;
-  today: LocalDate;
-  goal: GoalChoice;
-}) {
+export function InsightCard({ card, today, goal }: { card: Card; today: LocalDate; goal: GoalChoice }) {
+  const { insight, title, evidence, suggestion } = card;
   const theme = useTheme();
   const navigation = useNavigation();
   const store = useJournalStore();
-  const { tags } = useJournal();
-  const title = titleOf(insight, tags);
-  const tagId = tagIdOf(insight);
-  const suggestion = suggestionById(insight.suggestionId);
-  const answer = async (state: keyof typeof ANSWERED) => {
-    if (await trySaving(store.save([answerChange(insight, state, today)]))) toast(ANSWERED[state]);
-  };
+  const [asked, setAsked] = useState(false);
+  const answer = (state: Insight['state']) => trySaving(store.save([answerChange(insight, state, today)]));
   return (
     <Stack role="article" aria-label={title} style={[styles.card, { borderColor: theme.rule }]}>
       <Stack gap="xs">
         <Text variant="heading" level={3}>
           {title}
         </Text>
-        <Inline wrap>
-          {insight.evidence && (
-            <Badge text={EVIDENCE_NAMES[insight.evidence]} strong={insight.evidence === 'confirmed'} />
+        <Text>{card.pattern}</Text>
+        <Inline wrap gap="l">
+          {evidence && (
+            <Stack>
+              <Badge text={EVIDENCE_NAMES[evidence]} strong={evidence === 'confirmed'} />
+            </Stack>
           )}
-          <Text variant="small" tone="soft">{`As of ${longDate(insight.localDate, today)}`}</Text>
+          <Button kind="quiet" label="How sure?" onPress={() => setAsked(true)} />
+          {card.kind === 'highWeek' && (
+            <Button kind="quiet" label="Find support" onPress={() => navigation.navigate('Support')} />
+          )}
         </Inline>
       </Stack>
-      <Stack gap="xs">
-        <Text>{insight.pattern}</Text>
-        {tagId && insight.evidence && <EvidenceSince tagId={tagId} earlier={insight.evidence} />}
-        {tagId && tags.some(({ id }) => id === tagId) && (
-          <Button
-            kind="quiet"
-            label="See the days"
-            onPress={() => navigation.navigate('Tag', { id: tagId })}
-          />
-        )}
-        {kindOf(insight) === 'highWeek' && (
-          <Button kind="quiet" label="Find support" onPress={() => navigation.navigate('Support')} />
-        )}
-      </Stack>
-      <Stack gap="xs" style={[styles.suggestion, { backgroundColor: theme.wash }]}>
-        <Inline spread wrap>
-          <Text
-            variant="label"
-            tone="soft"
-          >{`One thing to try${suggestion ? ` · ${suggestion.minutes} min` : ''}`}</Text>
-          {suggestion && <GoalChip text={suggestion.action} goal={goal} />}
-        </Inline>
-        <Text>{insight.suggestion}</Text>
-      </Stack>
+      {suggestion && (
+        <Stack gap="xs" style={[styles.suggestion, { backgroundColor: theme.wash }]}>
+          <Inline spread wrap>
+            <Text variant="label" tone="soft">{`One thing to try · ${suggestion.minutes} min`}</Text>
+            <GoalChip text={suggestion.action} goal={goal} />
+          </Inline>
+          <Text>{`${suggestion.action}. ${suggestion.how}`}</Text>
+        </Stack>
+      )}
       <Inline wrap gap="l">
         <Button icon={Check} label="Tried it" onPress={() => answer('tried')} />
         <Button kind="quiet" label="Dismiss" onPress={() => answer('dismissed')} />
       </Inline>
+      {asked && <HowSure card={card} onClose={() => setAsked(false)} />}
     </Stack>
   );
 }
 
-/** A card keeps the numbers of its date, and must not contradict the tag's own page unremarked. */
-function EvidenceSince({ tagId, earlier }: { tagId: string; earlier: Evidence }) {
-  const found = useTagEffects().find(({ tag }) => tag.id === tagId);
-  const sentence = found && evidenceSinceSentence(earlier, found);
-  return sentence ? <Text variant="strong">{sentence}</Text> : null;
+function HowSure({ card, onClose }: { card: Card; onClose: () => void }) {
+  const navigation = useNavigation();
+  const id = tagIdOf(card.insight);
+  const seeDays = (id: string) => {
+    onClose();
+    navigation.navigate('Tag', { id });
+  };
+  return (
+    <Dialog
+      title="How sure?"
+      text={card.basis}
+      action={id ? { label: 'See the days', onPress: () => seeDays(id) } : undefined}
+      cancelLabel="Close"
+      onCancel={onClose}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,12 @@
-import { cardsOnShow, INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
+import { INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useDeferredValue, useMemo } from 'react';
+import { useCards } from '../../data/cards';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
 import { Columns, Note, Screen, Section, useWide } from '../../ui';
 import { InsightCard } from './InsightCard';
+import { JustAnswered } from './JustAnswered';
 import { PastInsights } from './PastInsights';
 import { Suggestions } from './Suggestions';
 import { useGoalChoice } from './use-goal-choice';
@@ -13,7 +15,7 @@ export function Insights() {
   const journal = useJournal();
   const today = useNow().localDate;
   const insights = useMemo(() => insightsOf(journal), [journal]);
-  const cards = cardsOnShow(insights, today);
+  const cards = useCards();
   const goal = useGoalChoice();
   // On a phone the cards fill the screen, so they are drawn first.
   const cardsFirst = !useWide() && cards.length > 0;
@@ -25,8 +27,8 @@ export function Insights() {
           <>
             {cards.length > 0 ? (
               <Section title="What your days show" rows>
-                {cards.map((insight) => (
-                  <InsightCard key={insight.localDate} insight={insight} today={today} goal={goal} />
+                {cards.map((card) => (
+                  <InsightCard key={card.insight.localDate} card={card} today={today} goal={goal} />
                 ))}
               </Section>
             ) : (
@@ -36,7 +38,8 @@ export function Insights() {
                 text={`One appears after an evening check-in when your days show a pattern, and never more than ${INSIGHTS_A_WEEK} a week. Most patterns take a few weeks to show, and logging boosters and drainers helps.`}
               />
             )}
-            <PastInsights insights={insights.filter((insight) => !cards.includes(insight))} today={today} />
+            <JustAnswered insights={insights} today={today} />
+            <PastInsights insights={insights} today={today} />
           </>
         }
         right={withSuggestions && <Suggestions today={today} goal={goal} />}

@@ -1,15 +1,15 @@
 import { dateInWords, type LocalDate } from '@burnout/core/calendar';
-import { answerChange, titleOf } from '@burnout/core/insights';
+import { answerChange, awaitsAnswer, suggestionById, titleOf } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
-import { useState } from 'react';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { Button, Folded, Row, Section, space, Stack, Text, trySaving } from '../../ui';
+import { Button, Folded, Row, Section, trySaving } from '../../ui';
 
-/** What was tried, and the cards that went unanswered until their numbers were old. */
+/** What was tried, and the suggestions of cards that went unanswered. Neither repeats old figures. */
 export function PastInsights({ insights, today }: { insights: readonly Insight[]; today: LocalDate }) {
+  const unanswered = insights.filter((insight) => insight.state === 'new' && !awaitsAnswer(insight, today));
   const groups = [
     { title: 'Tried', first: 2, items: insights.filter(({ state }) => state === 'tried') },
-    { title: 'Earlier insights', first: 0, items: insights.filter(({ state }) => state === 'new') },
+    { title: 'Earlier insights', first: 0, items: unanswered },
   ];
   return groups
     .filter(({ items }) => items.length > 0)
@@ -22,31 +22,24 @@ export function PastInsights({ insights, today }: { insights: readonly Insight[]
     ));
 }
 
-/** Its numbers are old, so they wait behind a tap. */
 function PastInsight({ insight, today }: { insight: Insight; today: LocalDate }) {
   const store = useJournalStore();
-  const { tags } = useJournal();
-  const [expanded, setExpanded] = useState(false);
+  const about = `${titleOf(insight, useJournal().tags)} · ${dateInWords(insight.localDate, today)}`;
+  const action = suggestionById(insight.suggestionId)?.action;
   return (
-    <>
-      <Row
-        title={insight.suggestion}
-        detail={`${titleOf(insight, tags)} · ${dateInWords(insight.localDate, today)}`}
-        expanded={expanded}
-        onPress={() => setExpanded(!expanded)}
-      />
-      {expanded && (
-        <Stack gap="xs" style={{ paddingVertical: space.m, paddingLeft: space.l }}>
-          <Text variant="small">{insight.pattern}</Text>
-          {insight.state === 'new' && (
-            <Button
-              kind="quiet"
-              label="Tried it"
-              onPress={() => trySaving(store.save([answerChange(insight, 'tried', today)]))}
-            />
-          )}
-        </Stack>
-      )}
-    </>
+    <Row
+      title={action ?? about}
+      detail={action && about}
+      control={
+        insight.state === 'new' && (
+          <Button
+            kind="quiet"
+            label="Tried it"
+            spoken={`Tried it: ${action ?? about}`}
+            onPress={() => trySaving(store.save([answerChange(insight, 'tried', today)]))}
+          />
+        )
+      }
+    />
   );
 }

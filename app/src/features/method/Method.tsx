@@ -101,7 +101,7 @@ export function Method() {
           {`Strain on the day after you log one is compared with the day after you do not, over the last ${EFFECT_WINDOW_DAYS} days. With ${MIN_DAYS_EACH_SIDE} days on each side and a gap of ${MATTERS_POINTS} points, it matters.`}
         </Text>
         <Text>
-          {`Chance alone often makes such a gap, so it starts as an early sign. It is confirmed when it holds on up to ${EVIDENCE_WINDOW_DAYS} days, allowing for the weekday, how that day already was and how many things you track. Even then it is a link, not proof of a cause.`}
+          {`Chance alone often makes such a gap, so it starts as an early sign. It is confirmed when it holds on up to ${EVIDENCE_WINDOW_DAYS} days, allowing for the weekday, how hard those days already were and how many things you track. If nothing is left of it then, it reads “Probably chance”. Even a confirmed one is a link, not proof of a cause.`}
         </Text>
       </Section>
 

@@ -5,10 +5,10 @@ import { Badge, Inline, space, Text } from '../../ui';
 /** The badge with its evidence, or else why there is none. */
 export function EffectBadge({ found }: { found: TagEffect }) {
   const { effect, evidence, againstKind, tag } = found;
-  if (effect === null || !evidence) {
+  if (effect === null || !evidence || evidence === 'unlikely') {
     return (
       <Text variant="small" tone="soft">
-        {progressWords(found) ?? 'No clear difference'}
+        {progressWords(found) ?? (evidence ? EVIDENCE_NAMES[evidence] : 'No clear difference')}
       </Text>
     );
   }

@@ -1,4 +1,3 @@
-import { insightsOf, tagIdOf, tagInsightErasure } from '@burnout/core/insights';
 import { counted } from '@burnout/core/journal';
 import type { TagEffect } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +6,6 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useNow } from '../../data/clock';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Dialog, Row, Section, toast, trySaving } from '../../ui';
 import { TagForm } from './TagForm';
@@ -42,21 +40,15 @@ function ConfirmDelete({ found: { tag, logCount }, onCancel }: { found: TagEffec
   const navigation = useNavigation();
   const journal = useJournal();
   const store = useJournalStore();
-  const today = useNow().localDate;
-  const insights = insightsOf(journal).filter((insight) => tagIdOf(insight) === tag.id).length;
-  const goes = `its ${counted(logCount, 'log')}${insights ? ` and ${counted(insights, 'insight')} about it` : ''}`;
   const remove = async () => {
-    const saving = store.save([
-      { table: 'tags', remove: { id: tag.id } },
-      ...tagInsightErasure(journal, tag.id, today),
-    ]);
+    const saving = store.save([{ table: 'tags', remove: { id: tag.id } }]);
     navigation.goBack();
     if (await trySaving(saving)) toast(`Deleted “${tag.name}”.`);
   };
   return (
     <Dialog
       title={`Delete “${tag.name}”?`}
-      text={`This also deletes ${goes}, on all your devices, and cannot be undone. Your check-ins and scores stay. Archiving keeps everything.`}
+      text={`This also deletes its ${counted(logCount, 'log')}, on all your devices, and cannot be undone. Your check-ins and scores stay. Archiving keeps everything.`}
       // Until the older days have loaded, the counts would be short.
       action={{ kind: 'final', label: 'Delete for good', busy: !journal.complete, onPress: remove }}
       onCancel={onCancel}

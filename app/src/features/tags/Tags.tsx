@@ -1,6 +1,6 @@
 import { onDate } from '@burnout/core/calendar';
 import { TAG_KINDS, type TagKind } from '@burnout/core/journal';
-import { byUse, nameMatches, strongestFirst, type TagEffect } from '@burnout/core/tags';
+import { byUse, hasBadge, nameMatches, strongestFirst, type TagEffect } from '@burnout/core/tags';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useNow } from '../../data/clock';
@@ -63,7 +63,7 @@ export function Tags() {
       full
       title="Boosters & Drainers"
       subtitle={
-        active.some(({ matters }) => matters)
+        active.some(hasBadge)
           ? 'A badge shows the difference in next-day strain. Plus is harder, minus is easier.'
           : 'Log what happens in a day, and see what the day after tends to be like.'
       }

@@ -1,23 +1,22 @@
 import { addDays, between, type LocalDate } from '@burnout/core/calendar';
-import { cardsOnShow, DAYS_ON_SHOW, insightsOf } from '@burnout/core/insights';
-import { counted } from '@burnout/core/journal';
-import { useNavigation } from '@react-navigation/native';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { awaitsAnswer, DAYS_ON_SHOW } from '@burnout/core/insights';
+import { lazy, Suspense, type FunctionComponent } from 'react';
 import { useJournal } from '../../data/journal';
-import { Row, Section } from '../../ui';
+
+// The rules stay out of the first download. If they cannot be fetched, Today does without the finding.
+const TopFinding = lazy<FunctionComponent>(() =>
+  import('./TopFinding').then(
+    (module) => ({ default: module.TopFinding }),
+    () => ({ default: () => null }),
+  ),
+);
 
 export function WaitingInsights({ today }: { today: LocalDate }) {
-  const navigation = useNavigation();
   const recent = between(useJournal().days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1));
-  const waiting = cardsOnShow(insightsOf({ days: recent }), today).length;
-  if (waiting === 0) return null;
+  if (!recent.some(({ insight }) => insight && awaitsAnswer(insight, today))) return null;
   return (
-    <Section title="From your entries" rows>
-      <Row
-        icon={Lightbulb}
-        title={`${counted(waiting, 'pattern')} to look at`}
-        onPress={() => navigation.navigate('Insights')}
-      />
-    </Section>
+    <Suspense>
+      <TopFinding />
+    </Suspense>
   );
 }

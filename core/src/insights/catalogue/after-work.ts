@@ -19,7 +19,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     minutes: 20,
     moment: 'afterWork',
     bands: ANY_BAND,
-    answers: ['rising'],
+    answers: ['rising', 'climbing'],
     guidance: 'nimh',
   },
   {
@@ -59,7 +59,7 @@ export const AFTER_WORK: readonly Suggestion[] = [
     minutes: 15,
     moment: 'afterWork',
     bands: STRAINED,
-    answers: ['rising'],
+    answers: ['rising', 'climbing'],
     guidance: 'healthwatch',
   },
   {

@@ -8,7 +8,7 @@ export const AT_WORK: readonly Suggestion[] = [
     minutes: 5,
     moment: 'beforeWork',
     bands: ANY_BAND,
-    answers: ['rising', 'weekday'],
+    answers: ['rising', 'climbing', 'weekday'],
     guidance: 'nimh',
   },
   {
@@ -91,7 +91,7 @@ export const AT_WORK: readonly Suggestion[] = [
     minutes: 5,
     moment: 'duringWork',
     bands: ANY_BAND,
-    answers: ['rising'],
+    answers: ['rising', 'climbing'],
     guidance: 'nhsBreathing',
   },
   {
@@ -101,7 +101,7 @@ export const AT_WORK: readonly Suggestion[] = [
     minutes: 30,
     moment: 'duringWork',
     bands: ANY_BAND,
-    answers: ['rising', 'weekday'],
+    answers: ['rising', 'climbing', 'weekday'],
     guidance: 'mind',
   },
   {
@@ -142,7 +142,7 @@ export const AT_WORK: readonly Suggestion[] = [
     minutes: 5,
     moment: 'duringWork',
     bands: FROM_WATCH,
-    answers: ['rising'],
+    answers: ['rising', 'climbing'],
     guidance: 'nimh',
   },
   {
@@ -192,7 +192,7 @@ export const AT_WORK: readonly Suggestion[] = [
     minutes: 5,
     moment: 'duringWork',
     bands: ANY_BAND,
-    answers: ['rising'],
+    answers: ['rising', 'climbing'],
     guidance: 'everyturn',
   },
 ];

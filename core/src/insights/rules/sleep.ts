@@ -10,11 +10,14 @@ const measuredShort = (day: Day) => isShortSleep(day.health);
 const RATED = `rated your sleep ${ratingWord('sleep', 2)} or ${ratingWord('sleep', 1)}`.toLowerCase();
 const MEASURED = `slept under ${SHORT_SLEEP_MINUTES / 60} hours`;
 
-/** A night that nothing is known about ends the run. */
+const isKnown = (day?: Day) => !!day && !!(ratingOn(day, 'sleep') ?? day.health?.sleepMinutes);
+
+/** A night that nothing is known about ends the run, unless it is last night, which may yet be entered. */
 export const lowSleep: Rule = ({ journal, today }) => {
+  const last = isKnown(onDate(journal.days, today)) ? today : addDays(today, -1);
   const nights: Day[] = [];
   for (;;) {
-    const day = onDate(journal.days, addDays(today, -nights.length));
+    const day = onDate(journal.days, addDays(last, -nights.length));
     if (!day || !(ratedLow(day) || measuredShort(day))) break;
     nights.push(day);
   }
@@ -24,7 +27,10 @@ export const lowSleep: Rule = ({ journal, today }) => {
     : nights.every(ratedLow)
       ? RATED
       : `${MEASURED}, or ${RATED},`;
-  return [
-    { kind: 'lowSleep', pattern: `You ${what} on each of the last ${nights.length} nights.`, evidence: null },
-  ];
+  const when =
+    last === today
+      ? `each of the last ${nights.length} nights`
+      : `${nights.length} nights in a row, up to yesterday`;
+  const basis = 'This is a count of your own nights, so there is nothing to test.';
+  return [{ kind: 'lowSleep', pattern: `You ${what} on ${when}.`, evidence: null, basis }];
 };

@@ -66,7 +66,9 @@ export const harderWeekday: Rule = (facts) => {
   const pattern =
     `${name} was harder than the average of ${others} in ${harder} of ${pairs.length} recent weeks. ` +
     `Its strain averaged ${round(meanOf(pairs, 'own'))}, against ${round(meanOf(pairs, 'weekdays'))}.`;
-  return [{ kind: 'weekday', subject: name, pattern, evidence: 'confirmed' }];
+  const basis =
+    'Each day was compared with others of its own week, and the gap is beyond your usual ups and downs.';
+  return [{ kind: 'weekday', subject: name, pattern, evidence: 'confirmed', basis }];
 };
 
 export const weekendsNotRestoring: Rule = (facts) => {
@@ -93,5 +95,6 @@ export const weekendsNotRestoring: Rule = (facts) => {
     `Strain on your last ${lately.length} weekends averaged ${figures(lately)} from Monday to Friday. ` +
     `In ${before.length} earlier weeks it was ${figures(before)}. ` +
     'If Saturday and Sunday are your days off, they may be restoring you less.';
-  return [{ kind: 'weekends', pattern, evidence: 'early' }];
+  const basis = 'Four weeks is a short time, so this may be chance.';
+  return [{ kind: 'weekends', pattern, evidence: 'early', basis }];
 };

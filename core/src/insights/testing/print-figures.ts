@@ -1,27 +1,28 @@
-import { REAL_TAGS, tagRates } from '../../tags/testing/simulation';
+import { ALL_BEGUN_LATE, LIVES, REAL_TAGS, tagRates } from '../../tags/testing/simulation';
 import { patternRates, SHIFTS } from './simulation';
 
 // Prints the simulation figures of docs/scoring.md.
-const percent = (value) => Number(value.toFixed(1));
-const cases = { none: [], ...REAL_TAGS, 'three random': [0, 3, 6], 'one of each': [0, 1, 2] };
+const percents = (prefix, rates) =>
+  Object.entries(rates).map(([grade, value]) => [`${prefix} ${grade}`, Number(value.toFixed(1))]);
+const cases = [
+  ...Object.entries(LIVES).map(([name, life]) => [name, REAL_TAGS.random, life]),
+  ['steady, real tags tied to a weekday', REAL_TAGS.weekday],
+  ['steady, real tags in streaks', REAL_TAGS.streaky],
+  ['hard spell, real tags begin too', REAL_TAGS.random, ALL_BEGUN_LATE],
+];
 
-console.log('Tags of 2,000 people, by which tags have a true effect (%)');
+console.log('Tags of 2,000 people (%)');
 console.table(
-  Object.entries(cases).map(([name, positions]) => {
-    const { idle, real } = tagRates(2000, positions);
-    return {
-      real: name,
-      'idle badged': percent(idle.badged),
-      'idle confirmed': percent(idle.confirmed),
-      ...(positions.length && {
-        'real badged': percent(real.badged),
-        'real confirmed': percent(real.confirmed),
-      }),
-    };
-  }),
+  Object.fromEntries(
+    cases.map(([name, positions, life]) => {
+      const { idle, real } = tagRates(2000, positions, life);
+      return [name, Object.fromEntries([...percents('idle', idle), ...percents('real', real)])];
+    }),
+  ),
 );
 
-console.log('Of 200 people, those for whom a pattern holds on any evening (%)');
-console.table(
-  Object.fromEntries(Object.entries(SHIFTS).map(([name, shift]) => [name, patternRates(200, shift)])),
-);
+console.log('Of 400 people, those who get a card on any evening (%)');
+for (const [name, shift] of Object.entries(SHIFTS)) {
+  const span = name.startsWith('strain rises') ? { from: 140 } : {};
+  console.log(name, patternRates(400, shift, span));
+}

@@ -3,7 +3,7 @@ import { addDays, dayNumber, weekdayOf } from '../../calendar';
 import { journalOf, RATING_KEYS } from '../../journal';
 import { entriesFrom, run } from '../../journal/testing/builders';
 import { historyOf } from '../../scoring';
-import { tagEffects } from '../effects';
+import { hasBadge, tagEffects } from '../effects';
 import { seeded } from './seeded';
 
 const SD = 12;
@@ -31,11 +31,17 @@ function ratingsFor(strain, random) {
 /**
  * A made-up person: strain around 45 with SD 12 and a day-to-day correlation of 0.4, easier weekends and a
  * tenth of days missed. The tags at the positions in `real` move the next day by 10 points.
- * `shift(day, weekday)` adds any other true pattern.
+ * `shift(day, weekday)` adds any other true pattern, and `records(day, tag)` is false while a tag goes unlogged.
  */
 export function simulatePerson(
   seed,
-  { days = 180, tagCount = 10, real = [], shift = (_day, _weekday) => 0 } = {},
+  {
+    days = 180,
+    tagCount = 10,
+    real = [],
+    shift = (_day, _weekday) => 0,
+    records = (_day, _tag) => true,
+  } = {},
 ) {
   const random = seeded(seed);
   const first = addDays('2026-01-05', seed % 7);
@@ -60,6 +66,7 @@ export function simulatePerson(
     const carried = logged.reduce((sum, tag) => sum + tag.truth, 0);
     const strain = 45 + noise + carried - (weekday >= 5 ? WEEKEND_RELIEF : 0) + shift(day, weekday);
     logged = tags.filter((tag) => random() < HABITS[tag.habit](weekday, logged.includes(tag), tag.favourite));
+    logged = logged.filter((tag) => records(day, tag));
     return random() < MISSED ? null : { ...ratingsFor(strain, random), tagIds: logged.map((tag) => tag.id) };
   });
   const journal = journalOf({ ...entriesFrom(run(first, entered)), tags });
@@ -69,16 +76,38 @@ export function simulatePerson(
 /** Which two of the ten tags have a true effect. */
 export const REAL_TAGS = { random: [0, 3], weekday: [1, 4], streaky: [2, 5] };
 
-/** The percentages of tags that get a badge and that are confirmed, for tags with and without an effect. */
-export function tagRates(people, real) {
+const holidayFrom = (first) => {
+  const away = (day) => day >= first && day < first + 14;
+  return { shift: (day) => (away(day) ? -20 : 0), records: (day) => !away(day) };
+};
+const spell = (day) => (day >= 140 ? 20 : 0);
+
+/** What else goes on in a person's 180 days. The holiday is not marked as leave. */
+export const LIVES = {
+  steady: {},
+  'hard spell': { shift: spell, records: (day, tag) => day >= 140 || tag.truth !== 0 },
+  holiday: holidayFrom(100),
+  'recent holiday': holidayFrom(150),
+  'slow drift': { shift: (day) => (30 * day) / 180 - 15 },
+};
+/** The real tags begin with the hard spell too, and so have only 40 days. */
+export const ALL_BEGUN_LATE = { shift: spell, records: (day) => day >= 140 };
+
+/** The percentages of tags with each grade, for tags with and without an effect. */
+export function tagRates(people, real, life = LIVES.steady) {
   const effects = Array.from({ length: people }, (_, seed) => {
-    const { journal, history, today } = simulatePerson(seed, { real });
+    const { journal, history, today } = simulatePerson(seed, { real, ...life });
     return tagEffects(journal, history, today);
   }).flat();
-  const rates = (group) => ({
-    badged: (100 * group.filter(({ matters }) => matters).length) / group.length,
-    confirmed: (100 * group.filter(({ evidence }) => evidence === 'confirmed').length) / group.length,
-  });
+  const rates = (group) => {
+    const share = (test) => (100 * group.filter(test).length) / group.length;
+    return {
+      matter: share(({ matters }) => matters),
+      badged: share(hasBadge),
+      confirmed: share(({ evidence }) => evidence === 'confirmed'),
+      unlikely: share(({ evidence }) => evidence === 'unlikely'),
+    };
+  };
   return {
     idle: rates(effects.filter(({ tag }) => !tag.truth)),
     real: rates(effects.filter(({ tag }) => tag.truth)),

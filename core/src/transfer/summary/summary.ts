@@ -10,7 +10,7 @@ import {
   type LongView,
   type Standing,
 } from '../../scoring';
-import { strongestFirst, tagEffects, type TagEffect } from '../../tags';
+import { hasBadge, strongestFirst, tagEffects, type TagEffect } from '../../tags';
 
 export const SUMMARY_LENGTHS = [30, 90] as const;
 export type SummaryLength = (typeof SUMMARY_LENGTHS)[number];
@@ -84,9 +84,7 @@ export function summaryOf(
   length: SummaryLength,
 ): Summary {
   const period = periodOf(journal.days, history, today, length);
-  const mattering = tagEffects(journal, history, today)
-    .filter(({ matters }) => matters)
-    .sort(strongestFirst);
+  const mattering = tagEffects(journal, history, today).filter(hasBadge).sort(strongestFirst);
   return {
     length,
     period,

@@ -1,0 +1,12 @@
+import { cardsOnShow, type Card } from '@burnout/core/insights';
+import { useMemo } from 'react';
+import { useNow } from './clock';
+import { useHistory, useJournal } from './journal';
+
+/** The insight cards on show, the most pressing first. It brings the rules with it, so Today loads it lazily. */
+export function useCards(): Card[] {
+  const journal = useJournal();
+  const history = useHistory();
+  const today = useNow().localDate;
+  return useMemo(() => cardsOnShow(journal, history, today), [journal, history, today]);
+}
