@@ -3,11 +3,13 @@ import { addDays, between, datesEnding } from '../../calendar';
 import {
   atLeast,
   BAND_DETAILS,
+  LONG_VIEW_DAYS,
   longViewOn,
   longViewWords,
   round,
   standingOn,
   TREND_POINTS,
+  type LongView,
 } from '../../scoring';
 import { chanceOfGap } from '../chance';
 import type { Facts, Finding, Rule } from '../finding';
@@ -20,7 +22,7 @@ const USUAL_DAYS = 28;
 const MIN_USUAL_DAYS = 14;
 /** Strict, because the rules are asked again every evening. */
 const MAX_CHANCE = 0.001;
-const MAX_CHANCE_EARLY = 0.005;
+const MAX_CHANCE_EARLY = 0.003;
 /** Looser, so that a card does not come and go from one day to the next. */
 const MAX_CHANCE_TO_STAY = 0.05;
 const IMPROVED = { days: 14, minDays: 10, points: 10 };

@@ -21,8 +21,8 @@ console.table(
   ),
 );
 
-console.log('Of 400 people, those who get a card on any evening (%)');
+console.log('Of 200 people, those who get a card on any evening (%)');
 for (const [name, shift] of Object.entries(SHIFTS)) {
   const span = name.startsWith('strain rises') ? { from: 140 } : {};
-  console.log(name, patternRates(400, shift, span));
+  console.log(name, patternRates(200, shift, span));
 }
