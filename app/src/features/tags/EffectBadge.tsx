@@ -14,7 +14,11 @@ export function EffectBadge({ found }: { found: TagEffect }) {
   }
   return (
     <Inline wrap style={{ marginTop: space.xs, rowGap: space.xs }}>
-      <Badge text={`Matters ${signed(effect)}`} strong={evidence === 'confirmed'} />
+      <Badge
+        text={`Matters ${signed(effect)}`}
+        tone={effect > 0 ? 'harmful' : 'helpful'}
+        strong={evidence === 'confirmed'}
+      />
       <Text variant="small">{EVIDENCE_NAMES[evidence]}</Text>
       <Text variant="small" tone="soft">
         {`${dayCountWords(found)}${againstKind ? `. Unexpected for a ${tag.kind}.` : ''}`}
