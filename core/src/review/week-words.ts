@@ -67,7 +67,7 @@ function shapeOf({ strains, extremes }: WeekReview): string | null {
   if (above(end, start) || above(end, middle))
     return above(middle, start) ? 'It got harder as it went on.' : 'The weekend was its hardest part.';
   if (above(start, end) || above(middle, end))
-    return above(start, middle) ? 'It began hard, and then eased.' : 'It eased at the weekend.';
+    return above(start, middle) ? 'It eased as it went on.' : 'It eased at the weekend.';
   return null;
 }
 

@@ -61,7 +61,7 @@ test.each([
 
 test.each([
   [[4, 4, 3, 3, 3, 2, 2], 'It got harder as it went on.'],
-  [[2, 2, 3, 3, 3, 4, 4], 'It began hard, and then eased.'],
+  [[2, 2, 3, 3, 3, 4, 4], 'It eased as it went on.'],
   [[3, 3, 3, 3, 3, 4, 4], 'It eased at the weekend.'],
   [[4, 4, 4, 4, 4, 2, 2], 'The weekend was its hardest part.'],
   [[4, 4, 2, 2, 2, 2, 2], 'It got harder as it went on.'],

@@ -135,7 +135,7 @@ test('linking reads 28 days over several pages, so low HRV shows at once, with o
     dates.slice(2).map((localDate) => ({ localDate, hrvMethod, sleepMinutes: null })),
   );
   await press('Back');
-  await seeControl(/^Low H.* \+6$/i);
+  await seeControl('Low HRV +6 more strain');
 });
 
 test('a night that the watch hands over late is picked up on return', async () => {
