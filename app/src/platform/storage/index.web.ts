@@ -1,8 +1,8 @@
 import { indexedDbStorage } from './indexed-db';
+import { keep } from './keep.web';
 import type { DeviceStorage } from './types';
 
 export const storage: DeviceStorage = {
   open: indexedDbStorage,
-  // Only secure origins have `navigator.storage`. A refusal changes nothing that we could act on.
-  keep: () => void navigator.storage?.persist().catch(() => false),
+  keep,
 };
