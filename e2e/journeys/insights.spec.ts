@@ -93,7 +93,7 @@ test("a dismissal holds when another device makes the same day's insight", async
   await checkIn(page, 'Evening check-in', { day: 4 });
   await goTo(page, 'Insights');
   await lowSleep(page).getByRole('button', { name: 'Dismiss' }).click();
-  const dismissed = [{ state: 'dismissed', dismissedOn: TODAY }];
+  const dismissed = [{ state: 'dismissed', answeredOn: TODAY }];
   await expect.poll(() => account.api.rows('insights')).toMatchObject(dismissed);
 
   await checkIn(other, 'Evening check-in', { day: 3 });

@@ -50,7 +50,7 @@ describe('the limits', () => {
   });
 
   test.each([
-    ['dismissed', 14, (ago) => made(35, { state: 'dismissed', dismissedOn: addDays(TODAY, -ago) })],
+    ['dismissed', 14, (ago) => made(35, { state: 'dismissed', answeredOn: addDays(TODAY, -ago) })],
     ['on show', 14, (ago) => made(ago)],
     ['tried', 28, (ago) => answerChange(made(35), 'tried', addDays(TODAY, -ago)).put],
   ])('a pattern that is %s stays quiet for %i days', (_, days, earlier) => {

@@ -10,18 +10,17 @@ export function insightsOf(journal: Pick<Journal, 'days'>): Insight[] {
 }
 
 export function newInsight(localDate: LocalDate, topic: string, suggestionId: string): Insight {
-  const words = { pattern: '', suggestion: '', evidence: null };
-  return { localDate, topic, suggestionId, state: 'new', dismissedOn: null, ...words };
+  return { localDate, topic, suggestionId, state: 'new', answeredOn: null };
 }
 
 /** An answer that was stored without a date counts from the insight's own. */
 export function answerDateOf(insight: Insight): LocalDate {
-  return insight.dismissedOn ?? insight.localDate;
+  return insight.answeredOn ?? insight.localDate;
 }
 
 /** Answering `new` takes an answer back. */
 export function answerChange(insight: Insight, state: Insight['state'], today: LocalDate): Change {
-  return { table: 'insights', put: { ...insight, state, dismissedOn: state === 'new' ? null : today } };
+  return { table: 'insights', put: { ...insight, state, answeredOn: state === 'new' ? null : today } };
 }
 
 /** Whether an insight is recent and unanswered. It has a card for as long as its pattern holds too. */

@@ -17,7 +17,6 @@ export const LIMITS = {
   reflection: 1000,
   storedText: 100_000,
   tagName: 40,
-  insightText: 500,
   minutes: 1440,
   steps: 1_000_000,
   hrvMs: 1000,
@@ -143,15 +142,13 @@ export const TABLE_DEFINITIONS = {
       id,
       localDate,
       createdAt,
-      pattern: text(LIMITS.insightText),
-      suggestion: text(LIMITS.insightText),
       state: v.picklist(['new', 'tried', 'dismissed']),
-      /** Which pattern this is, whatever its numbers: a dismissal silences the topic. */
+      /** Its rule and subject, as `lowSleep` or `drainer:<tag id>`. It is worded when it is shown. */
       topic: orNull(text(100)),
       suggestionId: orNull(text(100)),
-      evidence: orNull(v.picklist(['early', 'confirmed'])),
-      dismissedOn: orNull(localDate),
+      answeredOn: orNull(localDate),
     },
+    migrations: [({ dismissedOn, ...fields }) => ({ answeredOn: dismissedOn, ...fields })],
   },
   rotas: {
     names: ['Rota', 'Rotas'],

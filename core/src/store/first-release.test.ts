@@ -35,6 +35,24 @@ test('device storage opens with no network and no write, and still knows what is
   expect([app.unsent(), app.loadState.get().damaged, app.device.storage.writes]).toEqual([1, 0, []]);
 });
 
+test('an insight keeps the date on which it was dismissed', async () => {
+  const entry = {
+    localDate: DAY,
+    topic: 'lowSleep',
+    pattern: 'Old words',
+    state: 'dismissed',
+    dismissedOn: DAY,
+  };
+  const app = await holding({ table: 'insights', entry, stamp: at(9) });
+  expect(app.day(DAY).insight).toEqual({
+    localDate: DAY,
+    topic: 'lowSleep',
+    suggestionId: null,
+    state: 'dismissed',
+    answeredOn: DAY,
+  });
+});
+
 test.each([
   ['a synced row gives way to the server’s later one', stored('Old', at(8)), 'Server'],
   [

@@ -82,7 +82,7 @@ const journals = tags.chain((tags) =>
       topic: fc.constant('lowSleep'),
       suggestionId: fc.constant('easy-walk'),
       evidence: fc.constantFrom(null, 'early', 'confirmed'),
-      dismissedOn: fc.option(localDate),
+      answeredOn: fc.option(localDate),
     }),
   }),
 );
