@@ -21,7 +21,7 @@ export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null 
   return { today, journal, history, effects: tagEffects(journal, history, today) };
 }
 
-export function jsonOf({ history, effects, today }: Analysis) {
+export function jsonOf({ journal, history, effects, today }: Analysis) {
   return {
     scores: history.rated.flatMap((day) => {
       const score = scoreOf(day);
@@ -38,6 +38,6 @@ export function jsonOf({ history, effects, today }: Analysis) {
       evidence,
     })),
     oneHardDay: standingOn(history, today)?.oneHardDay ?? null,
-    longView: longViewOn(history, today)?.direction ?? null,
+    longView: longViewOn(journal, history, today)?.direction ?? null,
   };
 }

@@ -20,7 +20,7 @@ import type { Analysis } from './analysis';
 
 type Line = [label: string, text: string];
 
-function scoreLines({ history, today }: Analysis): Line[] {
+function scoreLines({ journal, history, today }: Analysis): Line[] {
   const standing = standingOn(history, today);
   if (!standing) {
     const last = lastScoreBy(history, today);
@@ -33,7 +33,7 @@ function scoreLines({ history, today }: Analysis): Line[] {
   const reading = old
     ? `an old score, from ${when}`
     : BAND_DETAILS[band].reading + (age > 0 ? ` (from ${when})` : '');
-  const longView = longViewOn(history, today);
+  const longView = longViewOn(journal, history, today);
   const factors = leadingFactors(explainedFactors(history, source))
     .map(factorWords)
     .map(({ label, direction }) => `${label} (${direction})`);

@@ -144,8 +144,8 @@ describe('after any edit', () => {
       expect(pattern).toContain(`averaged ${round(standing.means.recent)} over the last 7 days`);
       expect(title.includes('may')).toBe(evidence === 'early');
     } else if (kind === 'climbing') {
-      expect(longViewOn(history, today).direction).toBe('climbing');
-      expect(pattern).toBe(longViewWords(longViewOn(history, today)).detail);
+      expect(longViewOn(journal, history, today).direction).toBe('climbing');
+      expect(pattern).toBe(longViewWords(longViewOn(journal, history, today)).detail);
     } else {
       expect(findingsOn(journal, history, today).map((found) => found.pattern)).toContain(pattern);
     }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays } from '../calendar';
+import { addDays, NO_DAY_KINDS } from '../calendar';
 import { all, daysFrom, run } from '../journal/testing/builders';
 import { historyOf, standingOn } from '../scoring';
 import { periodAround } from './period';
@@ -19,7 +19,7 @@ const historyEnding = (ratings) =>
     ),
   );
 const said = (ratings, span, date = TODAY) =>
-  periodWords(historyEnding(ratings), periodAround(span, date, TODAY), TODAY);
+  periodWords(NO_DAY_KINDS, historyEnding(ratings), periodAround(span, date, TODAY), TODAY);
 
 test('before the first score there is no line', () => {
   expect(said([4], 7)).toEqual({
@@ -152,7 +152,7 @@ test('the line is the standing of each day, and the figures are its own', () => 
       const scored = line.filter((day) => day.value !== null && !day.carriedFrom);
       expect(tallyOf(history, period).scoredDays).toBe(scored.length);
 
-      const { headline, detail } = periodWords(history, period, TODAY);
+      const { headline, detail } = periodWords(NO_DAY_KINDS, history, period, TODAY);
       const figures = (pattern) => pattern.exec(`${headline} ${detail}`)?.slice(1).map(Number);
       const claims = [
         [/went from (\d+) to (\d+)/, [values[0], values.at(-1)]],

@@ -1,4 +1,4 @@
-import { dateInWords, type LocalDate } from '../calendar';
+import { dateInWords, type DayKinds, type LocalDate } from '../calendar';
 import { counted } from '../journal';
 import {
   BAND_DETAILS,
@@ -25,14 +25,19 @@ export interface PeriodWords {
 }
 
 /** What the line shows. Every figure in it can be read off the chart or its list. */
-export function periodWords(history: History, period: Period, today: LocalDate): PeriodWords {
+export function periodWords(
+  kinds: DayKinds,
+  history: History,
+  period: Period,
+  today: LocalDate,
+): PeriodWords {
   const [headline, ...rest] = sentencesOf(history, period, today);
   const plain = { headline, detail: rest.join(' ') };
   // Earlier pages get no verdict: what looked like one hard day at the time may have been the start of more.
   const standing = period.last >= today ? standingOn(history, period.last) : null;
   if (!standing) return { ...plain, trend: null };
   const week = trendWords(standing);
-  const change = longChangeOn(history, period.last);
+  const change = longChangeOn(kinds, history, period.last);
   const month = change && longViewWords(change);
 
   if (period.span === 'year') return { ...plain, trend: month && inFull(month) };

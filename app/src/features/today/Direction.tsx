@@ -6,6 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import MoveDownRight from 'lucide-react-native/icons/move-down-right';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
+import { useSchedule } from '../../data/clock';
 import { useHistory } from '../../data/journal';
 import { Row, Section, useWide } from '../../ui';
 import { SmallLine } from './SmallLine';
@@ -16,7 +17,7 @@ const ARROWS = { rising: MoveUpRight, steady: MoveRight, falling: MoveDownRight,
 export function Direction({ standing, date }: { standing: Standing; date: LocalDate }) {
   const navigation = useNavigation();
   const wide = useWide();
-  const change = longChangeOn(useHistory(), date);
+  const change = longChangeOn(useSchedule(), useHistory(), date);
   const month = change && longViewWords(change);
   const week = trendWords(standing);
   const open = () => navigation.navigate('Trend');

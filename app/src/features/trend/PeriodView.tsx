@@ -3,6 +3,7 @@ import { BANDS, counted, type Band } from '@burnout/core/journal';
 import { dayScores, fitted, measureWords, periodWords, tallyOf } from '@burnout/core/review';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSchedule } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
 import { BandLabel, Inline, Stack, Text, textWidth } from '../../ui';
 import type { PageProps } from './chart-points';
@@ -15,6 +16,7 @@ import { Year } from './Year';
 export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'>) {
   const history = useHistory();
   const { days, tags, complete } = useJournal();
+  const schedule = useSchedule();
   const [lens, setLens] = useState<Lens>({ measure: null, tagId: null });
   const { measure, tagId } = lens;
 
@@ -26,10 +28,10 @@ export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'
       scores: dayScores(history, drawn),
       words: measure
         ? { ...measureWords(days, period, measure, today), trend: null }
-        : periodWords(history, period, today),
+        : periodWords(schedule, history, period, today),
       tally: tallyOf(history, period),
     };
-  }, [history, days, complete, period, measure, today]);
+  }, [schedule, history, days, complete, period, measure, today]);
   const marking = useMemo(() => {
     const tag = tags.find(({ id }) => id === tagId);
     if (!tag) return null;

@@ -49,7 +49,7 @@ export const highWeek: Rule = (facts) => {
 
 /** The long view, while it points this way. Noise alone moves it for half of people, so a new card asks more. */
 function longChange(facts: Facts, direction: LongView['direction']): Omit<Finding, 'kind'> | null {
-  const view = longViewOn(facts.history, facts.today);
+  const view = longViewOn(facts.journal, facts.history, facts.today);
   if (view?.direction !== direction || view.turned) return null;
   const { recent, usual } = strainsOf(facts, LONG_VIEW_DAYS);
   const chance =

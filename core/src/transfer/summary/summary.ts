@@ -90,7 +90,7 @@ export function summaryOf(
     period,
     before: periodOf(journal.days, history, addDays(today, -length), length),
     standing: standingOn(history, today),
-    longView: longViewOn(history, today),
+    longView: longViewOn(journal, history, today),
     highSince: highSince(history, today),
     tags: mattering.slice(0, MAX_TAGS),
     weakerTags: mattering.slice(MAX_TAGS).length,
