@@ -1,4 +1,4 @@
-import { onDate } from '@burnout/core/calendar';
+import { figure, onDate } from '@burnout/core/calendar';
 import { hoursAndMinutes, signed, type HealthDay } from '@burnout/core/journal';
 import {
   explainedFactors,
@@ -20,7 +20,7 @@ function basisOf(factor: ExplainedFactor, health: HealthDay | undefined): string
   if (key === 'shortSleep') return `${hoursAndMinutes(health?.sleepMinutes ?? 0)} asleep`;
   if (key === 'lowHrv') return `${Math.round(health?.hrvMs ?? 0)} ms, well below your usual`;
   if (key === 'exercise') return hoursAndMinutes(health?.exerciseMinutes ?? 0);
-  return `${health?.steps?.toLocaleString('en-GB')} steps, shown but never scored`;
+  return `${figure(health?.steps ?? 0)} steps, shown but never scored`;
 }
 
 /** A day's factors as ruled rows, each with what it was read from. */

@@ -1,4 +1,4 @@
-import { parseClockTime, type ClockTime } from '@burnout/core/calendar';
+import { parseClockTime, timeInWords, type ClockTime } from '@burnout/core/calendar';
 import { useState } from 'react';
 import { Field } from './Field';
 
@@ -26,7 +26,7 @@ export function TimeField({ value, onChange, error, ...rest }: Props) {
     <Field
       {...rest}
       short
-      value={typed ?? value}
+      value={typed ?? timeInWords(value)}
       onChangeText={setTyped}
       onBlur={finish}
       onSubmitEditing={finish}

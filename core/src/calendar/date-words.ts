@@ -1,62 +1,52 @@
-import { dayNumber, daysBetween, weekdayOf, type LocalDate } from './local-date';
-import { DEFAULT_DAY_START } from './slots';
-import type { ClockTime } from './wall-clock';
+import { formatDate, isMonthFirst, timeInWords } from './formats';
+import { daysBetween, fromDayNumber, type LocalDate } from './local-date';
+import { DEFAULT_DAY_START, type Window } from './slots';
+import { clockTimeOf, wallClockAt, type ClockTime } from './wall-clock';
 
-export const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-] as const;
-export const MONTH_NAMES = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-] as const;
+// The examples are for a locale that puts the day first and has a 24-hour clock.
 
-export function weekdayName(date: LocalDate): string {
-  return WEEKDAY_NAMES[weekdayOf(dayNumber(date))]!;
-}
+const A_MONDAY = 4;
 
-export function monthName(date: LocalDate): string {
-  return MONTH_NAMES[Number(date.slice(5, 7)) - 1]!;
-}
+export const weekdayName = (date: LocalDate): string => formatDate(date, 'weekday');
+
+/** 0 is Monday, as in `weekdayOf`. */
+export const nameOfWeekday = (weekday: number): string => weekdayName(fromDayNumber(A_MONDAY + weekday));
 
 /** `4 Mar` */
-export function shortDate(date: LocalDate): string {
-  return `${Number(date.slice(8))} ${monthName(date).slice(0, 3)}`;
-}
+export const shortDate = (date: LocalDate): string => formatDate(date, 'shortDayMonth');
 
 /** `4 March 2026` */
-export function fullDate(date: LocalDate): string {
-  return `${Number(date.slice(8))} ${monthName(date)} ${date.slice(0, 4)}`;
-}
+export const fullDate = (date: LocalDate): string => formatDate(date, 'full');
 
 /** `4 March`, with the year when that is not today's. */
 export function dateInWords(date: LocalDate, today: LocalDate): string {
-  return date.slice(0, 4) === today.slice(0, 4) ? fullDate(date).slice(0, -5) : fullDate(date);
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
 }
 
-/** The same after its weekday: `Wednesday 4 March`. */
+/** `Wednesday 4 March 2026`. Intl's own comma comes and goes with the engine's version. */
+export function withWeekday(date: LocalDate, words: string = fullDate(date)): string {
+  return `${weekdayName(date)}${isMonthFirst() ? ',' : ''} ${words}`;
+}
+
+/** `Wednesday 4 March`, with the year when that is not today's. */
 export function longDate(date: LocalDate, today: LocalDate): string {
-  return `${weekdayName(date)} ${dateInWords(date, today)}`;
+  return withWeekday(date, dateInWords(date, today));
+}
+
+/** `4 March 2026 at 15:00`, in the device's zone. */
+export function instantInWords(instant: number): string {
+  const { date, minutes } = wallClockAt(new Date(instant));
+  return `${fullDate(date)} at ${timeInWords(clockTimeOf(minutes))}`;
+}
+
+/** `04:00 to 15:59` */
+export function windowInWords({ opens, closes }: Window): string {
+  return `${timeInWords(opens)} to ${timeInWords(closes)}`;
 }
 
 /** As `longDate`, and `Wednesday 4 March, from 15:00` for a shift worker, whose clock may by now show Thursday. */
 export function dayName(date: LocalDate, today: LocalDate, dayStart: ClockTime): string {
-  return longDate(date, today) + (dayStart === DEFAULT_DAY_START ? '' : `, from ${dayStart}`);
+  return longDate(date, today) + (dayStart === DEFAULT_DAY_START ? '' : `, from ${timeInWords(dayStart)}`);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { figure } from '../calendar';
+
 /** Length in Unicode code points, which is how the server counts. */
 export function characterCount(text: string): number {
   return Array.from(text).length;
@@ -19,7 +21,7 @@ export function foldName(name: string): string {
 
 /** `1 day`, `3 days` */
 export function counted(count: number, noun: string, plural = `${noun}s`): string {
-  return `${count} ${count === 1 ? noun : plural}`;
+  return `${figure(count)} ${count === 1 ? noun : plural}`;
 }
 
 /** `+8`, `−4` or `0`, with a true minus sign. */

@@ -6,6 +6,8 @@ import {
   MINUTES_A_DAY,
   minutesOf,
   startOf,
+  timeInWords,
+  windowInWords,
   windowMinutes,
   windowOf,
   type CheckInKind,
@@ -34,7 +36,7 @@ export function reminderTimeProblem(kind: CheckInKind, time: ClockTime, dayStart
   const { opens, closes } = windowOf(kind, dayStart);
   const sinceOpening = (at: ClockTime) => (minutesOf(at) - minutesOf(opens) + MINUTES_A_DAY) % MINUTES_A_DAY;
   if (sinceOpening(time) <= sinceOpening(closes)) return null;
-  return `The ${kind} check-in is open from ${opens} to ${closes}, so it can’t ring at ${time}. Choose a time in between.`;
+  return `The ${kind} check-in is open from ${windowInWords({ opens, closes })}, so it can’t ring at ${timeInWords(time)}. Choose a time in between.`;
 }
 
 /** A new day start can leave a time outside its window, where it would open the wrong check-in. */

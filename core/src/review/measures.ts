@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { mean } from 'es-toolkit/math';
-import { between, datesEnding, type LocalDate } from '../calendar';
+import { between, datesEnding, figure, type LocalDate } from '../calendar';
 import { counted, hoursAndMinutes, RATING_NAMES, type Day, type RatingKey } from '../journal';
 import { ratingOn, round } from '../scoring';
 import { lengthOf, nameOfPeriodBefore, periodBefore, type Period } from './period';
@@ -26,7 +26,7 @@ export function meanOf(values: readonly number[]): number | null {
 
 /** `3.4` or `7 h 10 min` */
 export function meanInWords(measure: Measure, value: number): string {
-  return measure === 'sleepMinutes' ? hoursAndMinutes(round(value)) : (round(value * 10) / 10).toFixed(1);
+  return measure === 'sleepMinutes' ? hoursAndMinutes(round(value)) : figure(round(value * 10) / 10, 1);
 }
 
 /** The days behind one point of a line. */

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, monthName, shortDate, type LocalDate } from '../calendar';
+import { addDays, daysBetween, formatDate, type LocalDate } from '../calendar';
 
 /** A number of days, one calendar month, or twelve of them. */
 export type Span = 7 | 30 | 90 | 'month' | 'year';
@@ -51,10 +51,11 @@ export function monthsOf({ first, last }: Period): Period[] {
 
 /** `26 Feb to 4 Mar 2026`, `March 2026` or `Apr 2025 to Mar 2026`. */
 export function periodName({ span, first, last }: Period): string {
-  const [firstYear, lastYear] = [first.slice(0, 4), last.slice(0, 4)];
-  if (span === 'month') return `${monthName(first)} ${firstYear}`;
-  const short = (date: LocalDate) => (span === 'year' ? monthName(date).slice(0, 3) : shortDate(date));
-  return `${short(first)}${firstYear === lastYear ? '' : ` ${firstYear}`} to ${short(last)} ${lastYear}`;
+  if (span === 'month') return formatDate(first, 'monthYear');
+  const [short, withYear] =
+    span === 'year' ? (['shortMonth', 'shortMonthYear'] as const) : (['shortDayMonth', 'shortFull'] as const);
+  const sameYear = first.slice(0, 4) === last.slice(0, 4);
+  return `${formatDate(first, sameYear ? short : withYear)} to ${formatDate(last, withYear)}`;
 }
 
 /** `the 30 days before` */

@@ -1,4 +1,4 @@
-import { weekdayName, shortDate } from '../calendar';
+import { shortDate, withWeekday } from '../calendar';
 import { counted, type Trend } from '../journal';
 import { atLeast, round } from './exact';
 import type { Standing } from './standing';
@@ -21,7 +21,7 @@ export function trendWords({ value, trend, means, afterGap, oneHardDay, source, 
   if (oneHardDay) {
     return {
       headline: 'One hard day, not a trend',
-      detail: `Without ${weekdayName(oneHardDay)} ${shortDate(oneHardDay)}, your score would not be rising.`,
+      detail: `Without ${withWeekday(oneHardDay, shortDate(oneHardDay))}, your score would not be rising.`,
     };
   }
   const before = afterGap ? 'before the gap' : 'the week before';

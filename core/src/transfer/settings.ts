@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
+import { isClockTime, timeInWords } from '../calendar';
 import { DEFAULT_SETTINGS, type Entries, type Settings } from '../journal';
 
 /** The settings that an export can bring back. The others describe a device or its permissions. */
@@ -6,6 +7,10 @@ const PORTABLE = {
   dayStart: { name: 'Day start', unset: '' },
   morningReminder: { name: 'Morning reminder', unset: 'off' },
   eveningReminder: { name: 'Evening reminder', unset: 'off' },
+  startAfterNight: { name: 'Day start after a night', unset: '' },
+  bedReminderAfterNight: { name: 'Reminder before bed after a night', unset: 'as suggested' },
+  wakeReminderAfterNight: { name: 'Reminder on waking after a night', unset: 'as suggested' },
+  remindWhenAway: { name: 'Reminders on leave and sick days', unset: '' },
   country: { name: 'Country', unset: 'not set' },
 } satisfies { [Key in keyof Settings]?: object };
 
@@ -18,6 +23,15 @@ export interface OfferedSetting {
   taken: boolean;
 }
 
+const inWords = (value: OfferedSetting['value']) =>
+  typeof value === 'boolean'
+    ? value
+      ? 'on'
+      : 'off'
+    : value && isClockTime(value)
+      ? timeInWords(value)
+      : value;
+
 /** Each setting in which an export differs from the journal. */
 export function offeredSettings(incoming: Entries, existing: Entries): OfferedSetting[] {
   const [exported] = incoming.settings;
@@ -28,8 +42,8 @@ export function offeredSettings(incoming: Entries, existing: Entries): OfferedSe
     return {
       key,
       value: exported[key],
-      title: `${name}: ${exported[key] ?? unset}`,
-      detail: `Now ${current[key] ?? unset}`,
+      title: `${name}: ${inWords(exported[key]) ?? unset}`,
+      detail: `Now ${inWords(current[key]) ?? unset}`,
       taken: isEqual(current[key], DEFAULT_SETTINGS[key]),
     };
   });

@@ -1,4 +1,4 @@
-import { CHECK_IN_KINDS } from '@burnout/core/calendar';
+import { CHECK_IN_KINDS, timeInWords } from '@burnout/core/calendar';
 import { REMINDER_SETTING, reminderTimeProblem } from '@burnout/core/reminders';
 import { notifications, type NotificationPermission } from '../../platform/notifications';
 import { useJournal } from '../journal';
@@ -37,5 +37,5 @@ export function useReminderSummary(): string {
   const times = CHECK_IN_KINDS.flatMap((kind) => settings[REMINDER_SETTING[kind]] ?? []);
   if (times.length === 0) return 'Off';
   if (allowed && allowed.status !== 'granted') return 'Not allowed yet';
-  return stranded ? 'Needs a new time' : times.join(', ');
+  return stranded ? 'Needs a new time' : times.map(timeInWords).join(', ');
 }

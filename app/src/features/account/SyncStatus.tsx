@@ -1,4 +1,4 @@
-import { clockTimeOf, fullDate, wallClockAt } from '@burnout/core/calendar';
+import { instantInWords } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -11,11 +11,6 @@ import { useSyncStatus } from '../../data/sync';
 import { useSyncWords } from '../../data/sync-words';
 import { Button, Empty, Note, Screen, SYNC_GLYPHS, Text, toast } from '../../ui';
 import { UnsentChanges } from './UnsentChanges';
-
-function timeOf(instant: number): string {
-  const { date, minutes } = wallClockAt(new Date(instant));
-  return `${fullDate(date)} at ${clockTimeOf(minutes)}`;
-}
 
 export function SyncStatus() {
   const navigation = useNavigation();
@@ -43,7 +38,11 @@ export function SyncStatus() {
           <SyncNow />
         )}
         {lastSavedAt !== null && (
-          <Text variant="small" tone="soft" center>{`Last change synced on ${timeOf(lastSavedAt)}`}</Text>
+          <Text
+            variant="small"
+            tone="soft"
+            center
+          >{`Last change synced on ${instantInWords(lastSavedAt)}`}</Text>
         )}
       </Empty>
       {offer && state === 'offline' && (

@@ -1,4 +1,4 @@
-import { CHECK_IN_NAMES, fullDate, weekdayName, type CheckInKind } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, withWeekday, type CheckInKind } from '@burnout/core/calendar';
 import { counted, definitionOf } from '@burnout/core/journal';
 import type { Unsent } from '@burnout/core/store';
 import { useJournal } from '../../data/journal';
@@ -49,7 +49,7 @@ function Changes({ title, changes }: { title: string; changes: Unsent[] }) {
             <Row
               key={JSON.stringify([change.table, change.key])}
               title={nameOf(change)}
-              detail={localDate && `${weekdayName(localDate)} ${fullDate(localDate)}`}
+              detail={localDate && withWeekday(localDate)}
               value={change.removed ? 'Removed' : undefined}
             />
           );

@@ -1,4 +1,4 @@
-import { wallClockAt } from '@burnout/core/calendar';
+import { figure, wallClockAt } from '@burnout/core/calendar';
 import type { Day, Journal } from '@burnout/core/journal';
 import { exportFiles, TABLE_NAMES } from '@burnout/core/transfer';
 import Download from 'lucide-react-native/icons/download';
@@ -104,7 +104,7 @@ export function Export() {
       <Section title="What is in it" rows>
         {contentsOf(journal, history.rated.filter(({ value }) => value !== null).length).map(
           ([name, count]) => (
-            <Row key={name} title={name} value={journal.complete ? count.toLocaleString('en-GB') : '…'} />
+            <Row key={name} title={name} value={journal.complete ? figure(count) : '…'} />
           ),
         )}
         <Row title="Your profile and settings" />

@@ -1,4 +1,4 @@
-import { fullDate } from '@burnout/core/calendar';
+import { figure, fullDate } from '@burnout/core/calendar';
 import { counted, type Entries, type Rating, type Settings } from '@burnout/core/journal';
 import {
   countOf,
@@ -14,7 +14,7 @@ import {
 import type { ImportPlan, Mood, ScaleUses, TagChoices } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
-import { entryCount, figure } from './figures';
+import { entryCount } from './figures';
 import { MoodPlacing } from './MoodPlacing';
 import { Remarks } from './Remarks';
 import { ScaleChoices } from './ScaleChoices';

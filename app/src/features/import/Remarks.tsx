@@ -1,7 +1,7 @@
+import { figure } from '@burnout/core/calendar';
 import { sumUp, type Remark } from '@burnout/core/transfer';
 import { useMemo } from 'react';
 import { Section, Text } from '../../ui';
-import { figure } from './figures';
 import { Shortlist } from './Shortlist';
 
 export function Remarks({

@@ -1,6 +1,6 @@
+import { figure } from '@burnout/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui';
-import { figure } from './figures';
 
 const MORE = 40;
 

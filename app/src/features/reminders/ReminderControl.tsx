@@ -1,4 +1,4 @@
-import { windowOf, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
+import { windowInWords, windowOf, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
 import { reminderTimeProblem, suggestedReminderTime } from '@burnout/core/reminders';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -38,13 +38,12 @@ export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
     onChange(on ? (kept ?? suggestedReminderTime(kind, dayStart)) : null);
   };
 
-  const { opens, closes } = windowOf(kind, dayStart);
   const on = time !== null && !denied;
   return (
     <View>
       <SwitchRow
         title={`${NAMES[kind]} reminder`}
-        detail={`Any time from ${opens} to ${closes}`}
+        detail={`Any time from ${windowInWords(windowOf(kind, dayStart))}`}
         checked={on}
         disabled={denied}
         onChange={toggle}

@@ -1,4 +1,4 @@
-import type { ClockTime } from '@burnout/core/calendar';
+import { timeInWords, type ClockTime } from '@burnout/core/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export function ReminderTime({ label, value, error, onChange }: Props) {
   };
   return (
     <Stack gap="s">
-      <Row icon={Clock} title={label} value={value} onPress={open} />
+      <Row icon={Clock} title={label} value={timeInWords(value)} onPress={open} />
       {error && (
         <Text variant="small" tone="error" role="alert">
           {error}

@@ -1,4 +1,4 @@
-import { CHECK_IN_KINDS, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
+import { CHECK_IN_KINDS, timeInWords, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
 import { REMINDER_SETTING } from '@burnout/core/reminders';
 import { useJournal } from '../../data/journal';
 import { allowReminders } from '../../data/phone/reminders';
@@ -15,7 +15,7 @@ export function Reminders() {
   const save = async (kind: CheckInKind, time: ClockTime | null) => {
     if (time && !(await allowReminders())) return;
     const saved = await trySaving(store.change({ [REMINDER_SETTING[kind]]: time }));
-    if (saved && time) toast(`Reminder set for ${time}`);
+    if (saved && time) toast(`Reminder set for ${timeInWords(time)}`);
   };
   return (
     <Screen title="Reminders">

@@ -1,4 +1,4 @@
-import { weekdayName, type LocalDate } from '@burnout/core/calendar';
+import { formatDate, weekdayName, type LocalDate } from '@burnout/core/calendar';
 import type { WeekReview } from '@burnout/core/review';
 import { bandOf, round } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
@@ -39,7 +39,7 @@ export function WeekBars({ strains, today }: { strains: WeekReview['strains']; t
               )}
             </View>
             <Text variant="small" tone="soft" center maxFontSizeMultiplier={1.2}>
-              {weekdayName(localDate).slice(0, 3)}
+              {formatDate(localDate, 'shortWeekday')}
             </Text>
           </Touchable>
         );

@@ -2,6 +2,8 @@ import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
   DEFAULT_DAY_START,
+  timeInWords,
+  windowInWords,
   windowOf,
   type ClockTime,
 } from '@burnout/core/calendar';
@@ -39,7 +41,7 @@ export function DayStart() {
   const { settings } = useJournal();
   const choose = async (dayStart: ClockTime | null) => {
     if (!dayStart || dayStart === settings.dayStart) return;
-    if (await trySaving(store.change({ dayStart }))) toast(`Your day now starts at ${dayStart}`);
+    if (await trySaving(store.change({ dayStart }))) toast(`Your day now starts at ${timeInWords(dayStart)}`);
   };
   return (
     <Screen title="Day start">
@@ -52,7 +54,7 @@ export function DayStart() {
           {PRESETS.map(({ name, time }) => (
             <Chip
               key={name}
-              label={`${name}, ${time}`}
+              label={`${name}, ${timeInWords(time)}`}
               checked={time === settings.dayStart}
               onPress={() => choose(time)}
             />
@@ -70,13 +72,12 @@ export function DayStart() {
       )}
       <Section title="Your check-in windows" rows>
         {CHECK_IN_KINDS.map((kind) => {
-          const { opens, closes } = windowOf(kind, settings.dayStart);
           return (
             <Row
               key={kind}
               icon={CHECK_IN_GLYPHS[kind]}
               title={CHECK_IN_NAMES[kind]}
-              detail={`${opens} to ${closes}`}
+              detail={windowInWords(windowOf(kind, settings.dayStart))}
             />
           );
         })}

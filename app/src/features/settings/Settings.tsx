@@ -1,3 +1,4 @@
+import { timeInWords } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
@@ -35,7 +36,7 @@ export function Settings() {
                 icon={Clock}
                 title="Day start"
                 detail="For shifts and late nights"
-                value={settings.dayStart}
+                value={timeInWords(settings.dayStart)}
                 onPress={() => navigate('DayStart')}
               />
               <HealthRow />

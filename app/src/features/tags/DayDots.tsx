@@ -1,3 +1,4 @@
+import { figure } from '@burnout/core/calendar';
 import { round } from '@burnout/core/scoring';
 import type { CountedDay } from '@burnout/core/tags';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ export function DayDots({ title, days, mean }: { title: string; days: readonly C
     <Stack gap="xs" style={{ marginBottom: space.s }}>
       <Inline spread wrap>
         <Text>{title}</Text>
-        <Text variant="strong">{`Average ${round(mean * 10) / 10}`}</Text>
+        <Text variant="strong">{`Average ${figure(round(mean * 10) / 10)}`}</Text>
       </Inline>
       <View aria-hidden>
         <View style={[styles.plot, { height: highest * step + 2 * DOT, borderColor: theme.edge }]}>

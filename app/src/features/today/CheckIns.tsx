@@ -7,6 +7,7 @@ import {
   longDate,
   onDate,
   openSlots,
+  timeInWords,
   windowOn,
   type LocalDate,
   type Slot,
@@ -41,7 +42,9 @@ export function CheckIns({ now }: { now: Slot }) {
         const slot = { localDate: now.localDate, kind };
         const row = { icon: CHECK_IN_GLYPHS[kind], title: CHECK_IN_NAMES[kind] };
         if (!slots.some((other) => isSameSlot(other, slot))) {
-          return <Row key={kind} {...row} detail={`Opens at ${windowOn(slot, journal).opens}`} />;
+          return (
+            <Row key={kind} {...row} detail={`Opens at ${timeInWords(windowOn(slot, journal).opens)}`} />
+          );
         }
         if (isDone(slot))
           return <Row key={kind} {...row} detail="Done" value="Edit" onPress={() => open(slot)} />;

@@ -1,4 +1,4 @@
-import { CHECK_IN_NAMES, nextSlot, windowOn, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, nextSlot, timeInWords, windowOn, type Slot } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -37,7 +37,7 @@ export function NothingDue({ slot }: { slot: Slot }) {
   return (
     <Inline>
       <Icon glyph={Check} tone="soft" size={18} />
-      <Text variant="small" tone="soft">{`Checked in. Next: ${next.kind}, from ${opens}.`}</Text>
+      <Text variant="small" tone="soft">{`Checked in. Next: ${next.kind}, from ${timeInWords(opens)}.`}</Text>
     </Inline>
   );
 }

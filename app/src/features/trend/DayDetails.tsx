@@ -1,6 +1,7 @@
 import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
+  figure,
   isSameSlot,
   longDate,
   onDate,
@@ -132,7 +133,7 @@ function HealthSummary({ health }: { health: HealthDay }) {
   // A sleep, step count or HRV of 0 means that nothing was recorded.
   const figures = [
     ['Sleep', health.sleepMinutes && hoursAndMinutes(health.sleepMinutes)],
-    ['Steps', health.steps && health.steps.toLocaleString('en-GB')],
+    ['Steps', health.steps && figure(health.steps)],
     ['Exercise', health.exerciseMinutes !== null && hoursAndMinutes(health.exerciseMinutes)],
     ['Heart rate variability', health.hrvMs && `${Math.round(health.hrvMs)} ms`],
   ] as const;

@@ -1,4 +1,4 @@
-import { daysBetween, monthName, type LocalDate } from '@burnout/core/calendar';
+import { daysBetween, formatDate, type LocalDate } from '@burnout/core/calendar';
 import { BANDS } from '@burnout/core/journal';
 import { lengthOf, type DayScore, type Period } from '@burnout/core/review';
 import { bandOf } from '@burnout/core/scoring';
@@ -73,7 +73,7 @@ export function YearGrid({ label, months, scores, marked, picked, point, onPick 
             allowFontScaling={false}
             style={[axisWord, styles.month, { top: at * ROW + 12, color: theme.soft }]}
           >
-            {monthName(month.first).slice(0, 3)}
+            {formatDate(month.first, 'shortMonth')}
           </Text>
         ))}
         {NUMBERED_DAYS.map((day) => (

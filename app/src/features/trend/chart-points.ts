@@ -1,4 +1,4 @@
-import { longDate, shortDate, weekdayName, type LocalDate } from '@burnout/core/calendar';
+import { formatDate, longDate, shortDate, type LocalDate } from '@burnout/core/calendar';
 import { type DayScore, type Period } from '@burnout/core/review';
 import type { ChartPoint } from '../../ui/charts';
 
@@ -29,7 +29,7 @@ export function namesOf(
 ): Pick<ChartPoint, 'name' | 'tick'> {
   return {
     name: longDate(date, today),
-    tick: period.span === 7 ? weekdayName(date).slice(0, 3) : shortDate(date),
+    tick: period.span === 7 ? formatDate(date, 'shortWeekday') : shortDate(date),
   };
 }
 

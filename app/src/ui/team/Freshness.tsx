@@ -1,4 +1,4 @@
-import { clockTimeOf, fullDate, wallClockAt } from '@burnout/core/calendar';
+import { instantInWords } from '@burnout/core/calendar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Button, Note } from '..';
 import { Awaited } from './Awaited';
@@ -16,8 +16,7 @@ interface Props {
 export function Freshness({ figures, problem, offline, fetchedAt, fetching, retry }: Props) {
   if (!figures) return <Awaited name="the team's figures" {...{ problem, fetching, retry }} />;
   if (!offline) return null;
-  const { date, minutes } = wallClockAt(new Date(fetchedAt));
-  const age = `These figures were fetched on ${fullDate(date)} at ${clockTimeOf(minutes)}.`;
+  const age = `These figures were fetched on ${instantInWords(fetchedAt)}.`;
   return (
     <Note icon={CloudOff} title="Offline" text={problem ? `${age} ${problem}` : age}>
       <Button kind="quiet" label="Try again" busy={fetching} onPress={retry} />

@@ -1,5 +1,5 @@
 import { mean } from 'jstat';
-import { addDays, between, dayNumber, mondayOf, WEEKDAY_NAMES } from '../../calendar';
+import { addDays, between, dayNumber, mondayOf, nameOfWeekday } from '../../calendar';
 import { atLeast, BAND_DETAILS, round } from '../../scoring';
 import { MATTERS_POINTS } from '../../tags';
 import { chanceAboveZero, chanceOfGap } from '../chance';
@@ -48,17 +48,20 @@ const meanOf = (pairs: readonly Pair[], side: keyof Pair) => mean(pairs.map((pai
 
 export const harderWeekday: Rule = (facts) => {
   const weeks = weeksOf(facts);
-  const hardest = WEEKDAY_NAMES.flatMap((name, weekday) => {
-    const pairs = pairsOf(weeks, (other) => other === weekday);
-    if (pairs.length < MIN_WEEKS) return [];
-    const gaps = pairs.map(({ own, weekdays }) => own - weekdays);
-    const harder = gaps.filter((gap) => !atLeast(0, gap)).length;
-    const reliable =
-      atLeast(mean(gaps), HARDER.points) &&
-      harder >= HARDER.shareOfWeeks * pairs.length &&
-      chanceAboveZero(gaps) <= HARDER.maxChance;
-    return reliable ? [{ name, weekday, pairs, harder, gap: mean(gaps) }] : [];
-  }).sort((a, b) => b.gap - a.gap)[0];
+  const hardest = [0, 1, 2, 3, 4, 5, 6]
+    .flatMap((weekday) => {
+      const name = nameOfWeekday(weekday);
+      const pairs = pairsOf(weeks, (other) => other === weekday);
+      if (pairs.length < MIN_WEEKS) return [];
+      const gaps = pairs.map(({ own, weekdays }) => own - weekdays);
+      const harder = gaps.filter((gap) => !atLeast(0, gap)).length;
+      const reliable =
+        atLeast(mean(gaps), HARDER.points) &&
+        harder >= HARDER.shareOfWeeks * pairs.length &&
+        chanceAboveZero(gaps) <= HARDER.maxChance;
+      return reliable ? [{ name, weekday, pairs, harder, gap: mean(gaps) }] : [];
+    })
+    .sort((a, b) => b.gap - a.gap)[0];
   if (!hardest) return [];
 
   const { name, weekday, pairs, harder } = hardest;

@@ -1,3 +1,4 @@
+import { figure } from '../../calendar';
 import { UnreadableFile } from './reading';
 
 const MB = 1024 * 1024;
@@ -28,10 +29,7 @@ export const MAX_FILE_BYTES = FILE_LIMITS.exportBytes;
 /** `what` names the things counted, as in `lines`. */
 export function refuseOver(count: number, limit: number, what: string): void {
   if (count <= limit) return;
-  throw new UnreadableFile(
-    'tooLarge',
-    `This file has over ${limit.toLocaleString('en-GB')} ${what}, which is the limit.`,
-  );
+  throw new UnreadableFile('tooLarge', `This file has over ${figure(limit)} ${what}, which is the limit.`);
 }
 
 export function refuseIfTooLarge(bytes: number, limit: number = MAX_FILE_BYTES): void {

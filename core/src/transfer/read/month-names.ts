@@ -1,26 +1,19 @@
-import { MONTH_NAMES } from '../../calendar';
 import { foldName } from '../../journal';
 
 const LANGUAGES = 'de fr it pl es pt nl sv da nb fi cs sk hu ro tr ru uk el id'.split(' ');
 
 export const wordsOf = (text: string): string[] => foldName(text).match(/\p{L}+/gu) ?? [];
 
-const ENGLISH = new Map<string, number>([
-  ['sept', 9],
-  ...MONTH_NAMES.flatMap((name, index) =>
-    [name, name.slice(0, 3)].map((word) => [foldName(word), index + 1] as const),
-  ),
-]);
-
+let english: Map<string, number | null> | undefined;
 let others: Map<string, number | null> | undefined;
 
 /**
  * Each month is formatted with a day, which gives the form that dates use (`września`, not `wrzesień`).
  * This needs only `format` in the device's own zone, the part of Intl that Hermes gets right.
  */
-function otherLanguages(): Map<string, number | null> {
+function monthsIn(languages: string[]): Map<string, number | null> {
   const months = new Map<string, number | null>();
-  for (const language of LANGUAGES) {
+  for (const language of languages) {
     for (const month of ['long', 'short'] as const) {
       const formatter = new Intl.DateTimeFormat(language, { day: 'numeric', month });
       for (let number = 1; number <= 12; number++) {
@@ -36,5 +29,6 @@ function otherLanguages(): Map<string, number | null> {
 
 /** From 1 to 12, or null if the word names no month. */
 export function monthNamed(word: string): number | null {
-  return ENGLISH.get(word) ?? (others ??= otherLanguages()).get(word) ?? null;
+  english ??= monthsIn(['en']).set('sept', 9);
+  return english.get(word) ?? (others ??= monthsIn(LANGUAGES)).get(word) ?? null;
 }

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array';
+import { figure } from '../../calendar';
 import type { Remark } from './reading';
 
 /** This many of a kind are each given in full. More are summed up. */
@@ -6,8 +7,6 @@ const MOST_IN_FULL = 10;
 const EXAMPLES = 3;
 const MOST_RUNS = 12;
 const MOST_KINDS = 30;
-
-const figure = (count: number) => count.toLocaleString('en-GB');
 
 /** `line 4, column 2 (energy): “7” is not a whole number from 1 to 5` */
 export function describeRemark({ file, line, isEntry, column, reason }: Remark): string {

@@ -1,12 +1,11 @@
 // What no single cell shows: that a column holds something other than its name says.
-import { WEEKDAY_NAMES } from '../../calendar';
 import { RATINGS } from '../../journal';
 import { isMissing, MOST_HOURS, numberIn } from './numbers';
 import { quoted, UnreadableFile } from './reading';
 import { describeRemark } from './remarks';
 import { remarkAt, type Table } from './table';
 
-const WEEKDAY = new RegExp(`^(${WEEKDAY_NAMES.map((name) => name.slice(0, 3)).join('|')})`, 'i');
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)/i;
 /** Fewer odd values than this are slips, and cost only their own rows. */
 const PATTERN = { count: 3, share: 0.1 };
 

@@ -1,5 +1,5 @@
 import { encode } from 'html-entities';
-import { fullDate, weekdayName, type LocalDate } from '../../calendar';
+import { fullDate, withWeekday, type LocalDate } from '../../calendar';
 import { counted, RATING_KEYS, RATING_NAMES, signed } from '../../journal';
 import { ALPHA, BAND_DETAILS, HEALTH_POINTS, round, WEIGHTS } from '../../scoring';
 import { dayCountWords, EFFECT_WINDOW_DAYS, EVIDENCE_NAMES } from '../../tags';
@@ -77,7 +77,7 @@ function reflections(chosen: Summary['reflections']): string {
   if (chosen.length === 0) return '';
   const entries = chosen.map(
     ({ localDate, text }) =>
-      `<div class="reflection"><h3>${weekdayName(localDate)} ${fullDate(localDate)}</h3><p dir="auto">${encode(text)}</p></div>`,
+      `<div class="reflection"><h3>${withWeekday(localDate)}</h3><p dir="auto">${encode(text)}</p></div>`,
   );
   return `<section class="reflections"><h2>Selected reflections</h2>${entries.join('\n')}</section>`;
 }
@@ -87,7 +87,7 @@ export function summaryPage(summary: Summary, ticked: ReadonlySet<LocalDate>, ow
   const [name, help] = [own?.name.trim() ?? '', own?.help.trim() ?? ''];
   const { first, last, checkInDays } = summary.period;
   return `<!doctype html>
-<html lang="en-GB"><head><meta charset="utf-8">
+<html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>Wellbeing summary ${last}</title><style>${STYLE}</style></head>
 <body><main><h1>Wellbeing summary${name && ` <bdi>${encode(name)}</bdi>`}</h1>
