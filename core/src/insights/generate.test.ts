@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import * as v from 'valibot';
 import {
   answerChange,
   nextInsight,
@@ -11,7 +10,7 @@ import {
   titleOf,
 } from '.';
 import { addDays, daysBetween, instantOf } from '../calendar';
-import { BANDS, ENTRY_SCHEMAS, LIMITS } from '../journal';
+import { BANDS, LIMITS, parseEntry } from '../journal';
 import { followedBy, FIRST, IRREGULAR, person, strain, tag, times } from '../tags/testing/people';
 import { simulatePerson } from '../tags/testing/simulation';
 
@@ -70,8 +69,9 @@ describe('the limits', () => {
         const insights = [];
         for (const day of journal.days) {
           day.insight = nextInsight(journal, simulated.history, day.localDate) ?? undefined;
-          if (day.insight) insights.push(v.parse(ENTRY_SCHEMAS.insights, day.insight));
+          if (day.insight) insights.push(day.insight);
         }
+        expect(insights.filter((insight) => !parseEntry('insights', insight).success)).toEqual([]);
         expect(insights.length).toBeGreaterThan(0);
         for (const { localDate, topic } of insights) {
           const within = (days) =>

@@ -1,4 +1,4 @@
-import type { Entry, Key, Table } from './entries';
+import { TABLES, type Entry, type Key, type Table } from './entries';
 
 /** One edit to the journal. The changes of one action are saved together or not at all. */
 export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; remove: Key<T> } }[Table] & {
@@ -8,3 +8,7 @@ export type Change = { [T in Table]: { table: T; put: Entry<T> } | { table: T; r
 
 /** Entries listed by table. */
 export type Entries = { [T in Table]: Entry<T>[] };
+
+export function noEntries(): Entries {
+  return Object.fromEntries(TABLES.map((table) => [table, []])) as Record<Table, never[]>;
+}

@@ -1,5 +1,5 @@
 import type { Schedule, LocalDate, Slot } from '../../calendar';
-import { shorten, TABLES, type Entries, type Rating, type RatingKey } from '../../journal';
+import { noEntries, shorten, type Entries, type Rating, type RatingKey } from '../../journal';
 import type { Pause } from '../../store';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
@@ -68,10 +68,6 @@ export interface Reading {
   notes: Remark[];
   /** Text that is over its limit. */
   shortened: Remark[];
-}
-
-export function noEntries(): Entries {
-  return Object.fromEntries(TABLES.map((table) => [table, []])) as Record<keyof Entries, never[]>;
 }
 
 export function emptyReading(format: Reading['format']): Reading {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '../../calendar';
 import { entriesOf, readFile } from '..';
 
-export { noEntries } from '../read/reading';
+export { noEntries } from '../../journal';
 
 export const read = (content, options = {}) =>
   readFile(typeof content === 'string' ? Buffer.from(content) : content, {
