@@ -69,7 +69,7 @@ test('a recovery key that was put off is asked for after a week of entries, and 
   await button(page, 'Later').click();
   await expect(page.getByText(/^Step 1 of/)).toBeVisible();
 
-  const signedIn = await api.signIn(person);
+  const { api: signedIn } = await api.signIn(person);
   await signedIn.push(entriesFrom(run('2026-03-01', Array(6).fill(all(4)))));
   await openOn('2026-03-07');
   await expect(button(page, 'Another time')).toBeHidden();
@@ -166,8 +166,8 @@ test('after a change of password, another device keeps its entries and sends the
   await expectAccessible(other);
   await submitWelcome(other, { ...account, password: NEW_PASSWORD });
   await expect(other.getByText('Everything is saved to your account.')).toBeVisible();
-  const { accessToken } = await api.post('/auth/login', { email: account.email, password: NEW_PASSWORD });
-  expect(await api.withToken(accessToken).rows('checkins')).toMatchObject([{ day: 2 }]);
+  const again = await api.signIn({ email: account.email, password: NEW_PASSWORD });
+  expect(await again.api.rows('checkins')).toMatchObject([{ day: 2 }]);
 });
 
 test('a kill at each step of a password change leaves a password that opens the journal', async ({

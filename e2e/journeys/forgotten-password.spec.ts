@@ -160,7 +160,7 @@ test('an empty journal takes in the locked one later, whose recovery key goes on
   await unlockWithKey(other, key);
   await expect(heading(other, 'Today')).toBeVisible();
   await expectWhole(other, stack);
-  const api = await stack.api.signIn({ ...account, password: 'lantern moss orbit pickle' });
+  const { api } = await stack.api.signIn({ ...account, password: 'lantern moss orbit pickle' });
   expect(await api.rows('checkins')).toMatchObject([{ day: 2 }]);
   expect((await api.get('/account/keys')).journals).toHaveLength(1);
 });
@@ -176,7 +176,7 @@ test('a device that turns up later merges the locked journal in', async ({ page,
 
   await drawer.goto(`${stack.url}/app/sign-in`);
   await submitWelcome(drawer, renewed);
-  const api = await stack.api.signIn(renewed);
+  const { api } = await stack.api.signIn(renewed);
   await expect.poll(async () => (await api.get('/account/keys')).journals).toHaveLength(1);
   await expectWhole(page, stack);
   await expect(page.getByText('Only the server has this')).toBeVisible();
@@ -186,7 +186,7 @@ test('a locked journal stays until its owner deletes it', async ({ page, startSt
   const { stack, account, renewed } = await start(startStack);
   await submitReset(page, await resetLink(stack, account.email));
   await startEmpty(page);
-  const api = await stack.api.signIn(renewed);
+  const { api } = await stack.api.signIn(renewed);
   expect((await api.get('/account/keys')).keys).toHaveLength(2);
   await goTo(page, 'Settings', 'Locked journal', 'Delete it');
   await button(page, 'Delete for good').click();

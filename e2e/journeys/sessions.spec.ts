@@ -100,9 +100,9 @@ test('a device whose session had already ended is wiped when it next connects', 
   await account.api.post('/auth/logout-all');
   await page.reload();
   await expect(page.getByText('Sign in again to save to your account.')).toBeVisible();
-  const { accessToken } = await api.post('/auth/login', { email: account.email, password: account.password });
+  const again = await api.signIn(account);
   await context.setOffline(true);
-  await api.withToken(accessToken).delete('/account');
+  await again.api.delete('/account');
   await context.setOffline(false);
   await expect(welcome(page)).toBeVisible();
   expect(await storedValues(page, account.userId)).toEqual({});
@@ -131,8 +131,8 @@ test('after an expiry, someone else neither sees nor sends the unsent entries, a
 
   await signInAgain(account);
   await expect(dial(page)).toHaveAccessibleName(/^Burnout score/);
-  const { accessToken } = await api.post('/auth/login', { email: account.email, password: account.password });
-  await expect.poll(() => api.withToken(accessToken).rows('checkins')).toHaveLength(5);
+  const again = await api.signIn(account);
+  await expect.poll(() => again.api.rows('checkins')).toHaveLength(5);
 });
 
 test('someone else’s sign-in is warned of, and leaves nothing of a journal that was all sent', async ({

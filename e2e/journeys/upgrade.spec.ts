@@ -15,7 +15,7 @@ async function submitUpgrade(page: Page, next = NEW_PASSWORD) {
 
 /** The account holds these rows, sealed, and nothing readable. */
 async function expectSealed(stack, expected) {
-  const api = await stack.api.signIn(renewed);
+  const { api } = await stack.api.signIn(renewed);
   await expect.poll(async () => (await api.get('/account/keys')).readableRows).toBe(false);
   for (const table of ENTERED) {
     const rows = expected[table].map(({ id, updatedAt, ...row }) => expect.objectContaining(row));

@@ -10,14 +10,20 @@ import {
 } from '@burnout/core/keys';
 import { argon2id } from '../../platform/argon2';
 import { randomBytes } from '../../platform/random';
-import { ApiError } from '../api/api-error';
+import { ApiError, unreachable } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
-import { downloaded } from '../session/action';
 import type { OpenJournal } from '../session/tokens';
 import type { Unlock, WayIn } from './way-in';
 
-export const keysOf = (email: string, password: string) =>
-  downloaded(passwordKeysOf(email, password, argon2id));
+export function keysOf(email: string, password: string) {
+  return passwordKeysOf(email, password, argon2id).catch((error: unknown) => {
+    if (error instanceof TypeError) throw unreachable();
+    throw new ApiError(
+      'no_keys',
+      "This device couldn't work out your keys. Close other apps and try again. A browser must allow WebAssembly, which Lockdown Mode turns off.",
+    );
+  });
+}
 
 export async function fetchKeys(api: Api) {
   const { keys, journals } = await answerOf(api.GET('/account/keys'));

@@ -7,7 +7,8 @@ export const argon2id: Argon2id = (input) => {
     worker.onmessage = ({ data }: MessageEvent<Uint8Array>) => resolve(data);
     worker.onerror = (event) => {
       event.preventDefault();
-      reject(new Error('The worker could not be fetched or run.'));
+      // As `fetch` does, a failed download rejects with a TypeError.
+      reject(event.message ? new Error(event.message) : new TypeError('The worker could not be fetched.'));
     };
     worker.postMessage(input);
   }).finally(() => worker.terminate());
