@@ -162,6 +162,13 @@ export const TABLE_DEFINITIONS = {
     storedIn: 'list',
     fields: { localDate, kind: v.picklist(DAY_KINDS) },
   },
+  reviews: {
+    names: ['Weekly focus', 'Weekly focuses'],
+    key: ['localDate'],
+    storedIn: 'list',
+    /** The Monday of the week that was reviewed, and the focus chosen for the week after. */
+    fields: { localDate, focus: v.pipe(text(LIMITS.goal), v.nonEmpty()) },
+  },
   settings: {
     names: ['Settings', 'Settings'],
     key: [],

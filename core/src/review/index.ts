@@ -1,3 +1,4 @@
+export * from './focus-offers';
 export * from './measures';
 export * from './period';
 export * from './period-words';

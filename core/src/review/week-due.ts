@@ -1,5 +1,5 @@
 import { addDays, between, daysBetween, mondayOf, onDate, type LocalDate } from '../calendar';
-import { hasCheckIn, type Day } from '../journal';
+import { cleanText, hasCheckIn, type Change, type Day, type Journal } from '../journal';
 
 /** Today offers a review up to this many days after its Monday: the Wednesday after. */
 const OFFERED_UNTIL = 9;
@@ -19,4 +19,17 @@ export function hasReview(days: readonly Day[], monday: LocalDate): boolean {
 export function isReviewFresh(days: readonly Day[], today: LocalDate): boolean {
   const monday = lastEndedWeek(days, today);
   return daysBetween(monday, today) <= OFFERED_UNTIL && hasReview(days, monday);
+}
+
+/** What was chosen in a week's review, for the week after it. */
+export function focusAfter({ reviews }: Pick<Journal, 'reviews'>, monday: LocalDate): string | null {
+  return reviews.find(({ localDate }) => localDate === monday)?.focus ?? null;
+}
+
+/** An empty focus removes it. */
+export function focusChange(monday: LocalDate, typed: string): Change {
+  const focus = cleanText(typed);
+  return focus
+    ? { table: 'reviews', put: { localDate: monday, focus } }
+    : { table: 'reviews', remove: { localDate: monday } };
 }

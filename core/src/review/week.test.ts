@@ -2,7 +2,7 @@ import { addDays } from '../calendar';
 import { journalOf } from '../journal';
 import { all, daysFrom, entriesFrom, run } from '../journal/testing/builders';
 import { historyOf } from '../scoring';
-import { isReviewFresh, lastEndedWeek, weakestWords, weekReviewOf, weekWords } from '.';
+import { focusOffers, isReviewFresh, lastEndedWeek, weakestWords, weekReviewOf, weekWords } from '.';
 
 const MONDAY = '2026-03-02';
 const weeks = (count, rating) => Array(7 * count).fill(rating);
@@ -35,6 +35,10 @@ test('a first week has its hardest and best day, weakest rating and goals', () =
     goals: [{ localDate: '2026-03-08' }],
   });
   expect(weakestWords(review.weakest)).toBe('Nearest to “patchy”.');
+  expect(focusOffers(review).map(({ reason }) => reason)).toEqual([
+    'You logged “Worked late” on your hardest day.',
+    'Your weakest rating was sleep quality.',
+  ]);
   expect(weekWords(review)).toEqual({
     headline: 'A fair week',
     detail: 'It built up midweek, and eased at the weekend. Strain averaged 39 over 6 days.',
@@ -67,6 +71,11 @@ test.each([
   [[4, 4, 2, 2, 2, 2, 2], 'It got harder as it went on.'],
 ])('the shape of %j is: %s', (days, shape) => {
   expect(weekWords(reviewOf(days)).detail).toContain(shape);
+});
+
+test('every week has a focus to offer, and a very hard one begins with telling someone', () => {
+  expect(focusOffers(reviewOf(weeks(1, 5)))).toHaveLength(1);
+  expect(focusOffers(reviewOf(weeks(1, 1)))[0].text).toBe('Tell one person how things really are');
 });
 
 test('a review is offered from Sunday’s evening check-in until Wednesday', () => {

@@ -1,6 +1,8 @@
-import { isLocalDate, mondayOf, weekdayName, type LocalDate } from '@burnout/core/calendar';
+import { addDays, isLocalDate, mondayOf, weekdayName, type LocalDate } from '@burnout/core/calendar';
 import { RATING_NAMES } from '@burnout/core/journal';
 import {
+  focusAfter,
+  focusOffers,
   hasReview,
   lastEndedWeek,
   meanInWords,
@@ -18,6 +20,7 @@ import { useMemo } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
 import { Columns, Loading, Pager, Row, Screen, Section, space, Stack, Text } from '../../ui';
+import { Focus } from './Focus';
 import { WeekBars } from './WeekBars';
 
 /** Opens on the week of a date, or else on the last that ended, or on this one for someone new. */
@@ -33,6 +36,8 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
   );
   const review = useMemo(() => weekReviewOf(journal, history, monday), [journal, history, monday]);
   const words = weekWords(review);
+  const focus = focusAfter(journal, monday);
+  const ownFocus = focusAfter(journal, addDays(monday, -7));
 
   // Weeks with no check-in are stepped over, so that an old diary is one tap back.
   const earlier = history.rated.filter(({ localDate }) => localDate < monday).pop()?.localDate;
@@ -82,6 +87,19 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
           <>
             {review.ratedDays > 0 && <Weakest weakest={review.weakest} />}
             <Goals goals={review.goals} />
+            {ownFocus && (
+              <Section title="The focus you had" rows>
+                <Row title={ownFocus} />
+              </Section>
+            )}
+            {monday === ended && review.ratedDays > 0 && (
+              <Focus monday={monday} focus={focus} offers={focusOffers(review)} />
+            )}
+            {monday > ended && (
+              <Text variant="small" tone="soft">
+                After Sunday’s evening check-in, you can choose one focus for next week here.
+              </Text>
+            )}
           </>
         }
       />
