@@ -16,6 +16,7 @@ it.each(SLOTS)('has evidence, insights and a check-in to make on $localDate in t
   const evidence = tagEffects(journal, historyOf(journal.days), now.localDate).map((tag) => tag.evidence);
   expect(evidence).toEqual(expect.arrayContaining(['confirmed', 'early', null]));
   expect(cardsOnShow(journal, historyOf(journal.days), now.localDate).length).toBeGreaterThan(1);
+  expect(journal.reviews).toHaveLength(8);
   expect(journal.days.length).toBeGreaterThan(160);
   expect(onDate(journal.days, now.localDate)?.[now.kind]).toBeUndefined();
 });
