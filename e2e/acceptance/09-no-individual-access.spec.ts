@@ -1,13 +1,14 @@
 import { TABLES } from '@burnout/core/journal';
 import { expect, goTo, signIn } from '../support';
-import { figure, scoreRow, test } from '../support/team';
+import { contribute, figure, test } from '../support/team';
 
 test("an admin's own session is refused a member's scores, and is never told who the member is", async ({
   page,
   teams,
 }) => {
   const { admin, inviteCode } = await teams.found();
-  const member = await teams.member(inviteCode, [scoreRow('2026-03-04', 73)]);
+  const member = await teams.colleague(inviteCode);
+  await contribute(member, 73);
   await signIn(page, admin);
   const asking = page.waitForResponse('**/org/team-weeks');
   await goTo(page, 'Team');
@@ -23,8 +24,9 @@ test("an admin's own session is refused a member's scores, and is never told who
       [path, authorization],
     );
 
-  expect((await get(`/users/${admin.userId}/scores`)).status).toBe(200);
-  for (const table of TABLES) expect((await get(`/users/${member.userId}/${table}`)).status, table).toBe(403);
+  expect((await get(`/users/${admin.userId}/records`)).status).toBe(200);
+  for (const table of ['records', 'scores', ...TABLES])
+    expect((await get(`/users/${member.userId}/${table}`)).status, table).toBe(403);
   for (const path of ['/account', '/org', '/org/team-weeks', '/org/published']) {
     const { status, text } = await get(path);
     expect(status).toBe(200);

@@ -1,5 +1,20 @@
-import { button, expect, expectAccessible, goTo, heading, press, signIn, submitWelcome } from '../support';
-import { figure, test } from '../support/team';
+import type { Page } from '@playwright/test';
+import {
+  all,
+  button,
+  checkIn,
+  entriesFrom,
+  expect,
+  expectAccessible,
+  goTo,
+  heading,
+  press,
+  run,
+  setClock,
+  signIn,
+  submitWelcome,
+} from '../support';
+import { contribute, figure, NOW, test } from '../support/team';
 
 test('a member sees who is asking before joining, then what the employer sees, and can leave', async ({
   page,
@@ -39,18 +54,119 @@ test('a member sees who is asking before joining, then what the employer sees, a
   expect((await person.api.get('/account')).org).toBeNull();
 });
 
-test('a new person can join as the last step of onboarding', async ({ page, api }) => {
-  const { inviteCode } = await (await api.register()).api.post('/org', { name: 'Ward 7' });
-  const person = await api.register({ onboarded: false });
-  await page.goto('/');
-  await submitWelcome(page, person);
-  await button(page, 'Skip').click();
-  await page.getByLabel('Invite code').fill(inviteCode);
+test("a team's link survives sign-up, and still asks before joining", async ({ page, api, newDevice }) => {
+  const admin = await api.register();
+  await admin.api.post('/org', { name: 'Ward 7' });
+  for (const name of ['Days', 'Nights']) await admin.api.post('/org/teams', { name });
+  await admin.api.request('PATCH', '/org', { supportContact: 'Staff line 0100' });
+  await signIn(page, admin);
+  await goTo(page, 'Team');
+  await button(page, /^Invite people/).click();
+  await page.getByRole('radio', { name: 'Nights' }).click();
+  await expect(page.getByRole('img', { name: 'QR code of the join link' })).toBeVisible();
   await expectAccessible(page);
+  const link = /http\S+/.exec(await page.getByText(/^You are invited to join Ward 7/).innerText())![0];
+
+  const [person, phone] = [await api.register({ onboarded: false }), await newDevice()];
+  await phone.goto(link);
+  await phone.reload();
+  await expect(phone.getByText(/^You have been invited/)).toBeVisible();
+  await submitWelcome(phone, person);
+  await button(phone, 'Skip').click();
+  await expect(phone.getByRole('radio', { name: 'Nights' })).toBeChecked();
+  expect((await person.api.get('/account')).org).toBeNull();
+  await expectAccessible(phone);
+  await button(phone, 'Join').click();
+  await expect(heading(phone, 'Today')).toBeVisible();
+  expect((await person.api.get('/org')).teamId).toBe(2);
+
+  await goTo(phone, 'Settings', 'Support');
+  await expect(phone.getByText('Staff line 0100')).toBeVisible();
+  await goTo(phone, 'Settings', 'Organisation');
+  await button(phone, /^Your team/).click();
+  await phone.getByRole('radio', { name: 'Days' }).click();
+  await button(phone, 'Save').click();
+  await expect(button(phone, /^Your team From Monday .* Days/)).toBeVisible();
+
+  const { inviteCode } = await admin.api.post('/org/rejoin');
+  await phone.goto('/');
+  await expect(phone.getByRole('dialog', { name: 'Ward 7 has asked everyone to rejoin' })).toBeVisible();
+  await phone.goto(link.replace(/code=\w+/, `code=${inviteCode}`));
+  await button(phone, 'Join').click();
+  await expect(phone.getByText('You are a member of Ward 7')).toBeVisible();
+  await expect(phone.getByText(/asked to rejoin/)).toBeHidden();
+  expect((await admin.api.get('/org')).rejoining.waiting).toBe(0);
+});
+
+test("a member's figure follows their journal from any device, and goes when they pause, leave or delete", async ({
+  page,
+  teams,
+  newDevice,
+}) => {
+  const { inviteCode } = await teams.found();
+  const person = await teams.stack.api.register();
+  await person.api.push(entriesFrom(run('2026-03-01', [all(3), all(3), all(3)])));
+  await person.api.post('/org/join', { inviteCode });
+  const stored = (...figures: number[]) => expect.poll(() => teams.storedFigures()).toEqual(figures);
+  let sent = 0;
+  page.on('request', (request) => (sent += Number(request.url().endsWith('/org/contribution'))));
+  await setClock(page, NOW);
+  await signIn(page, person);
+  await stored(50);
+  await page.reload();
+  await checkIn(page, 'Evening check-in', { day: 1, recovery: 1 });
+  await stored(55);
+  expect(sent).toBe(2);
+
+  const other = await newDevice();
+  await setClock(other, NOW);
+  await signIn(other, person);
+  await goTo(other, 'Settings', 'Organisation');
+  const pause = other.getByRole('switch', { name: /^Pause contributing/ });
+  await pause.click();
+  await expect(other.getByText(/^You have paused contributing/)).toBeVisible();
+  await stored();
+  await pause.click();
+  await stored(55);
+  await goTo(other, 'Settings', 'Organisation', 'Leave organisation');
+  await button(other, 'Leave').click();
+  await stored();
+
+  await person.api.post('/org/join', { inviteCode });
+  await contribute(person, 55);
+  await goTo(page, 'Settings', 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await button(page, 'Delete my account').click();
+  await stored();
+});
+
+/** The server gets the next such request, and the browser never hears back. */
+const loseAnswer = (page: Page, path: string) =>
+  page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('a lost answer to Join, Create or Regenerate leaves the truth on the screen', async ({
+  page,
+  api,
+  account,
+}) => {
+  const { inviteCode } = await (await api.registerWithoutPassword()).api.post('/org', { name: 'Ward 7' });
+  await signIn(page, account);
+  await goTo(page, 'Settings', 'Organisation');
+  await page.getByLabel('Invite code').fill(inviteCode);
   await button(page, 'Check the code').click();
+  await loseAnswer(page, '/org/join');
   await button(page, 'Join').click();
-  await expect(heading(page, 'Today')).toBeVisible();
-  expect((await person.api.get('/account')).org.name).toBe('Ward 7');
+  await button(page, 'Leave organisation').click();
+  await button(page, 'Leave').click();
+
+  await page.getByLabel('Organisation name').fill('Ward 8');
+  await loseAnswer(page, '/org');
+  await button(page, 'Create organisation').click();
+  await button(page, 'Regenerate code').click();
+  await loseAnswer(page, '/org/invite-code');
+  await button(page, 'Regenerate').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText((await account.api.get('/org')).inviteCode)).toBeVisible();
 });
 
 test('an admin replaces the code, brings in a second admin, and the last one is warned', async ({
@@ -75,7 +191,9 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   await goTo(page, 'Settings', 'Delete account');
   await expect(page.getByText('You are the last admin of Ward 7')).toBeVisible();
   await button(page, 'Back').click();
-  await goTo(page, 'Team', 'Make a one-time admin code');
+  await goTo(page, 'Team');
+  await button(page, /^Manage/).click();
+  await button(page, 'Make a one-time admin code').click();
   const adminCode = await page.getByText(/^[A-Z2-9]{12}$/).innerText();
 
   const other = await newDevice();
@@ -87,8 +205,15 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   await button(other, 'Join as an admin').click();
   await expect(other.getByText('You are an admin of Ward 7')).toBeVisible();
 
-  await second.api.post('/org/leave');
+  await page.reload();
+  await expect(page.getByText(second.email)).toBeVisible();
+  await expect(page.getByText(adminCode)).toBeHidden();
+
+  // The question opens before this browser hears that the other admin has gone.
   await goTo(page, 'Settings', 'Organisation', 'Leave organisation');
+  await page.route('/org', (route) => route.abort());
+  await second.api.post('/org/leave');
+  await button(page, 'Leave').click();
   await expect(page.getByText('You are the last admin of Ward 7')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Leave').click();
@@ -112,7 +237,7 @@ test('a member is told once, on one device, that the organisation has ended', as
   const { inviteCode } = await admin.api.post('/org', { name: 'Ward 7' });
   await account.api.post('/org/join', { inviteCode });
   await signIn(page, account);
-  await admin.api.delete('/account');
+  await admin.api.request('DELETE', '/account', { endOrganisation: true });
 
   await page.reload();
   await expect(page.getByRole('dialog', { name: 'Your organisation has ended' })).toContainText(
@@ -150,7 +275,7 @@ test('a member joins, reads what is shared and kept, and leaves by keyboard', as
   await enter(/^What my employer sees/);
   await expect(heading(page, 'What my employer sees')).toBeFocused();
   await enter('Read as a list');
-  await expect(page.getByRole('listitem')).toContainText('So far, from 5 people');
+  await expect(page.getByRole('listitem')).toContainText('Taken on 4 Mar, from 5 people');
   await enter('Back');
 
   await enter('I have an admin code');

@@ -1,59 +1,121 @@
 import { addDays } from '@burnout/core/calendar';
-import { BANDS } from '@burnout/core/journal';
-import { BAND_DETAILS } from '@burnout/core/scoring';
+import { teamReport } from '@burnout/core/transfer';
 import { readFile } from 'node:fs/promises';
 import { button, expect, expectAccessible, goTo, heading, press, setClock, signIn } from '../support';
 import { storedValues } from '../support/device-storage';
-import { figure, NOW, scoreRow, test } from '../support/team';
+import { contribute, figure, NOW, test } from '../support/team';
 
-test('the dashboard reads the direction, says what is withheld and downloads as CSV', async ({
+test('an HR lead finds the strained team, records an action, and takes away a CSV and a report', async ({
   page,
   teams,
 }) => {
   const first = '2026-01-19';
   await teams.setClock(`${first}T17:00:00Z`);
   const { admin, inviteCode } = await teams.found('=Ward 7');
-  // Both edges of every band as core has them, which holds the server's bands to the app's.
-  const edges = [...BANDS.flatMap((band) => [BAND_DETAILS[band].from, BAND_DETAILS[band].to]), 60, 60];
-  const weeks = [
-    Array(10).fill(30),
-    Array(4).fill(30),
-    Array(6).fill(32),
-    edges,
-    edges,
-    edges,
-    Array(5).fill(61),
+  const departments = [
+    { name: '<b>Nights</b>', size: 10, medians: [40, 40, 45, 50, 60, 68, 70] },
+    { name: 'Days', size: 6, medians: [30, 30, 30, 30, 30, 30, 30] },
+    { name: 'Office', size: 2, medians: [20, 20, 20, 20, 20, 20, 20] },
   ];
-  for (let person = 0; person < 10; person++) {
-    const scores = weeks.flatMap((values, week) =>
-      person < values.length ? [scoreRow(addDays(first, 7 * week), values[person])] : [],
-    );
-    await teams.member(inviteCode, scores);
+  const people = [];
+  for (const { name, size, medians } of departments) {
+    const { id } = await admin.api.post('/org/teams', { name });
+    for (let count = 0; count < size; count++)
+      people.push({ medians, member: await teams.colleague(inviteCode, id) });
   }
-  await teams.setClock(NOW);
-  await teams.stack.server.command('close-weeks');
+  for (let week = 0; week < 7; week++) {
+    const weekStart = addDays(first, 7 * week);
+    await teams.setClock(`${weekStart}T17:00:00Z`);
+    await Promise.all(people.map(({ member, medians }) => contribute(member, medians[week], weekStart)));
+  }
+  await teams.closeWeeksAt(NOW);
 
   await page.setViewportSize({ width: 1280, height: 900 });
   await signIn(page, admin);
   await goTo(page, 'Team');
-  await expect(page.getByText('Strain in the team is rising')).toBeVisible();
+  await expect(page.getByText('Most strain: <b>Nights</b>, at 68 and rising')).toBeInViewport();
+  await expect(button(page, /^Office: Pooled/)).toBeVisible();
+  await expect(button(page, /^Days: Pooled/)).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Band shares' })).toHaveAttribute(
+    'aria-valuetext',
+    /^Week of 23 February 2026: About \d+% Low, .* 18 contributors, give or take 11 points$/,
+  );
+  await button(page, 'What an employer can do').click();
   await expect(page.getByText('Take something off the list')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Low 20%, Watch 20%, Elevated 40%, High 20%' })).toHaveCount(3);
-  await expect(page.getByText('Withheld: nearly everyone was in one band')).toBeVisible();
-  await button(page, 'Read as a list').click();
-  await expect(page.getByText('Withheld: 4 contributors, fewer than 5')).toBeVisible();
   await expectAccessible(page);
+
+  await button(page, /^<b>Nights<\/b>: 68, Elevated/).click();
+  await expect(heading(page, '<b>Nights</b>')).toBeVisible();
+  await button(page, 'Record an action').click();
+  await page.getByLabel('What changed').fill('No meetings on Fridays');
+  await page.getByLabel('From', { exact: true }).fill('2026-02-30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/^Write the date like/);
+  await expectAccessible(page);
+  await page.getByLabel('From', { exact: true }).fill('2026-02-16');
+  await button(page, 'Save').click();
+  await expect(
+    button(page, /Median 44 over the 4 weeks before, and 64 over the 2 weeks after/),
+  ).toBeVisible();
+  await button(page, 'Back').click();
 
   const downloading = page.waitForEvent('download');
   await button(page, 'Download CSV').click();
   const lines = (await readFile(await (await downloading).path(), 'utf8')).trim().split('\r\n');
-  expect(lines).toHaveLength(8);
-  expect(lines[2]).toMatch(/^"'=Ward 7",2026-01-26,closed,4,,,,,,"Withheld/);
-  expect(lines[4]).toBe(`"'=Ward 7",2026-02-09,closed,10,55,20,20,40,20,,`);
-  expect(lines[7]).toContain('2026-03-02,in progress,5,61,,,,,"So far, from 5 people"');
+  expect(lines).toHaveLength(1 + 7 + 4 * 6);
+  expect(lines[5]).toMatch(/^"'=Ward 7",2026-02-16,closed,18,60,(\d+,){4},,,11,No meetings on Fridays$/);
+  expect(lines[7]).toContain('2026-03-02,in progress,18,70,,,,,"Taken on 4 Mar, from 18 people"');
+  expect(lines.find((line) => line.includes('Office'))).toMatch(/closed,,,,,,,"Pooled/);
+
+  // The page is taken away once it has been printed.
+  await page.addInitScript(() => (window.print = () => undefined));
+  await page.reload();
+  await button(page, 'Quarterly report').click();
+  await button(page, 'Print or save as PDF').click();
+  const report = page.frameLocator('#page-to-print');
+  await expect(report.locator('main')).toContainText(
+    /January to March 2026.*<b>Nights<\/b>.*No meetings on Fridays/s,
+  );
 
   await page.setViewportSize({ width: 320, height: 640 });
   await expectAccessible(page);
+});
+
+test('the fullest report prints on one page', async ({ page }) => {
+  const long = (text: string, length: number) => text.padEnd(length, ' and more');
+  const group = (medianScore: number) => ({
+    contributors: 1234,
+    medianScore,
+    bandPct: { low: 20, watch: 40, elevated: 30, high: 10 },
+  });
+  const teams = Array.from({ length: 40 }, (_, at) => ({
+    id: at + 1,
+    name: long(`Team ${at}`, 80),
+    firstWeek: '2020-01-06',
+    lastWeek: null,
+  }));
+  const weeks = Array.from({ length: 20 }, (_, at) => ({
+    weekStart: addDays('2026-09-07', 7 * at),
+    closed: true,
+    ...group(30 + at),
+    teams: teams.map(({ id }) => ({ id, ...group(id + 2 * at) })),
+    pool: group(40),
+  }));
+  const actions = teams.map(({ id }) => ({
+    id: String(id),
+    teamId: id,
+    date: addDays('2026-10-20', id),
+    text: long('Action', 120),
+  }));
+  await page.setContent(
+    teamReport(
+      long('Firm', 80),
+      { memberCount: 1, contributorsThisWeek: 0, weeks, teams, actions },
+      'October to December 2026',
+    ),
+  );
+  for (const format of ['A4', 'Letter'])
+    expect((await page.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(1);
 });
 
 test('the last figures stay, marked Offline, after a failed refetch and after a week away', async ({
@@ -132,13 +194,25 @@ test('an admin creates an organisation and works the dashboard by keyboard', asy
   const downloading = page.waitForEvent('download');
   await enter('Download CSV');
   expect((await downloading).suggestedFilename()).toBe('team-weeks-2026-03-02.csv');
+  await enter(/^Manage/);
+  await press(page, page.getByLabel('New team'), ...'Nights', 'Enter');
+  await enter('Rename Nights');
+  await page.getByLabel('Team name').fill('Late shift');
+  await enter('Save');
   await enter('Make a one-time admin code');
   await expect(page.getByText(/^[A-Z2-9]{12}$/)).toBeVisible();
   await expectAccessible(page);
+  await page.reload();
+  await expect(page.getByText(/^[A-Z2-9]{12}$/)).toBeVisible();
+  await enter('Cancel it');
+  await expect(page.getByText(/^[A-Z2-9]{12}$/)).toBeHidden();
+  await enter('Retire Late shift');
+  await enter('Retire');
+  await expect(button(page, 'Retire Late shift')).toBeHidden();
 
   // On Monday the new week has no median yet, so the chart opens on the last one that has.
   await teams.setClock('2026-03-09T09:00:00Z');
-  await page.reload();
+  await page.goto('/app/team');
   await expect(page.getByText(/Earlier weeks are below/)).toBeVisible();
   await expect(chart).toHaveAttribute('aria-valuetext', /^Week of 2 March 2026: 30, Watch/);
 });

@@ -1,3 +1,4 @@
+import { departmentsOf, departmentsReading } from '@burnout/core/teams';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { button, dial, expect, expectAccessible, goTo, signIn, type Api } from '../support';
@@ -22,9 +23,13 @@ test('the demo is whole, says that it is made up, and is made afresh on a later 
   expect(readdirSync(dataDir)).toEqual(['demo']);
 
   const before = await enter(api, admin);
-  const { memberCount, weeks } = await before.api.get('/org/team-weeks');
-  expect(memberCount).toBe(30);
+  const figures = await before.api.get('/org/team-weeks');
+  const { memberCount, weeks, actions } = figures;
+  expect(memberCount).toBe(51);
   expect(weeks).toHaveLength(13);
+  expect(departmentsReading(figures)?.headline).toMatch(/^Most strain: Customer Support/);
+  expect(departmentsOf(figures).find(({ name }) => name === 'Legal')?.latest).toBeNull();
+  expect(actions).toMatchObject([{ text: 'No meetings on Fridays' }]);
   for (const week of weeks.slice(0, 11))
     expect(week).toMatchObject({
       closed: true,
@@ -45,6 +50,6 @@ test('the demo is whole, says that it is made up, and is made afresh on a later 
   const later = await npmStart({}, '--demo').ready();
   const after = await enter(later, admin);
   expect(after.userId).not.toBe(before.userId);
-  expect((await after.api.get('/org/team-weeks')).memberCount).toBe(30);
+  expect((await after.api.get('/org/team-weeks')).memberCount).toBe(51);
   expect((await before.api.at(later.url).request('GET', '/account')).body.error.code).toBe('account_deleted');
 });

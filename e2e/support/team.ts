@@ -1,22 +1,23 @@
-import { bandOf } from '@burnout/core/scoring';
 import type { Page } from '@playwright/test';
+import { weekSecret } from '@burnout/core/teams';
 import type { Account } from './api';
 import { test as base } from './fixtures';
 import type { Stack } from './stack';
 
-/** A Wednesday evening, in the week of 2 March. */
+/** A Wednesday evening, and the Monday of its week. */
 export const NOW = '2026-03-04T20:00:00Z';
-
-export const scoreRow = (localDate: string, value: number) => ({
-  localDate,
-  value,
-  band: bandOf(value),
-  trend: 'unknown',
-  factors: [],
-});
+export const WEEK = '2026-03-02';
 
 /** One of the three figures at the top of the dashboard. */
 export const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+/** Sends a week's figure under the secret that the member's devices use. */
+export async function contribute({ api }: Account, value: number | null, weekStart = WEEK) {
+  const { org } = await api.get('/account');
+  const body = { ...weekSecret(api.newDevice().cipher, org.id, weekStart), value };
+  const answer = await api.request('PUT', '/org/contribution', body);
+  if (answer.status !== 204) throw new Error(`The figure was refused: ${JSON.stringify(answer.body)}`);
+}
 
 /** A server of its own, whose team clock stands still, so that no test depends on the real weekday. */
 export class TeamServer {
@@ -27,20 +28,31 @@ export class TeamServer {
       AS $$ SELECT timestamptz '${instant}' $$`);
   }
 
+  async closeWeeksAt(instant: string) {
+    await this.setClock(instant);
+    await this.stack.server.command('close-weeks');
+  }
+
   async found(name = 'Ward 7'): Promise<{ admin: Account; inviteCode: string }> {
     const admin = await this.stack.api.register();
     return { admin, inviteCode: (await admin.api.post('/org', { name })).inviteCode };
   }
 
-  async member(inviteCode: string, scores: object[] = []): Promise<Account> {
-    const member = await this.stack.api.register();
-    await member.api.post('/org/join', { inviteCode });
-    await member.api.push({ scores });
+  /** A member who cannot sign in through the form. */
+  async colleague(inviteCode: string, teamId?: number): Promise<Account> {
+    const member = await this.stack.api.registerWithoutPassword();
+    await member.api.post('/org/join', { inviteCode, teamId });
     return member;
   }
 
   async contributors(inviteCode: string, values: number[]) {
-    for (const value of values) await this.member(inviteCode, [scoreRow(NOW.slice(0, 10), value)]);
+    for (const value of values) await contribute(await this.colleague(inviteCode), value);
+  }
+
+  /** Every figure that the server holds for a week in progress, lowest first. */
+  async storedFigures(): Promise<number[]> {
+    const rows = await this.stack.sql('SELECT unnest(figures) AS figure FROM figure_lists ORDER BY 1');
+    return rows.map((row) => row.figure);
   }
 }
 

@@ -34,11 +34,7 @@ pub struct Site {
 
 impl Config {
     pub fn from_environment() -> anyhow::Result<Self> {
-        let token_secret = required("BURNOUT_TOKEN_SECRET")?;
-        ensure!(
-            token_secret.chars().count() >= MIN_SECRET_CHARS,
-            "BURNOUT_TOKEN_SECRET must have at least {MIN_SECRET_CHARS} characters"
-        );
+        let token_secret = token_secret()?;
         let mail = match optional("SMTP_URL") {
             Some(smtp_url) => Some(MailConfig { smtp_url, from: required("MAIL_FROM")? }),
             None => None,
@@ -80,6 +76,15 @@ impl Site {
     pub fn is_https(&self) -> bool {
         self.public_url.as_ref().is_some_and(|url| url.starts_with("https://"))
     }
+}
+
+pub fn token_secret() -> anyhow::Result<String> {
+    let secret = required("BURNOUT_TOKEN_SECRET")?;
+    ensure!(
+        secret.chars().count() >= MIN_SECRET_CHARS,
+        "BURNOUT_TOKEN_SECRET must have at least {MIN_SECRET_CHARS} characters"
+    );
+    Ok(secret)
 }
 
 pub fn database_url() -> anyhow::Result<String> {

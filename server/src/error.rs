@@ -26,6 +26,8 @@ pub enum ErrorCode {
     NotFound,
     EmailTaken,
     AlreadyInOrg,
+    AlreadyContributed,
+    LastAdmin,
     UpgradeNeeded,
     TooLarge,
     RateLimited,
@@ -124,7 +126,7 @@ impl ResponseError for ApiError {
             }
             Forbidden | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
-            EmailTaken | AlreadyInOrg => StatusCode::CONFLICT,
+            EmailTaken | AlreadyInOrg | AlreadyContributed | LastAdmin => StatusCode::CONFLICT,
 
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,

@@ -42,7 +42,7 @@ async fn run(command: Command) -> anyhow::Result<()> {
         }
         Command::CloseWeeks => {
             let pool = Database::prepare(&config::database_url()?).await?.pool(1);
-            println!("Team weeks closed: {}", org::job::close_weeks(&pool).await?);
+            println!("Team weeks closed: {}", org::job::close_weeks(&pool, &config::token_secret()?).await?);
         }
     }
     Ok(())

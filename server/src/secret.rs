@@ -1,6 +1,7 @@
 //! Random secrets, and everything derived from the server's own.
 
 use hmac::{Hmac, KeyInit, Mac};
+use ring::aead::{Aad, CHACHA20_POLY1305, LessSafeKey, NONCE_LEN, Nonce, UnboundKey};
 use sha2::{Digest, Sha256};
 
 #[derive(Clone)]
@@ -16,6 +17,51 @@ impl ServerSecret {
     pub fn digest(&self, purpose: &str, subject: &str) -> Vec<u8> {
         let mac = self.0.clone().chain_update(purpose).chain_update([0]).chain_update(subject);
         mac.finalize().into_bytes().to_vec()
+    }
+
+    pub fn sealer(&self, purpose: &str) -> Sealer {
+        let key = UnboundKey::new(&CHACHA20_POLY1305, &self.digest("sealing key", purpose));
+        Sealer(LessSafeKey::new(key.expect("a digest is as long as a key")))
+    }
+}
+
+/// For what the server must read again, and a dump must not show.
+pub struct Sealer(LessSafeKey);
+
+impl Sealer {
+    /// A random nonce, the ciphertext and its tag.
+    pub fn seal(&self, plain: &[u8]) -> Vec<u8> {
+        let (nonce, mut sealed) = (random_bytes::<NONCE_LEN>(), plain.to_vec());
+        self.0
+            .seal_in_place_append_tag(Nonce::assume_unique_for_key(nonce), Aad::empty(), &mut sealed)
+            .expect("the text is short");
+        [&nonce[..], &sealed].concat()
+    }
+
+    /// Opens in place. None for anything that this key did not seal.
+    pub fn open<'a>(&self, sealed: &'a mut [u8]) -> Option<&'a [u8]> {
+        let (nonce, rest) = sealed.split_first_chunk_mut()?;
+        self.0
+            .open_in_place(Nonce::assume_unique_for_key(*nonce), Aad::empty(), rest)
+            .ok()
+            .map(|plain| &*plain)
+    }
+}
+
+fn random_bytes<const COUNT: usize>() -> [u8; COUNT] {
+    let mut bytes = [0; COUNT];
+    getrandom::fill(&mut bytes).expect("the system has a source of randomness");
+    bytes
+}
+
+/// As `random_number`, for a great many: it asks the system for 512 at a time.
+pub fn random_numbers() -> impl FnMut() -> u64 {
+    let mut drawn = Vec::new();
+    move || {
+        if drawn.is_empty() {
+            drawn.extend(random_bytes::<4096>().as_chunks().0.iter().map(|&bytes| u64::from_ne_bytes(bytes)));
+        }
+        drawn.pop().expect("it was just filled")
     }
 }
 

@@ -53,7 +53,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         notice: config.notice,
     };
     housekeeping::run(&state).await?;
-    rt::spawn(org::job::run_on_schedule(database.pool(1)));
+    rt::spawn(org::job::run_on_schedule(database.pool(1), config.token_secret.clone()));
     rt::spawn(housekeeping::run_on_schedule(state.clone()));
 
     let stop = stop_requested()?;

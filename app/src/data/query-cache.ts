@@ -4,7 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 /** A cache of another version is dropped. */
-const VERSION = '1';
+const VERSION = '2';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

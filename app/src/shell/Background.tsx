@@ -4,6 +4,7 @@ import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
 import { TimeZone } from '../features/reminders/TimeZone';
+import { WeeklyFigures } from './OrganisationWork';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
 export function Background() {
@@ -15,6 +16,7 @@ export function Background() {
       <ReminderSchedule />
       <HealthReader />
       <TimeZone />
+      <WeeklyFigures />
       <CountryHandover />
     </>
   );

@@ -2,7 +2,6 @@ import { useJournalLoad } from '../data/journal';
 import { useSession } from '../data/session';
 import { LockGate } from '../features/lock/LockGate';
 import { useOnboardingStage } from '../features/onboarding/stage';
-import { OrganisationEnded } from '../features/organisation/Ended';
 import { ReminderTaps } from '../features/reminders/background';
 import { SupportPage } from '../features/support/Support';
 import { Loading } from '../ui';
@@ -12,6 +11,7 @@ import { Failure } from './ErrorBoundary';
 import { Frame } from './Frame';
 import { navigation } from './navigation';
 import { Navigator } from './Navigator';
+import { OrganisationNotices } from './OrganisationWork';
 import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS } from './screens';
 
 const RecoveryKeyStep = deferred(
@@ -51,7 +51,7 @@ function ByStage({ fromHome }: { fromHome: boolean }) {
     <>
       <Navigator screens={SIGNED_IN_SCREENS} home="Today" fromHome={fromHome} Frame={Frame} />
       <ReminderTaps open={(slot) => navigation.navigate('CheckIn', slot)} />
-      <OrganisationEnded />
+      <OrganisationNotices />
     </>
   );
 }

@@ -31,6 +31,9 @@ export type Routes = {
   Method: undefined;
 
   Team: undefined;
+  TeamTrend: { id: string };
+  TeamInvite: undefined;
+  TeamManage: undefined;
   Organisation: undefined;
   EmployerView: undefined;
 
@@ -78,6 +81,9 @@ export const PATHS: Record<RouteName, string> = {
   Method: 'method',
 
   Team: 'team',
+  TeamTrend: 'teams/:id',
+  TeamInvite: 'team/invite',
+  TeamManage: 'team/manage',
   Organisation: 'organisation',
   EmployerView: 'what-my-employer-sees',
 

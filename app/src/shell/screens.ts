@@ -38,6 +38,9 @@ export const SIGNED_IN_SCREENS: Screens = {
   Method: deferred(async () => (await import('../features/method/Method')).Method),
 
   Team: deferred(async () => (await import('../features/team/Team')).Team),
+  TeamTrend: deferred(async () => (await import('../features/team/TeamTrend')).TeamTrend),
+  TeamInvite: deferred(async () => (await import('../features/team/Invite')).Invite),
+  TeamManage: deferred(async () => (await import('../features/team/Manage')).Manage),
   Organisation: deferred(async () => (await import('../features/organisation/Organisation')).Organisation),
   EmployerView: deferred(async () => (await import('../features/organisation/EmployerView')).EmployerView),
 

@@ -1,9 +1,12 @@
+import { shortDate } from '../calendar';
 import type { Trend } from '../journal';
-import { atLeast, round, TREND_POINTS } from '../scoring';
-import type { TeamWeek } from './figures';
+import { round, TREND_POINTS } from '../scoring';
+import { mediansOf, RECENT_WEEKS, type GroupWeek } from './figures';
 
 const MOST_WEEKS_A_SIDE = 4;
 const FEWEST_MEDIANS_A_SIDE = 2;
+/** Single weeks are noisier than means of several, so they must differ by more. */
+export const SWING_POINTS = 2 * TREND_POINTS;
 
 export interface Direction {
   trend: Trend;
@@ -11,35 +14,65 @@ export interface Direction {
   detail: string;
 }
 
-const HEADLINES: Record<Trend, string> = {
-  rising: 'Strain in the team is rising',
-  steady: 'Strain in the team is steady',
-  falling: 'Strain in the team is easing',
-  unknown: 'Too early to tell a direction',
-};
-
-function meanMedian(weeks: readonly TeamWeek[]): number | null {
-  const medians = weeks.flatMap((week) => week.medianScore ?? []);
-  if (medians.length < FEWEST_MEDIANS_A_SIDE) return null;
-  return medians.reduce((sum, median) => sum + median, 0) / medians.length;
+/** Rounded, so that what is said follows from the figures on show. */
+export function meanMedian(weeks: readonly GroupWeek[]): number {
+  const medians = mediansOf(weeks);
+  return round(medians.reduce((sum, median) => sum + median, 0) / medians.length);
 }
 
-/** Compares closed weeks only: the median of a week in progress stands on whoever checked in first. */
-export function directionOf(weeks: readonly TeamWeek[]): Direction {
-  const closed = weeks.filter((week) => week.closed);
+/** The last few weeks against as many before them. Null with too few medians on either side. */
+function changeOfMean(closed: readonly GroupWeek[]): number | null {
   const side = Math.min(MOST_WEEKS_A_SIDE, Math.floor(closed.length / 2));
   const middle = closed.length - side;
-  const earlier = meanMedian(closed.slice(middle - side, middle));
-  const recent = meanMedian(closed.slice(middle));
-  if (earlier === null || recent === null) {
-    const detail = `It takes ${FEWEST_MEDIANS_A_SIDE} recent closed weeks with a median, and ${FEWEST_MEDIANS_A_SIDE} before them to compare with.`;
-    return { trend: 'unknown', headline: HEADLINES.unknown, detail };
+  const [earlier, recent] = [closed.slice(middle - side, middle), closed.slice(middle)];
+  const enough = [earlier, recent].every((weeks) => mediansOf(weeks).length >= FEWEST_MEDIANS_A_SIDE);
+  return enough ? meanMedian(recent) - meanMedian(earlier) : null;
+}
+
+function shapeOf(medians: number[], change: number | null): [Trend, string] {
+  const [first, present] = [medians[0]!, medians[medians.length - 1]!];
+  const [low, peak] = [Math.min(...medians), Math.max(...medians)];
+  const lately = medians.slice(-MOST_WEEKS_A_SIDE);
+  const [aboveLow, belowTop] = [present - Math.min(...lately), Math.max(...lately) - present];
+  if (belowTop < TREND_POINTS && (aboveLow >= SWING_POINTS || (change ?? 0) >= TREND_POINTS))
+    return ['rising', `Strain is rising, now at ${present}`];
+  if (peak - present >= SWING_POINTS) {
+    const hump = peak - first >= TREND_POINTS;
+    return [
+      'falling',
+      `Strain ${hump ? `peaked at ${peak} and is down` : `has eased from ${peak}`} to ${present}`,
+    ];
   }
-  const moved = atLeast(Math.abs(recent - earlier), TREND_POINTS);
-  const trend = !moved ? 'steady' : recent > earlier ? 'rising' : 'falling';
-  return {
-    trend,
-    headline: HEADLINES[trend],
-    detail: `The median averaged ${round(recent)} over the last ${side} closed weeks, and ${round(earlier)} over the ${side} before.`,
-  };
+  if ((change ?? 0) <= -TREND_POINTS && aboveLow < TREND_POINTS)
+    return ['falling', `Strain is easing, now at ${present}`];
+  if (present - first >= SWING_POINTS) return ['rising', `Strain has climbed from ${first} to ${present}`];
+  if (change === null) return ['unknown', `Strain is at ${present}, too early to tell a direction`];
+  if (peak - low >= SWING_POINTS || Math.abs(change) >= TREND_POINTS)
+    return ['steady', `Strain has gone up and down, now at ${present}`];
+  return ['steady', `Strain is steady at ${present}`];
+}
+
+/** Reads the last 12 or 13 closed weeks: the median of a week in progress stands on whoever checked in first. */
+export function directionOf(weeks: readonly GroupWeek[]): Direction {
+  const closed = weeks.filter((week) => week.closed).slice(-RECENT_WEEKS - 1);
+  const medians = mediansOf(closed);
+  const newestFirst = [...closed].reverse();
+  const present = newestFirst.find((week) => week.medianScore !== null);
+  if (!present)
+    return {
+      trend: 'unknown',
+      headline: 'Too early to tell a direction',
+      detail: 'No week has closed with a median yet.',
+    };
+
+  const peak = newestFirst.find((week) => week.medianScore === Math.max(...medians))!;
+  const closedAt = `The week of ${shortDate(present.weekStart)} closed at ${present.medianScore}`;
+  const detail =
+    peak !== present
+      ? `${closedAt}. The peak was ${peak.medianScore}, in the week of ${shortDate(peak.weekStart)}.`
+      : `${closedAt}${Math.min(...medians) < peak.medianScore! ? `, the highest of the last ${closed.length} weeks` : ''}.`;
+  if (newestFirst.indexOf(present) >= MOST_WEEKS_A_SIDE)
+    return { trend: 'unknown', headline: 'No recent week has a median', detail };
+  const [trend, headline] = shapeOf(medians, changeOfMean(closed));
+  return { trend, headline, detail };
 }

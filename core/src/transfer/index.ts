@@ -22,6 +22,7 @@ export { RESTORED_TABLES, TABLE_NAMES } from './tables';
 export * from './summary/comparison';
 export * from './summary/page';
 export * from './summary/summary';
+export * from './team-report';
 export * from './team-weeks';
 export * from './undo';
 export * from './zip';

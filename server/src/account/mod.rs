@@ -20,7 +20,8 @@ pub use deletion::{delete_again, delete_restored};
 use crate::{
     auth::Caller,
     error::{ApiError, ApiResult},
-    org::{Membership, OrgName, Role},
+    http::Body,
+    org::{self, Departure, Membership, OrgName, Role, Standing},
     state::State,
     timestamp::Stamp,
 };
@@ -62,6 +63,11 @@ struct Account {
     org: Option<OrgName>,
     /// The person's organisation has ended, and they have yet to be told. `DELETE /org/ended` clears it.
     org_ended: bool,
+    /// The same, for a person who was dropped because they did not rejoin.
+    membership_lapsed: bool,
+    /// Null outside an organisation.
+    #[schema(required)]
+    membership: Option<Standing>,
 }
 
 /// The signed-in person.
@@ -69,11 +75,15 @@ struct Account {
     responses((status = 200, description = "The account.", body = Account)))]
 async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> {
     let mut transaction = caller.begin(&state).await?;
-    let user = sqlx::query!("SELECT email, created_at, org_ended FROM users WHERE id = $1", caller.user_id)
-        .fetch_optional(&mut *transaction)
-        .await?
-        .ok_or_else(ApiError::account_deleted)?;
+    let user = sqlx::query!(
+        "SELECT email, created_at, org_ended, membership_lapsed FROM users WHERE id = $1",
+        caller.user_id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(ApiError::account_deleted)?;
     let own = Membership::find(&mut transaction).await?;
+    let membership = if own.is_some() { Standing::find(&mut transaction).await? } else { None };
     transaction.commit().await?;
     let (role, org) = own.map_or((Role::Member, None), |own| (own.role, Some(own.org)));
     Ok(Json(Account {
@@ -83,13 +93,21 @@ async fn read_account(state: State, caller: Caller) -> ApiResult<Json<Account>> 
         role,
         org,
         org_ended: user.org_ended,
+        membership_lapsed: user.membership_lapsed,
+        membership,
     }))
 }
 
-/// Deletes the account and everything in it, in one transaction.
-#[utoipa::path(delete, path = "/account", security(("bearer" = [])),
+/// Deletes the account and everything in it, in one transaction. It leaves as `/org/leave` does.
+#[utoipa::path(delete, path = "/account", security(("bearer" = [])), request_body = Option<Departure>,
     responses((status = 204, description = "Deleted.")))]
-async fn delete_account(state: State, caller: Caller) -> ApiResult<HttpResponse> {
-    deletion::delete(&state, caller.begin(&state).await?, caller.user_id).await?;
+async fn delete_account(
+    state: State,
+    caller: Caller,
+    Body(body): Body<Departure>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = caller.begin(&state).await?;
+    org::depart(&mut transaction, caller, &body).await?;
+    deletion::delete(&state, transaction, caller.user_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

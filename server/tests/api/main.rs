@@ -12,5 +12,6 @@ mod running;
 mod sessions;
 mod sign_up;
 mod support;
+mod teams;
 mod web_app;
 mod wrapped_keys;

@@ -1,5 +1,6 @@
 import { network } from '../../platform/network';
 import { ApiError, hasCode } from '../api/api-error';
+import type { components } from '../api/schema';
 import type { WayIn } from '../keys/way-in';
 import { action, downloaded } from './action';
 import { serverAddressFrom } from './server-address';
@@ -59,10 +60,10 @@ export function createAuth(store: SessionStore, tokens: Tokens) {
     }),
 
     /** Nothing changes on the device unless the server confirms. */
-    deleteAccount: action(async () => {
+    deleteAccount: action(async (body?: components['schemas']['Departure']) => {
       const userId = signedInId();
       try {
-        await tokens.apiFor(userId).DELETE('/account');
+        await tokens.apiFor(userId).DELETE('/account', { body });
       } catch (error) {
         // An earlier try went through, and its answer was lost.
         if (!hasCode(error, 'account_deleted')) throw error;

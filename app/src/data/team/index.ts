@@ -1,2 +1,4 @@
-export * from './actions';
+export * from './admin-actions';
+export * from './departure';
+export * from './member-actions';
 export * from './queries';

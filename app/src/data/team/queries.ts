@@ -1,10 +1,11 @@
 import type { TeamFigures } from '@burnout/core/teams';
 import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { answerOf, hasCode, useApi } from '../api';
 import type { components } from '../api/schema';
 import { ACCOUNT_QUERY, useAccount } from '../session';
 
+export type Account = components['schemas']['Account'];
 export type Org = components['schemas']['Org'];
 
 export const ORG_QUERIES = 'org';
@@ -35,33 +36,22 @@ export function useOrg() {
   return useOrgQuery<Org>('details', () => answerOf(api.GET('/org')));
 }
 
-/** What an admin must know before leaving or deleting their account. Null for anyone else. */
-export function useAdminWarning(): { title: string; text: string } | null {
-  const account = useAccount().data;
-  const lastAdmin = useOrg().data?.lastAdmin;
-  if (account?.role !== 'admin' || !account.org) return null;
-  const ending = 'its code stops working and its weekly figures are erased. Members keep all their own data.';
-  // The other admin may have left a moment ago, so an admin is never told that nothing will happen.
-  return lastAdmin
-    ? {
-        title: `You are the last admin of ${account.org.name}`,
-        text: `If you go, the organisation ends: ${ending} To keep it going, add another admin first.`,
-      }
-    : {
-        title: `You are an admin of ${account.org.name}`,
-        text: `It carries on while another admin remains. When the last one goes, it ends: ${ending}`,
-      };
-}
-
 const onConnectionChange = (listener: () => void) => onlineManager.subscribe(listener);
 
-/** The team's figures, which are the same for admins and members. The last answer outlasts a failure. */
-export function useTeamFigures() {
+/**
+ * The figures, which are the same for admins and members: the last 12 weeks, or `all` of them. The last answer
+ * outlasts a failure.
+ */
+export function useTeamFigures(all = false) {
   const api = useApi();
   const admin = useAccount().data?.role === 'admin';
   const online = useSyncExternalStore(onConnectionChange, () => onlineManager.isOnline());
-  const { data, error, dataUpdatedAt, isFetching, refetch } = useOrgQuery<TeamFigures>('figures', () =>
-    answerOf(api.GET(admin ? '/org/team-weeks' : '/org/published')),
+  const { data, error, dataUpdatedAt, isFetching, refetch } = useOrgQuery<TeamFigures>(
+    all ? 'all-figures' : 'figures',
+    () =>
+      answerOf(
+        api.GET(admin ? '/org/team-weeks' : '/org/published', { params: { query: all ? { all } : {} } }),
+      ),
   );
   return {
     figures: data,
@@ -73,4 +63,12 @@ export function useTeamFigures() {
     fetching: isFetching,
     retry: () => void refetch(),
   };
+}
+
+/** The same, with the period that the person has chosen. The recent weeks stand in while the rest are fetched. */
+export function useFiguresByPeriod() {
+  const [all, setAll] = useState(false);
+  const [recent, chosen] = [useTeamFigures(), useTeamFigures(all)];
+  const fetchedAt = chosen.figures ? chosen.fetchedAt : recent.fetchedAt;
+  return { ...chosen, figures: chosen.figures ?? recent.figures, fetchedAt, period: { all, setAll } };
 }

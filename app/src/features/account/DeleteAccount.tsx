@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ApiError } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useSession } from '../../data/session';
-import { useAdminWarning } from '../../data/team';
+import { useDeparture } from '../../data/team';
 import { Button, Field, Note, Problem, Screen, Stack, Text } from '../../ui';
 import { SessionEnded } from './SessionEnded';
 
@@ -14,12 +14,12 @@ export function DeleteAccount() {
   const navigation = useNavigation();
   const auth = useAuth();
   const session = useSession();
-  const warning = useAdminWarning();
+  const { warning, depart } = useDeparture();
   const [typed, setTyped] = useState('');
   const deletion = useServerAction(async () => {
     if (typed.trim() !== WORD)
       throw new ApiError('invalid_request', `Type ${WORD} in capitals to go ahead.`, 'word');
-    await auth.deleteAccount();
+    await depart(auth.deleteAccount);
   });
   // An account that is still being set up has nothing to export, and no screen for it.
   const canExport = navigation.getState()?.routeNames.includes('Export');

@@ -9,13 +9,13 @@ export function Seen() {
       <Row icon={Eye} title="How many people have joined, and how many had a score each week" />
       <Row
         icon={Eye}
-        title="The team's median score each week"
-        detail={`Only with at least ${CONTRIBUTORS_FOR_A_MEDIAN} contributors`}
+        title="The median score each week, overall and by team"
+        detail={`Only for groups with at least ${CONTRIBUTORS_FOR_A_MEDIAN} contributors`}
       />
       <Row
         icon={Eye}
-        title="The share of the team in each band"
-        detail={`Only for a finished week with at least ${CONTRIBUTORS_FOR_SHARES} contributors`}
+        title="Roughly what share is in each band"
+        detail={`Blurred, and only for a finished week with at least ${CONTRIBUTORS_FOR_SHARES} contributors`}
       />
     </Section>
   );
@@ -23,11 +23,14 @@ export function Seen() {
 
 export function NeverSeen() {
   return (
-    <Section title="Your employer never sees" rows>
-      <Row icon={EyeOff} title="Your name or email, or a list of who has joined" />
-      <Row icon={EyeOff} title="Your score, your band or your check-ins" />
-      <Row icon={EyeOff} title="Your reflections, goals, boosters, drainers or insights" />
-      <Row icon={EyeOff} title="Your health data" />
+    <Section title="Your employer is never shown" rows>
+      <Row icon={EyeOff} title="A list of who has joined, or who is in which team" />
+      <Row icon={EyeOff} title="Any score or band as yours" />
+      <Row
+        icon={EyeOff}
+        title="Your check-ins, reflections, goals, tags or health data"
+        detail="These are encrypted on your device, so the server cannot read them either"
+      />
     </Section>
   );
 }
@@ -36,17 +39,29 @@ export function YourPart() {
   return (
     <Section title="Your part in the figures">
       <Text>
-        Your average score for each week feeds the team's figures, starting with any week still in progress.
-        Nothing else of yours does. If you have linked health data, it can adjust that score.
+        Your device sends one number a week: your average score, starting with any week in progress. It is
+        stored without your name, and erased when the week closes. If you have linked health data, it can
+        adjust that score.
       </Text>
       <Text>
-        You can leave at any time and keep all your data. You then drop out of every week that has not closed,
-        though a median that has already been shown is not worked out again.
+        You can pause or leave at any time and keep all your data. You then drop out of every week that has
+        not closed, though a median that has already been shown stays.
       </Text>
-      <Text variant="small" tone="soft">
-        In a small team, an employer who knows when you joined could compare two medians and guess which side
-        of them you are on. These limits also cannot stop an admin who fills a team with fake accounts, or
-        whoever runs the server.
+    </Section>
+  );
+}
+
+export function Limits() {
+  return (
+    <Section title="The limits">
+      <Text>
+        An employer who knows when you joined, left or moved can compare weeks and guess your band. The
+        smaller and steadier the team, and the more weeks they compare, the better the guess. An admin who
+        fills a team with fake accounts could work out your number.
+      </Text>
+      <Text>
+        Whoever runs the server knows that you are a member. They could watch it for your weekly number, or
+        alter the web app that it serves. Ask who that is if you don’t know.
       </Text>
     </Section>
   );

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../data/session';
-import { useTeamFigures } from '../../data/team';
+import { useFiguresByPeriod } from '../../data/team';
 import { Columns, Screen, Stack, Text } from '../../ui';
-import { BandShares, Freshness, ThisWeek, Thresholds, WeeklyMedians } from '../../ui/team';
+import { Actions, Figures, Freshness, Thresholds } from '../../ui/team';
 import { Contribution } from './Contribution';
-import { NeverSeen, Seen, YourPart } from './Disclosure';
+import { Limits, NeverSeen, Seen, YourPart } from './Disclosure';
 
 export function EmployerView() {
   const account = useAccount().data;
@@ -11,14 +12,15 @@ export function EmployerView() {
   return (
     <Screen full title="What my employer sees" subtitle={account && (account.org?.name ?? outside)}>
       <Columns left={<Seen />} right={<NeverSeen />} />
-      <YourPart />
+      <Columns left={<YourPart />} right={<Limits />} />
       {account?.org && <Published />}
     </Screen>
   );
 }
 
 function Published() {
-  const query = useTeamFigures();
+  const query = useFiguresByPeriod();
+  const { navigate } = useNavigation();
   const { figures } = query;
   return (
     <>
@@ -31,9 +33,13 @@ function Published() {
       <Freshness {...query} />
       {figures && (
         <>
-          <ThisWeek figures={figures} />
-          <WeeklyMedians weeks={figures.weeks} />
-          <Columns left={<BandShares weeks={figures.weeks} />} right={<Thresholds />} />
+          <Figures
+            figures={figures}
+            period={query.period}
+            onOpenTeam={(id) => navigate('TeamTrend', { id: String(id) })}
+          />
+          <Actions figures={figures} />
+          <Thresholds />
         </>
       )}
     </>

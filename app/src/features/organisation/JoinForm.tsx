@@ -1,14 +1,20 @@
-import { useState } from 'react';
-import { ApiError } from '../../data/api';
+import { readInvitation } from '@burnout/core/teams';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ApiError, hasCode } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
+import { useAccount } from '../../data/session';
 import { useOrgActions, type Invitation } from '../../data/team';
+import { invitation } from '../../platform/invitation';
 import { Button, Field, Note, Problem, Stack, Text, toast } from '../../ui';
+import { TeamChoice } from '../../ui/team';
 import { Contribution } from './Contribution';
-import { NeverSeen, Seen, YourPart } from './Disclosure';
+import { Limits, NeverSeen, Seen, YourPart } from './Disclosure';
 
 /** A code that has been looked up and not yet used. */
 export interface Offer extends Invitation {
   code: string;
+  /** The team of the link that it came in. */
+  teamId: number | null;
 }
 
 interface CodeFormProps {
@@ -19,14 +25,22 @@ interface CodeFormProps {
 
 export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
   const { lookUp } = useOrgActions();
-  const [code, setCode] = useState('');
-  const lookup = useServerAction(async () => {
+  const [link] = useState(invitation.link);
+  const [typed, setTyped] = useState(link ? readInvitation(link).code : '');
+  const lookup = useServerAction(async (text: string) => {
+    const { code, teamId } = readInvitation(text);
     if (!code.trim()) throw new ApiError('invalid_request', 'Enter the code that you were given.');
-    const invitation = await lookUp(code);
-    if (forAdmin && invitation.role !== 'admin')
+    const found = await lookUp(code).catch((error: unknown) => {
+      if (hasCode(error, 'not_found')) invitation.forget();
+      throw error;
+    });
+    invitation.forget();
+    if (forAdmin && found.role !== 'admin')
       throw new ApiError('invalid_request', 'That is an invite code. An admin code is longer.');
-    onFound({ ...invitation, code });
+    onFound({ ...found, code, teamId });
   });
+  const followLink = useEffectEvent(() => link && lookup.run(link));
+  useEffect(() => void followLink(), []);
   return (
     <Stack>
       <Field
@@ -34,23 +48,23 @@ export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
         hint={
           forAdmin
             ? 'A one-time code from one of your admins.'
-            : 'From your employer. Nothing is shared until you confirm.'
+            : 'A code or link from your employer. Nothing is shared until you confirm.'
         }
         // The row that opened the form has gone, and would take the focus with it.
         autoFocus={forAdmin}
-        value={code}
-        onChangeText={(typed) => {
-          setCode(typed);
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
           if (lookup.error) lookup.reset();
         }}
-        onSubmitEditing={() => lookup.run()}
+        onSubmitEditing={() => lookup.run(typed)}
         error={lookup.error?.message}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="go"
       />
-      <Button kind="main" label="Check the code" busy={lookup.busy} onPress={() => lookup.run()} />
+      <Button kind="main" label="Check the code" busy={lookup.busy} onPress={() => lookup.run(typed)} />
     </Stack>
   );
 }
@@ -65,8 +79,14 @@ interface ConsentProps {
 export function Consent({ offer, onJoined, onCancel }: ConsentProps) {
   const { join } = useOrgActions();
   const admin = offer.role === 'admin';
+  // Someone who is a member already keeps their team.
+  const teams = useAccount().data?.org?.id === offer.id ? [] : offer.teams;
+  const [teamId, setTeamId] = useState<number | null | undefined>(
+    teams.length > 1 ? teams.find(({ id }) => id === offer.teamId)?.id : (teams[0]?.id ?? null),
+  );
   const joining = useServerAction(async () => {
-    await join(offer.code);
+    if (teamId === undefined) throw new ApiError('invalid_request', 'Pick your team, or "No team".');
+    await join(offer, offer.code, teamId);
     toast(admin ? `You are now an admin of ${offer.name}` : `You have joined ${offer.name}`);
     onJoined();
   });
@@ -78,12 +98,25 @@ export function Consent({ offer, onJoined, onCancel }: ConsentProps) {
         aria-live="polite"
       >{`Join ${offer.name}${admin ? ' as an admin' : ''}?`}</Text>
       {admin && (
-        <Note text="You would see the team's dashboard and manage its codes. Your own score counts like any member's." />
+        <Note text="You would manage the organisation, and its other admins would see your email address. Your own score counts like any member's." />
       )}
       <Seen />
       <NeverSeen />
       <YourPart />
+      <Limits />
       <Contribution joining />
+      {teams.length > 1 && (
+        <TeamChoice
+          label="Your team"
+          teams={teams}
+          none="No team"
+          value={teamId}
+          onChange={(id) => {
+            setTeamId(id);
+            joining.reset();
+          }}
+        />
+      )}
       <Stack gap="s">
         <Problem text={joining.error?.message} />
         <Button

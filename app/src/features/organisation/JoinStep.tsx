@@ -18,8 +18,8 @@ export function JoinStep({ onDone }: { onDone: () => void }) {
   return (
     <Stack gap="l">
       <Text>
-        If your employer gave you a code, you can add your score to your team's trend. They never see you on
-        your own, and the app works just the same without it.
+        If your employer gave you a code, you can add your score to your team's trend. They see figures for
+        groups only, and the app works just the same without it.
       </Text>
       <Stack gap="s">
         <CodeForm onFound={setOffer} />

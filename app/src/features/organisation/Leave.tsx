@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServerAction } from '../../data/server-action';
-import { useAdminWarning, useOrgActions } from '../../data/team';
+import { useDeparture, useOrgActions } from '../../data/team';
 import { Button, Dialog, Note, Problem, toast } from '../../ui';
 
 export function Leave({ name }: { name: string }) {
@@ -16,9 +16,9 @@ export function Leave({ name }: { name: string }) {
 /** Mounted when it opens, so that it asks afresh whether this is the last admin. */
 function Question({ name, onClose }: { name: string; onClose: () => void }) {
   const { leave } = useOrgActions();
-  const warning = useAdminWarning();
+  const { warning, depart } = useDeparture();
   const leaving = useServerAction(async () => {
-    await leave();
+    await depart(leave);
     toast(`You have left ${name}`);
   });
   return (

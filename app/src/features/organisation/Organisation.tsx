@@ -4,12 +4,15 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useAccount } from '../../data/session';
-import { Button, Row, Screen, Section, Stack, Text } from '../../ui';
+import { invitation } from '../../platform/invitation';
+import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { Awaited } from '../../ui/team';
 import { Contribution } from './Contribution';
 import { CreateForm } from './CreateForm';
 import { CodeForm, Consent, type Offer } from './JoinForm';
 import { Leave } from './Leave';
+import { rejoinWords } from './Notices';
+import { OwnPart } from './OwnPart';
 
 const TITLE = 'Organisation';
 
@@ -36,7 +39,17 @@ export function Organisation() {
   if (account.org)
     return <Current name={account.org.name} admin={account.role === 'admin'} onOffer={setOffer} />;
   return (
-    <Screen title={TITLE} subtitle="You are not in an organisation. The app works just the same without one.">
+    <Screen
+      title={TITLE}
+      subtitle={
+        error ? undefined : 'You are not in an organisation. The app works just the same without one.'
+      }
+    >
+      {error && (
+        <Note title="Couldn't check whether you are in an organisation" text={error.message}>
+          <Button kind="quiet" label="Try again" busy={isFetching} onPress={() => refetch()} />
+        </Note>
+      )}
       <Section title="Join your team">
         <CodeForm onFound={setOffer} />
         <Button kind="quiet" label="What would my employer see?" onPress={() => navigate('EmployerView')} />
@@ -57,13 +70,18 @@ function Current({
 }) {
   const { navigate } = useNavigation();
   const [hasCode, setHasCode] = useState(false);
+  const rejoinBy = useAccount().data?.membership?.rejoinBy;
+  const [invited] = useState(() => invitation.link() !== null);
   return (
     <Screen title={TITLE}>
       <Stack gap="s">
         <Text variant="heading">{`You are ${admin ? 'an admin' : 'a member'} of ${name}`}</Text>
         <Contribution />
       </Stack>
-      <Section title="Your team" rows>
+      {rejoinBy ? <Note title="Everyone has been asked to rejoin" text={rejoinWords(rejoinBy)} /> : null}
+      {(rejoinBy || invited) && <CodeForm onFound={onOffer} />}
+      <OwnPart />
+      <Section title="The organisation" rows>
         <Row
           icon={Eye}
           title="What my employer sees"

@@ -1,6 +1,7 @@
 import { countryFromCode, guessCountry, type Country } from '@burnout/core/support';
 import { useEffect, useState } from 'react';
 import { useJournal, useJournalLoad } from '../../data/journal';
+import { useAccount } from '../../data/session';
 import { useSettingsStore } from '../../data/settings';
 import { waitingCountry } from '../../data/support-country';
 import { useSyncStatus } from '../../data/sync';
@@ -18,6 +19,7 @@ export function SupportPage({ onBack }: { onBack?: () => void }) {
   return (
     <Screen title="Support" subtitle="You do not have to be at your worst to ask for help." onBack={onBack}>
       {hasJournal ? <SavedCountry /> : <ChosenCountry saved={null} save={waitingCountry.keep} />}
+      {hasJournal && <AtWork />}
       <Section title="If it has been hard for a while">
         <Text>
           Talk to a doctor or another qualified professional, such as a counsellor or an occupational health
@@ -29,6 +31,17 @@ export function SupportPage({ onBack }: { onBack?: () => void }) {
       </Section>
       <NotMedicalNotice />
     </Screen>
+  );
+}
+
+/** The contact that the person's employer has given. */
+function AtWork() {
+  const account = useAccount().data;
+  if (!account?.org || !account.membership?.supportContact) return null;
+  return (
+    <Section title={`From ${account.org.name}`}>
+      <Text selectable>{account.membership.supportContact}</Text>
+    </Section>
   );
 }
 

@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
-import { useAuth } from '../../data/session';
 import { sharing } from '../../platform/sharing';
 import { Button, Inline, Stack, Text, toast } from '../../ui';
 
@@ -9,23 +8,19 @@ interface Props {
   code: string;
   /** What it is called: `invite code`. */
   name: string;
-  /** The first sentence of the message that goes with it. */
-  invitation: string;
+  /** What Share sends. */
+  message: string;
   main?: boolean;
 }
 
-const copy = (text: string, done: string) =>
+export const copy = (text: string, done: string) =>
   sharing.copy(text).then(
     () => toast(done),
-    () => toast("Couldn't copy. Select the code and copy it yourself."),
+    () => toast("Couldn't copy. Select the text and copy it yourself."),
   );
 
 /** A code to read out, copy or send with its instructions. */
-export function Code({ code, name, invitation, main }: Props) {
-  const { serverAddress } = useAuth();
-  const message =
-    `${invitation} Sign in to Burnout Score Tracker at ${serverAddress}, ` +
-    `open Settings, then Organisation, and enter the code ${code}`;
+export function Code({ code, name, message, main }: Props) {
   const copyMessage = () => copy(message, 'Invitation copied. Paste it into a message.');
   return (
     <Stack>

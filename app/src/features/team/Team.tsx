@@ -1,55 +1,42 @@
-import { employerActions, type TeamWeek } from '@burnout/core/teams';
+import { adviceFor, mediansOf, type TeamFigures } from '@burnout/core/teams';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
-import Users from 'lucide-react-native/icons/users';
-import { useAccount } from '../../data/session';
-import { useOrg, useTeamFigures } from '../../data/team';
-import { Button, Columns, Empty, Row, Screen, Section, toast } from '../../ui';
-import { Awaited, BandShares, Freshness, ThisWeek, Thresholds, WeeklyMedians } from '../../ui/team';
-import { Admins } from './Admins';
+import FileText from 'lucide-react-native/icons/file-text';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Settings from 'lucide-react-native/icons/settings-2';
+import { useState } from 'react';
+import { useFiguresByPeriod, type Org } from '../../data/team';
+import { Button, Columns, Row, Screen, Section, toast } from '../../ui';
+import { Explanation, Figures, Freshness, Thresholds } from '../../ui/team';
+import { ActionLog } from './ActionLog';
+import { ForAdmins } from './ForAdmins';
 import { InviteCode } from './InviteCode';
+import { Report } from './Report';
 
 export function Team() {
-  const { navigate } = useNavigation();
-  const { data: account, error, isFetching, refetch } = useAccount();
-  if (account?.role === 'admin' && account.org) return <Dashboard name={account.org.name} />;
-  return (
-    <Screen title="Team">
-      {!account ? (
-        <Awaited name="your organisation" problem={error?.message} fetching={isFetching} retry={refetch} />
-      ) : (
-        <Empty
-          icon={Users}
-          title="The dashboard is for admins"
-          text="Members can see the same figures, and anyone can create an organisation."
-        >
-          <Button label="Go to Organisation" onPress={() => navigate('Organisation')} />
-        </Empty>
-      )}
-    </Screen>
-  );
+  return <ForAdmins title="Team">{(name, org) => <Dashboard name={name} org={org} />}</ForAdmins>;
 }
 
-async function download(name: string, weeks: TeamWeek[]) {
+async function download(name: string, figures: TeamFigures) {
   try {
     const [{ teamWeeksCsv }, { files }] = await Promise.all([
       import('@burnout/core/transfer'),
       import('../../platform/files'),
     ]);
-    const latest = weeks[weeks.length - 1]?.weekStart;
-    await files.saveCsv({ name: `team-weeks-${latest}.csv`, text: teamWeeksCsv(name, weeks) });
+    const latest = figures.weeks[figures.weeks.length - 1]?.weekStart;
+    await files.saveCsv({ name: `team-weeks-${latest}.csv`, text: teamWeeksCsv(name, figures) });
   } catch {
     toast("The file couldn't be saved. Try again.");
   }
 }
 
-function Dashboard({ name }: { name: string }) {
+function Dashboard({ name, org }: { name: string; org: Org | undefined }) {
   const { navigate } = useNavigation();
-  const org = useOrg().data;
-  const query = useTeamFigures();
-  const { figures } = query;
-  const hasTrend = figures?.weeks.some((week) => week.medianScore !== null);
+  const query = useFiguresByPeriod();
+  const { figures, period } = query;
+  const [reporting, setReporting] = useState(false);
+  const hasTrend = figures !== undefined && mediansOf(figures.weeks).length > 0;
 
   return (
     <Screen
@@ -57,35 +44,56 @@ function Dashboard({ name }: { name: string }) {
       title="Team"
       subtitle={name}
       actions={
-        figures &&
         hasTrend && (
-          <Button
-            icon={Download}
-            label="CSV"
-            spoken="Download CSV"
-            onPress={() => download(name, figures.weeks)}
-          />
+          <>
+            {figures.weeks.some((week) => week.closed) && (
+              <Button
+                icon={FileText}
+                label="Report"
+                spoken="Quarterly report"
+                onPress={() => setReporting(true)}
+              />
+            )}
+            <Button
+              icon={Download}
+              label="CSV"
+              spoken="Download CSV"
+              onPress={() => download(name, figures)}
+            />
+          </>
         )
       }
     >
       <Freshness {...query} />
       {figures && (
         <>
-          <ThisWeek figures={figures} />
-          <WeeklyMedians weeks={figures.weeks} />
+          <Figures
+            figures={figures}
+            period={period}
+            onOpenTeam={(id) => navigate('TeamTrend', { id: String(id) })}
+          />
           <Columns
             left={
               <>
-                {hasTrend && <BandShares weeks={figures.weeks} />}
+                {(hasTrend || figures.actions.length > 0) && <ActionLog figures={figures} />}
                 {org && <InviteCode org={org} first={!hasTrend} />}
-                {org && <Admins org={org} />}
               </>
             }
             right={
               <>
-                {hasTrend && <Actions weeks={figures.weeks} />}
-                <Thresholds />
-                <Section title="For members" rows>
+                <Section title="Your organisation" rows>
+                  <Row
+                    icon={QrCode}
+                    title="Invite people"
+                    detail="Link, QR code and launch message"
+                    onPress={() => navigate('TeamInvite')}
+                  />
+                  <Row
+                    icon={Settings}
+                    title="Manage"
+                    detail="Teams, admins, leavers and support contact"
+                    onPress={() => navigate('TeamManage')}
+                  />
                   <Row
                     icon={Eye}
                     title="What my employer sees"
@@ -93,21 +101,18 @@ function Dashboard({ name }: { name: string }) {
                     onPress={() => navigate('EmployerView')}
                   />
                 </Section>
+                <Section title="About the figures" rows>
+                  {hasTrend && (
+                    <Explanation title="What an employer can do" points={adviceFor(figures.weeks)} />
+                  )}
+                  <Thresholds />
+                </Section>
               </>
             }
           />
         </>
       )}
+      {reporting && <Report name={name} onClose={() => setReporting(false)} />}
     </Screen>
-  );
-}
-
-function Actions({ weeks }: { weeks: TeamWeek[] }) {
-  return (
-    <Section title="What an employer can do" rows>
-      {employerActions(weeks).map(({ title, how }) => (
-        <Row key={title} title={title} detail={how} />
-      ))}
-    </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { instantInWords } from '@burnout/core/calendar';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Button, Note } from '..';
+import { StyleSheet } from 'react-native';
+import { Button, Note, Text } from '..';
 import { Awaited } from './Awaited';
 
 interface Props {
@@ -12,14 +13,22 @@ interface Props {
   retry: () => void;
 }
 
-/** Says so when the figures are still on their way, could not be fetched, or are a kept copy. */
+/** Says so when the figures are still on their way or could not be fetched, and dates a kept copy. */
 export function Freshness({ figures, problem, offline, fetchedAt, fetching, retry }: Props) {
   if (!figures) return <Awaited name="the team's figures" {...{ problem, fetching, retry }} />;
-  if (!offline) return null;
   const age = `These figures were fetched on ${instantInWords(fetchedAt)}.`;
+  if (!offline) {
+    return (
+      <Text variant="small" tone="soft" style={styles.underTitle}>
+        {age}
+      </Text>
+    );
+  }
   return (
     <Note icon={CloudOff} title="Offline" text={problem ? `${age} ${problem}` : age}>
       <Button kind="quiet" label="Try again" busy={fetching} onPress={retry} />
     </Note>
   );
 }
+
+const styles = StyleSheet.create({ underTitle: { marginTop: -24 } });

@@ -1,7 +1,7 @@
 import { shortDate, addDays } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
 import { bandOf, CHECK_INS_FOR_A_SCORE } from '@burnout/core/scoring';
-import { CONTRIBUTORS_FOR_A_MEDIAN, type TeamFigures } from '@burnout/core/teams';
+import { CONTRIBUTORS_FOR_A_MEDIAN, medianNote, type TeamFigures } from '@burnout/core/teams';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,8 +31,6 @@ export function ThisWeek({
   const missing = CONTRIBUTORS_FOR_A_MEDIAN - contributorsThisWeek;
   const counting = `A new member counts once they have made ${CHECK_INS_FOR_A_SCORE} check-ins.`;
   const earlier = weeks.some(({ medianScore }) => medianScore !== null) ? ' Earlier weeks are below.' : '';
-  const sooner =
-    memberCount >= (week.nextMedianAt ?? Infinity) ? `${week.nextMedianAt} people have contributed or ` : '';
   return (
     <Section
       title="This week"
@@ -55,7 +53,7 @@ export function ThisWeek({
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`The median holds still until ${sooner}the week closes, so that no one person's score shows in a change. ${counting}`}
+          {`${medianNote(week)}. It holds still until ${CONTRIBUTORS_FOR_A_MEDIAN} people have added or changed their figure.`}
         </Text>
       )}
     </Section>

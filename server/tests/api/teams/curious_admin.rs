@@ -2,48 +2,45 @@
 
 use serde_json::{Value, json};
 
-use super::{LATEST, Team, WEEK, join, leave, score};
-use crate::support::{rows, side_by_side};
+use super::{Team, WEEK, contribute, delete_account, join, leave};
+use crate::support::side_by_side;
 
 #[test]
-fn counts_move_but_no_new_median_appears_until_five_more_have_contributed() {
+fn counts_move_but_no_new_median_appears_until_five_people_have_added_or_changed_a_figure() {
     let team = Team::found();
     let first = team.contributors(&[10, 20, 30, 40]);
     assert_eq!(team.seen(WEEK), (4, None));
-    score(&team.admin, WEEK, 50);
-    assert_eq!(team.seen(WEEK), (5, Some(30)));
+    contribute(&team.admin, WEEK, 50);
+    let published = team.week(WEEK);
+    assert_eq!(
+        (&published["medianScore"], &published["medianTakenAt"]),
+        (&json!(30), &json!("2026-03-04T12:00:00Z"))
+    );
 
-    let mut answers = vec![team.dashboard()];
-    let mut after = |change: &dyn Fn()| {
-        change();
-        answers.push(team.dashboard());
+    team.set_clock("2026-03-06 12:00Z");
+    let still_with = |contributors: u8| {
+        let mut expected = published.clone();
+        expected["contributors"] = contributors.into();
+        assert_eq!(team.week(WEEK), expected);
     };
+    // However often one person comes, goes and changes, they are one person.
     let newcomer = team.server.register();
-    after(&|| drop(join(&newcomer, &team.code).ok()));
-    after(&|| score(&newcomer, WEEK, 90));
-    after(&|| score(&newcomer, WEEK, 0));
-    after(&|| score(&first[0], "2026-03-03", 100));
-    after(&|| score(&team.admin, WEEK, 0));
-    after(&|| leave(&newcomer));
-    after(&|| drop(join(&newcomer, &team.code).ok()));
-    after(&|| drop(newcomer.delete("/account").ok()));
-    for _ in 0..4 {
-        after(&|| drop(team.contributors(&[100])));
+    for value in 90..96 {
+        join(&newcomer, &team.code).ok();
+        contribute(&newcomer, WEEK, value);
+        contribute(&newcomer, WEEK, 0);
+        still_with(6);
+        leave(&newcomer);
     }
+    delete_account(&newcomer);
+    first.iter().for_each(|person| contribute(person, WEEK, 70));
+    contribute(&team.admin, WEEK, 50);
+    still_with(5);
 
-    let counts: Vec<_> = answers.iter().map(|answer| answer["contributorsThisWeek"].clone()).collect();
-    assert_eq!(json!(counts), json!([5, 5, 6, 6, 6, 6, 5, 6, 5, 6, 7, 8, 9]));
-    let without_counts = |answer: &Value| {
-        let week = rows::with(&answer["weeks"][0], json!({ "contributors": 0 }));
-        rows::with(answer, json!({ "memberCount": 0, "contributorsThisWeek": 0, "weeks": [week] }))
-    };
-    assert!(answers.iter().all(|answer| without_counts(answer) == without_counts(&answers[0])));
-
-    // 0, 20, 30, 40, 55 and five of 100.
-    team.contributors(&[100]);
-    assert_eq!(team.seen(WEEK), (10, Some(78)));
-    assert_eq!(team.week(WEEK)["bandPct"], Value::Null);
-    assert_eq!(team.week(WEEK)["nextMedianAt"], 15);
+    contribute(&team.admin, WEEK, 51);
+    let week = team.week(WEEK);
+    assert_eq!((&week["medianScore"], &week["medianTakenAt"]), (&json!(70), &json!("2026-03-06T12:00:00Z")));
+    assert_eq!((&week["bandPct"], &week["teams"]), (&Value::Null, &json!([])));
 }
 
 #[test]
@@ -53,28 +50,14 @@ fn a_dip_below_five_withholds_the_median_and_buys_no_fresh_one() {
     assert_eq!(team.seen(WEEK), (5, Some(30)));
 
     leave(&people[0]);
-    assert_eq!(team.seen(WEEK), (4, None));
+    assert_eq!((team.seen(WEEK), &team.week(WEEK)["medianTakenAt"]), ((4, None), &Value::Null));
     team.contributors(&[100]);
     assert_eq!(team.seen(WEEK), (5, Some(30)));
 
-    people[1].push(json!({ "scores": [rows::tombstone(WEEK, LATEST)] }));
+    contribute(&people[1], WEEK, Value::Null);
     assert_eq!(team.seen(WEEK), (4, None));
-    score(&people[1], WEEK, 100);
+    contribute(&people[1], WEEK, 100);
     assert_eq!(team.seen(WEEK), (5, Some(30)));
-}
-
-#[test]
-fn five_who_leave_and_come_back_are_not_five_more() {
-    let team = Team::found();
-    let people = team.contributors(&[10, 10, 10, 10, 10, 20, 20, 20, 20, 20]);
-    assert_eq!(team.seen(WEEK), (10, Some(15)));
-    people[..5].iter().for_each(leave);
-    assert_eq!(team.seen(WEEK), (5, Some(15)));
-    for person in &people[..5] {
-        score(person, WEEK, 90);
-        join(person, &team.code).ok();
-    }
-    assert_eq!(team.seen(WEEK), (10, Some(15)));
 }
 
 #[test]
@@ -83,7 +66,7 @@ fn readers_racing_with_newcomers_all_see_one_median() {
     team.contributors(&[10, 20, 30, 40]);
     let late = [team.member(), team.member(), team.member(), team.member()];
     let mut medians = side_by_side(4, |index| {
-        score(&late[index], WEEK, 100);
+        contribute(&late[index], WEEK, 100);
         late[index].get("/org/published").ok()["weeks"][0]["medianScore"].as_u64().unwrap()
     });
     medians.dedup();

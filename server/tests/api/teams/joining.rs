@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use super::{Team, WEEK, join, leave, score};
+use super::{Team, WEEK, join};
 use crate::support::side_by_side;
 
 #[test]
@@ -74,8 +74,16 @@ fn a_person_is_in_one_organisation_at_a_time() {
 fn a_name_is_one_trimmed_line_of_up_to_80_characters() {
     let team = Team::found();
     let person = team.server.register();
-    for name in [json!("  "), json!("é".repeat(81)), json!("two\nlines"), json!("\0"), json!(7), Value::Null]
-    {
+    for name in [
+        json!("  "),
+        json!("\u{200b}"),
+        json!("\u{3164}\u{feff}"),
+        json!("é".repeat(81)),
+        json!("two\nlines"),
+        json!("\0"),
+        json!(7),
+        Value::Null,
+    ] {
         let refused = person.post("/org", json!({ "name": name }));
         assert_eq!((refused.failure(), refused.field()), ((400, "invalid_request"), &json!("name")));
     }
@@ -84,14 +92,35 @@ fn a_name_is_one_trimmed_line_of_up_to_80_characters() {
 }
 
 #[test]
-fn a_leaver_keeps_their_scores_and_stops_counting() {
+fn a_call_to_rejoin_drops_whoever_has_not_entered_the_new_code_in_14_days() {
     let team = Team::found();
-    let person = team.member();
-    score(&person, WEEK, 40);
-    assert_eq!(team.seen(WEEK), (1, None));
-    leave(&person);
-    leave(&person);
-    assert_eq!(team.seen(WEEK), (0, None));
-    assert_eq!(person.rows("scores").len(), 1);
-    assert_eq!(person.get("/org/published").failure(), (403, "forbidden"));
+    let [stayer, leaver] = [team.member(), team.member()];
+    let code = team.admin.post("/org/rejoin", json!({})).ok()["inviteCode"].as_str().unwrap().to_owned();
+    assert_eq!(leaver.get("/account").ok()["membership"]["rejoinBy"], "2026-03-18T12:00:00Z");
+    assert_eq!(leaver.get("/org").ok()["inviteCode"], Value::Null);
+    assert_eq!(join(&leaver, &team.code).status, 404);
+    join(&stayer, &code).ok();
+    join(&team.server.register(), &code).ok();
+    assert_eq!(stayer.get("/account").ok()["membership"]["rejoinBy"], Value::Null);
+    assert_eq!(team.admin.get("/org").ok()["rejoining"]["waiting"], 1);
+
+    team.close_weeks_at("2026-03-18 11:59Z");
+    assert_eq!(team.dashboard()["memberCount"], 4);
+    team.close_weeks_at("2026-03-18 12:00Z");
+    assert_eq!(team.dashboard()["memberCount"], 3);
+    assert_eq!(team.admin.get("/org").ok()["rejoining"], Value::Null);
+    let account = leaver.get("/account").ok();
+    assert_eq!((&account["org"], &account["membershipLapsed"]), (&Value::Null, &json!(true)));
+    join(&leaver, &code).ok();
+    assert_eq!(leaver.get("/account").ok()["membershipLapsed"], false);
+}
+
+#[test]
+fn an_organisation_made_on_a_monday_morning_has_no_week_from_before_it() {
+    let team = Team::found();
+    team.set_clock("2026-03-02 09:00Z");
+    let founder = team.server.register();
+    founder.post("/org", json!({ "name": "Ward 8" })).ok();
+    let weeks = founder.get("/org/team-weeks").ok()["weeks"].clone();
+    assert_eq!((weeks.as_array().unwrap().len(), &weeks[0]["weekStart"]), (1, &json!(WEEK)));
 }

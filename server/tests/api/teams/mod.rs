@@ -1,12 +1,15 @@
 mod admins;
 mod closed_weeks;
+mod contributing;
 mod curious_admin;
+mod departments;
 mod joining;
 mod reach;
+mod upgrade;
 
 use serde_json::{Value, json};
 
-use crate::support::{Answer, Person, TestDatabase, TestServer, rows};
+use crate::support::{Answer, Person, TestDatabase, TestServer};
 
 /// A Monday, and the Wednesday of its week on which each team is founded.
 const WEEK: &str = "2026-03-02";
@@ -41,10 +44,10 @@ impl Team {
         person
     }
 
-    /// New members, each with one score on `WEEK`'s Monday.
+    /// New members, each with a figure for `WEEK`.
     fn contributors(&self, values: &[u8]) -> Vec<Person> {
         let people: Vec<_> = values.iter().map(|_| self.member()).collect();
-        people.iter().zip(values).for_each(|(person, &value)| score(person, WEEK, value));
+        people.iter().zip(values).for_each(|(person, &value)| contribute(person, WEEK, value));
         people
     }
 
@@ -84,14 +87,37 @@ fn join(person: &Person, code: &str) -> Answer {
     person.post("/org/join", json!({ "inviteCode": code }))
 }
 
-fn leave(person: &Person) {
-    person.post("/org/leave", json!({})).ok();
+fn send(person: &Person, method: &str, path: &str, body: Value) -> Answer {
+    person.send(method, path, body.to_string().as_bytes())
 }
 
-/// A stamp far ahead is stored as now, and later than the version that it replaces.
-const LATEST: &str = "9000-01-01T00:00:00Z";
+/// Any text that differs by week will do, since the server keeps each member's apart.
+fn secret_for(week: &str) -> String {
+    format!("the secret that stands for {week}")
+}
 
-fn score(person: &Person, date: &str, value: u8) {
-    let row = rows::row("scores", json!({ "localDate": date, "value": value, "updatedAt": LATEST }));
-    person.push(json!({ "scores": [row] }));
+/// As the app sends it when leaving or deleting the account, with the warning confirmed.
+fn departure() -> Value {
+    json!({ "secrets": [{ "weekStart": WEEK, "secret": secret_for(WEEK) }], "endOrganisation": true })
+}
+
+fn leave(person: &Person) {
+    person.post("/org/leave", departure()).ok();
+}
+
+fn delete_account(person: &Person) {
+    send(person, "DELETE", "/account", departure()).ok();
+}
+
+fn offer(person: &Person, week: &str, secret: &str, value: impl Into<Value>) -> Answer {
+    send(
+        person,
+        "PUT",
+        "/org/contribution",
+        json!({ "weekStart": week, "secret": secret, "value": value.into() }),
+    )
+}
+
+fn contribute(person: &Person, week: &str, value: impl Into<Value>) {
+    offer(person, week, &secret_for(week), value).ok();
 }

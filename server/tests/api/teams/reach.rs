@@ -5,7 +5,7 @@ use burnout_server::database::{Database, begin_as};
 use serde_json::json;
 use sqlx::AssertSqlSafe;
 
-use super::{Team, WEEK, score};
+use super::{Team, WEEK, contribute, send};
 use crate::support::{TestDatabase, TestServer};
 
 #[test]
@@ -15,8 +15,27 @@ fn members_see_what_admins_see_and_can_change_nothing() {
     assert_eq!(members[0].get("/org/published").ok(), team.dashboard());
     for person in [&members[0], &team.server.register()] {
         assert_eq!(person.get("/org/team-weeks").failure(), (403, "forbidden"));
-        for route in ["/org/invite-code", "/org/admin-code"] {
-            assert_eq!(person.post(route, json!({})).failure(), (403, "forbidden"));
+        let body = json!({ "name": "Sales", "date": WEEK, "text": "No meetings" });
+        let (admin, action) =
+            (format!("/org/admins/{}", team.admin.id), format!("/org/actions/{}", team.admin.id));
+        for (method, path) in [
+            ("PATCH", "/org"),
+            ("POST", "/org/invite-code"),
+            ("POST", "/org/rejoin"),
+            ("POST", "/org/admin-code"),
+            ("DELETE", "/org/admin-code"),
+            ("DELETE", &admin),
+            ("POST", "/org/teams"),
+            ("PATCH", "/org/teams/1"),
+            ("DELETE", "/org/teams/1"),
+            ("PUT", &action),
+            ("DELETE", &action),
+        ] {
+            assert_eq!(
+                send(person, method, path, body.clone()).failure(),
+                (403, "forbidden"),
+                "{method} {path}"
+            );
         }
     }
     assert_eq!(team.server.client().get("/org/team-weeks").status, 401);
@@ -28,7 +47,7 @@ fn one_organisation_never_counts_anothers_people() {
     team.contributors(&[10, 20, 30, 40, 50]);
     let other = team.server.register();
     other.post("/org", json!({ "name": "Ward 8" })).ok();
-    score(&other, WEEK, 100);
+    contribute(&other, WEEK, 100);
     team.close_weeks_at("2026-03-11 12:00Z");
     assert_eq!(team.seen(WEEK), (5, Some(30)));
     let theirs = other.get("/org/team-weeks").ok();
@@ -51,23 +70,23 @@ fn reaches_only_aggregates(url_of: fn(&TestDatabase) -> String) {
     let url = url_of(&database);
     let team = Team::found_on(TestServer::start_on(database, &[("DATABASE_URL", &url)]));
     team.server.register().post("/org", json!({ "name": "Ward 8" })).ok();
-    for person in team.contributors(&[10, 20, 30, 40, 50]) {
-        score(&person, "2026-03-10", 60);
-    }
+    let people = team.contributors(&[10, 20, 30, 40, 50]);
     team.close_weeks_at("2026-03-11 12:00Z");
+    people.iter().for_each(|person| contribute(person, "2026-03-09", 60));
     assert_eq!((team.seen(WEEK), team.seen("2026-03-09")), ((5, Some(30)), (5, Some(60))));
 
     System::new().block_on(async {
         let pool = Database::prepare(&url).await.unwrap().pool(1);
         let mut transaction = begin_as(&pool, team.admin.id.parse().unwrap()).await.unwrap();
         for (statement, rows) in [
-            ("SELECT FROM own_team_weeks()", 2),
+            ("SELECT FROM own_team_weeks(NULL)", 2),
             ("SELECT FROM members", 1),
             ("SELECT FROM orgs", 1),
-            ("SELECT FROM scores", 0),
-            ("SELECT FROM team_figures(ARRAY[own_org_id()], '2026-03-09')", 0),
+            ("SELECT FROM figure_lists", 0),
+            ("SELECT FROM contribution_notes", 0),
+            ("SELECT FROM take_due_weeks(10)", 0),
             ("UPDATE team_weeks SET contributors = 99", 0),
-            ("DELETE FROM publications", 0),
+            ("DELETE FROM open_weeks", 0),
         ] {
             let done = sqlx::raw_sql(AssertSqlSafe(statement)).execute(&mut *transaction).await.unwrap();
             assert_eq!(done.rows_affected(), rows, "{statement}");

@@ -1,13 +1,13 @@
 import { BAND_DETAILS } from '../scoring';
 import { directionOf } from './direction';
-import type { TeamWeek } from './figures';
+import { mediansOf, type GroupWeek } from './figures';
 
-export interface EmployerAction {
+export interface Advice {
   title: string;
   how: string;
 }
 
-const UNDER_STRAIN: EmployerAction[] = [
+const UNDER_STRAIN: Advice[] = [
   {
     title: 'Take something off the list',
     how: 'Agree with the team on one piece of work to drop or delay this month, and say so openly.',
@@ -22,7 +22,7 @@ const UNDER_STRAIN: EmployerAction[] = [
   },
 ];
 
-const OTHERWISE: EmployerAction[] = [
+const OTHERWISE: Advice[] = [
   {
     title: 'Protect breaks and evenings',
     how: 'Keep lunch free of meetings, and hold messages that can wait until working hours.',
@@ -37,14 +37,17 @@ const OTHERWISE: EmployerAction[] = [
   },
 ];
 
-const ALWAYS: EmployerAction = {
+const ALWAYS: Advice = {
   title: 'Ask the team, never a person',
   how: 'Show everyone these figures and ask what would help. Do not ask who takes part or what they scored.',
 };
 
 /** About the work itself: nothing here asks people to cope better. */
-export function employerActions(weeks: readonly TeamWeek[]): EmployerAction[] {
-  const latest = weeks.flatMap((week) => week.medianScore ?? []).pop() ?? 0;
+export function adviceFor(weeks: readonly GroupWeek[]): Advice[] {
+  // A calm start to a week in progress does not undo how the last one closed.
+  const latest = Math.max(
+    ...[weeks, weeks.filter((week) => week.closed)].map((some) => mediansOf(some).pop() ?? 0),
+  );
   const strained = directionOf(weeks).trend === 'rising' || latest >= BAND_DETAILS.elevated.from;
   return [...(strained ? UNDER_STRAIN : OTHERWISE), ALWAYS];
 }

@@ -1,0 +1,147 @@
+import { encode } from 'html-entities';
+import { addDays, formatDate, fullDate, mondayOf, shortDate, type LocalDate } from '../calendar';
+import { BANDS, counted, type Band } from '../journal';
+import { BAND_DETAILS, bandOf } from '../scoring';
+import {
+  CONTRIBUTORS_FOR_A_MEDIAN,
+  CONTRIBUTORS_FOR_SHARES,
+  departmentsOf,
+  departmentsReading,
+  describeAction,
+  directionOf,
+  NO_CAUSE,
+  POOL,
+  sharesMargin,
+  type GroupWeek,
+  type TeamFigures,
+} from '../teams';
+import { lineChart, WASHES } from './summary/chart';
+import { STYLE } from './summary/style';
+
+/** What one page holds, on A4 and on US Letter. */
+const MOST_TEAMS = 13;
+const MOST_ACTIONS = 3;
+
+const INKS: Partial<Record<Band, string>> = { elevated: '#9C5428', high: '#744468' };
+const GRID_STYLE = `
+h2 { margin-top: 10px }
+h1, .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+svg { margin-top: 0 }
+.grid { table-layout: fixed; font-size: 11px; line-height: 13px }
+.grid th, .grid td { padding: 1px 0; border: 1px solid #fff; text-align: center }
+.grid th:first-child { width: 24%; padding-right: 8px; overflow: hidden; text-align: left; text-overflow: ellipsis }
+.grid thead th { font-size: 9px }
+${BANDS.map((band) => `.${band} { background: ${INKS[band] ?? WASHES[band]}; color: ${INKS[band] ? '#fff' : 'inherit'} }`).join('\n')}
+`;
+
+/** `January to March 2026`. A week belongs to the quarter of its Thursday, which has most of its days. */
+function quarterOf(weekStart: LocalDate): string {
+  const thursday = addDays(weekStart, 3);
+  const [year, first] = [thursday.slice(0, 4), 3 * Math.floor((Number(thursday.slice(5, 7)) - 1) / 3) + 1];
+  const month = (number: number) => formatDate(`${year}-${String(number).padStart(2, '0')}-01`, 'month');
+  return `${month(first)} to ${month(first + 2)} ${year}`;
+}
+
+/** The quarters that have a closed week, newest first, and how many each has. */
+export function quartersOf({ weeks }: TeamFigures): { name: string; weeks: number }[] {
+  const names = weeks.filter(({ closed }) => closed).map(({ weekStart }) => quarterOf(weekStart));
+  return [...new Set(names)]
+    .reverse()
+    .map((name) => ({ name, weeks: names.filter((each) => each === name).length }));
+}
+
+const cell = (value: number | null | undefined, className = '') =>
+  `<td class="${className}">${value ?? '–'}</td>`;
+const row = (name: string, cells: string[]) =>
+  `<tr><th scope="row">${encode(name)}</th>${cells.join('')}</tr>`;
+
+function grid(weeks: readonly GroupWeek[], rows: string[]): string {
+  const heads = weeks.map(({ weekStart }) => `<th scope="col">${shortDate(weekStart)}</th>`).join('');
+  return `<table class="grid"><thead><tr><th scope="col">Week of</th>${heads}</tr></thead><tbody>${rows.join('\n')}</tbody></table>`;
+}
+
+function whole({ weeks, actions }: TeamFigures): string {
+  const { headline, detail } = directionOf(weeks);
+  const chart = lineChart({
+    label: 'Median score by week',
+    first: weeks[0]!.weekStart,
+    length: Math.max(2, weeks.length),
+    daysApart: 7,
+    scores: weeks.flatMap(({ weekStart, medianScore }) =>
+      medianScore === null ? [] : { localDate: weekStart, value: medianScore },
+    ),
+    marks: actions.map(({ date }) => mondayOf(date)),
+  });
+  return `<section><h2>Weekly median score, from 0 to 100: higher is more strain</h2>
+<p class="reading">${headline}</p><p>${detail}</p>${chart}</section>`;
+}
+
+function shares({ weeks }: TeamFigures): string {
+  const bands = [...BANDS].reverse().map((band) =>
+    row(
+      `${BAND_DETAILS[band].name}, about %`,
+      weeks.map(({ bandPct }) => cell(bandPct?.[band])),
+    ),
+  );
+  const margins = row(
+    'Give or take, points',
+    weeks.map(({ bandPct, contributors }) => cell(bandPct && sharesMargin(contributors))),
+  );
+  const counts = row(
+    'Contributors',
+    weeks.map(({ contributors }) => cell(contributors)),
+  );
+  return `<section><h2>Who took part, and the share in each band</h2>
+${grid(weeks, weeks.some(({ bandPct }) => bandPct) ? [counts, ...bands, margins] : [counts])}</section>`;
+}
+
+function teams(figures: TeamFigures): string {
+  const departments = departmentsOf(figures).filter(({ weeks }) => weeks.length > 0);
+  if (departments.length === 0) return '';
+  const shown = departments.filter(({ id }, at) => at < MOST_TEAMS || id === POOL);
+  const rows = shown.map(({ name, weeks }) =>
+    row(
+      name,
+      figures.weeks.map(({ weekStart }) => {
+        const median = weeks.find((week) => week.weekStart === weekStart)?.medianScore;
+        return cell(median, median == null ? '' : bandOf(median));
+      }),
+    ),
+  );
+  const reading = departmentsReading(figures);
+  const more = departments.length - shown.length;
+  return `<section><h2>Median by team${more > 0 ? `: the ${MOST_TEAMS} under most strain, with ${more} more in the CSV` : ''}</h2>
+${reading ? `<p class="reading line">${encode(reading.headline)}</p>` : ''}${grid(figures.weeks, rows)}</section>`;
+}
+
+/** Weeks outside the quarter count towards before and after. */
+function done({ actions }: TeamFigures, all: TeamFigures): string {
+  if (actions.length === 0) return '';
+  const lines = actions.slice(-MOST_ACTIONS).map((action) => {
+    const { who, around } = describeAction(action, all);
+    return `<p class="small">▲ <strong>${shortDate(action.date)}, ${encode(who)}: ${encode(action.text)}</strong>
+<span class="soft">${around}</span></p>`;
+  });
+  const earlier = actions.length - lines.length;
+  return `<section><h2>Actions${earlier > 0 ? `: the latest ${lines.length}, with ${earlier} more in the CSV` : ''}</h2>${lines.join('\n')}</section>`;
+}
+
+/** One page for a board, which needs nothing else to print. `quarter` is one of `quartersOf(all)`. */
+export function teamReport(organisation: string, all: TeamFigures, quarter: string): string {
+  const weeks = all.weeks.filter(({ closed, weekStart }) => closed && quarterOf(weekStart) === quarter);
+  const [first, last] = [weeks[0]!.weekStart, addDays(weeks[weeks.length - 1]!.weekStart, 6)];
+  const figures = { ...all, weeks, actions: all.actions.filter(({ date }) => date >= first && date <= last) };
+  return `<!doctype html>
+<html lang="en-GB"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>Strain report, ${quarter}</title><style>${STYLE}${GRID_STYLE}</style></head>
+<body><main><h1>${encode(organisation)}</h1>
+<p class="soft">Strain report, ${quarter} · ${counted(weeks.length, 'week')} to ${fullDate(last)} · Burnout Score Tracker</p>
+${whole(figures)}
+${teams(figures)}
+${shares(figures)}
+${done(figures, all)}
+<p class="notice small">Scores are self-reported by people who chose to take part, and are not a clinical measure. A dash is a figure withheld to protect them: a median needs ${CONTRIBUTORS_FOR_A_MEDIAN} contributors, shares need ${CONTRIBUTORS_FOR_SHARES} and are blurred, and small teams are pooled. ${figures.actions.length > 0 ? NO_CAUSE : ''}</p>
+</main></body></html>
+`;
+}
