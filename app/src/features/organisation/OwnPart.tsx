@@ -25,7 +25,7 @@ export function OwnPart() {
       )}
       <SwitchRow
         title="Pause contributing"
-        detail="Takes you out of the weeks in progress. You stay a member, and nobody is told."
+        detail="Takes you out of the weeks in progress. You stay a member, and admins see only one contributor fewer."
         checked={paused}
         onChange={pausing.run}
       />

@@ -17,9 +17,9 @@ const SECTIONS = {
     'Your phone turns these into one summary a day, and only that summary goes to your account, encrypted. It is used for your score and insights, and for nothing else. You can end access in the health store at any time. Past summaries stay until you remove them in Settings.',
   ],
   'What an employer sees': [
-    'Nothing, unless you join their organisation. Then its admins and members see how many people have joined and how many had a score each week. With at least five of those, they see the team’s median score, and with at least ten, the share of the team in each band.',
-    'They never see a name, a list of members, an entry or health data, and no score is shown as anyone’s. Your score counts towards the team’s figures, including any points that health data added or took away.',
-    'This has limits. In a small team, a change in the figures can hint at how a newcomer is doing. An admin who filled a team with fake accounts could work out the one real score, and an employer who runs the server could read everything.',
+    'Nothing, unless you join their organisation. Then its admins and members see how many people have joined and how many had a score each week. For a group of at least five, they see the median score, and with at least ten, roughly what share is in each band.',
+    'They are never shown a list of members, an entry or health data, and no score is shown as anyone’s. Your device sends one number a week: your average score, including any points that health data added or took away. It is stored without your name, and erased when the week closes.',
+    'This has limits. An employer who knows when you joined or left can guess your band from changes in the figures, above all in a small, steady team. An admin who filled a team with fake accounts could work out the one real score, and whoever runs the server could watch it for your weekly number.',
   ],
   'What never happens': [
     'Your data is not sold and not used for advertising. The app has no analytics or trackers, and sends your entries only to your server.',
