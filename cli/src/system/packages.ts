@@ -23,7 +23,7 @@ const PACKAGES = {
     brew: 'postgresql@17',
   },
   Chromium: {
-    debian: 'chromium',
+    debian: 'chromium-headless-shell',
     dnf: 'chromium',
     pacman: 'chromium',
     apk: 'chromium',
