@@ -4,6 +4,7 @@ import { VERSION } from './project';
 import { operatorCommands, serveCommand } from './serve/commands';
 import type { Store } from './serve/data-folder';
 import { endQuietlyWithReader } from './system/problem';
+import { transferCommands } from './transfer';
 
 const EXAMPLES = `
 Examples:
@@ -20,7 +21,12 @@ export function commandLine(openStore: () => Store): Command {
     .version(VERSION)
     .showHelpAfterError('Add --help to see how it is used.')
     .addHelpText('after', EXAMPLES);
-  for (const command of [serveCommand(openStore), analyseCommand(), ...operatorCommands(openStore)]) {
+  for (const command of [
+    serveCommand(openStore),
+    analyseCommand(),
+    ...transferCommands(),
+    ...operatorCommands(openStore),
+  ]) {
     const isDefault = namesNoCommand && command.name() === 'serve';
     program.addCommand(command.copyInheritedSettings(program), { isDefault });
   }

@@ -49,7 +49,7 @@ test('every step of an import and its undo works by keyboard and passes axe', as
   await expectUsable(page, 'Imported');
   await expect.poll(() => account.api.rows('checkins')).toMatchObject([{ day: 2 }, { day: 4 }]);
 
-  await press(page, button(page, 'Undo this import'), 'Enter');
+  await press(page, button(page, /^Undo \w+\.csv/), 'Enter');
   await expectAccessible(page);
   await press(page, button(page, 'Undo import'), 'Enter');
   await expect(heading(page, 'Import')).toBeFocused();

@@ -152,3 +152,10 @@ test('--scales takes a Daylio scale as a rating', async () => {
   expect((await json('--scales', 'stress=-day', path)).scores[0].strain).toBe(50);
   await expect(analyse('--scales', 'Stress=calm', path)).rejects.toThrow('one of energy');
 });
+
+test('a goal for tomorrow does not move today, and --day-start moves a diary’s days', async () => {
+  const { lines } = await analyse(file('date,mood,goal\n2026-03-04,3,\n2026-03-05,,Rest\n'));
+  expect(lines[0]).toContain('up to 4 March 2026');
+  const diary = file('full_date,time,mood\n2026-03-04,12:00,good\n');
+  expect((await analyse('--day-start', '15:00', diary)).lines[0]).toContain('up to 3 March 2026');
+});

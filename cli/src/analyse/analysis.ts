@@ -2,6 +2,7 @@ import { between, type LocalDate } from '@burnout/core/calendar';
 import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
 import { historyOf, longViewOn, scoreOf, standingOn, type History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';
+import { livedDates } from './last-date';
 
 export interface Analysis {
   today: LocalDate;
@@ -15,7 +16,7 @@ export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null 
   const whole = journalOf(entries);
   const [first, last] = [whole.days[0], whole.days.at(-1)];
   if (!first || !last) return null;
-  const today = date ?? last.localDate;
+  const today = date ?? livedDates(entries).at(-1) ?? last.localDate;
   const journal = { ...whole, days: between(whole.days, first.localDate, today) };
   const history = historyOf(journal.days);
   return { today, journal, history, effects: tagEffects(journal, history, today) };

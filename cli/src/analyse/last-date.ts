@@ -1,6 +1,6 @@
 // A file is scored as of its last date, so one mistyped year there would change the whole result.
 import { addDays, daysBetween, fullDate, utcDateAt, type LocalDate } from '@burnout/core/calendar';
-import { journalOf, type Entries } from '@burnout/core/journal';
+import { daysOf, type Entries } from '@burnout/core/journal';
 
 /** After this long a gap, the entries before it no longer count towards the score. */
 const GAP_DAYS = 28;
@@ -13,8 +13,13 @@ export interface Doubt {
   note?: string;
 }
 
+/** Oldest first, without those that have only a goal, which can be set for tomorrow. */
+export function livedDates(entries: Entries): LocalDate[] {
+  return daysOf({ ...entries, goals: [] }).map(({ localDate }) => localDate);
+}
+
 export function doubtAboutLastDate(entries: Entries, now = Date.now()): Doubt {
-  const dates = journalOf(entries).days.map(({ localDate }) => localDate);
+  const dates = livedDates(entries);
   // It is already tomorrow somewhere.
   const tomorrow = addDays(utcDateAt(now), 1);
   const gapBefore = (at: number) => (at > 0 ? daysBetween(dates[at - 1]!, dates[at]!) : 0);

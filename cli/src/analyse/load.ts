@@ -1,7 +1,7 @@
-import type { Schedule, LocalDate } from '@burnout/core/calendar';
+import { steadySchedule, type ClockTime, type LocalDate } from '@burnout/core/calendar';
 import { counted, foldName, type Entries, type Rating } from '@burnout/core/journal';
 import {
-  entriesOf,
+  chosenEntries,
   MAX_FILE_BYTES,
   placeMoods,
   quoted,
@@ -13,7 +13,6 @@ import {
   type Reading,
   type ScaleUse,
 } from '@burnout/core/transfer';
-import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile as readWhole, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
@@ -21,10 +20,10 @@ import { getSystemErrorMap } from 'node:util';
 import { doubtAboutLastDate } from './last-date';
 
 export interface LoadOptions {
-  moods?: Map<string, Rating>;
-  scales?: Map<string, ScaleUse>;
+  moods?: ReadonlyMap<string, Rating>;
+  scales?: ReadonlyMap<string, ScaleUse>;
   dateOrder?: DateOrder;
-  schedule?: Schedule;
+  dayStart?: ClockTime;
   /** The date to score as of, in place of the file's last. */
   today?: LocalDate;
 }
@@ -32,7 +31,7 @@ export interface LoadOptions {
 /** Entries come only with no errors: a score from part of a file would look right and be wrong. */
 export type Loaded = { entries: Entries; notes: string[] } | { errors: string[] };
 
-function explain(error: unknown): string {
+export function explain(error: unknown): string {
   if (error instanceof UnreadableFile) {
     const hint = ' Add --date-order day-first or --date-order month-first.';
     return error.message + (error.code === 'ambiguousDates' ? hint : '');
@@ -42,7 +41,7 @@ function explain(error: unknown): string {
   return `This file cannot be opened: ${cause}.`;
 }
 
-async function bytesOf(path: string): Promise<Uint8Array> {
+export async function bytesOf(path: string): Promise<Uint8Array> {
   const file = await stat(path);
   refuseIfTooLarge(file.size);
   // A pipe has no size, so its read stops one byte past the limit.
@@ -56,11 +55,9 @@ function unusedNames(given: Iterable<string>, inFile: readonly { name: string }[
   return unused.map((name) => `no ${noun} is named ${quoted(name)}`);
 }
 
-function loadedFrom(
-  reading: Reading,
-  { moods: placed = new Map(), scales = new Map() }: LoadOptions,
-): Loaded {
-  const errors = sumUp(reading.problems);
+/** What stops a file from being used, given the options, and what is worth knowing about it. */
+export function remarksOn(reading: Reading, { moods: placed = new Map(), scales = new Map() }: LoadOptions) {
+  const errors: string[] = [];
   const moods = placeMoods(reading.moods, placed);
   const unplaced = moods.filter(({ rating }) => rating === null);
   if (unplaced.length > 0) {
@@ -71,7 +68,6 @@ function loadedFrom(
       `These moods have no rating: ${names.join(', ')}. Place each from 1 (worst) to 5 (best), as in --moods "solid=4,okay=3".`,
     );
   }
-  if (errors.length > 0) return { errors };
   const used = new Set([...scales.keys()].map(foldName));
   const notes = [
     ...sumUp(reading.notes),
@@ -81,18 +77,24 @@ function loadedFrom(
     ...unusedNames(scales.keys(), reading.scales, 'scale'),
     ...unusedNames(placed.keys(), moods, 'mood'),
   ];
-  return { entries: entriesOf(reading, moods, scales), notes };
+  return { errors, notes };
+}
+
+function loadedFrom(reading: Reading, options: LoadOptions): Loaded {
+  const remarks = remarksOn(reading, options);
+  const errors = [...sumUp(reading.problems), ...remarks.errors];
+  if (errors.length > 0) return { errors };
+  const { moods = new Map(), scales = new Map() } = options;
+  return { entries: chosenEntries(reading, { moods, scales }), notes: remarks.notes };
 }
 
 export async function load(path: string, options: LoadOptions): Promise<Loaded> {
   try {
     const bytes = await bytesOf(path);
-    const { dateOrder, schedule } = options;
+    const { dateOrder } = options;
+    const schedule = steadySchedule(options.dayStart);
     const upTo = async (today?: LocalDate) =>
-      loadedFrom(
-        await readFile(bytes, { newId: randomUUID, pause: async () => {}, dateOrder, schedule, today }),
-        options,
-      );
+      loadedFrom(await readFile(bytes, { pause: async () => {}, dateOrder, schedule, today }), options);
     const loaded = await upTo();
     if ('errors' in loaded || options.today) return loaded;
     const { latest, note } = doubtAboutLastDate(loaded.entries);

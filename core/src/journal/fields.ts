@@ -13,6 +13,8 @@ export const flag = v.optional(v.boolean(), false);
 
 /** Null unless it is set. */
 export const orNull = <Schema extends v.GenericSchema>(schema: Schema) => v.nullish(schema, null);
+/** Empty unless it is set. */
+export const listOf = <Schema extends v.GenericSchema>(schema: Schema) => v.optional(v.array(schema), []);
 export const upTo = (limit: number) => v.pipe(v.number(), v.minValue(0), v.maxValue(limit));
 export const wholeUpTo = (limit: number) => v.pipe(upTo(limit), v.integer());
 

@@ -7,7 +7,7 @@ import {
   LONGEST_CYCLE_DAYS,
   type CheckInKind,
 } from '../calendar';
-import { clockTime, flag, localDate, orNull, text, timestamp, upTo, uuid, wholeUpTo } from './fields';
+import { clockTime, flag, listOf, localDate, orNull, text, timestamp, upTo, uuid, wholeUpTo } from './fields';
 import { RATING_KEYS, RATINGS, RATINGS_OF } from './ratings';
 
 /** Text is in code points. */
@@ -17,6 +17,7 @@ export const LIMITS = {
   reflection: 1000,
   storedText: 100_000,
   tagName: 40,
+  fileName: 120,
   minutes: 1440,
   steps: 1_000_000,
   hrvMs: 1000,
@@ -168,6 +169,31 @@ export const TABLE_DEFINITIONS = {
     storedIn: 'list',
     /** The Monday of the week that was reviewed, and the focus chosen for the week after. */
     fields: { localDate, focus: v.pipe(text(LIMITS.goal), v.nonEmpty()) },
+  },
+  imports: {
+    names: ['Import', 'Imports'],
+    key: ['id'],
+    storedIn: 'list',
+    fields: {
+      /** Every entry that it added is stored under this id. */
+      id: uuid,
+      fileName: text(LIMITS.fileName),
+      format: v.string(),
+      importedAt: timestamp,
+      importedOn: localDate,
+      /** The last date in the file. */
+      lastDate: orNull(localDate),
+      count: v.number(),
+      finished: flag,
+      /** The settings that it changed. */
+      settings: listOf(v.object({ key: v.string(), before: v.unknown(), after: v.unknown() })),
+      // The rest is for the next import of a newer file.
+      /** From a tag's id in the file to that of the journal's tag of the same name. */
+      joinedTags: v.optional(v.record(uuid, uuid), {}),
+      leftOutTags: listOf(uuid),
+      moods: listOf(v.object({ name: v.string(), rating: v.picklist(RATINGS) })),
+      scales: listOf(v.object({ name: v.string(), key: v.picklist(RATING_KEYS), reversed: v.boolean() })),
+    },
   },
   settings: {
     names: ['Settings', 'Settings'],

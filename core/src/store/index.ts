@@ -10,5 +10,5 @@ export {
 export { MemoryStorage } from './memory-storage';
 export { Observable } from './observable';
 export { Replica, type LoadState, type Unsent } from './replica';
-export type { StampedEntries } from './stamped-entries';
+export { idOf, type StampedEntries } from './stamped-entries';
 export { wipeReplica, wipeSent } from './wipe';

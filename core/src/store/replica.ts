@@ -12,7 +12,7 @@ import { recordNames, RecordStore } from './record-store';
 import { isDeleted } from './row';
 import { stampedEntries, type StampedEntries } from './stamped-entries';
 import type { Transaction } from './transaction';
-import { undoImport } from './undo-import';
+import { importedCounts, undoImport } from './undo-import';
 
 /** Enough for every window that looks back from today, and for the average to forget its start. */
 const FIRST_DAYS = 200;
@@ -100,6 +100,9 @@ export class Replica {
 
   undoImport = (importId: string): Promise<void> =>
     this.transact((transaction) => undoImport(transaction, importId));
+
+  /** Ask once the journal is complete. */
+  importedCounts = (): Map<string, number> => importedCounts(this.store.records.values());
 
   /** Whether the person deleted this entry, so that no import will add it. Ask once the journal is complete. */
   wasDeleted = <T extends Table>(table: T, key: Key<T>): boolean => {

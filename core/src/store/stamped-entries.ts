@@ -8,9 +8,9 @@ import { firstEditAt, lastEditAt } from './row-entry';
 
 export type StampedEntries = { [T in Table]: (Entry<T> & { updatedAt: string })[] };
 
-/** A UUID of version 8 that depends on the row's name alone, so every export gives an entry the same id. */
-function idOf(rowName: string): string {
-  const hex = bytesToHex(sha256(utf8ToBytes(rowName)));
+/** A UUID of version 8 that depends on the name alone, so every device gives the same thing the same id. */
+export function idOf(name: string): string {
+  const hex = bytesToHex(sha256(utf8ToBytes(name)));
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 

@@ -1,7 +1,9 @@
 import CRC32 from 'crc-32';
 
 export const EXPORT_FORMAT = 'burnout-tracker-export';
-export const EXPORT_VERSION = 1;
+export const EXPORT_VERSION = 2;
+/** The oldest version whose reader gets this one right. New tables and fields leave it as it is. */
+export const READABLE_FROM = 2;
 export const MANIFEST_FILE = 'manifest.json';
 export const PROFILE_FILE = 'profile.json';
 

@@ -1,12 +1,21 @@
 import { sortBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import Papa from 'papaparse';
 import { insightWords } from '../insights';
 import { DEFAULT_SETTINGS, definitionOf, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
 import type { Pause } from '../store';
-import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from './export-format';
-import { RESTORED_TABLES } from './tables';
+import { wallClockAt } from '../calendar';
+import {
+  checksumOf,
+  EXPORT_FORMAT,
+  EXPORT_VERSION,
+  MANIFEST_FILE,
+  PROFILE_FILE,
+  READABLE_FROM,
+} from './export-format';
+import { RESTORED_TABLES, tableName } from './tables';
 
 export interface ExportFile {
   name: string;
@@ -22,17 +31,15 @@ export interface Profile {
   organisation: string | null;
 }
 
+const EXPORTED_TABLES = [...RESTORED_TABLES, 'imports'] as const;
+
 const DESCRIPTION = `Your Burnout Score Tracker data (format version ${EXPORT_VERSION})
 
-checkins     Morning and evening ratings, from 1 (worst) to 5 (best)
-tags         Your boosters and drainers
-taglogs      The days on which you logged each one
-reflections  What you wrote in the evening
-goals        Daily goals, and whether you ticked them
+${EXPORTED_TABLES.map((table) => table.padEnd(13) + tableName(table)).join('\n')}
 scores       The score of each day from 0 to 100, where higher is more strain, and its factors
-healthdays   Sleep, steps, exercise and heart rate variability, one summary a day
-insights     The patterns that were shown to you, and what you did with them
 profile      Your account and settings
+
+Ratings go from 1 (worst) to 5 (best).
 
 Each comes twice. The JSON file is exact. The CSV file is for spreadsheets: there, text that
 starts like a formula has an apostrophe before it, so that it is not run.
@@ -46,14 +53,15 @@ const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 /** Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark. */
 export function csvOf(fields: string[], rows: object[]): string {
-  const data = rows.map((row) => fields.map((field) => row[field as keyof typeof row]));
+  const cellOf = (value: unknown) => (value && typeof value === 'object' ? JSON.stringify(value) : value);
+  const data = rows.map((row) => fields.map((field) => cellOf(row[field as keyof typeof row])));
   const quotes = (value: unknown) => typeof value === 'string' && /[;\t]/.test(value);
   return `\ufeff${Papa.unparse([fields, ...data], { escapeFormulae: FORMULA, quotes })}\r\n`;
 }
 
 /** One entry a line, so that a message about an entry can give its line. */
 function jsonOf(fields: string[], rows: object[]): string {
-  const lines = rows.map((row) => `\n${JSON.stringify(row, [...fields, 'key', 'points'])}`);
+  const lines = rows.map((row) => `\n${JSON.stringify(pick(row as Record<string, unknown>, fields))}`);
   return `[${lines.join(',')}\n]\n`;
 }
 
@@ -91,7 +99,7 @@ export async function exportFiles(
   const files: ExportFile[] = [];
   const rows: Record<string, number> = {};
   const crc32: Record<string, number> = {};
-  for (const table of [...RESTORED_TABLES, 'scores'] as const) {
+  for (const table of [...EXPORTED_TABLES, 'scores'] as const) {
     const fields = fieldsOf(table);
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
@@ -108,12 +116,24 @@ export async function exportFiles(
 
   const account = { ...profile, ...(entries.settings[0] ?? DEFAULT_SETTINGS) };
   const accountFields = [...Object.keys(profile), ...Object.keys(DEFAULT_SETTINGS)];
-  const manifest = { format: EXPORT_FORMAT, version: EXPORT_VERSION, exportedAt, rows, crc32 };
+  const manifest = {
+    format: EXPORT_FORMAT,
+    version: EXPORT_VERSION,
+    readableFrom: READABLE_FROM,
+    exportedAt,
+    rows,
+    crc32,
+  };
   return [
     ...files,
-    { name: PROFILE_FILE, text: `${JSON.stringify(account, accountFields, 2)}\n` },
+    {
+      name: PROFILE_FILE,
+      text: `${JSON.stringify(pick(account as Record<string, unknown>, accountFields), null, 2)}\n`,
+    },
     { name: 'profile.csv', text: csvOf(accountFields, [account]) },
     { name: MANIFEST_FILE, text: `${JSON.stringify(manifest, null, 2)}\n` },
     { name: 'README.txt', text: DESCRIPTION },
   ];
 }
+
+export const exportNameAt = (now: Date) => `burnout-tracker-${wallClockAt(now).date}.zip`;

@@ -1,3 +1,5 @@
+export * from './apply';
+export * from './choices';
 export * from './export';
 export * from './plan';
 export { MAX_FILE_BYTES, refuseIfTooLarge } from './read/limits';
@@ -16,9 +18,8 @@ export {
   type Scale,
 } from './read/reading';
 export { describeRemark, sumUp } from './read/remarks';
-export * from './receipt';
 export * from './settings';
-export { RESTORED_TABLES, TABLE_NAMES } from './tables';
+export { countIn, RESTORED_TABLES, tableName } from './tables';
 export * from './summary/comparison';
 export * from './summary/page';
 export * from './summary/summary';

@@ -1,34 +1,49 @@
-import { countBy, groupBy } from 'es-toolkit/array';
+import { countBy, groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { foldName } from '../journal';
-import type { Change, Entries, Tag, TagKind } from '../journal';
+import type { Change, Entries, Entry, Key, Table, Tag, TagKind, TagLog } from '../journal';
 import { offeredSettings, type OfferedSetting } from './settings';
-import { DATED_TABLES, keyOf, RESTORED_TABLES, type DatedTable, type RestoredTable } from './tables';
+import { isDaily, keyOf, RESTORED_TABLES, type RestoredTable } from './tables';
 
 /** What the person decided for a new tag, by its id. */
 export type TagChoices = ReadonlyMap<string, TagKind | 'leaveOut'>;
 
 export type Additions = Pick<Entries, RestoredTable>;
 
+export type WasDeleted = <T extends Table>(table: T, key: Key<T>) => boolean;
+
 export interface ImportPlan {
   additions: Additions;
   /** Entries of the file that the journal already has a version of. Those stay as they are. */
   alreadyThere: Record<RestoredTable, number>;
+  /** Entries of the file that the person has deleted. Those stay deleted. */
+  deleted: Record<RestoredTable, number>;
   /** The dates in the file. */
   span: { days: number; first: LocalDate; last: LocalDate } | null;
   /** The file's tags that the journal lacks, most logged first, whatever was chosen for them. */
   newTags: { tag: Tag; logCount: number }[];
+  /** The file's tags that join one of the journal's with another id: from the file's id to the journal's. */
+  joinedTags: Record<string, string>;
   settings: OfferedSetting[];
 }
 
-/** A tag is already there if its id is, as after a rename, or its name is. */
-function matchTags(incoming: readonly Tag[], existing: readonly Tag[]) {
-  const ids = new Set(existing.map((tag) => tag.id));
-  const idsByName = new Map(existing.map((tag) => [foldName(tag.name), tag.id]));
+/** Oldest first, so that a later import's choices replace an earlier one's. */
+export const earlierImports = ({ imports }: Entries) => sortBy(imports, ['importedAt']);
+
+/** A tag is already there if its id is or was joined to one that is, as after a rename, or if its name is. */
+function matchTags(incoming: readonly Tag[], existing: Entries, wasDeleted: WasDeleted) {
+  const ids = new Set(existing.tags.map((tag) => tag.id));
+  const idsByName = new Map(existing.tags.map((tag) => [foldName(tag.name), tag.id]));
+  const joinedBefore = new Map(
+    earlierImports(existing).flatMap(({ joinedTags }) => Object.entries(joinedTags)),
+  );
+  /** A deleted tag has none. */
   const idInJournal = new Map<string, string>();
   const unmatched: Tag[] = [];
   for (const tag of incoming) {
-    const match = ids.has(tag.id) ? tag.id : idsByName.get(foldName(tag.name));
+    const knownAs = [tag.id, joinedBefore.get(tag.id) ?? tag.id];
+    const match = knownAs.find((id) => ids.has(id)) ?? idsByName.get(foldName(tag.name));
+    if (!match && knownAs.some((id) => wasDeleted('tags', { id }))) continue;
     idInJournal.set(tag.id, match ?? tag.id);
     if (match) continue;
     idsByName.set(foldName(tag.name), tag.id);
@@ -37,52 +52,74 @@ function matchTags(incoming: readonly Tag[], existing: readonly Tag[]) {
   return { idInJournal, unmatched };
 }
 
-function spanOf(entries: Entries): ImportPlan['span'] {
-  const dates = new Set<LocalDate>();
-  for (const table of DATED_TABLES) for (const { localDate } of entries[table]) dates.add(localDate);
-  const sorted = [...dates].sort();
+/** An entry names a tag by its id, which an insight has at the end of its topic. */
+function withJournalsTags(entry: Entry<Table>, idInJournal: ReadonlyMap<string, string>): Entry<Table> {
+  const inJournal = (id: string) => idInJournal.get(id) ?? id;
+  if ('tagId' in entry && entry.tagId) return { ...entry, tagId: inJournal(entry.tagId) };
+  return 'topic' in entry && entry.topic
+    ? { ...entry, topic: entry.topic.replace(/[^:]{36}$/, inJournal) }
+    : entry;
+}
+
+const dailyEntries = (entries: Additions) =>
+  RESTORED_TABLES.filter(isDaily).flatMap((table) =>
+    (entries[table] as { localDate: LocalDate }[]).map((put) => ({ table, put })),
+  );
+
+function spanOf(entries: Additions): ImportPlan['span'] {
+  const sorted = [...new Set(dailyEntries(entries).map(({ put }) => put.localDate))].sort();
   return sorted[0] ? { days: sorted.length, first: sorted[0], last: sorted[sorted.length - 1]! } : null;
 }
 
+const byTable = <T>(valueOf: (table: RestoredTable) => T) =>
+  Object.fromEntries(RESTORED_TABLES.map((table) => [table, valueOf(table)])) as Record<RestoredTable, T>;
+
 /** What an import would add. It replaces nothing, so planning the same file again gives nothing. */
-export function planImport(incoming: Entries, existing: Entries): ImportPlan {
-  const { idInJournal, unmatched } = matchTags(incoming.tags, existing.tags);
-  const taglogs = incoming.taglogs.map((log) => ({ ...log, tagId: idInJournal.get(log.tagId)! }));
-  const candidates = { ...incoming, taglogs };
-  const missing = <T extends DatedTable>(table: T): Entries[T] => {
+export function planImport(
+  incoming: Entries,
+  existing: Entries,
+  wasDeleted: WasDeleted = () => false,
+): ImportPlan {
+  const { idInJournal, unmatched } = matchTags(incoming.tags, existing, wasDeleted);
+  const deleted = { ...byTable(() => 0), tags: incoming.tags.length - idInJournal.size };
+
+  const additions = byTable((table): Entry<Table>[] => {
+    if (table === 'tags') return unmatched;
     const keys = new Set(existing[table].map((entry) => keyOf(table, entry)));
     const isNew = (key: string) => !keys.has(key) && keys.add(key);
-    return candidates[table].filter((entry) => isNew(keyOf(table, entry))) as Entries[T];
-  };
-  const additions = {
-    tags: unmatched,
-    ...Object.fromEntries(DATED_TABLES.map((table) => [table, missing(table)])),
-  } as Additions;
+    return incoming[table].flatMap((inFile: Entry<Table>) => {
+      const entry = withJournalsTags(inFile, idInJournal);
+      if (!isNew(keyOf(table, entry))) return [];
+      const lostItsTag = table === 'taglogs' && !idInJournal.has((inFile as TagLog).tagId);
+      const isDeleted = lostItsTag || wasDeleted(table, entry as Key<typeof table>);
+      if (isDeleted) deleted[table]++;
+      return isDeleted ? [] : [entry];
+    });
+  }) as Additions;
 
   const logCounts = countBy(additions.taglogs, ({ tagId }) => tagId);
-  const alreadyThere = RESTORED_TABLES.map((table) => [
-    table,
-    incoming[table].length - additions[table].length,
-  ]);
   return {
     additions,
-    alreadyThere: Object.fromEntries(alreadyThere) as ImportPlan['alreadyThere'],
+    alreadyThere: byTable((table) => incoming[table].length - additions[table].length - deleted[table]),
+    deleted,
     span: spanOf(incoming),
     newTags: unmatched
       .map((tag) => ({ tag, logCount: logCounts[tag.id] ?? 0 }))
       .sort((a, b) => b.logCount - a.logCount),
+    joinedTags: Object.fromEntries([...idInJournal].filter(([inFile, id]) => inFile !== id)),
     settings: offeredSettings(incoming, existing),
   };
 }
 
 export function withTagChoices(additions: Additions, choices: TagChoices): Additions {
+  const leftOut = new Set(additions.tags.map(({ id }) => id).filter((id) => choices.get(id) === 'leaveOut'));
   return {
     ...additions,
     tags: additions.tags.flatMap((tag) => {
       const kind = choices.get(tag.id) ?? tag.kind;
       return kind === 'leaveOut' ? [] : [{ ...tag, kind }];
     }),
-    taglogs: additions.taglogs.filter((log) => choices.get(log.tagId) !== 'leaveOut'),
+    taglogs: additions.taglogs.filter((log) => !leftOut.has(log.tagId)),
   };
 }
 
@@ -90,12 +127,14 @@ export function countOf(additions: Additions): number {
   return RESTORED_TABLES.reduce((sum, table) => sum + additions[table].length, 0);
 }
 
-/** Tags, then oldest first: each day is then stored once, and scores are worked out only once. */
+/** Tags and lists, then days oldest first: each day is then stored once, and scores are worked out only once. */
 export function changesOf(additions: Additions): Change[] {
-  const dated = DATED_TABLES.flatMap((table) => additions[table].map((put) => ({ table, put })));
-  const byDate = groupBy(dated, ({ put }) => put.localDate);
+  const undated = RESTORED_TABLES.filter((table) => !isDaily(table)).flatMap((table) =>
+    additions[table].map((put) => ({ table, put })),
+  );
+  const byDate = groupBy(dailyEntries(additions), ({ put }) => put.localDate);
   const oldestFirst = Object.keys(byDate)
     .sort()
     .flatMap((date) => byDate[date]!);
-  return [...additions.tags.map((put) => ({ table: 'tags', put })), ...oldestFirst] as Change[];
+  return [...undated, ...oldestFirst] as Change[];
 }

@@ -2,21 +2,25 @@ import { isEqual } from 'es-toolkit/predicate';
 import { isClockTime, timeInWords } from '../calendar';
 import { DEFAULT_SETTINGS, type Entries, type Settings } from '../journal';
 
-/** The settings that an export can bring back. The others describe a device or its permissions. */
-const PORTABLE = {
-  dayStart: { name: 'Day start', unset: '' },
-  morningReminder: { name: 'Morning reminder', unset: 'off' },
-  eveningReminder: { name: 'Evening reminder', unset: 'off' },
-  startAfterNight: { name: 'Day start after a night', unset: '' },
-  bedReminderAfterNight: { name: 'Reminder before bed after a night', unset: 'as suggested' },
-  wakeReminderAfterNight: { name: 'Reminder on waking after a night', unset: 'as suggested' },
-  remindWhenAway: { name: 'Reminders on leave and sick days', unset: '' },
-  country: { name: 'Country', unset: 'not set' },
-} satisfies { [Key in keyof Settings]?: object };
+/** These describe a device or its permissions, so no export brings them back. */
+type DeviceSetting = 'timezone' | 'healthLinked' | 'onboarded';
+type PortableSetting = Exclude<keyof Settings, DeviceSetting>;
+
+/** Each setting's name, and the word for it when it has no value. */
+const WORDS: Record<PortableSetting, [name: string, unset?: string]> = {
+  dayStart: ['Day start'],
+  morningReminder: ['Morning reminder'],
+  eveningReminder: ['Evening reminder'],
+  startAfterNight: ['Day start after a night'],
+  bedReminderAfterNight: ['Reminder before bed after a night', 'as suggested'],
+  wakeReminderAfterNight: ['Reminder on waking after a night', 'as suggested'],
+  remindWhenAway: ['Reminders on leave and sick days'],
+  country: ['Country', 'not set'],
+};
 
 export interface OfferedSetting {
-  key: keyof typeof PORTABLE;
-  value: Settings[keyof typeof PORTABLE];
+  key: PortableSetting;
+  value: Settings[PortableSetting];
   title: string;
   detail: string;
   /** At first, true only where the person has not chosen a value of their own. */
@@ -36,9 +40,9 @@ const inWords = (value: OfferedSetting['value']) =>
 export function offeredSettings(incoming: Entries, existing: Entries): OfferedSetting[] {
   const [exported] = incoming.settings;
   const current = existing.settings[0] ?? DEFAULT_SETTINGS;
-  return (Object.keys(PORTABLE) as OfferedSetting['key'][]).flatMap((key) => {
+  return (Object.keys(WORDS) as PortableSetting[]).flatMap((key) => {
     if (!exported || isEqual(exported[key], current[key])) return [];
-    const { name, unset } = PORTABLE[key];
+    const [name, unset = 'off'] = WORDS[key];
     return {
       key,
       value: exported[key],

@@ -1,33 +1,33 @@
-import { definitionOf, type Entry, type Table } from '../journal';
+import { definitionOf, TABLES, type Entry, type Fields, type Journal, type Table } from '../journal';
 
-/** The tables of dated entries that an import adds to. */
-export const DATED_TABLES = [
-  'checkins',
-  'goals',
-  'reflections',
-  'taglogs',
-  'healthdays',
-  'insights',
-] as const;
-export type DatedTable = (typeof DATED_TABLES)[number];
+/** Settings are offered one by one, and the list of imports is of use only in its own account. */
+export type RestoredTable = Exclude<Table, 'settings' | 'imports'>;
 
-/** Tags come first because their logs refer to them. */
-export const RESTORED_TABLES = ['tags', ...DATED_TABLES] as const;
-export type RestoredTable = (typeof RESTORED_TABLES)[number];
+/** The tables that an import adds to, in the registry's order. */
+export const RESTORED_TABLES = TABLES.filter(
+  (table): table is RestoredTable => table !== 'settings' && table !== 'imports',
+);
 
-/** What the Export and Import screens call each table, in the order that they list them. */
-export const TABLE_NAMES = [
-  ['checkins', 'Check-ins'],
-  ['tags', 'Boosters and drainers'],
-  ['taglogs', 'Times you logged them'],
-  ['reflections', 'Reflections'],
-  ['goals', 'Goals'],
-  ['healthdays', 'Days of health data'],
-  ['insights', 'Insights'],
-] as const satisfies [RestoredTable, string][];
+/** Whether a table says what happened on a date. The others can also say what is planned. */
+export const isDaily = (table: Table) => definitionOf(table).storedIn === 'day';
+
+/** What the Export and Import screens call each table. */
+export const tableName = (table: Table) => definitionOf(table).names[1];
 
 export function keyOf(table: Table, entry: Entry<Table>): string {
   return definitionOf(table)
-    .key.map((field) => entry[field as keyof typeof entry])
+    .key.map((field) => (entry as Fields)[field])
     .join(' ');
+}
+
+export function countIn(journal: Journal, table: RestoredTable): number {
+  if (!isDaily(table)) return (journal[table as keyof Journal] as unknown[]).length;
+  const { dayField = '' } = definitionOf(table);
+  return journal.days.reduce((sum, day) => {
+    if (table === 'taglogs') return sum + day.tagIds.length;
+    return (
+      sum +
+      (table === 'checkins' ? ['morning', 'evening'] : [dayField]).filter((field) => field in day).length
+    );
+  }, 0);
 }

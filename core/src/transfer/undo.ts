@@ -1,34 +1,44 @@
-import { sum } from 'es-toolkit/math';
-import { between, fromDayNumber, indexOfDate } from '../calendar';
+import { sortBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { addDays, between, indexOfDate } from '../calendar';
 import { findingsOn, topicOf } from '../insights';
-import { DEFAULT_SETTINGS, definitionOf, type Change, type Journal, type Settings } from '../journal';
+import { type Change, type Entry, type Journal, type Settings } from '../journal';
 import { historyOf } from '../scoring';
+import { FIRST_RELEASE } from '../store';
 import { EVIDENCE_WINDOW_DAYS } from '../tags';
-import { listedIn, type Receipt } from './receipt';
+import type { ImportStore } from './apply';
 
-/** The first step of an undo: every dated entry that the import added, newest first. */
-export function entryRemovals(receipt: Receipt): Change[] {
-  return listedIn(receipt)
-    .sort((a, b) => b.day - a.day)
-    .map(({ table, of, day }) => {
-      const [, field] = definitionOf(table).key;
-      return { table, remove: { localDate: fromDayNumber(day), ...(field && { [field]: of }) } } as Change;
-    });
+type Import = Entry<'imports'>;
+
+export interface UndoableImport {
+  id: string;
+  title: string;
+  count: number;
+  /** Absent for what 0.1.0 imported, and for entries that arrived after their import was undone. */
+  listed?: Import;
 }
 
-/** The import's tags, except those that the person has logged since. */
-export function tagRemovals(receipt: Receipt, remaining: Journal): Change[] {
-  const logged = new Set(remaining.days.flatMap((day) => day.tagIds));
-  return receipt.tagIds.filter((id) => !logged.has(id)).map((id) => ({ table: 'tags', remove: { id } }));
+/** Newest first. Every imported entry that the person has not edited belongs to one of these. */
+export function undoableImports({ imports }: Journal, counts: ReadonlyMap<string, number>): UndoableImport[] {
+  const unlisted = [...counts].filter(([id]) => !imports.some((listed) => listed.id === id));
+  return [
+    ...sortBy(imports, ['importedAt'])
+      .reverse()
+      .map((listed) => ({ id: listed.id, title: listed.fileName, count: listed.count, listed })),
+    ...unlisted.map(([id, count]) => ({
+      id,
+      title: id === FIRST_RELEASE ? 'All imports made with version 0.1.0' : 'The rest of an import',
+      count,
+    })),
+  ];
 }
 
 /**
  * The insights that were made from the import: those made since, and while its entries were within reach of a
  * rule, that the remaining entries do not bear out. An answered one goes too.
  */
-export function insightRemovals({ importedOn, series }: Receipt, remaining: Journal): Change[] {
-  const lastImported = series.reduce((last, { steps }) => Math.max(last, sum(steps)), 0);
-  const since = between(remaining.days, importedOn, fromDayNumber(lastImported + EVIDENCE_WINDOW_DAYS));
+function insightRemovals({ importedOn, lastDate }: Import, remaining: Journal): Change[] {
+  const since = lastDate ? between(remaining.days, importedOn, addDays(lastDate, EVIDENCE_WINDOW_DAYS)) : [];
   let history = historyOf([]);
   return since.flatMap(({ localDate, insight }): Change[] => {
     if (!insight) return [];
@@ -40,11 +50,22 @@ export function insightRemovals({ importedOn, series }: Receipt, remaining: Jour
   });
 }
 
-/** Puts back the default of each setting that the import changed and the person has not changed since. */
-export function settingsReverted(receipt: Receipt, current: Settings): Change[] {
-  const keys = (Object.keys(receipt.settings) as (keyof Settings)[]).filter(
-    (key) => current[key] === receipt.settings[key],
-  );
-  const defaults = Object.fromEntries(keys.map((key) => [key, DEFAULT_SETTINGS[key]]));
-  return keys.length > 0 ? [{ table: 'settings', put: { ...current, ...defaults } }] : [];
+/** Puts back each setting that the import changed and the person has not changed since. */
+function settingsReverted({ settings }: Import, current: Settings): Change[] {
+  const unchanged = settings.filter(({ key, after }) => isEqual(current[key as keyof Settings], after));
+  const earlier = Object.fromEntries(unchanged.map(({ key, before }) => [key, before]));
+  return unchanged.length > 0 ? [{ table: 'settings', put: { ...current, ...earlier } }] : [];
+}
+
+/** The import leaves the list last, so that an undo that is interrupted can be asked for again. */
+export async function undoImport(store: ImportStore, id: string): Promise<void> {
+  await store.undoImport(id);
+  const remaining = await store.whenComplete();
+  const listed = remaining.imports.find((candidate) => candidate.id === id);
+  if (!listed) return;
+  await store.save([
+    ...insightRemovals(listed, remaining),
+    ...settingsReverted(listed, remaining.settings),
+    { table: 'imports', remove: { id } },
+  ]);
 }

@@ -7,7 +7,10 @@ import { useObservable, UserDataContext, useUserData } from '../context';
 
 export { newId } from '../../platform/random';
 
-export type JournalStore = Pick<Replica, 'save' | 'undoImport' | 'wasDeleted' | 'rows' | 'whenComplete'>;
+export type JournalStore = Pick<
+  Replica,
+  'save' | 'undoImport' | 'importedCounts' | 'wasDeleted' | 'rows' | 'whenComplete'
+>;
 
 const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });
 

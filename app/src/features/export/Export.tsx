@@ -1,6 +1,6 @@
-import { figure, wallClockAt } from '@burnout/core/calendar';
-import type { Day, Journal } from '@burnout/core/journal';
-import { exportFiles, TABLE_NAMES } from '@burnout/core/transfer';
+import { figure } from '@burnout/core/calendar';
+import type { Journal } from '@burnout/core/journal';
+import { countIn, exportFiles, exportNameAt, RESTORED_TABLES, tableName } from '@burnout/core/transfer';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
@@ -12,20 +12,12 @@ import { files } from '../../platform/files';
 import { locks } from '../../platform/locks';
 import { Button, Note, Row, Screen, Section, Text } from '../../ui';
 
-function contentsOf({ days, tags }: Journal, scores: number): [name: string, count: number][] {
-  const total = (count: (day: Day) => number | boolean) =>
-    days.reduce((sum, day) => sum + Number(count(day)), 0);
-  const tagIds = new Set(tags.map((tag) => tag.id));
-  const counts = {
-    checkins: total((day) => !!day.morning) + total((day) => !!day.evening),
-    tags: tags.length,
-    taglogs: total((day) => day.tagIds.filter((id) => tagIds.has(id)).length),
-    reflections: total((day) => !!day.reflection),
-    goals: total((day) => !!day.goal),
-    healthdays: total((day) => !!day.health),
-    insights: total((day) => !!day.insight),
-  };
-  return [...TABLE_NAMES.map(([table, name]): [string, number] => [name, counts[table]]), ['Scores', scores]];
+function contentsOf(journal: Journal, scores: number): [name: string, count: number][] {
+  const tables = RESTORED_TABLES.map((table): [string, number] => [
+    tableName(table),
+    countIn(journal, table),
+  ]);
+  return [...tables.filter(([, count]) => count > 0), ['Scores', scores]];
 }
 
 type Outcome = { state: 'idle' | 'working' | 'failed' } | { state: 'done'; name: string };
@@ -45,7 +37,7 @@ export function Export() {
     if (session.status !== 'signedIn') return;
     setOutcome({ state: 'working' });
     const now = new Date();
-    const name = `burnout-tracker-${wallClockAt(now).date}.zip`;
+    const name = exportNameAt(now);
     const profile = {
       userId: session.userId,
       email: session.email,

@@ -4,22 +4,22 @@ import { match } from 'ts-pattern';
 import { useHistory } from '../../data/journal';
 import { Button, Empty, Loading, Progress, Screen, Stack, Text, useAndroidBack } from '../../ui';
 import { entryCount } from './figures';
-import { LastImport } from './LastImport';
+import { PastImports } from './PastImports';
 import { Preview } from './Preview';
 import { Start } from './Start';
 import { useImport } from './use-import';
 
 export function Import() {
   const navigation = useNavigation();
-  const { step, receipt, choose, read, confirm, undo, restart } = useImport();
+  const { step, choose, read, confirm, undo, restart } = useImport();
   const hasScore = Boolean(useHistory().rated.at(-1)?.scoredDays);
-  const lastImport = receipt && <LastImport receipt={receipt} onUndo={undo} />;
+  const pastImports = <PastImports onUndo={undo} />;
   useAndroidBack(useIsFocused() && (step.at === 'preview' || step.at === 'askingDates'), restart);
 
   return match(step)
     .with({ at: 'start' }, ({ problem }) => (
       <Start problem={problem} onChoose={choose}>
-        {lastImport}
+        {pastImports}
       </Start>
     ))
     .with({ at: 'reading' }, () => (
@@ -39,8 +39,13 @@ export function Import() {
     .with({ at: 'preview' }, ({ file }) => (
       <Preview file={file} onConfirm={confirm} onChoose={choose} onCancel={restart} />
     ))
-    .with({ at: 'saving' }, { at: 'undoing' }, ({ at, share }) => (
-      <Screen title={at === 'saving' ? 'Importing' : 'Undoing'} subtitle="Keep the app open for a moment.">
+    .with({ at: 'undoing' }, () => (
+      <Screen title="Undoing">
+        <Loading text="Keep the app open for a moment." />
+      </Screen>
+    ))
+    .with({ at: 'saving' }, ({ share }) => (
+      <Screen title="Importing" subtitle="Keep the app open for a moment.">
         <Progress label="Progress" share={share} />
       </Screen>
     ))
@@ -57,10 +62,14 @@ export function Import() {
       >
         <Empty
           icon={Check}
-          title={`${entryCount(added)} added`}
-          text="Your score and trend now include them. They reach your other devices whenever this one is online."
+          title={added > 0 ? `${entryCount(added)} added` : 'Nothing else to add'}
+          text={
+            added > 0
+              ? 'Your score and trend now include them. They reach your other devices whenever this one is online.'
+              : 'Any settings that you ticked are back.'
+          }
         />
-        {lastImport}
+        {pastImports}
       </Screen>
     ))
     .exhaustive();

@@ -1,18 +1,21 @@
 import { figure, fullDate } from '@burnout/core/calendar';
-import { counted, type Entries, type Rating, type Settings } from '@burnout/core/journal';
+import { counted, type Settings } from '@burnout/core/journal';
 import {
+  chosenEntries,
   countOf,
-  entriesOf,
+  earlierChoices,
   FORMAT_NAMES,
   isDiary,
   placeMoods,
   planImport,
-  TABLE_NAMES,
+  RESTORED_TABLES,
+  tableName,
   takenSettings,
   withTagChoices,
 } from '@burnout/core/transfer';
-import type { ImportPlan, Mood, ScaleUses, TagChoices } from '@burnout/core/transfer';
+import type { Choices, ImportPlan, Mood } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useJournalStore } from '../../data/journal';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { entryCount } from './figures';
 import { MoodPlacing } from './MoodPlacing';
@@ -38,23 +41,39 @@ function Span({ span }: Pick<ImportPlan, 'span'>) {
 
 interface Props {
   file: OpenFile;
-  onConfirm: (name: string, entries: Entries, choices: TagChoices, settings: Partial<Settings>) => void;
+  onConfirm: (file: OpenFile, choices: Choices) => void;
   onChoose: () => void;
   onCancel: () => void;
 }
 
-export function Preview({ file: { name, reading, existing }, onConfirm, onChoose, onCancel }: Props) {
-  const [placed, setPlaced] = useState<ReadonlyMap<string, Rating>>(new Map());
-  const [choices, setChoices] = useState<TagChoices>(new Map());
-  const [uses, setUses] = useState<ScaleUses>(new Map());
+/** Why some of a table's entries in the file are not added. */
+function leftAlone(alreadyThere: number, deleted: number): string {
+  return [
+    alreadyThere > 0 && `${figure(alreadyThere)} already here, and left unchanged`,
+    deleted > 0 && `${figure(deleted)} that you deleted, and left out`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+export function Preview({ file, onConfirm, onChoose, onCancel }: Props) {
+  const { name, reading, existing } = file;
+  const { wasDeleted } = useJournalStore();
+  const [earlier] = useState(() => earlierChoices(reading, existing));
+  const [placed, setPlaced] = useState(earlier.moods);
+  const [choices, setChoices] = useState(earlier.tags);
+  const [uses, setUses] = useState(earlier.scales);
   const [ticked, setTicked] = useState<Partial<Record<keyof Settings, boolean>>>({});
-  const moods = useMemo(() => placeMoods(neededFirst(reading.moods), placed), [reading, placed]);
+  const moods = useMemo(
+    () => placeMoods(neededFirst(placeMoods(reading.moods, earlier.moods)), placed),
+    [reading, earlier, placed],
+  );
   // A tap on a mood shows at once, and the years of entries that follow from it come after.
-  const settled = useDeferredValue(moods);
+  const settled = useDeferredValue(placed);
   const settledUses = useDeferredValue(uses);
   const plan = useMemo(
-    () => planImport(entriesOf(reading, settled, settledUses), existing),
-    [reading, settled, settledUses, existing],
+    () => planImport(chosenEntries(reading, { moods: settled, scales: settledUses }), existing, wasDeleted),
+    [reading, settled, settledUses, existing, wasDeleted],
   );
   const offered = plan.settings.map((setting) => ({
     ...setting,
@@ -65,7 +84,9 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
   const count = countOf(additions);
   const unplaced = moods.filter(({ rating }) => !rating).length;
   const nothingNew = count + unplaced + Object.keys(settings).length === 0;
-  const tables = TABLE_NAMES.filter(([table]) => additions[table].length + plan.alreadyThere[table] > 0);
+  const tables = RESTORED_TABLES.filter(
+    (table) => additions[table].length + plan.alreadyThere[table] + plan.deleted[table] > 0,
+  );
   const { problems, shortened, notes } = reading;
   const caveats = [
     problems.length > 0 && `${counted(problems.length, 'row')} will be left out`,
@@ -91,7 +112,7 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
               kind="main"
               label={unplaced > 0 || count === 0 ? 'Import' : `Import ${entryCount(count)}`}
               disabled={unplaced > 0}
-              onPress={() => onConfirm(name, entriesOf(reading, moods, uses), choices, settings)}
+              onPress={() => onConfirm(file, { moods: placed, scales: uses, tags: choices, settings })}
             />
           </>
         )
@@ -116,16 +137,12 @@ export function Preview({ file: { name, reading, existing }, onConfirm, onChoose
       {reading.scales.length > 0 && <ScaleChoices scales={reading.scales} uses={uses} onChange={setUses} />}
       {tables.length > 0 && (
         <Section title="What will be added" rows>
-          {tables.map(([table, title]) => (
+          {tables.map((table) => (
             <Row
               key={table}
-              title={title}
+              title={tableName(table)}
               value={figure(additions[table].length)}
-              detail={
-                plan.alreadyThere[table]
-                  ? `${figure(plan.alreadyThere[table])} already here, and left unchanged`
-                  : undefined
-              }
+              detail={leftAlone(plan.alreadyThere[table], plan.deleted[table])}
             />
           ))}
         </Section>

@@ -1,24 +1,16 @@
-import type { Entries, Settings } from '@burnout/core/journal';
-import {
-  countOf,
-  planImport,
-  readFile,
-  RECEIPT,
-  receiptOf,
-  resumedReceipt,
-  UnreadableFile,
-  withTagChoices,
-} from '@burnout/core/transfer';
-import type { DateOrder, Reading, Receipt, TagChoices } from '@burnout/core/transfer';
+import type { Entries } from '@burnout/core/journal';
+import { applyImport, readFile, undoImport, UnreadableFile } from '@burnout/core/transfer';
+import type { Choices, DateOrder, Reading } from '@burnout/core/transfer';
 import { useState } from 'react';
 import { useNow } from '../../data/clock';
-import { newId, useDeviceValue, useJournalStore } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { newId, useJournalStore } from '../../data/journal';
 import { files } from '../../platform/files';
 import type { PickedFile } from '../../platform/files/types';
 import { locks } from '../../platform/locks';
 import { toast } from '../../ui';
-import { applyImport, undoImport } from './apply';
+
+/** An import goes on after its screen has closed, so an undo must wait its turn. */
+const oneAtATime = locks.named('import');
 
 export interface OpenFile {
   name: string;
@@ -36,15 +28,14 @@ export type Step =
   | { at: 'reading' }
   | { at: 'askingDates'; file: PickedFile; doubt: string }
   | { at: 'preview'; file: OpenFile }
-  | { at: 'saving' | 'undoing'; share: number }
+  | { at: 'saving'; share: number }
+  | { at: 'undoing' }
   | { at: 'done'; added: number };
 
 /** The steps of an import, from choosing a file to undoing it. */
 export function useImport() {
   const store = useJournalStore();
   const today = useNow().localDate;
-  const { pulledOnce } = useSyncStatus();
-  const last = useDeviceValue('last-import', RECEIPT);
   const [step, setStep] = useState<Step>({ at: 'start' });
   const fail = (title: string, text: string) => setStep({ at: 'start', problem: { title, text } });
   const refuse = (error: unknown, name = 'This file') =>
@@ -59,7 +50,7 @@ export function useImport() {
     setStep({ at: 'reading' });
     try {
       const schedule = await store.whenComplete();
-      const reading = await readFile(file.bytes, { newId, pause: locks.pause, today, schedule, dateOrder });
+      const reading = await readFile(file.bytes, { pause: locks.pause, today, schedule, dateOrder });
       setStep({ at: 'preview', file: { name: file.name, reading, existing: await store.rows() } });
     } catch (error) {
       const doubtful = error instanceof UnreadableFile && error.code === 'ambiguousDates';
@@ -73,25 +64,21 @@ export function useImport() {
     if (file) await read(file);
   }
 
-  async function confirm(name: string, entries: Entries, choices: TagChoices, taken: Partial<Settings>) {
-    setStep({ at: 'saving', share: 0 });
+  async function confirm({ name: fileName, reading }: OpenFile, choices: Choices) {
+    const onProgress = (share: number) => setStep({ at: 'saving', share });
+    onProgress(0);
     try {
-      // Planned again, for entries that arrived from another device while the preview was open.
-      const existing = await store.rows();
-      const plan = planImport(entries, existing);
-      const additions = withTagChoices(plan.additions, choices);
-      // Before the first pull, the account's own settings are not known.
-      const settings = pulledOnce ? taken : {};
-      const earlier = last.current();
-      const receipt =
-        earlier?.unfinished && earlier.fileName === name
-          ? resumedReceipt(earlier, existing, additions, settings)
-          : receiptOf(additions, name, today, settings);
-      // The receipt goes first, so that an import that is interrupted can be undone too.
-      await last.set({ ...receipt, unfinished: true });
-      await applyImport(store, additions, settings, (share) => setStep({ at: 'saving', share }));
-      await last.set(receipt);
-      setStep({ at: 'done', added: countOf(additions) });
+      const job = {
+        id: newId(),
+        fileName,
+        reading,
+        choices,
+        now: new Date(),
+        today,
+        pause: locks.pause,
+        onProgress,
+      };
+      setStep({ at: 'done', added: await oneAtATime(() => applyImport(store, job)) });
     } catch {
       fail(
         'The import stopped',
@@ -100,11 +87,10 @@ export function useImport() {
     }
   }
 
-  async function undo(receipt: Receipt) {
-    setStep({ at: 'undoing', share: 0 });
+  async function undo(id: string) {
+    setStep({ at: 'undoing' });
     try {
-      await undoImport(store, receipt, (share) => setStep({ at: 'undoing', share }));
-      await last.set(null);
+      await oneAtATime(() => undoImport(store, id));
       setStep({ at: 'start' });
       toast('The import is undone.');
     } catch {
@@ -112,5 +98,5 @@ export function useImport() {
     }
   }
 
-  return { step, receipt: last.value, choose, read, confirm, undo, restart: () => setStep({ at: 'start' }) };
+  return { step, choose, read, confirm, undo, restart: () => setStep({ at: 'start' }) };
 }

@@ -1,19 +1,33 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
-import { cleanText, parseEntry, foldName, type Entry, type Table } from '../../journal';
+import {
+  cleanText,
+  definitionOf,
+  isTable,
+  parseEntry,
+  foldName,
+  type Entry,
+  type Table,
+} from '../../journal';
 import { forEachPausing } from '../../store';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
-import { keyOf, RESTORED_TABLES } from '../tables';
+import { isDaily, keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';
 import { refuseIfTooManyValues } from './json';
 import { FILE_LIMITS, refuseOver } from './limits';
-import { emptyReading, UnreadableFile, type Reading, type ReadOptions } from './reading';
+import { emptyReading, quoted, UnreadableFile, type Reading, type ReadOptions } from './reading';
 import { textOf } from './text';
 import { damagedZip, unpack } from './zip-file';
+
+/** Written for the person to read, and worked out again after an import. */
+const DERIVED_FIELDS = ['updatedAt', 'pattern', 'suggestion'];
+const FROM_LATER_VERSION = 'from a later version, and not imported. Update the app before you import';
 
 const MANIFEST = v.object({
   format: v.literal(EXPORT_FORMAT),
   version: v.number(),
+  readableFrom: v.optional(v.number(), 1),
   crc32: v.optional(v.record(v.string(), v.number()), {}),
 });
 
@@ -31,8 +45,9 @@ function notAnExport(paths: string[]): UnreadableFile {
 function openArchive(bytes: Uint8Array, paths: string[]) {
   const manifestPath = paths.find((path) => `/${path}`.endsWith(`/${MANIFEST_FILE}`));
   if (!manifestPath) throw notAnExport(paths);
+  const pathOf = (file: string) => manifestPath.slice(0, -MANIFEST_FILE.length) + file;
   const open = (file: string): { text: string; json: unknown } => {
-    const path = manifestPath.slice(0, -MANIFEST_FILE.length) + file;
+    const path = pathOf(file);
     const content = unpack(bytes, (name) => name === path, FILE_LIMITS.exportBytes)[path];
     if (!content) throw damagedZip(`${file} is missing`);
     refuseIfTooManyValues(content);
@@ -45,13 +60,16 @@ function openArchive(bytes: Uint8Array, paths: string[]) {
   };
   const manifest = v.safeParse(MANIFEST, open(MANIFEST_FILE).json);
   if (!manifest.success) throw notAnExport(paths);
-  if (manifest.output.version !== EXPORT_VERSION) {
+  if (manifest.output.readableFrom > EXPORT_VERSION) {
     throw new UnreadableFile(
       'unknownFormat',
       `This export has format version ${manifest.output.version}, and this app reads version ${EXPORT_VERSION}. Update the app.`,
     );
   }
-  return { open, checksums: manifest.output.crc32 };
+  const checksums = manifest.output.crc32;
+  /** An older export lacks the tables that came after it. A file that it lists and has lost is damage. */
+  const has = (file: string) => file in checksums || paths.includes(pathOf(file));
+  return { open, has, checksums, isOlder: manifest.output.version < EXPORT_VERSION };
 }
 
 const reasonOf = ([issue]: readonly v.BaseIssue<unknown>[]) =>
@@ -67,18 +85,19 @@ export async function readArchive(
   paths: string[],
   options: ReadOptions,
 ): Promise<Reading> {
-  const { open, checksums } = openArchive(bytes, paths);
+  const { open, has, checksums, isOlder } = openArchive(bytes, paths);
   const reading = emptyReading('export');
-  // The export may come from a time zone where it is already tomorrow.
-  const latest = options.today && addDays(options.today, 1);
+  // The export may come from a time zone where it is already tomorrow, and hold a goal for the day after.
+  const latest = options.today && addDays(options.today, 2);
   const keys = new Set<string>();
 
   const objection = (table: Table, entry: Entry<Table>): string | null => {
     if (!Object.values(entry).every(isStorable)) return 'it holds characters that cannot be stored';
-    if ('tagId' in entry && !keys.has(`tags ${entry.tagId}`)) return 'its tag is not in the export';
-    if ('name' in entry && !foldName(entry.name)) return 'its name is empty';
+    if (table === 'taglogs' && 'tagId' in entry && !keys.has(`tags ${entry.tagId}`))
+      return 'its tag is not in the export';
+    if (table === 'tags' && 'name' in entry && !foldName(entry.name)) return 'its name is empty';
     if (keys.has(`${table} ${keyOf(table, entry)}`)) return 'it repeats an earlier entry';
-    return 'localDate' in entry ? outOfRange(entry.localDate, latest) : null;
+    return isDaily(table) && 'localDate' in entry ? outOfRange(entry.localDate, latest) : null;
   };
   const take = (table: Table, row: unknown, file: string, line: number) => {
     const parsed = parseEntry(table, row);
@@ -94,15 +113,24 @@ export async function readArchive(
   for (const table of RESTORED_TABLES) {
     await options.pause();
     const file = `${table}.json`;
+    if (!has(file)) continue;
     const { text, json: rows } = open(file);
     if (!Array.isArray(rows)) throw damagedZip(`${file} is not a list`);
     if (table === 'tags') refuseOver(rows.length, FILE_LIMITS.exportTags, 'different tags');
     refuseOver(reading.taken + reading.problems.length + rows.length, FILE_LIMITS.entries, 'entries');
     // An export has one entry a line, under the opening bracket.
     await forEachPausing(rows.entries(), options.pause, ([index, row]) => take(table, row, file, index + 2));
+    const known = [...Object.keys(definitionOf(table).fields), ...DERIVED_FIELDS];
+    if (!isOlder && isPlainObject(rows[0]) && Object.keys(rows[0]).some((field) => !known.includes(field))) {
+      reading.notes.push({ file, line: 1, reason: `some of its fields are ${FROM_LATER_VERSION}` });
+    }
     if (checksums[file] !== checksumOf(text)) {
       reading.notes.push({ file, line: 1, reason: 'this file has been edited or damaged since the export' });
     }
+  }
+  for (const file of Object.keys(checksums).slice(0, FILE_LIMITS.zipEntries)) {
+    if (file === 'scores.json' || isTable(file.replace(/\.json$/, ''))) continue;
+    reading.notes.push({ file: MANIFEST_FILE, line: 1, reason: `${quoted(file)} is ${FROM_LATER_VERSION}` });
   }
   take('settings', open(PROFILE_FILE).json, PROFILE_FILE, 1);
   return reading;

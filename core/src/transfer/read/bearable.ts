@@ -32,7 +32,7 @@ const RATED = new Map<string, RatingKey>([
 const FACTORS =
   /factors?$|^(lifestyle|active|activity|activities|social|work|creative|weather|behaviou?ral patterns)$/;
 /** A factor with a level, as in `Caffeine - None`, that says that it did not happen. */
-const ABSENT = / - none$/i;
+const ABSENT = / [-–—] none$/i;
 
 function moodIn(text: string, column: number): number | null {
   if (isMissing(text)) return null;

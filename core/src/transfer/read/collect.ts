@@ -1,5 +1,6 @@
-import type { LocalDate } from '../../calendar';
+import { figure, type LocalDate } from '../../calendar';
 import { cleanText, foldName, LIMITS, shorten, type Tag, type TagKind } from '../../journal';
+import { idOf } from '../../store';
 import { FILE_LIMITS, refuseOver } from './limits';
 import { isMissing } from './numbers';
 import { quoted, type Reading } from './reading';
@@ -12,7 +13,7 @@ export function fitted(text: string, limit: number, what: string, note: Note): s
   // Two units for each character are enough, and a cell can be megabytes long.
   const short = shorten(text.slice(0, 2 * limit), limit);
   if (short === text) return text;
-  note('shortened', `${what} will be shortened to ${limit} characters`);
+  note('shortened', `${what} will be shortened to ${figure(limit)} characters`);
   return cleanText(short);
 }
 
@@ -24,10 +25,7 @@ export class TagCollector {
   private readonly said = new Set<string>();
   private namesRead = 0;
 
-  constructor(
-    private readonly reading: Reading,
-    private readonly newId: () => string,
-  ) {}
+  constructor(private readonly reading: Reading) {}
 
   /** The names in a cell such as `Walk | Lunch outside`. */
   namesIn(cell: string, separator: string | RegExp = '|'): string[] {
@@ -44,11 +42,15 @@ export class TagCollector {
     };
     const name =
       written.length > LIMITS.tagName ? fitted(written, LIMITS.tagName, quoted(written), noteOnce) : written;
-    // A full stop after a name, or wide letters, are slips of typing and make no second tag.
-    const key = foldName(name.normalize('NFKC')).replace(/[.,;]+$/, '');
+    // A full stop after a name, wide letters or curly marks are slips of typing and make no second tag.
+    const key = foldName(name.normalize('NFKC'))
+      .replace(/[.,;]+$/, '')
+      .replace(/[–—]/g, '-')
+      .replace(/[‘’]/g, "'");
     let known = this.tags.get(key);
     if (!known) {
-      known = { tag: { id: this.newId(), name, kind, archived: false }, dates: new Set() };
+      // The id comes from the name, so that the tag is known in a newer export even after a rename here.
+      known = { tag: { id: idOf(`imported tag/${key}`), name, kind, archived: false }, dates: new Set() };
       this.tags.set(key, known);
       refuseOver(this.reading.entries.tags.push(known.tag), FILE_LIMITS.tags, 'different tags');
     }

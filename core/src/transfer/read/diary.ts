@@ -1,6 +1,6 @@
 import { minutesOf, parseClockTime, slotAt, steadySchedule } from '../../calendar';
 import type { CheckInKind, LocalDate, Slot } from '../../calendar';
-import { foldName, LIMITS, RATINGS } from '../../journal';
+import { foldName, LIMITS, shorten, RATINGS } from '../../journal';
 import type { HealthDay, Rating, RatingKey } from '../../journal';
 import { fitted, plainName, TagCollector, type Note } from './collect';
 import { outOfRange } from './dates';
@@ -36,7 +36,7 @@ export class Diary {
     private readonly knownMoods?: Record<Rating, readonly string[]>,
   ) {
     this.reading = emptyReading(format);
-    this.tags = new TagCollector(this.reading, options.newId);
+    this.tags = new TagCollector(this.reading);
   }
 
   /** The day and check-in that a time falls in. With no time, the evening. */
@@ -56,7 +56,9 @@ export class Diary {
 
   /** Moods that have a name and no number. */
   feel({ localDate, kind }: Moment, written: readonly string[]): boolean {
-    const names = written.map(plainName).filter(Boolean);
+    const names = written
+      .map((name) => plainName(shorten(name.slice(0, 200), LIMITS.tagName)))
+      .filter(Boolean);
     for (const name of names) {
       const key = foldName(name);
       const mood = this.moods.get(key) ?? {
@@ -112,7 +114,7 @@ export class Diary {
     for (const [localDate, texts] of this.texts) {
       texts.sort((a, b) => (a.when === b.when ? a.order - b.order : a.when < b.when ? -1 : 1));
       const whole = [...new Set(texts.map(({ text }) => text))].join('\n\n');
-      const text = fitted(whole, LIMITS.reflection, `the reflection for ${localDate}`, texts[0]!.note);
+      const text = fitted(whole, FILE_LIMITS.text, `the reflection for ${localDate}`, texts[0]!.note);
       reading.entries.reflections.push({ localDate, text });
     }
     reading.entries.healthdays = [...this.health.values()];

@@ -5,6 +5,7 @@ import { countIn, sleepMinutesIn } from './numbers';
 import type { Reading, ReadOptions } from './reading';
 import {
   columnsOf,
+  isSummary,
   notesFor,
   noteUnreadColumns,
   refuseIfCutOff,
@@ -67,6 +68,7 @@ export async function readHowWeFeel(table: Table, options: ReadOptions): Promise
   await takeRows(table, diary.reading, options.pause, (row) => {
     refuseIfSlipped(table, row);
     const cell = (column: (typeof COLUMNS)[number]) => textIn(row, at[column]);
+    if (isSummary(cell('Date'))) return false;
     const date = dateIn(cell('Date'));
     const moment = diary.momentAt(date, timeAfterDate(cell('Date')), { date: at.Date, time: at.Date });
     const sleep = sleepMinutesIn(cell('Sleep'), at.Sleep);

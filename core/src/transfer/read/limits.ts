@@ -1,4 +1,5 @@
 import { figure } from '../../calendar';
+import { LIMITS } from '../../journal';
 import { UnreadableFile } from './reading';
 
 const MB = 1024 * 1024;
@@ -14,6 +15,8 @@ export const FILE_LIMITS = {
   columns: 1000,
   cells: 4_000_000,
   cellCharacters: 100_000,
+  /** A day's reflection or goal. It leaves room in the store for editing, and for a second device's version. */
+  text: LIMITS.storedText / 2,
   jsonValues: 6_000_000,
   jsonDepth: 50,
   entries: 1_000_000,

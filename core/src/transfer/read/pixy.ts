@@ -60,10 +60,12 @@ function ratingNamed(name: string): number {
   return rating;
 }
 
-/** The file has the instant but not its zone, so the device's stands in, and `date` has the last word. */
+/** A time with an offset is the person's own. For one in UTC the device's zone stands in, and `date` decides. */
 function momentOf(diary: Diary, date: LocalDate, dateTime: string | null | undefined): Moment {
   if (!dateTime) return diary.momentIn(date, 'evening');
-  const instant = new Date(dateTime);
+  const instant = new Date(
+    dateTime.replace(/[+-]\d\d:?\d\d$/, (offset) => (/[1-9]/.test(offset) ? '' : offset)),
+  );
   if (!/^\d{4}-\d\d-\d\d[T ]\d/.test(dateTime) || Number.isNaN(instant.getTime())) {
     throw new BadCell(undefined, `${quoted(dateTime)} is not a date and time, such as 2026-03-04T21:10:00Z`);
   }

@@ -37,7 +37,7 @@ test.each([
   ['an export without its tags', async () => zipOf((await exported()).slice(1)), 'tags.json is missing'],
   [
     'a newer export',
-    () => edited('manifest.json', (text) => text.replace('"version": 1', '"version": 2')),
+    () => edited('manifest.json', (text) => text.replace('"readableFrom": 2', '"readableFrom": 3')),
     'Update the app',
   ],
 ])('a file with %s is refused with its cause', async (_, content, cause) => {

@@ -6,8 +6,6 @@ export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface ReadOptions {
-  /** Gives each new tag its id. */
-  newId(): string;
   /** Decides which day and check-in a diary's time belongs to. */
   schedule?: Schedule;
   /** When given, rows after this date are left out. */

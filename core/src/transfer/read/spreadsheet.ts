@@ -1,12 +1,14 @@
 import { CHECK_IN_KINDS, type CheckInKind, type LocalDate } from '../../calendar';
-import { LIMITS, NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
+import { NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
 import type { CheckIn, Entries, HealthDay } from '../../journal';
 import { fitted, TagCollector, type Note } from './collect';
 import { dateReader, outOfRange } from './dates';
+import { FILE_LIMITS } from './limits';
 import { countIn, measureIn, ratingIn, sleepMinutesIn } from './numbers';
 import { BadCell, emptyReading, type Reading, type ReadOptions } from './reading';
 import {
   columnsOf,
+  isSummary,
   notesFor,
   noteUnreadColumns,
   refuseIfCutOff,
@@ -30,8 +32,6 @@ const COLUMNS = [
   'hrv_ms',
 ] as const;
 type Column = (typeof COLUMNS)[number];
-
-const SUMMARY_ROW = /^(grand total|totals?|sum|averages?|avg|mean):?$/i;
 
 /** A cell's text and its column's index, as the readers of numbers take them. */
 type CellOf = (column: Column) => [text: string, index: number];
@@ -85,14 +85,18 @@ const PARTS = [
     add: ({ localDate, text }, { reflections }, noteOn) =>
       reflections.push({
         localDate,
-        text: fitted(text, LIMITS.reflection, 'the reflection', noteOn('reflection')),
+        text: fitted(text, FILE_LIMITS.text, 'the reflection', noteOn('reflection')),
       }),
   }),
   part({
     name: 'goal',
     read: textOf('goal'),
     add: ({ localDate, text }, { goals }, noteOn) =>
-      goals.push({ localDate, text: fitted(text, LIMITS.goal, 'the goal', noteOn('goal')), done: false }),
+      goals.push({
+        localDate,
+        text: fitted(text, FILE_LIMITS.text, 'the goal', noteOn('goal')),
+        done: false,
+      }),
   }),
 ];
 
@@ -109,14 +113,14 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
 
   const dates = table.rows.map((row) => ({ line: row.line, text: textIn(row, at.date) }));
   const dateIn = dateReader(dates, at.date, options);
-  const tags = new TagCollector(reading, options.newId);
+  const tags = new TagCollector(reading);
   const seen = new Map<string, { line: number; value: unknown }>();
 
   await takeRows(table, reading, options.pause, (row) => {
     const cell: CellOf = (column) => [textIn(row, at[column]), at[column]];
     const noteOn = (column: Column) => note(row.line, at[column]);
     refuseIfSlipped(table, row);
-    if (SUMMARY_ROW.test(textIn(row, at.date))) return false;
+    if (isSummary(textIn(row, at.date))) return false;
     const localDate = dateIn(textIn(row, at.date));
     const found = PARTS.flatMap(({ name, read, add }) => {
       const value = read(cell, localDate);

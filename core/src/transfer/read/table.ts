@@ -39,6 +39,9 @@ export function tableOf(header: Row, rows: Row[], endsMidLine: boolean): Table {
   return { header, keys: header.cells.map(keyOf), rows, endsMidLine };
 }
 
+/** Whether a row's date says that it sums up the others. */
+export const isSummary = (date: string) => /^(grand total|totals?|sum|averages?|avg|mean):?$/i.test(date);
+
 export const textIn = ({ cells }: Row, index: number) => cleanText(cells[index] ?? '');
 
 export function refuseIfSlipped(table: Table, { cells }: Row): void {

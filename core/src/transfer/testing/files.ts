@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '../../calendar';
 import { entriesOf, readFile } from '..';
 
@@ -6,12 +5,11 @@ export { noEntries } from '../../journal';
 
 export const read = (content, options = {}) =>
   readFile(typeof content === 'string' ? Buffer.from(content) : content, {
-    newId: randomUUID,
     pause: async () => {},
     ...options,
   });
 
-/** Entries with each tag's random id replaced by its name. */
+/** Entries with each tag's id replaced by its name. */
 export function named(entries) {
   const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
   return {
