@@ -2,6 +2,8 @@ import { DEFAULT_SETTINGS } from '@burnout/core/journal';
 import { countOf, planImport } from '@burnout/core/transfer';
 import type { Page } from '@playwright/test';
 import { analysisOf, jsonOf } from '../../cli/src/analyse/analysis';
+import { DAYLIO } from '../../core/src/transfer/testing/diaries';
+import { workbookOf } from '../../core/src/transfer/testing/workbooks';
 import { entriesIn, longDiary, longSpreadsheet, noEntries } from '../../core/src/transfer/testing/files';
 import {
   button,
@@ -132,15 +134,53 @@ test('an import that ran out of space says so, is finished by a second go, and i
   for (const table of ['checkins', 'taglogs', 'tags']) await expect.poll(count(account, table)).toBe(0);
 });
 
-test('undo takes away the insight that was made from the import', async ({ page, account }) => {
+test('a workbook and a diary with a scale and a long note are each undone, from another device', async ({
+  page,
+  account,
+  newDevice,
+}) => {
+  const note = `${'The rota changed again. '.repeat(200)}Then the ferry.`;
   await openImport(page, account);
-  await chooseFile(page, `date,sleep,day\n2026-03-02,1,4\n2026-03-03,1,4\n${TODAY},1,4\n`);
+  await chooseFile(page, `date,mood\n${','.repeat(5_000_000)}`);
+  await expect(page.getByRole('alert')).toContainText('over 4,000,000 cells');
+  await chooseFile(
+    page,
+    Buffer.from(
+      workbookOf({
+        Days: [
+          ['date', 'mood'],
+          [new Date('2026-03-01'), 2],
+        ],
+      }),
+    ),
+    'days.xlsx',
+  );
   await confirmImport(page);
-  await expect.poll(() => account.api.rows('insights')).toMatchObject([{ topic: 'lowSleep' }]);
 
-  await button(page, /^Undo days.csv/).click();
-  await button(page, 'Undo import').click();
-  await expect.poll(() => account.api.rows('insights')).toEqual([]);
+  await page.reload();
+  await chooseFile(page, DAYLIO.replace('Cold water', note), 'daylio.csv');
+  await choose(page, 'Stress', 'Recovery');
+  await page.getByRole('checkbox', { name: /^High Stress is bad/ }).click();
+  await expectAccessible(page);
+  await confirmImport(page);
+  await page.goto(`/app/check-in/${TODAY}/evening`);
+  await expect(page.getByLabel('Reflection')).toHaveValue(note);
+  await page.getByLabel('Reflection').fill(`${note} Home.`);
+  await button(page, 'Save').click();
+  await expect.poll(() => account.api.rows('reflections')).toMatchObject([{ text: `${note} Home.` }]);
+  expect(await account.api.rows('checkins')).toMatchObject([{ mood: 2 }, { recovery: 5 }, { recovery: 2 }]);
+
+  const other = await newDevice();
+  await setClock(other, `${TODAY}T20:00:00Z`);
+  await signIn(other, account);
+  await goTo(other, 'Settings', 'Import');
+  for (const name of [/^Undo days.xlsx/, /^Undo daylio.csv/]) {
+    await button(other, name).click();
+    await button(other, 'Undo import').click();
+    await expect(button(other, name)).toBeHidden();
+  }
+  await expect.poll(count(account, 'checkins')).toBe(0);
+  expect(await account.api.rows('reflections')).toHaveLength(1);
 });
 
 test('the app asks whether day or month comes first', async ({ page, account }) => {
