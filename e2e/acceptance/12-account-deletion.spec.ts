@@ -45,10 +45,11 @@ test('typing DELETE removes the account, and signing in again starts an empty on
 
   await submitWelcome(page, account);
   await button(page, 'Create account').click();
+  await button(page, 'Later').click();
   await expect(page.getByText(/^Step 1 of/)).toBeVisible();
-  const fresh = await account.api.post('/auth/login', { email: account.email, password: account.password });
+  const fresh = await account.api.signIn(account);
   expect(fresh.userId).not.toBe(account.userId);
-  expect(await account.api.withToken(fresh.accessToken).rows('checkins')).toEqual([]);
+  expect(await fresh.api.rows('checkins')).toEqual([]);
 });
 
 test('with the server unreachable, deletion fails and removes nothing', async ({

@@ -5,7 +5,7 @@ import { giveReleasedStorage, RELEASED, test } from '../support/released';
 
 const { person } = RELEASED;
 const renewed = { ...person, password: NEW_PASSWORD };
-const ENTERED = ['checkins', 'goals', 'reflections', 'tags', 'taglogs', 'health'];
+const ENTERED = ['checkins', 'goals', 'reflections', 'tags', 'taglogs', 'healthdays'];
 
 async function submitUpgrade(page: Page, next = NEW_PASSWORD) {
   await page.getByLabel('Old password', { exact: true }).fill(person.password);
@@ -18,7 +18,7 @@ async function expectSealed(stack, expected) {
   const { api } = await stack.api.signIn(renewed);
   await expect.poll(async () => (await api.get('/account/keys')).readableRows).toBe(false);
   for (const table of ENTERED) {
-    const rows = expected[table].map(({ id, updatedAt, ...row }) => expect.objectContaining(row));
+    const rows = expected[table].map(({ id, ...row }) => expect.objectContaining(row));
     await expect.poll(() => api.rows(table)).toEqual(expect.arrayContaining(rows));
     expect(await api.rows(table)).toHaveLength(rows.length);
   }

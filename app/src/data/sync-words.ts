@@ -25,7 +25,7 @@ export function useSyncWords(): SyncWords {
 
   if (state === 'upgradeDue')
     return {
-      level: 'problem',
+      level: 'offline',
       short: 'Paused',
       sentence: `Sync is paused until you choose a new password.${count}`,
     };

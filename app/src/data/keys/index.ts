@@ -31,13 +31,13 @@ export function useOpenSession() {
 export function useKeyStatus() {
   const withKeys = useKeys();
   const session = useOpenSession();
-  const { data, refetch } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: [...STATUS, session?.journalId, session?.passwordAskedAt],
     queryFn: () => withKeys((keys) => keys.status()),
     enabled: !!session,
     staleTime: HOUR_MS,
   });
-  return { status: data, refresh: refetch };
+  return { status: data, error, refresh: refetch };
 }
 
 /** Brings in what a sign-in or an unlock found. It tries until that is done, whichever screen is open. */

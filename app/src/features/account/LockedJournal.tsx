@@ -16,7 +16,7 @@ function datesOf({ firstDate, lastDate }: { firstDate?: string | null; lastDate?
 /** Journals from before a reset that nothing has opened yet. */
 export function LockedJournal() {
   const withKeys = useKeys();
-  const { status, refresh } = useKeyStatus();
+  const { status, error, refresh } = useKeyStatus();
   const merging = useMerging();
   const [typed, setTyped] = useState<Unlock>({ by: 'recoveryKey', typed: '' });
   const [deleting, setDeleting] = useState<{ id: string; dates: string } | null>(null);
@@ -38,6 +38,7 @@ export function LockedJournal() {
   return (
     <Screen title="Locked journal">
       <SessionEnded />
+      {!status && <Problem text={error?.message} />}
       {merging === 'running' && <Loading text="Bringing your earlier entries back…" />}
       {merging === 'waiting' && (
         <Note text="It is open. Its entries come back as soon as the server answers." />
