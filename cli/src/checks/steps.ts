@@ -4,6 +4,7 @@ import { ensureWebApp } from '../build/web';
 import { ensurePostgres } from '../postgres/programs';
 import { withScratchCluster } from '../postgres/scratch';
 import { inProject } from '../project';
+import { ensureFirefox, ensureWebKit, HAS_WEBKIT } from '../system/browsers';
 import { ensureChromium } from '../system/chromium';
 import { ensureCargoTool, findCargo } from '../system/rust';
 import { fromCargo, fromJest, fromPlaywright } from './counts';
@@ -77,5 +78,10 @@ export const STEPS: Step[] = [
   { name: 'eslint', lane: 'node', run: script('lint') },
   { name: 'web-build', lane: 'node', run: ensureWebApp },
   { name: 'jest', lane: 'node', needs: [ensurePostgres], run: jest },
-  { name: 'playwright', lane: 'browser', needs: [ensurePostgres, ensureChromium], run: playwright },
+  {
+    name: 'playwright',
+    lane: 'browser',
+    needs: [ensurePostgres, ensureChromium, ensureFirefox, ...(HAS_WEBKIT ? [ensureWebKit] : [])],
+    run: playwright,
+  },
 ];

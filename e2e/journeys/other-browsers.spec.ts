@@ -1,0 +1,110 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { HAS_WEBKIT } from '../../cli/src/system/browsers';
+import { expect, newEmail, PASSWORD, test } from '../support';
+import { launchFirefox } from '../support/engines/firefox';
+import { relayTo } from '../support/engines/sockets';
+import type { Tab } from '../support/engines/tab';
+import { launchWebKit } from '../support/engines/webkit';
+import { EVENING_ZONE } from '../support/evening';
+
+const ENGINES = { Firefox: launchFirefox, ...(HAS_WEBKIT && { WebKit: launchWebKit }) };
+const REFLECTION = 'A long day, then tea';
+const OFFLINE_GOAL = 'Bed by eleven';
+
+/** Screens that were left stay in the page, hidden. The last match is the one on top, such as a dialog's. */
+const shown = (xpath) => `(${xpath}[not(ancestor-or-self::*[@aria-hidden="true"])])[last()]`;
+
+function stepsIn(tab: Tab) {
+  async function find(xpath) {
+    const exists = `document.evaluate(${JSON.stringify(xpath)}, document, null, XPathResult.BOOLEAN_TYPE).booleanValue`;
+    await expect(async () => {
+      const [found, text] = await tab.evaluate(`[${exists}, document.body.innerText]`);
+      expect(found, `${xpath} on a page that reads:\n${text}`).toBe(true);
+    }).toPass({ timeout: 30_000, intervals: [50] });
+    return xpath;
+  }
+  const click = async (xpath) => tab.click(await find(xpath));
+  return {
+    click,
+    see: (text) => find(shown(`//*[text()[starts-with(., "${text}")]]`)),
+    press: (name) =>
+      click(
+        shown(
+          `//*[self::button or @role="button"][starts-with(., "${name}") or starts-with(@aria-label, "${name}")]`,
+        ),
+      ),
+    fill: async (label, text) =>
+      tab.type(await find(shown(`//*[self::input or self::textarea][@aria-label="${label}"]`)), text),
+  };
+}
+
+for (const [engine, launch] of Object.entries(ENGINES)) {
+  test(`in ${engine}, a person signs up, checks in, works offline, and exports from a second device`, async ({
+    baseURL,
+  }) => {
+    const relay = await relayTo(baseURL);
+    // Each host name has storage and cookies of its own, which is all that sets devices apart.
+    const [first, second] = ['127.0.0.1', 'localhost'].map((host) => `http://${host}:${relay.port}`);
+    const tab = await launch({ zone: EVENING_ZONE });
+    const { click, see, press, fill } = stepsIn(tab);
+    const email = newEmail();
+    async function submitWelcome(address) {
+      await tab.goto(address);
+      await fill('Email', email);
+      await fill('Password', PASSWORD);
+      await press('Continue');
+    }
+
+    try {
+      await test.step('sign up', async () => {
+        await submitWelcome(first);
+        await press('Create account');
+        for (const step of ['Set your reminders', 'Join your organisation']) {
+          await see(step);
+          await press('Skip');
+        }
+      });
+
+      await test.step('check in, and reload', async () => {
+        await press('Evening check-in');
+        await click('//*[@data-testid="day-2"]');
+        await fill('Reflection', REFLECTION);
+        await press('Save');
+        await see("Today's strain is 75");
+        await see('Saved');
+        await tab.goto(first);
+        await see("Today's strain is 75");
+      });
+
+      await test.step('start offline, and add a goal', async () => {
+        await expect.poll(() => tab.evaluate('navigator.serviceWorker.controller?.state')).toBe('activated');
+        relay.setConnected(false);
+        await tab.goto(first);
+        await see("Today's strain is 75");
+        await press('Set a goal');
+        await fill('Goal', OFFLINE_GOAL);
+        await press('Save');
+        await see('Offline: ');
+        relay.setConnected(true);
+        await tab.goto(first);
+        await see(OFFLINE_GOAL);
+        await see('Saved');
+      });
+
+      await test.step('sign in on a second device, and export', async () => {
+        await submitWelcome(second);
+        await see(OFFLINE_GOAL);
+        await press('Settings');
+        await press('Export');
+        const files = unzipSync(await tab.download(() => press('Download ZIP')));
+        const rows = (table) => JSON.parse(strFromU8(files[`${table}.json`]));
+        expect(rows('checkins')).toMatchObject([{ kind: 'evening', day: 2 }]);
+        expect(rows('reflections')).toMatchObject([{ text: REFLECTION }]);
+        expect(rows('goals')).toMatchObject([{ text: OFFLINE_GOAL }]);
+      });
+    } finally {
+      await tab.close();
+      await relay.close();
+    }
+  });
+}
