@@ -5,11 +5,20 @@ import { launchFirefox } from '../support/engines/firefox';
 import { relayTo } from '../support/engines/sockets';
 import type { Tab } from '../support/engines/tab';
 import { launchWebKit } from '../support/engines/webkit';
-import { EVENING_ZONE } from '../support/evening';
+import { EVENING_DATE, EVENING_ZONE } from '../support/evening';
 
 const ENGINES = { Firefox: launchFirefox, ...(HAS_WEBKIT && { WebKit: launchWebKit }) };
 const REFLECTION = 'A long day, then tea';
 const OFFLINE_GOAL = 'Bed by eleven';
+/** WebKit freezes a page that is left, and a write frozen with it blocks the next page. Repeats make the write last. */
+const leaveDuringNextWrite = (path) => `void ((put) => {
+  IDBObjectStore.prototype.put = function (...args) {
+    IDBObjectStore.prototype.put = put;
+    for (let repeats = 0; repeats < 3000; repeats++) put.apply(this, args);
+    location.assign('${path}');
+    return put.apply(this, args);
+  };
+})(IDBObjectStore.prototype.put)`;
 
 /** Screens that were left stay in the page, hidden. The last match is the one on top, such as a dialog's. */
 const shown = (xpath) => `(${xpath}[not(ancestor-or-self::*[@aria-hidden="true"])])[last()]`;
@@ -59,6 +68,7 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
       await test.step('sign up', async () => {
         await submitWelcome(first);
         await press('Create account');
+        await press("I've saved it");
         for (const step of ['Set your reminders', 'Join your organisation']) {
           await see(step);
           await press('Skip');
@@ -89,6 +99,16 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
         await tab.goto(first);
         await see(OFFLINE_GOAL);
         await see('Saved');
+      });
+
+      await test.step('leave in the middle of a write, and come back', async () => {
+        await tab.goto(`${first}/app/check-in/${EVENING_DATE}/evening`);
+        await see('Editing ');
+        await tab.evaluate(leaveDuringNextWrite('/app/settings'));
+        await click('//*[@data-testid="day-3"]');
+        await see('Export');
+        await press('Today');
+        await see(OFFLINE_GOAL);
       });
 
       await test.step('sign in on a second device, and export', async () => {

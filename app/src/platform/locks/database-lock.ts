@@ -19,10 +19,13 @@ function open(name: string): Promise<IDBDatabase> {
 export function databaseLock(name: string): Lock {
   return async <T>(task: () => Promise<T>) => {
     const database = await open(name);
+    const transaction = database.transaction(STORE, 'readwrite');
+    // WebKit freezes a page that is left, which would hold the lock against every later page.
+    const abort = () => transaction.abort();
+    addEventListener('pagehide', abort, { once: true });
     let held = true;
     try {
       await new Promise((granted, reject) => {
-        const transaction = database.transaction(STORE, 'readwrite');
         transaction.onabort = () => reject(transaction.error);
         const hold = () => {
           transaction.objectStore(STORE).count().onsuccess = () => {
@@ -35,6 +38,7 @@ export function databaseLock(name: string): Lock {
       return await task();
     } finally {
       held = false;
+      removeEventListener('pagehide', abort);
       database.close();
     }
   };

@@ -22,11 +22,15 @@ function connect(name: string) {
 export function indexedDbStorage(name: string): KeyValueStore {
   async function transact<Mode extends IDBTransactionMode, T>(
     mode: Mode,
+    /** Makes all its requests at once. */
     task: (store: Store<Mode>) => Promise<T>,
   ) {
     const attempt = async () => {
       const transaction = (await connect(name)).transaction(STORE, mode);
-      const [result] = await Promise.all([task(transaction.store), transaction.done]);
+      const requests = task(transaction.store);
+      // WebKit freezes a page that is left, and a transaction that still waited on it would block every later page.
+      transaction.commit();
+      const [result] = await Promise.all([requests, transaction.done]);
       return result;
     };
     return attempt().catch(() => {
