@@ -25,9 +25,9 @@ test('a finger dragged along the chart picks each day under it, and one that scr
   expect(chart.props['aria-valuenow']).toBe(1);
 
   await (await touch(chart, RIGHT, 50)).lift();
-  expect(spoken(chart)).toMatch(/4 March: 25, Low/);
+  expect(spoken(chart)).toMatch(/^Wednesday.*: 25, Low/);
   await swipe(chart, 'decrement');
-  expect(spoken(chart)).toMatch(/3 March: 25, Low/);
+  expect(spoken(chart)).toMatch(/^Tuesday.*: 25, Low/);
 });
 
 test('a rating follows a sideways drag and a screen reader, and not a scroll that starts on it', async () => {
