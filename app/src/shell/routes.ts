@@ -39,6 +39,8 @@ export type Routes = {
 
   Settings: undefined;
   DayStart: undefined;
+  WorkAndLeave: undefined;
+  Pattern: { from?: string } | undefined;
   Reminders: undefined;
   Health: undefined;
   AppLock: undefined;
@@ -89,6 +91,8 @@ export const PATHS: Record<RouteName, string> = {
 
   Settings: 'settings',
   DayStart: 'settings/day-start',
+  WorkAndLeave: 'work-and-leave',
+  Pattern: 'work-and-leave/pattern',
   Reminders: 'settings/reminders',
   Health: 'settings/health',
   AppLock: 'settings/app-lock',

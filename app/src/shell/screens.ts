@@ -45,7 +45,9 @@ export const SIGNED_IN_SCREENS: Screens = {
   EmployerView: deferred(async () => (await import('../features/organisation/EmployerView')).EmployerView),
 
   Settings: deferred(async () => (await import('../features/settings/Settings')).Settings),
-  DayStart: deferred(async () => (await import('../features/settings/DayStart')).DayStart),
+  DayStart: deferred(async () => (await import('../features/rota/DayStart')).DayStart),
+  WorkAndLeave: deferred(async () => (await import('../features/rota/WorkAndLeave')).WorkAndLeave),
+  Pattern: deferred(async () => (await import('../features/rota/Pattern')).Pattern),
   Reminders: deferred(async () => (await import('../features/reminders/Reminders')).Reminders),
   Health: deferred(async () => (await import('../features/health/Health')).Health),
   AppLock: deferred(async () => (await import('../features/lock/AppLock')).AppLock),
@@ -67,6 +69,8 @@ export const SIGNED_IN_SCREENS: Screens = {
 export const ONBOARDING_SCREENS: Screens = {
   Onboarding: deferred(async () => (await import('./FirstSteps')).FirstSteps),
   DayStart: SIGNED_IN_SCREENS.DayStart,
+  WorkAndLeave: SIGNED_IN_SCREENS.WorkAndLeave,
+  Pattern: SIGNED_IN_SCREENS.Pattern,
   Reminders: SIGNED_IN_SCREENS.Reminders,
   DeleteAccount: SIGNED_IN_SCREENS.DeleteAccount,
   SignInAgain,

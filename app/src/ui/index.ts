@@ -10,6 +10,7 @@ export * from './Field';
 export * from './Folded';
 export * from './glyphs';
 export * from './Icon';
+export * from './later-part';
 export * from './layout';
 export * from './NotMedicalNotice';
 export * from './Pager';

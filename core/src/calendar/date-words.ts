@@ -1,6 +1,7 @@
+import { kindOf } from './day-kinds';
 import { formatDate, isMonthFirst, timeInWords } from './formats';
 import { daysBetween, fromDayNumber, type LocalDate } from './local-date';
-import { DEFAULT_DAY_START, type Window } from './slots';
+import { DEFAULT_DAY_START, startOf, type Schedule, type Window } from './slots';
 import { clockTimeOf, wallClockAt, type ClockTime } from './wall-clock';
 
 // The examples are for a locale that puts the day first and has a 24-hour clock.
@@ -44,9 +45,12 @@ export function windowInWords({ opens, closes }: Window): string {
   return `${timeInWords(opens)} to ${timeInWords(closes)}`;
 }
 
-/** As `longDate`, and `Wednesday 4 March, from 15:00` for a shift worker, whose clock may by now show Thursday. */
-export function dayName(date: LocalDate, today: LocalDate, dayStart: ClockTime): string {
-  return longDate(date, today) + (dayStart === DEFAULT_DAY_START ? '' : `, from ${timeInWords(dayStart)}`);
+/** As `longDate`, with `, night shift` or `, from 15:00` for a shift worker, whose clock may by now show Thursday. */
+export function dayName(date: LocalDate, today: LocalDate, schedule: Schedule): string {
+  const start = startOf(schedule, date);
+  const name = longDate(date, today);
+  if (kindOf(schedule, date) === 'night') return `${name}, night shift`;
+  return start === DEFAULT_DAY_START ? name : `${name}, from ${timeInWords(start)}`;
 }
 
 /**

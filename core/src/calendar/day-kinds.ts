@@ -96,3 +96,7 @@ export function isAwayThatDayOrNext(kinds: DayKinds, date: LocalDate): boolean {
 export function followsNight(kinds: DayKinds, date: LocalDate): boolean {
   return kindOf(kinds, addDays(date, -1)) === 'night';
 }
+
+export function hasNights({ rotas, daymarks }: DayKinds): boolean {
+  return rotas.some(({ cycle }) => cycle.includes('N')) || daymarks.some(({ kind }) => kind === 'night');
+}

@@ -1,4 +1,4 @@
-import { CHECK_IN_NAMES, dayName, startOf, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, dayName, isSameSlot, onDate, type Slot } from '@burnout/core/calendar';
 import { RATINGS_OF, roomFor } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -67,7 +67,7 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
     else saving.current = false;
   };
 
-  const date = dayName(slot.localDate, now.localDate, startOf(journal, slot.localDate));
+  const date = dayName(slot.localDate, now.localDate, journal);
   const text = { label, value: draft.text, limit, onChangeText: write };
   return (
     <Screen

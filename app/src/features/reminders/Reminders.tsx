@@ -6,6 +6,7 @@ import { useSettingsStore } from '../../data/settings';
 import { Screen, Stack, Text, toast, trySaving } from '../../ui';
 import { PermissionNote } from './PermissionNote';
 import { ReminderControl } from './ReminderControl';
+import { RotaReminders } from './RotaReminders';
 
 export function Reminders() {
   const { settings } = useJournal();
@@ -28,6 +29,7 @@ export function Reminders() {
           <ReminderControl key={kind} kind={kind} time={timeOf(kind)} onChange={(time) => save(kind, time)} />
         ))}
       </Stack>
+      <RotaReminders />
     </Screen>
   );
 }

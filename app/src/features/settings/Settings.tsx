@@ -1,6 +1,7 @@
 import { timeInWords } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -38,6 +39,12 @@ export function Settings() {
                 detail="For shifts and late nights"
                 value={timeInWords(settings.dayStart)}
                 onPress={() => navigate('DayStart')}
+              />
+              <Row
+                icon={CalendarDays}
+                title="Work and leave"
+                detail="Your usual week or rota, holidays and sick days"
+                onPress={() => navigate('WorkAndLeave')}
               />
               <HealthRow />
             </Section>

@@ -1,9 +1,9 @@
-import { dayName, onDate, startOf } from '@burnout/core/calendar';
+import { dayName, onDate } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
 import { useSyncWords } from '../../data/sync-words';
-import { Columns, Icon, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
+import { Columns, Icon, laterPart, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
 import { AccountPrompt, UpgradePrompt } from './AccountPrompts';
 import { CheckIns } from './CheckIns';
 import { DailyGoal } from './DailyGoal';
@@ -12,6 +12,8 @@ import { ScorePanel } from './ScorePanel';
 import { ThisWeek } from './ThisWeek';
 import { TodaysTags } from './TodaysTags';
 import { WaitingInsights } from './WaitingInsights';
+
+const KindOfDay = laterPart(async () => (await import('./KindOfDay')).KindOfDay);
 
 export function Today() {
   const now = useNow();
@@ -24,7 +26,7 @@ export function Today() {
     <Screen
       full
       title="Today"
-      subtitle={dayName(now.localDate, now.localDate, startOf(journal, now.localDate))}
+      subtitle={dayName(now.localDate, now.localDate, journal)}
       actions={!wide && <SyncMark />}
     >
       {!wide && due}
@@ -39,6 +41,7 @@ export function Today() {
             <DailyGoal today={now.localDate} />
             <TodaysTags today={now.localDate} />
             <CheckIns now={now} />
+            <KindOfDay today={now.localDate} />
           </>
         }
       />

@@ -1,4 +1,4 @@
-import { shortDate } from '@burnout/core/calendar';
+import { datesEnding, daysBetween, isAway, shortDate } from '@burnout/core/calendar';
 import { counted, RATINGS, ratingWord, type Rating } from '@burnout/core/journal';
 import {
   meanInWords,
@@ -13,7 +13,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useJournal } from '../../data/journal';
 import { BandChart, type ChartPoint } from '../../ui/charts';
-import { namesOf, noteOf, type PageProps } from './chart-points';
+import { awayName, namesOf, noteOf, type PageProps } from './chart-points';
 
 const USUAL_TOP_HOURS = 10;
 
@@ -42,6 +42,7 @@ export function MeasureLine({
   period,
   today,
   marking,
+  kinds,
   picked,
   onPick,
 }: PageProps & { measure: Measure }) {
@@ -63,17 +64,23 @@ export function MeasureLine({
       const mean = means[at] ?? null;
       const marks = entered.filter(({ localDate }) => marking?.dates.has(localDate)).length;
       const marked = marks > 0 && (weekly ? `${marking?.name} on ${counted(marks, 'day')}` : marking?.name);
+      const away = datesEnding(last, daysBetween(first, last) + 1).filter((date) =>
+        isAway(kinds, date),
+      ).length;
+      const awayNote =
+        away > 0 && (weekly ? `Leave or sick on ${counted(away, 'day')}` : awayName(kinds, last));
       return {
         ...namesOf(last, { period, today }),
         ...(weekly && { name: `${shortDate(first)} to ${shortDate(last)}` }),
         value: mean && heightOf(mean),
         reading: mean === null ? undefined : readingOf(mean),
         marked: marks > 0,
-        note: noteOf(mean === null ? 'Not recorded' : weekly && 'Average', marked),
+        shaded: away > 0,
+        note: noteOf(mean === null ? 'Not recorded' : weekly && 'Average', awayNote, marked),
       };
     });
     return { stretches, points, levels };
-  }, [days, period, measure, today, marking, weekly]);
+  }, [days, period, measure, today, marking, kinds, weekly]);
   return (
     <BandChart
       label={`${MEASURE_NAMES[measure]} by ${weekly ? 'week' : 'day'}, ${periodName(period)}`}

@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useJournal } from '../../data/journal';
 import { Button, Loading, Pager, Row, Section, Segmented, space, Stack } from '../../ui';
 import { DayDetails } from './DayDetails';
+import { KindsOfDay } from './KindsOfDay';
 import { PeriodView } from './PeriodView';
 
 const SPANS: { value: Span; label: string }[] = [
@@ -53,26 +54,29 @@ export function Pages({ today }: { today: LocalDate }) {
   const detailed = useDeferredValue<LocalDate | null>(picked, null);
 
   const further = (
-    <Section title="Look further" rows>
-      <Row
-        icon={CalendarCheck}
-        title="Weekly reviews"
-        detail="Each week’s shape, and what lay behind it"
-        onPress={() => navigation.navigate('Review')}
-      />
-      <Row
-        icon={Search}
-        title="Your reflections"
-        detail="Read or search what you wrote"
-        onPress={() => navigation.navigate('Search')}
-      />
-      <Row
-        icon={FileText}
-        title="Summary for a doctor"
-        detail="A page to print or share"
-        onPress={() => navigation.navigate('Summary')}
-      />
-    </Section>
+    <>
+      {ready && <KindsOfDay period={period} today={today} />}
+      <Section title="Look further" rows>
+        <Row
+          icon={CalendarCheck}
+          title="Weekly reviews"
+          detail="Each week’s shape, and what lay behind it"
+          onPress={() => navigation.navigate('Review')}
+        />
+        <Row
+          icon={Search}
+          title="Your reflections"
+          detail="Read or search what you wrote"
+          onPress={() => navigation.navigate('Search')}
+        />
+        <Row
+          icon={FileText}
+          title="Summary for a doctor"
+          detail="A page to print or share"
+          onPress={() => navigation.navigate('Summary')}
+        />
+      </Section>
+    </>
   );
   return (
     <View style={wide ? styles.beside : styles.under}>

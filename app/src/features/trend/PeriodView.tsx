@@ -13,7 +13,7 @@ import { ScoreLine } from './ScoreLine';
 import { Year } from './Year';
 
 /** One page: what it shows in words, its picture, and its days by band. */
-export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'>) {
+export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking' | 'kinds'>) {
   const history = useHistory();
   const { days, tags, complete } = useJournal();
   const schedule = useSchedule();
@@ -39,7 +39,7 @@ export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'
     return { name: tag.name, dates: new Set(logged.map(({ localDate }) => localDate)) };
   }, [days, tags, tagId, period]);
 
-  const page = { ...pick, period: drawn, today, marking };
+  const page = { ...pick, period: drawn, today, marking, kinds: schedule };
   const ScorePicture = period.span === 'year' ? Year : ScoreLine;
   return (
     <>

@@ -5,11 +5,11 @@ import { useMemo } from 'react';
 import { BandChart } from '../../ui/charts';
 import { pointOf, type PictureProps } from './chart-points';
 
-export function ScoreLine({ period, scores, today, marking, picked, onPick }: PictureProps) {
+export function ScoreLine({ period, scores, today, marking, kinds, picked, onPick }: PictureProps) {
   const navigation = useNavigation();
   const points = useMemo(
-    () => scores.map((score) => pointOf(score, { period, today, marking })),
-    [scores, today, period, marking],
+    () => scores.map((score) => pointOf(score, { period, today, marking, kinds })),
+    [scores, today, period, marking, kinds],
   );
   return (
     <BandChart

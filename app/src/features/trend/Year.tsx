@@ -1,4 +1,4 @@
-import { between, daysBetween } from '@burnout/core/calendar';
+import { between, daysBetween, isAway } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
 import { monthsOf, periodAround, periodName, tallyOf, type Period } from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
@@ -11,14 +11,14 @@ import { pointOf, type PictureProps } from './chart-points';
 import { YearGrid } from './YearGrid';
 
 /** Up to twelve months at a glance, from the first with a scored day. Its list form is by month, and each month opens into its days. */
-export function Year({ period, scores: wholeYear, today, marking, picked, onPick }: PictureProps) {
+export function Year({ period, scores: wholeYear, today, marking, kinds, picked, onPick }: PictureProps) {
   const firstScored =
     wholeYear.find(({ value, carriedFrom }) => value !== null && !carriedFrom)?.localDate ?? picked;
   const { first } = periodAround('month', firstScored < picked ? firstScored : picked, period.last);
   const months = useMemo(() => monthsOf({ ...period, first }), [period, first]);
   const scores = useMemo(() => between(wholeYear, first, period.last), [wholeYear, first, period]);
   const index = daysBetween(first, picked);
-  const point = pointOf(scores[index]!, { period, today, marking });
+  const point = pointOf(scores[index]!, { period, today, marking, kinds });
   const rows = months.map((month) => (
     <Month
       key={month.first}
@@ -26,12 +26,14 @@ export function Year({ period, scores: wholeYear, today, marking, picked, onPick
       scores={between(scores, month.first, month.last)}
       today={today}
       marking={marking}
+      kinds={kinds}
     />
   ));
   return (
     <ChartFrame
       point={point}
       carried={scores.some(({ carriedFrom }) => carriedFrom)}
+      shaded={scores.some(({ localDate }) => isAway(kinds, localDate))}
       markName={marking?.name}
       list={
         <View role="list" aria-label="Score by month">
@@ -44,6 +46,7 @@ export function Year({ period, scores: wholeYear, today, marking, picked, onPick
         months={months}
         scores={scores}
         marked={marking?.dates}
+        kinds={kinds}
         picked={index}
         point={point}
         onPick={(at) => onPick(scores[at]!.localDate)}
@@ -57,7 +60,8 @@ function Month({
   scores,
   today,
   marking,
-}: { month: Period } & Pick<PictureProps, 'scores' | 'today' | 'marking'>) {
+  kinds,
+}: { month: Period } & Pick<PictureProps, 'scores' | 'today' | 'marking' | 'kinds'>) {
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
   const { mean, scoredDays } = tallyOf(useHistory(), month);
@@ -74,7 +78,7 @@ function Month({
         <View style={{ paddingLeft: space.l }}>
           <PointList
             label={periodName(month)}
-            points={scores.map((score) => pointOf(score, { period: month, today, marking }))}
+            points={scores.map((score) => pointOf(score, { period: month, today, marking, kinds }))}
             onOpen={(index) => navigation.navigate('Day', { localDate: scores[index]!.localDate })}
           />
         </View>

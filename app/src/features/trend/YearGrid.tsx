@@ -1,4 +1,4 @@
-import { daysBetween, formatDate, type LocalDate } from '@burnout/core/calendar';
+import { daysBetween, formatDate, isAway, type DayKinds, type LocalDate } from '@burnout/core/calendar';
 import { BANDS } from '@burnout/core/journal';
 import { lengthOf, type DayScore, type Period } from '@burnout/core/review';
 import { bandOf } from '@burnout/core/scoring';
@@ -6,13 +6,22 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
-import { axisWord, markAt, Picker, spokenPoint, useWidth, type ChartPoint } from '../../ui/charts';
+import {
+  axisWord,
+  markAt,
+  Picker,
+  SHADE_OPACITY,
+  spokenPoint,
+  useWidth,
+  type ChartPoint,
+} from '../../ui/charts';
 
 interface Props {
   label: string;
   months: Period[];
   scores: DayScore[];
   marked?: ReadonlySet<LocalDate>;
+  kinds: DayKinds;
   picked: number;
   point: ChartPoint;
   onPick: (index: number) => void;
@@ -26,7 +35,7 @@ const GUTTER = 32;
 const NUMBERED_DAYS = [1, 8, 15, 22, 29];
 
 /** A row a month and a bar a day, whose height and colour are its band. A day with no check-in is a dash. */
-export function YearGrid({ label, months, scores, marked, picked, point, onPick }: Props) {
+export function YearGrid({ label, months, scores, marked, kinds, picked, point, onPick }: Props) {
   const theme = useTheme();
   const [width, measured] = useWidth();
   const cell = width / COLUMNS;
@@ -42,13 +51,24 @@ export function YearGrid({ label, months, scores, marked, picked, point, onPick 
 
   // A path for each kind of mark, since 365 elements would be slow to draw.
   const paths = useMemo(() => {
-    const drawn = { low: '', watch: '', elevated: '', high: '', carried: '', rules: '', marks: '' };
+    const drawn = {
+      low: '',
+      watch: '',
+      elevated: '',
+      high: '',
+      carried: '',
+      rules: '',
+      marks: '',
+      shade: '',
+    };
     rows.forEach(({ start, length }, row) => {
       const base = (row + 1) * ROW - MARK - 1;
       drawn.rules += `M0 ${base + 0.5}h${length * cell}`;
       scores.slice(start, start + length).forEach(({ localDate, value, carriedFrom }, column) => {
         const middle = (column + 0.5) * cell;
         if (marked?.has(localDate)) drawn.marks += markAt(middle, base + MARK + 1, MARK);
+        if (isAway(kinds, localDate))
+          drawn.shade += `M${column * cell} ${base}h${cell}v${-BANDS.length * BAR_STEP}h${-cell}z`;
         if (value === null) return;
         const band = bandOf(value);
         if (carriedFrom) drawn.carried += `M${middle - 1} ${base - 3}h2`;
@@ -56,7 +76,7 @@ export function YearGrid({ label, months, scores, marked, picked, point, onPick 
       });
     });
     return drawn;
-  }, [rows, scores, marked, cell]);
+  }, [rows, scores, marked, kinds, cell]);
 
   const row = rows.filter(({ start }) => start <= picked).length - 1;
   const column = picked - rows[row]!.start;
@@ -86,6 +106,7 @@ export function YearGrid({ label, months, scores, marked, picked, point, onPick 
           </Text>
         ))}
         <Svg width={width} height={rows.length * ROW}>
+          <Path d={paths.shade} fill={theme.ink} opacity={SHADE_OPACITY} />
           <Path d={paths.rules} stroke={theme.rule} />
           <Path d={paths.carried} stroke={theme.ink} strokeWidth={1.5} />
           {BANDS.map((band) => (

@@ -27,6 +27,7 @@ export function BandChart({ label, points, levels, markName, picked, onPick, onO
     <ChartFrame
       point={points[index]!}
       carried={points.some(({ carried }) => carried)}
+      shaded={points.some(({ shaded }) => shaded)}
       markName={markName}
       list={<PointList label={label} points={points} onOpen={onOpen} />}
     >

@@ -1,11 +1,12 @@
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../Button';
 import { Inline, Stack } from '../layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
-import { CARRIED_STROKE, markAt, type ChartPoint } from './points';
+import { CARRIED_STROKE, markAt, SHADE_OPACITY, type ChartPoint } from './points';
 import { Readout } from './Readout';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
   point: ChartPoint;
   /** The picture has carried days, so it needs their key. */
   carried: boolean;
+  shaded: boolean;
   /** What the picture's marks stand for. */
   markName?: string;
   list: ReactNode;
@@ -20,7 +22,7 @@ interface Props {
 }
 
 /** What every picture has around it: the picked point in words, a key, and the same figures as a list. */
-export function ChartFrame({ point, carried, markName, list, children }: Props) {
+export function ChartFrame({ point, carried, shaded, markName, list, children }: Props) {
   const theme = useTheme();
   const [listed, setListed] = useState(false);
   return (
@@ -44,6 +46,14 @@ export function ChartFrame({ point, carried, markName, list, children }: Props) 
             </Text>
           </Inline>
         ) : null}
+        {shaded && (
+          <Inline aria-hidden>
+            <View style={{ width: 14, height: 14, backgroundColor: theme.ink, opacity: SHADE_OPACITY }} />
+            <Text variant="small" tone="soft">
+              Leave or sick
+            </Text>
+          </Inline>
+        )}
         {carried && (
           <Inline aria-hidden>
             <Svg width={22} height={4}>

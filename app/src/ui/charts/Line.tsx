@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { MARGIN, xOf, yOf, type Geometry } from './geometry';
-import { brokenStretches, CARRIED_STROKE, markAt, type ChartPoint } from './points';
+import { brokenStretches, CARRIED_STROKE, markAt, SHADE_OPACITY, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
@@ -39,6 +39,9 @@ export const Line = memo(function Line({
   const marks = points.map(({ marked }, index) =>
     marked ? markAt(xOf(geometry, index), yOf(geometry, 0) + MARGIN - 1, Math.min(9, Math.max(6, step))) : '',
   );
+  const shade = points.map(({ shaded }, index) =>
+    shaded ? `M${xOf(geometry, index) - step / 2} ${MARGIN}h${step}v${height}h${-step}z` : '',
+  );
   return (
     <View style={StyleSheet.absoluteFill}>
       <LineChart
@@ -63,6 +66,7 @@ export const Line = memo(function Line({
         animationDuration={0}
       />
       <Svg width={width} height={height + 2 * MARGIN} style={styles.dots}>
+        <Path testID="shade" d={shade.join('')} fill={theme.ink} opacity={SHADE_OPACITY} />
         <Path
           testID="dots"
           d={dots.join('')}

@@ -12,6 +12,8 @@ export interface ChartPoint {
   reading?: string;
   /** It gets a mark on the axis. Its note says why. */
   marked?: boolean;
+  /** It lies in leave or sickness, and its note says which. */
+  shaded?: boolean;
   /** The value is an earlier one, held over. */
   carried?: boolean;
   /** Why it is carried or missing, or anything else that its reader should know. */
@@ -32,6 +34,8 @@ export function spokenPoint({ name, value, reading, note }: ChartPoint): string 
   return `${name}: ${said.join('. ') || 'no value'}`;
 }
 
+/** Of ink, over whatever lies behind a shaded point. */
+export const SHADE_OPACITY = 0.14;
 export const CARRIED_STROKE = { thickness: 1.5, strokeDashArray: [2, 3] };
 
 /** The path of a mark: a triangle that stands on `base`. */

@@ -2,15 +2,16 @@ import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
   DEFAULT_DAY_START,
+  hasNights,
   timeInWords,
   windowInWords,
   windowOf,
   type ClockTime,
 } from '@burnout/core/calendar';
+import type { Settings } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import { useJournal } from '../../data/journal';
 import { useHasStrandedReminder } from '../../data/phone/reminders';
-import { useSettingsStore } from '../../data/settings';
 import {
   Button,
   CHECK_IN_GLYPHS,
@@ -23,9 +24,9 @@ import {
   Stack,
   Text,
   TimeField,
-  toast,
-  trySaving,
 } from '../../ui';
+import { AfterNights } from './AfterNights';
+import { useScheduleSave } from './use-schedule-save';
 
 const PRESETS = [
   { name: 'Days', time: DEFAULT_DAY_START },
@@ -37,11 +38,14 @@ const PRESETS = [
 export function DayStart() {
   const { navigate } = useNavigation();
   const stranded = useHasStrandedReminder();
-  const store = useSettingsStore();
-  const { settings } = useJournal();
-  const choose = async (dayStart: ClockTime | null) => {
+  const journal = useJournal();
+  const { settings } = journal;
+  const { save, offer } = useScheduleSave();
+  const change = (part: Partial<Settings>, done: string) =>
+    save([{ table: 'settings', put: { ...settings, ...part } }], done);
+  const choose = (dayStart: ClockTime | null) => {
     if (!dayStart || dayStart === settings.dayStart) return;
-    if (await trySaving(store.change({ dayStart }))) toast(`Your day now starts at ${timeInWords(dayStart)}`);
+    void change({ dayStart }, `Your day now starts at ${timeInWords(dayStart)}`);
   };
   return (
     <Screen title="Day start">
@@ -61,6 +65,7 @@ export function DayStart() {
           ))}
         </Inline>
         <TimeField label="My day starts at" value={settings.dayStart} onChange={choose} />
+        <Button kind="quiet" label="My shifts change: set a rota" onPress={() => navigate('WorkAndLeave')} />
       </Stack>
       {stranded && (
         <Note
@@ -71,17 +76,23 @@ export function DayStart() {
         </Note>
       )}
       <Section title="Your check-in windows" rows>
-        {CHECK_IN_KINDS.map((kind) => {
-          return (
-            <Row
-              key={kind}
-              icon={CHECK_IN_GLYPHS[kind]}
-              title={CHECK_IN_NAMES[kind]}
-              detail={windowInWords(windowOf(kind, settings.dayStart))}
-            />
-          );
-        })}
+        {CHECK_IN_KINDS.map((kind) => (
+          <Row
+            key={kind}
+            icon={CHECK_IN_GLYPHS[kind]}
+            title={CHECK_IN_NAMES[kind]}
+            detail={windowInWords(windowOf(kind, settings.dayStart))}
+          />
+        ))}
       </Section>
+      {hasNights(journal) && (
+        <AfterNights
+          onChange={(startAfterNight) =>
+            change({ startAfterNight }, `After a night, your day starts at ${timeInWords(startAfterNight)}`)
+          }
+        />
+      )}
+      {offer}
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+export * from './leave';
+export * from './marks';
+export * from './patterns';
+export * from './strain-by-kind';
+export * from './stranded';

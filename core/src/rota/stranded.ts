@@ -1,0 +1,58 @@
+import { addDays, nextSlot, onDate, type Slot } from '../calendar';
+import type { Change, Day } from '../journal';
+
+/** A check-in whose window a new schedule has put in the future, and the place that it would now have had. */
+export interface Stranded {
+  from: Slot;
+  to: Slot;
+  /** That place already has a check-in. */
+  replaces: boolean;
+}
+
+const isBefore = (a: Slot, b: Slot) =>
+  a.localDate < b.localDate || (a.localDate === b.localDate && a.kind === 'morning' && b.kind === 'evening');
+
+/** What is hidden until its window opens again, when a new schedule turns the due check-in back from `was` to `now`. */
+export function strandedBetween(days: readonly Day[], now: Slot, was: Slot): Stranded[] {
+  const stranded: Stranded[] = [];
+  for (let from = nextSlot(now); !isBefore(was, from); from = nextSlot(from)) {
+    if (!onDate(days, from.localDate)?.[from.kind]) continue;
+    const to = { ...from, localDate: addDays(from.localDate, -1) };
+    stranded.push({ from, to, replaces: !!onDate(days, to.localDate)?.[to.kind] });
+  }
+  return stranded;
+}
+
+/** Moves a check-in with its goal or reflection, which joins any that is there. A morning takes its date's tags. */
+export function moveChanges(days: readonly Day[], { from, to }: Stranded): Change[] {
+  const source = onDate(days, from.localDate);
+  const checkIn = source?.[from.kind];
+  if (!source || !checkIn) return [];
+  const target = onDate(days, to.localDate);
+  const { localDate } = to;
+  const changes: Change[] = [
+    { table: 'checkins', remove: from },
+    { table: 'checkins', put: { ...checkIn, id: undefined, localDate } },
+  ];
+
+  const field = from.kind === 'morning' ? 'goal' : 'reflection';
+  const written = source[field]?.text;
+  if (written) {
+    const text = [...new Set([target?.[field]?.text, written])].filter(Boolean).join('\n\n');
+    const remove = { localDate: from.localDate };
+    if (field === 'reflection')
+      changes.push({ table: 'reflections', remove }, { table: 'reflections', put: { localDate, text } });
+    else
+      changes.push(
+        { table: 'goals', remove },
+        { table: 'goals', put: { localDate, text, done: !!source.goal?.done } },
+      );
+  }
+  for (const tagId of from.kind === 'morning' ? source.tagIds : []) {
+    changes.push(
+      { table: 'taglogs', remove: { localDate: from.localDate, tagId } },
+      { table: 'taglogs', put: { localDate, tagId } },
+    );
+  }
+  return changes;
+}
