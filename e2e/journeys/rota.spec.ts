@@ -40,7 +40,7 @@ test('after a night shift the day is asked about before bed, and sleep on waking
     .poll(() => account.api.rows('rotas'))
     .toMatchObject([{ localDate: '2026-03-02', cycle: 'WWNNOOOO' }]);
 
-  await goTo(page, 'Settings', 'Reminders');
+  await page.goto('/app/settings/reminders');
   await expect(page.getByLabel('Before bed')).toHaveValue('08:00');
 
   await setClock(page, '2026-03-05T08:15:00Z');
@@ -69,6 +69,7 @@ test('a check-in that a new day start would hide can be moved', async ({ page, a
   await goTo(page, 'Settings', 'Day start');
   await tick(page, 'Nights, 15:00').click();
   await button(page, 'Move it to Tuesday').click();
+  await button(page, 'Back').click();
   await goTo(page, 'Today');
   await expect(tick(page, 'Walk home')).toBeVisible();
   await expect
@@ -100,6 +101,7 @@ test('leave is marked afterwards and a sick day in one tap, and Trend says what 
     '2026-03-20': 'sick',
   });
 
+  await button(page, 'Back').click();
   await goTo(page, 'Trend');
   await expect(
     page.getByText('The score fell from 75 to 29. It was back near 75 after 8 days.'),

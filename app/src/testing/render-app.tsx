@@ -1,3 +1,4 @@
+import { setLocale } from '@burnout/core/calendar';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { Api, type Account, type Rows } from '../../../e2e/support/api';
@@ -10,6 +11,8 @@ import { SERVER } from './fakes/network';
 
 const registered = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
+// The entry point has taken the locale of whatever machine runs the tests.
+setLocale('en-GB');
 const components = Object.fromEntries(registered.mock.calls);
 
 /** Starts the app from its real entry point, with whatever the phone's storage holds. */

@@ -1,4 +1,11 @@
-import { dateInWords, LONGEST_CYCLE_DAYS, longDate, NO_DAY_KINDS, type LocalDate, type Rota } from '@burnout/core/calendar';
+import {
+  dateInWords,
+  LONGEST_CYCLE_DAYS,
+  longDate,
+  NO_DAY_KINDS,
+  type LocalDate,
+  type Rota,
+} from '@burnout/core/calendar';
 import { counted, type Change } from '@burnout/core/journal';
 import { cycleAsWeek, OFFICE_WEEK, ROTA_PRESETS, WEEK_DAYS, weekAsCycle } from '@burnout/core/rota';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
@@ -38,7 +45,9 @@ export function Pattern({ route }: StaticScreenProps<{ from?: string } | undefin
   );
 
   const cycle = { week: weekAsCycle(week, first), rota: turn, none: '' }[shape];
-  const otherDates = rotas.flatMap(({ localDate }) => (localDate === edited?.localDate ? [] : localDate)).sort();
+  const otherDates = rotas
+    .flatMap(({ localDate }) => (localDate === edited?.localDate ? [] : localDate))
+    .sort();
   const next = otherDates.find((date) => date >= first);
   const removal: Change[] = edited ? [{ table: 'rotas', remove: { localDate: edited.localDate } }] : [];
   const put: Change = { table: 'rotas', put: { localDate: first, cycle } };
@@ -67,16 +76,19 @@ export function Pattern({ route }: StaticScreenProps<{ from?: string } | undefin
       />
       {shape === 'week' && <CycleGrid cycle={week} today={today} onChange={setWeek} />}
       {shape === 'rota' && <RotaForm cycle={turn} first={first} today={today} onChange={setTurn} />}
-      {shape === 'none' && <Text>Saturday and Sunday count as days off. You can still mark single days.</Text>}
+      {shape === 'none' && (
+        <Text>Saturday and Sunday count as days off. You can still mark single days.</Text>
+      )}
       <Stack gap="s">
         <Row
           title={shape === 'rota' ? 'Its first day' : 'Starts on'}
-          detail="Earlier days stay as they are"
           value={longDate(first, today)}
           expanded={picking}
           onPress={() => setPicking(!picking)}
         />
-        {picking && <MonthCalendar kinds={NO_DAY_KINDS} today={today} first={first} last={first} onPick={start} />}
+        {picking && (
+          <MonthCalendar kinds={NO_DAY_KINDS} today={today} first={first} last={first} onPick={start} />
+        )}
         {shape === 'week' && firstEntry && firstEntry < first && (
           <Button kind="quiet" label="Start from my first entry" onPress={() => start(firstEntry)} />
         )}
@@ -90,7 +102,9 @@ export function Pattern({ route }: StaticScreenProps<{ from?: string } | undefin
           }
         />
       )}
-      {edited && <Button kind="quiet" label="Delete this pattern" onPress={() => save(removal, 'Pattern deleted')} />}
+      {edited && (
+        <Button kind="quiet" label="Delete this pattern" onPress={() => save(removal, 'Pattern deleted')} />
+      )}
       {offer}
     </Screen>
   );
@@ -102,7 +116,13 @@ function RotaForm(props: Parameters<typeof CycleGrid>[0]) {
     <Stack gap="l">
       <Inline wrap role="radiogroup" aria-label="Common rotas">
         {ROTA_PRESETS.map((preset) => (
-          <Chip key={preset.cycle} radio label={preset.name} checked={preset.cycle === cycle} onPress={() => onChange(preset.cycle)} />
+          <Chip
+            key={preset.cycle}
+            radio
+            label={preset.name}
+            checked={preset.cycle === cycle}
+            onPress={() => onChange(preset.cycle)}
+          />
         ))}
       </Inline>
       <Inline spread wrap>
