@@ -66,11 +66,12 @@ export function nextRecord(record: SessionRecord, event: SessionEvent): SessionR
 function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
   const { userId, email, journalId, cookieKey, offerRecoveryKey, merging } = event;
   const same = record.user?.userId === userId ? record.user : null;
-  const replaced = same ? undefined : record.user?.userId;
-  const formerUserIds = [...record.formerUserIds, ...(replaced ? [replaced] : [])];
+  const replaced = !same && record.user ? [{ userId: record.user.userId, server: record.user.server }] : [];
+  const formerUsers = [...record.formerUsers, ...replaced].filter((former) => former.userId !== userId);
   return {
     user: {
       userId,
+      server: record.serverAddress,
       email,
       signInId: same?.signInId ?? event.signInId,
       journalId,
@@ -80,9 +81,9 @@ function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
       passwordAskedAt: event.at,
       passwordChecks: 0,
     },
-    formerUserIds: formerUserIds.filter((id) => id !== userId).slice(-MAX_FORMER_USERS),
+    formerUsers: formerUsers.slice(-MAX_FORMER_USERS),
     toWipe: record.toWipe,
-    toWipeSent: replaced,
+    toWipeSent: replaced[0]?.userId,
     toRevoke: false,
     cookieKey,
     serverAddress: record.serverAddress,
@@ -96,10 +97,11 @@ function signOut(record: SessionRecord): SessionRecord {
 
 /** Whatever this device holds of deleted accounts is wiped. */
 function forget(record: SessionRecord, deleted: string[]): SessionRecord {
+  const gone = record.formerUsers.filter(({ userId }) => deleted.includes(userId));
   const rest = {
     ...record,
-    formerUserIds: record.formerUserIds.filter((id) => !deleted.includes(id)),
-    toWipe: [...record.toWipe, ...record.formerUserIds.filter((id) => deleted.includes(id))],
+    formerUsers: record.formerUsers.filter((former) => !gone.includes(former)),
+    toWipe: [...record.toWipe, ...gone.map(({ userId }) => userId)],
   };
   return record.user && deleted.includes(record.user.userId) ? { ...signOut(rest), reason: 'deleted' } : rest;
 }

@@ -4,8 +4,11 @@ import { appDatabase } from '../databases';
 const KEY = 'session';
 const VERSION = 2;
 
+/** `server` is the record's `serverAddress` at the time of the sign-in. */
+const account = v.object({ userId: v.string(), server: v.optional(v.string()) });
+
 const user = v.object({
-  userId: v.string(),
+  ...account.entries,
   email: v.string(),
   /** New with each sign-in that follows a sign-out. */
   signInId: v.string(),
@@ -24,7 +27,7 @@ const schema = v.object({
   user: v.nullable(user),
   reason: v.optional(v.literal('deleted')),
   /** People whose unsent entries may still be on this device, since someone else signed in after them. */
-  formerUserIds: v.optional(v.array(v.string()), []),
+  formerUsers: v.optional(v.array(account), []),
   /** Whose journals are to be wiped. */
   toWipe: v.optional(v.array(v.string()), []),
   /** Whose journal is to be cut down to what is unsent. */
@@ -40,7 +43,7 @@ const fromVersion1 = v.pipe(
   v.looseObject({ user: v.nullable(v.looseObject({ stay: v.string() })), toWipe: v.optional(v.string()) }),
   v.transform((old): unknown => ({
     ...old,
-    user: old.user && { ...old.user, signInId: old.user.stay, journalId: null },
+    user: old.user && { ...old.user, signInId: old.user.stay, journalId: null, server: old.serverAddress },
     toWipe: old.toWipe ? [old.toWipe] : [],
   })),
   schema,
@@ -52,7 +55,7 @@ const envelope = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.nu
 export type SessionRecord = v.InferOutput<typeof schema>;
 export type SessionUser = v.InferOutput<typeof user>;
 
-export const NOBODY: SessionRecord = { user: null, formerUserIds: [], toWipe: [], toRevoke: false };
+export const NOBODY: SessionRecord = { user: null, formerUsers: [], toWipe: [], toRevoke: false };
 
 /** Null on the first run. A damaged record counts as none: signing in again finds the journal untouched. */
 export async function readSessionRecord(): Promise<SessionRecord | null> {

@@ -105,9 +105,11 @@ export class Tokens {
 
   private async admit(email: string, { userId, accessToken }: Issued, openJournal: OpenJournal) {
     const { user } = await this.store.read();
-    // Unless it was deleted, the earlier account was lost in a restore, and this device has the only copy.
-    if (user?.email === email && user.userId !== userId && !(await this.wipeDeleted([user.userId])))
-      throw accountReplaced();
+    if (user?.email === email && user.userId !== userId) {
+      // Unless it was deleted, the earlier account was lost in a restore, and this device has the only copy.
+      const deleted = await this.wipeDeleted({ evenIfSignedIn: true });
+      if (!deleted.includes(user.userId)) throw accountReplaced();
+    }
     const session = this.store.session.get();
     const api = createApi(this.store.server.get().address, {
       accessToken: async () => accessToken,
@@ -119,14 +121,20 @@ export class Tokens {
     );
   }
 
-  /** Asks after the accounts that have entries here, and no token that would hear of their deletion. */
-  private async wipeDeleted(only?: string[]): Promise<boolean> {
-    const { user, formerUserIds } = await this.store.read();
-    const userIds = only ?? [...formerUserIds, ...(user?.expired ? [user.userId] : [])];
-    if (userIds.length === 0) return false;
+  /**
+   * Asks after the accounts that have entries here, and no token that would hear of their deletion. Only an
+   * account's own server is asked, or believed.
+   */
+  private async wipeDeleted({ evenIfSignedIn = false } = {}): Promise<string[]> {
+    const { user, formerUsers, serverAddress } = await this.store.read();
+    const userIds = [...formerUsers, ...(user && (user.expired || evenIfSignedIn) ? [user] : [])]
+      .filter(({ server }) => server === serverAddress)
+      .map(({ userId }) => userId);
+    if (userIds.length === 0) return [];
     const { deleted } = await answerOf(this.publicApi().POST('/auth/deleted', { body: { userIds } }));
-    await this.store.dispatch({ type: 'deleted', userIds: deleted });
-    return deleted.length > 0;
+    const gone = userIds.filter((userId) => deleted.includes(userId));
+    await this.store.dispatch({ type: 'deleted', userIds: gone });
+    return gone;
   }
 
   private async accessToken(userId: string, refused?: string): Promise<string> {
