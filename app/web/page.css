@@ -46,3 +46,26 @@ body :focus-visible {
 [data-touchable]:not([aria-disabled='true']):active {
   opacity: 0.6;
 }
+/* On paper the open screen runs on over the pages, where on a display it scrolls beside the navigation. */
+@media print {
+  html,
+  body,
+  #root,
+  #root div:has(main),
+  #root main,
+  #root main > div {
+    display: block;
+    position: static;
+    height: auto;
+    overflow: visible;
+    contain: none;
+    print-color-adjust: exact;
+  }
+  #root nav,
+  #root div[aria-hidden='true']:has(main) {
+    display: none;
+  }
+  #root main div:has(> [role='slider']) {
+    break-inside: avoid;
+  }
+}

@@ -82,6 +82,7 @@ test("a team's link survives sign-up, and still asks before joining", async ({ p
 
   await goTo(phone, 'Settings', 'Support');
   await expect(phone.getByText('Staff line 0100')).toBeVisible();
+  await button(phone, 'Back').click();
   await goTo(phone, 'Settings', 'Organisation');
   await button(phone, /^Your team/).click();
   await phone.getByRole('radio', { name: 'Days' }).click();
@@ -128,7 +129,7 @@ test("a member's figure follows their journal from any device, and goes when the
   await stored();
   await pause.click();
   await stored(55);
-  await goTo(other, 'Settings', 'Organisation', 'Leave organisation');
+  await button(other, 'Leave organisation').click();
   await button(other, 'Leave').click();
   await stored();
 
@@ -210,6 +211,7 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   await expect(page.getByText(adminCode)).toBeHidden();
 
   // The question opens before this browser hears that the other admin has gone.
+  await button(page, 'Back').click();
   await goTo(page, 'Settings', 'Organisation', 'Leave organisation');
   await page.route('/org', (route) => route.abort());
   await second.api.post('/org/leave');

@@ -145,7 +145,7 @@ test('the last figures stay, marked Offline, after a failed refetch and after a 
   await expect.poll(cache).toMatch(/"medianScore":30.*?"errorUpdateCount":1/);
 
   // The page itself still loads, as it does on a phone or from the service worker.
-  await context.route(/\/(org|account|auth|sync)\b/, (route) => route.abort());
+  await context.route(/\d\/(org|account|auth|sync)\b/, (route) => route.abort());
   await context.setOffline(false);
   await setClock(page, '2026-03-12T09:00:00Z');
   await page.reload();
@@ -212,7 +212,7 @@ test('an admin creates an organisation and works the dashboard by keyboard', asy
 
   // On Monday the new week has no median yet, so the chart opens on the last one that has.
   await teams.setClock('2026-03-09T09:00:00Z');
-  await page.goto('/app/team');
+  await page.goto(`${teams.stack.api.url}/app/team`);
   await expect(page.getByText(/Earlier weeks are below/)).toBeVisible();
   await expect(chart).toHaveAttribute('aria-valuetext', /^Week of 2 March 2026: 30, Watch/);
 });

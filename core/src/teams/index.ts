@@ -5,4 +5,5 @@ export * from './departments';
 export * from './direction';
 export * from './figures';
 export * from './join-link';
+export * from './quarters';
 export * from './withheld';

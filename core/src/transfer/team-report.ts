@@ -1,5 +1,5 @@
 import { encode } from 'html-entities';
-import { addDays, formatDate, fullDate, mondayOf, shortDate, type LocalDate } from '../calendar';
+import { addDays, fullDate, mondayOf, shortDate } from '../calendar';
 import { BANDS, counted, type Band } from '../journal';
 import { BAND_DETAILS, bandOf } from '../scoring';
 import {
@@ -11,6 +11,7 @@ import {
   directionOf,
   NO_CAUSE,
   POOL,
+  quarterOf,
   sharesMargin,
   type GroupWeek,
   type TeamFigures,
@@ -25,30 +26,15 @@ const MOST_ACTIONS = 3;
 const INKS: Partial<Record<Band, string>> = { elevated: '#9C5428', high: '#744468' };
 const GRID_STYLE = `
 h2 { margin-top: 10px }
+.reading { font: 16px/1.3 Georgia, serif }
 h1, .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-svg { margin-top: 0 }
+svg { height: 165px; margin-top: 0 }
 .grid { table-layout: fixed; font-size: 11px; line-height: 13px }
 .grid th, .grid td { padding: 1px 0; border: 1px solid #fff; text-align: center }
 .grid th:first-child { width: 24%; padding-right: 8px; overflow: hidden; text-align: left; text-overflow: ellipsis }
 .grid thead th { font-size: 9px }
 ${BANDS.map((band) => `.${band} { background: ${INKS[band] ?? WASHES[band]}; color: ${INKS[band] ? '#fff' : 'inherit'} }`).join('\n')}
 `;
-
-/** `January to March 2026`. A week belongs to the quarter of its Thursday, which has most of its days. */
-function quarterOf(weekStart: LocalDate): string {
-  const thursday = addDays(weekStart, 3);
-  const [year, first] = [thursday.slice(0, 4), 3 * Math.floor((Number(thursday.slice(5, 7)) - 1) / 3) + 1];
-  const month = (number: number) => formatDate(`${year}-${String(number).padStart(2, '0')}-01`, 'month');
-  return `${month(first)} to ${month(first + 2)} ${year}`;
-}
-
-/** The quarters that have a closed week, newest first, and how many each has. */
-export function quartersOf({ weeks }: TeamFigures): { name: string; weeks: number }[] {
-  const names = weeks.filter(({ closed }) => closed).map(({ weekStart }) => quarterOf(weekStart));
-  return [...new Set(names)]
-    .reverse()
-    .map((name) => ({ name, weeks: names.filter((each) => each === name).length }));
-}
 
 const cell = (value: number | null | undefined, className = '') =>
   `<td class="${className}">${value ?? '–'}</td>`;
@@ -132,7 +118,7 @@ export function teamReport(organisation: string, all: TeamFigures, quarter: stri
   const [first, last] = [weeks[0]!.weekStart, addDays(weeks[weeks.length - 1]!.weekStart, 6)];
   const figures = { ...all, weeks, actions: all.actions.filter(({ date }) => date >= first && date <= last) };
   return `<!doctype html>
-<html lang="en-GB"><head><meta charset="utf-8">
+<html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>Strain report, ${quarter}</title><style>${STYLE}${GRID_STYLE}</style></head>
 <body><main><h1>${encode(organisation)}</h1>
@@ -141,7 +127,7 @@ ${whole(figures)}
 ${teams(figures)}
 ${shares(figures)}
 ${done(figures, all)}
-<p class="notice small">Scores are self-reported by people who chose to take part, and are not a clinical measure. A dash is a figure withheld to protect them: a median needs ${CONTRIBUTORS_FOR_A_MEDIAN} contributors, shares need ${CONTRIBUTORS_FOR_SHARES} and are blurred, and small teams are pooled. ${figures.actions.length > 0 ? NO_CAUSE : ''}</p>
+<footer>Scores are self-reported by people who chose to take part, and are not a clinical measure. A dash is a figure withheld to protect them: a median needs ${CONTRIBUTORS_FOR_A_MEDIAN} contributors, shares need ${CONTRIBUTORS_FOR_SHARES} and are blurred, and small teams are pooled. ${figures.actions.length > 0 ? NO_CAUSE : ''}</footer>
 </main></body></html>
 `;
 }

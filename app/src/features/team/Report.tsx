@@ -1,11 +1,12 @@
 import { counted } from '@burnout/core/journal';
-import { quartersOf, teamReport } from '@burnout/core/transfer';
+import { quartersOf } from '@burnout/core/teams';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useServerAction } from '../../data/server-action';
 import { useTeamFigures } from '../../data/team';
-import { files } from '../../platform/files';
 import { Chip, Dialog, Folded, Problem, Stack } from '../../ui';
 import { Freshness } from '../../ui/team';
+import { loadOutput } from './output';
 
 /** A quarter that has only just begun is less likely to be wanted than the one before. */
 const WEEKS_WORTH_A_REPORT = 4;
@@ -18,13 +19,14 @@ export function Report({ name, onClose }: { name: string; onClose: () => void })
   const quarter =
     picked ?? (quarters.find(({ weeks }) => weeks >= WEEKS_WORTH_A_REPORT) ?? quarters[0])?.name;
   const printing = useServerAction(async () => {
+    const { teamReport, files } = await loadOutput();
     await files.printPage(
       `strain-report-${quarter!.toLowerCase().replaceAll(' ', '-')}`,
       teamReport(name, figures!, quarter!),
     );
     onClose();
   });
-  const label = files.hands === 'share' ? 'Share as PDF' : 'Print or save as PDF';
+  const label = Platform.OS === 'web' ? 'Print or save as PDF' : 'Share as PDF';
   return (
     <Dialog
       title="Quarterly report"

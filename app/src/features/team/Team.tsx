@@ -12,6 +12,7 @@ import { Explanation, Figures, Freshness, Thresholds } from '../../ui/team';
 import { ActionLog } from './ActionLog';
 import { ForAdmins } from './ForAdmins';
 import { InviteCode } from './InviteCode';
+import { loadOutput } from './output';
 import { Report } from './Report';
 
 export function Team() {
@@ -20,10 +21,7 @@ export function Team() {
 
 async function download(name: string, figures: TeamFigures) {
   try {
-    const [{ teamWeeksCsv }, { files }] = await Promise.all([
-      import('@burnout/core/transfer'),
-      import('../../platform/files'),
-    ]);
+    const { teamWeeksCsv, files } = await loadOutput();
     const latest = figures.weeks[figures.weeks.length - 1]?.weekStart;
     await files.saveCsv({ name: `team-weeks-${latest}.csv`, text: teamWeeksCsv(name, figures) });
   } catch {

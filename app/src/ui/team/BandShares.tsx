@@ -11,7 +11,7 @@ import {
 } from '@burnout/core/teams';
 import { useState } from 'react';
 import { Text as FixedText, View } from 'react-native';
-import { BandLabel, Inline, Section, space, Stack, Text, themedStyles, useBandInks } from '..';
+import { BandLabel, Inline, Section, space, Stack, Text, textWidth, themedStyles, useBandInks } from '..';
 import { Picker, useWidth } from '../charts';
 import { geometryOf, ticksOf } from '../charts/geometry';
 import { axisWord, GUTTER, TICK_ROW } from '../charts/Scale';
@@ -134,7 +134,7 @@ export function BandShares({ weeks }: { weeks: readonly GroupWeek[] }) {
 }
 
 const useStyles = themedStyles((theme) => ({
-  share: { flexGrow: 1, maxWidth: 200 },
+  share: { flexGrow: 1, flexBasis: textWidth(128), maxWidth: textWidth(200) },
   plot: { marginLeft: GUTTER, paddingBottom: TICK_ROW + space.xs },
   columns: { flexDirection: 'row', pointerEvents: 'none' },
   column: { flex: 1, minWidth: 0, paddingVertical: space.xs },

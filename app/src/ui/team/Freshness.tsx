@@ -20,7 +20,7 @@ export function Freshness({ figures, problem, offline, fetchedAt, fetching, retr
   if (!offline) {
     return (
       <Text variant="small" tone="soft" style={styles.underTitle}>
-        {age}
+        {`As of ${instantInWords(fetchedAt)}`}
       </Text>
     );
   }
@@ -31,4 +31,4 @@ export function Freshness({ figures, problem, offline, fetchedAt, fetching, retr
   );
 }
 
-const styles = StyleSheet.create({ underTitle: { marginTop: -24 } });
+const styles = StyleSheet.create({ underTitle: { marginTop: -20, marginBottom: -4 } });
