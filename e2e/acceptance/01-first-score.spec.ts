@@ -27,6 +27,7 @@ test('the third check-in gives the first score, and a second browser shows the s
     .toMatchObject([{ localDate: '2026-03-04', value: 40, band: 'watch' }]);
 
   const second = await newDevice();
+  await setClock(second, '2026-03-04T20:05:00Z');
   await signIn(second, account);
   await expect(dial(second)).toHaveAccessibleName('Burnout score 40 out of 100, Watch band');
 });

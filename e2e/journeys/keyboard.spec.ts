@@ -119,6 +119,7 @@ test('a tag is logged, read and renamed, and its insight answered, by keyboard',
   await expectAccessible(page);
 
   await press(page, tab('Insights'), 'Enter');
+  await press(page, button(page, 'How sure?'), 'Enter');
   await press(page, button(page, 'See the days'), 'Enter');
   await expect(heading(page, 'Late meeting')).toBeFocused();
   await expectAccessible(page);
