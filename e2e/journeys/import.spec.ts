@@ -106,12 +106,10 @@ test('an import that ran out of space says so, is finished by a second go, and i
   await openImport(page, account);
   await page.evaluate((lastRecord) => {
     const { put } = IDBObjectStore.prototype;
-    let full = false;
-    // A full disk shows only at the end of a transaction, and `state` is the last key of each.
+    // A full disk shows only after the writes of a transaction have been asked for.
     IDBObjectStore.prototype.put = function (value, key) {
       const request = put.call(this, value, key);
-      full ||= key === lastRecord;
-      if (full && key === 'state') request.onsuccess = () => this.transaction.abort();
+      if (key === lastRecord) request.onsuccess = () => this.transaction.abort();
       return request;
     };
   }, `day/${TODAY}`);
@@ -160,7 +158,7 @@ test('a workbook and a diary with a scale and a long note are each undone, from 
   await page.reload();
   await chooseFile(page, DAYLIO.replace('Cold water', note), 'daylio.csv');
   await choose(page, 'Stress', 'Recovery');
-  await page.getByRole('checkbox', { name: /^High Stress is bad/ }).click();
+  await expect(page.getByRole('checkbox', { name: /^High Stress is bad/ })).toBeChecked();
   await expectAccessible(page);
   await confirmImport(page);
   await page.goto(`/app/check-in/${TODAY}/evening`);

@@ -113,9 +113,9 @@ describe('undo', () => {
     const pause = jest.fn().mockResolvedValueOnce(undefined).mockRejectedValue(new Error('full'));
     const whole = countOf((await planFor(app, sheet)).additions);
     await expect(importInto(app, sheet, { pause })).rejects.toThrow('full');
-    expect(importsOf(app)).toMatchObject([{ listed: { finished: false } }]);
+    expect(importsOf(app)).toMatchObject([{ unfinished: true }]);
     expect(await importInto(app, sheet)).toBe(whole - 2000);
-    expect(importsOf(app)).toMatchObject([{ count: whole, listed: { finished: true } }]);
+    expect(importsOf(app)).toMatchObject([{ count: whole, unfinished: false }]);
     await undoAll(app);
     expect(app.journal.get().days).toEqual([]);
   }, 30_000);

@@ -14,6 +14,8 @@ export interface UndoableImport {
   id: string;
   title: string;
   count: number;
+  /** It stopped before all its entries were saved. */
+  unfinished?: boolean;
   /** Absent for what 0.1.0 imported, and for entries that arrived after their import was undone. */
   listed?: Import;
 }
@@ -24,7 +26,13 @@ export function undoableImports({ imports }: Journal, counts: ReadonlyMap<string
   return [
     ...sortBy(imports, ['importedAt'])
       .reverse()
-      .map((listed) => ({ id: listed.id, title: listed.fileName, count: listed.count, listed })),
+      .map((listed) => ({
+        id: listed.id,
+        title: listed.fileName,
+        count: listed.count,
+        unfinished: !listed.finished && (counts.get(listed.id) ?? 0) < listed.count,
+        listed,
+      })),
     ...unlisted.map(([id, count]) => ({
       id,
       title: id === FIRST_RELEASE ? 'All imports made with version 0.1.0' : 'The rest of an import',

@@ -6,9 +6,9 @@ import { Button, Dialog, Row, Section } from '../../ui';
 import { entryCount } from './figures';
 import { Shortlist } from './Shortlist';
 
-function detailOf({ count, listed }: UndoableImport): string {
+function detailOf({ count, unfinished, listed }: UndoableImport): string {
   if (!listed) return entryCount(count);
-  if (!listed.finished) return 'Not finished. Choose the file again to add the rest.';
+  if (unfinished) return 'Not finished. Choose the file again to add the rest.';
   return `${count > 0 ? entryCount(count) : 'Settings'}, added on ${fullDate(listed.importedOn)}`;
 }
 

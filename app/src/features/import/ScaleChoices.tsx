@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { CheckRow, Chip, Inline, Section, Stack, Text } from '../../ui';
 import { entryCount } from './figures';
 
+/** Scales on which a high number is most likely bad. */
+const USUALLY_BAD = /stress|anxi|pain|tired|fatigue|exhaust|burn/i;
+
 interface Props {
   scales: readonly Scale[];
   uses: ScaleUses;
@@ -40,7 +43,7 @@ export function ScaleChoices({ scales, uses, onChange }: Props) {
                     radio
                     label={RATING_NAMES[key]}
                     checked={use?.key === key}
-                    onPress={() => set(name, { key, reversed: use?.reversed ?? false })}
+                    onPress={() => set(name, { key, reversed: use?.reversed ?? USUALLY_BAD.test(name) })}
                   />
                 ))}
               </Inline>
@@ -48,7 +51,7 @@ export function ScaleChoices({ scales, uses, onChange }: Props) {
             {use && (
               <CheckRow
                 title={`High ${name} is bad`}
-                detail={`${high} becomes ${use.reversed ? '1, the worst' : '5, the best'}.`}
+                detail={`Its ${high} will count as the ${use.reversed ? 'worst' : 'best'} rating.`}
                 checked={use.reversed}
                 onChange={(reversed) => set(name, { ...use, reversed })}
               />
