@@ -3,7 +3,7 @@ import { Screen, Section, Text } from '../../ui';
 /** The short form of docs/privacy.md. */
 const SECTIONS = {
   'Your journal is encrypted': [
-    'Ratings, scores, goals, reflections, tags, health data and settings are encrypted on your device before they are sent. The server stores them and cannot read them. It never gets your password or your recovery key.',
+    'Ratings, goals, reflections, tags, health data and settings are encrypted on your device before they are sent. The server stores them and cannot read them. It never gets your password or your recovery key.',
     'So nobody can open your journal for you. If you forget your password, you need your recovery key or a device that still has the journal.',
     'The copy on your device is not encrypted by the app. Anyone who can unlock the device or open your browser can read it, and so may an employer who manages that device. Signing out wipes it.',
   ],
