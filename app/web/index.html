@@ -20,7 +20,17 @@
   </head>
   <body>
     <noscript>Burnout Score Tracker needs JavaScript: your score is worked out on your device.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- page.css hides this, so it shows only when the app's files are not where it looks for them. -->
+      <div id="not-loaded">
+        <h1>The app could not load</h1>
+        <p>Reload the page to try again.</p>
+        <p>
+          If you run this server: the app needs an origin of its own, such as https://checkin.example.com, and
+          not a path such as /checkin/. Any other page on its origin could read people's keys.
+        </p>
+      </div>
+    </div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

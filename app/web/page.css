@@ -24,6 +24,9 @@ body {
 #root {
   display: flex;
 }
+#not-loaded {
+  display: none;
+}
 /* A covered screen is neither drawn nor reachable, and is laid out already when the person comes back to it. */
 main {
   contain: strict;

@@ -4,6 +4,7 @@ use std::{env, fmt::Display, net::IpAddr, path::PathBuf, str::FromStr};
 
 use anyhow::{Context, anyhow, ensure};
 use ipnet::IpNet;
+use url::Url;
 
 const MIN_SECRET_CHARS: usize = 32;
 
@@ -29,12 +30,11 @@ pub struct MailConfig {
 pub struct Site {
     pub host: String,
     pub port: u16,
-    public_url: Option<String>,
+    public_url: Option<Url>,
 }
 
 impl Config {
     pub fn from_environment() -> anyhow::Result<Self> {
-        let token_secret = token_secret()?;
         let mail = match optional("SMTP_URL") {
             Some(smtp_url) => Some(MailConfig { smtp_url, from: required("MAIL_FROM")? }),
             None => None,
@@ -43,8 +43,8 @@ impl Config {
             database_url: database_url()?,
             database_connections: parsed("BURNOUT_DATABASE_CONNECTIONS", 32)?,
             site: Site::from_environment()?,
-            token_secret,
-            data_dir: required("BURNOUT_DATA_DIR")?.into(),
+            token_secret: token_secret()?,
+            data_dir: data_dir()?,
             web_dir: optional("BURNOUT_WEB_DIR").map(PathBuf::from),
             mail,
             trusted_proxies: networks(&optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default())?,
@@ -55,11 +55,7 @@ impl Config {
 
 impl Site {
     pub fn from_environment() -> anyhow::Result<Self> {
-        let public_url = optional("BURNOUT_PUBLIC_URL").map(|url| url.trim_end_matches('/').to_owned());
-        ensure!(
-            public_url.as_ref().is_none_or(|url| url.starts_with("https://") || url.starts_with("http://")),
-            "BURNOUT_PUBLIC_URL must start with https:// or http://"
-        );
+        let public_url = optional("BURNOUT_PUBLIC_URL").map(public_url).transpose()?;
         let host = optional("HOST").unwrap_or_else(|| "127.0.0.1".into());
         Ok(Self { host, port: parsed("PORT", 8080)?, public_url })
     }
@@ -67,14 +63,25 @@ impl Site {
     /// Links in mail start with this. It never comes from a request's Host header, which anyone can set.
     pub fn url(&self) -> String {
         match &self.public_url {
-            Some(url) => url.clone(),
+            Some(url) => url.origin().ascii_serialization(),
             None if self.host.contains(':') => format!("http://[{}]:{}", self.host, self.port),
             None => format!("http://{}:{}", self.host, self.port),
         }
     }
 
     pub fn is_https(&self) -> bool {
-        self.public_url.as_ref().is_some_and(|url| url.starts_with("https://"))
+        self.public_url.as_ref().is_some_and(|url| url.scheme() == "https")
+    }
+
+    /// Whether people on other machines can reach it.
+    pub fn is_shared(&self) -> bool {
+        !is_loopback(&self.host)
+            || self.public_url.as_ref().and_then(Url::host_str).is_some_and(|host| !is_loopback(host))
+    }
+
+    /// The public address's name, if it has one that means anything on the internet.
+    pub fn domain(&self) -> Option<&str> {
+        self.public_url.as_ref()?.domain().filter(|name| name.contains('.'))
     }
 }
 
@@ -89,6 +96,26 @@ pub fn token_secret() -> anyhow::Result<String> {
 
 pub fn database_url() -> anyhow::Result<String> {
     required("DATABASE_URL")
+}
+
+pub fn data_dir() -> anyhow::Result<PathBuf> {
+    required("BURNOUT_DATA_DIR").map(PathBuf::from)
+}
+
+fn public_url(text: String) -> anyhow::Result<Url> {
+    let url = Url::parse(&text).ok().filter(|url| matches!(url.scheme(), "http" | "https"));
+    let url = url.context("BURNOUT_PUBLIC_URL must be an address that starts with https:// or http://")?;
+    ensure!(
+        url.path().trim_matches('/').is_empty(),
+        "BURNOUT_PUBLIC_URL has the path {}, but the app needs an origin of its own, such as \
+         https://checkin.example.com: any other page on its origin could read people's keys",
+        url.path()
+    );
+    Ok(url)
+}
+
+fn is_loopback(host: &str) -> bool {
+    host == "localhost" || host.trim_matches(['[', ']']).parse().is_ok_and(|ip: IpAddr| ip.is_loopback())
 }
 
 fn optional(name: &str) -> Option<String> {

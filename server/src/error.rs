@@ -22,6 +22,7 @@ pub enum ErrorCode {
     SessionEnded,
     AccountDeleted,
     Forbidden,
+    InvitationNeeded,
     WrongPassword,
     NotFound,
     EmailTaken,
@@ -33,6 +34,7 @@ pub enum ErrorCode {
     RateLimited,
     Internal,
     Unavailable,
+    Busy,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -62,6 +64,10 @@ impl ApiError {
         Self { field: Some(field.into()), ..self }
     }
 
+    pub fn saying(self, message: &'static str) -> Self {
+        Self { message: message.into(), ..self }
+    }
+
     pub fn not_found() -> Self {
         Self::new(ErrorCode::NotFound, "There is nothing at this address.")
     }
@@ -83,6 +89,13 @@ impl ApiError {
         let error =
             Self::new(ErrorCode::RateLimited, format!("Too many attempts. Please try again in {wait}."));
         Self { retry_after_seconds: Some(seconds.max(1)), ..error }
+    }
+
+    /// Nothing is wrong, and the app asks again without a word.
+    pub fn busy() -> Self {
+        let error =
+            Self::new(ErrorCode::Busy, "A lot of people are signing in. Please try again in a minute.");
+        Self { retry_after_seconds: Some(1), ..error }
     }
 
     /// The cause goes to the log and never to the client.
@@ -124,14 +137,14 @@ impl ResponseError for ApiError {
             InvalidCredentials | UnknownAccount | TokenExpired | SessionEnded | AccountDeleted => {
                 StatusCode::UNAUTHORIZED
             }
-            Forbidden | WrongPassword => StatusCode::FORBIDDEN,
+            Forbidden | InvitationNeeded | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
             EmailTaken | AlreadyInOrg | AlreadyContributed | LastAdmin => StatusCode::CONFLICT,
 
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,
-            Unavailable => StatusCode::SERVICE_UNAVAILABLE,
+            Unavailable | Busy => StatusCode::SERVICE_UNAVAILABLE,
         }
     }
 

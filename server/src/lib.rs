@@ -12,6 +12,7 @@ mod mail;
 pub mod openapi;
 pub mod org;
 mod rate_limit;
+pub mod restore;
 mod secret;
 pub mod server;
 mod state;

@@ -6,12 +6,13 @@ use anyhow::Context;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
     message::{Mailbox, header::ContentType},
+    transport::smtp::{self, extension::ClientId},
 };
 
 use crate::{
     auth::Email,
-    config::MailConfig,
-    error::{ApiError, ApiResult},
+    config::{MailConfig, Site},
+    error::{ApiError, ApiResult, ErrorCode},
     http::separate_wait,
 };
 
@@ -60,13 +61,16 @@ pub struct Mailer {
 }
 
 impl Mailer {
-    pub fn new(config: &MailConfig) -> anyhow::Result<Self> {
-        let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
+    pub fn new(config: &MailConfig, site: &Site) -> anyhow::Result<Self> {
+        let from: Mailbox = config.from.parse().context("MAIL_FROM is not valid")?;
+        let mut transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .context("SMTP_URL is not valid")?;
-        Ok(Self {
-            transport: transport.build(),
-            from: config.from.parse().context("MAIL_FROM is not valid")?,
-        })
+        // Relays refuse the library's greeting, `[127.0.0.1]`. A path in the address names another.
+        if url::Url::parse(&config.smtp_url)?.path().len() <= 1 {
+            transport =
+                transport.hello_name(ClientId::Domain(site.domain().unwrap_or(from.email.domain()).into()));
+        }
+        Ok(Self { transport: transport.build(), from })
     }
 
     pub async fn send(&self, to: &Email, mail: Mail) -> ApiResult<()> {
@@ -81,6 +85,11 @@ impl Mailer {
             .map_err(|_| Email::undeliverable())?;
         match separate_wait(SEND_TIMEOUT, self.transport.send(message)).await {
             Ok(Ok(_)) => Ok(()),
+            Ok(Err(error)) if is_about_recipient(&error, to) => {
+                tracing::warn!(code = error.status().map(u16::from), "the mail server refused an address");
+                let message = "Mail cannot be sent to this address. Check it for a typo, or use another.";
+                Err(ApiError::new(ErrorCode::InvalidRequest, message).on("email"))
+            }
             // A mail server's reply tends to quote the recipient, so only its code is logged.
             Ok(Err(error)) => Err(match error.status() {
                 Some(code) => ApiError::unavailable(format_args!("the mail server answered {code}")),
@@ -88,5 +97,16 @@ impl Mailer {
             }),
             Err(_) => Err(ApiError::unavailable("the mail server did not answer")),
         }
+    }
+}
+
+fn is_about_recipient(error: &smtp::Error, to: &Email) -> bool {
+    // Enhanced codes (RFC 3463) that blame the sender's address, a sending quota, or policy such as relaying.
+    let blames_us =
+        [" 5.1.7 ", " 5.1.8 ", " 5.4.5 ", " 5.7."].iter().any(|code| error.to_string().contains(code));
+    match error.status().map(u16::from) {
+        Some(code) => matches!(code, 501 | 550 | 551 | 553 | 556) && !blames_us,
+        // The mail server takes only ASCII addresses.
+        None => error.is_client() && !to.as_str().is_ascii(),
     }
 }

@@ -1,6 +1,6 @@
 use std::process::ExitCode;
 
-use burnout_server::{auth, config, database::Database, logging, openapi, org, server};
+use burnout_server::{auth, config, database::Database, logging, openapi, org, restore, server};
 use clap::{Parser, Subcommand};
 
 /// Accounts, sync and team trends. Settings come from the environment: see docs/operations.md.
@@ -21,6 +21,14 @@ enum Command {
     Openapi,
     /// Print a link with which this person can choose a new password
     ResetLink { email: String },
+    /// Print the link with which people sign up, on a server that has no mail and that others can reach
+    InvitationLink {
+        /// Stop every earlier link from working
+        #[arg(long)]
+        new: bool,
+    },
+    /// After a restore: end every session, replace every code, and remove people who have left since
+    AfterRestore,
     /// Close the team weeks that are due, as a running server does by itself
     CloseWeeks,
 }
@@ -39,6 +47,19 @@ async fn run(command: Command) -> anyhow::Result<()> {
             let pool = Database::prepare(&config::database_url()?).await?.pool(1);
             let site = config::Site::from_environment()?;
             println!("{}", auth::reset::link_for_operator(&pool, &site, &email).await?);
+        }
+        Command::InvitationLink { new } => {
+            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
+            let site = config::Site::from_environment()?;
+            println!("{}", auth::invitation::link(&pool, &site, &config::token_secret()?, new).await?);
+        }
+        Command::AfterRestore => {
+            let database = Database::prepare(&config::database_url()?).await?;
+            restore::mark(&database).await?;
+            restore::finish(&database, &config::data_dir()?)
+                .await?
+                .iter()
+                .for_each(|advice| println!("{advice}"));
         }
         Command::CloseWeeks => {
             let pool = Database::prepare(&config::database_url()?).await?.pool(1);

@@ -7,6 +7,7 @@ use std::{
     time::{Duration, Instant},
 };
 
+use actix_web::ResponseError;
 use uuid::Uuid;
 
 use crate::{
@@ -22,6 +23,13 @@ pub struct Limit {
     pub minutes: i32,
 }
 
+pub struct Tally {
+    /// This try included.
+    pub used: i32,
+    /// The 429, if that is past the limit.
+    pub refusal: Option<ApiError>,
+}
+
 /// One try at something limited. It is counted before it is judged, so that guesses made side by
 /// side cannot slip under a limit.
 pub struct Attempt<'a> {
@@ -34,8 +42,15 @@ impl<'a> Attempt<'a> {
         Self { state, counted: Vec::new() }
     }
 
-    /// Fails with a 429 once the subject has used up the limit.
+    /// Fails with a 429 once the subject has used up the limit. A refused try costs its other limits nothing.
     pub async fn count(&mut self, limit: &Limit, subject: &str) -> ApiResult<()> {
+        let Some(refusal) = self.tally(limit, subject).await?.refusal else { return Ok(()) };
+        self.forgive().await?;
+        Err(refusal)
+    }
+
+    /// Counts, and leaves the judging to the caller.
+    pub async fn tally(&mut self, limit: &Limit, subject: &str) -> ApiResult<Tally> {
         let digest = self.state.secret.digest(limit.name, subject);
         let count = sqlx::query!(
             r#"INSERT INTO rate_limits AS r VALUES ($1, 1, now() + make_interval(mins => $2))
@@ -49,23 +64,31 @@ impl<'a> Attempt<'a> {
         )
         .fetch_one(&self.state.pool)
         .await?;
-        if count.used > limit.max {
-            return Err(ApiError::rate_limited(count.seconds_left.unsigned_abs().into()));
+        let refusal = (count.used > limit.max)
+            .then(|| ApiError::rate_limited(count.seconds_left.unsigned_abs().into()));
+        if refusal.is_none() {
+            self.counted.push(digest);
         }
-        self.counted.push(digest);
-        Ok(())
+        Ok(Tally { used: count.used, refusal })
     }
 
-    /// Counts against everyone at one network address. Loopback is exempt: it is the operator, or a
-    /// proxy that was not declared, behind which one person could otherwise lock out all the rest.
+    /// Counts against everyone at one network address.
     pub async fn count_address(&mut self, limit: &Limit, address: &ClientAddress) -> ApiResult<()> {
-        if address.is_loopback() { Ok(()) } else { self.count(limit, &address.to_string()).await }
+        if address.is_operator() { Ok(()) } else { self.count(limit, &address.to_string()).await }
+    }
+
+    /// Passes an outcome on, and gives the try back if it was the server that failed.
+    pub async fn unless_unserved<T>(&mut self, outcome: ApiResult<T>) -> ApiResult<T> {
+        if outcome.as_ref().is_err_and(|error| error.status_code().is_server_error()) {
+            self.forgive().await?;
+        }
+        outcome
     }
 
     /// Gives the try back, since it was no wrong guess.
-    pub async fn forgive(self) -> ApiResult<()> {
+    pub async fn forgive(&mut self) -> ApiResult<()> {
         // One row at a time, so that two attempts cannot hold each other's locks.
-        for digest in self.counted {
+        for digest in std::mem::take(&mut self.counted) {
             sqlx::query!("UPDATE rate_limits SET used = used - 1 WHERE digest = $1 AND used > 0", digest)
                 .execute(&self.state.pool)
                 .await?;

@@ -78,3 +78,7 @@ pub fn random_secret() -> String {
 pub fn stored_form(secret: &str) -> Vec<u8> {
     Sha256::digest(secret).to_vec()
 }
+
+pub fn hex(bytes: &[u8]) -> String {
+    bytes.iter().map(|byte| format!("{byte:02x}")).collect()
+}

@@ -6,13 +6,14 @@ use actix_web::{App, HttpServer, middleware::from_fn, rt, web};
 use anyhow::anyhow;
 
 use crate::{
-    account::{self, DeletedAccounts},
+    account,
     auth::{self, PasswordHasher, TokenKeys},
     config::{Config, Site},
     database::Database,
     housekeeping, http,
     mail::Mailer,
     openapi, org,
+    restore::{self, IdList},
     secret::ServerSecret,
     state::AppState,
     status, sync, web_app,
@@ -20,6 +21,8 @@ use crate::{
 
 /// Postgres does most of the work, so more threads would only split the connections more thinly.
 const MAX_WORKERS: usize = 4;
+/// Each keeps 19 MiB.
+const MAX_HASHERS: usize = 4;
 const SHUTDOWN_GRACE_SECONDS: u64 = 10;
 
 fn routes(config: &mut web::ServiceConfig) {
@@ -38,6 +41,9 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     config.site.port = listener.local_addr()?.port();
     let web_dir = config.web_dir.map(web_app::checked_dir).transpose()?;
     let database = Database::prepare(&config.database_url).await?;
+    for advice in restore::finish(&database, &config.data_dir).await? {
+        tracing::warn!(advice, "after the restore");
+    }
     let cores = thread::available_parallelism().map_or(1, NonZero::get);
     let secret = ServerSecret::new(&config.token_secret);
     let state = AppState {
@@ -45,9 +51,10 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         site: config.site.clone(),
         tokens: TokenKeys::new(&secret)?,
         secret,
-        passwords: PasswordHasher::new(cores.div_ceil(2))?,
-        mailer: config.mail.as_ref().map(Mailer::new).transpose()?,
-        deleted: DeletedAccounts::open(&config.data_dir)?,
+        passwords: PasswordHasher::new(cores.div_ceil(2).min(MAX_HASHERS)),
+        mailer: config.mail.as_ref().map(|mail| Mailer::new(mail, &config.site)).transpose()?,
+        deleted: IdList::open(&config.data_dir, "deleted-accounts")?,
+        revoked: restore::revoked_grants(&config.data_dir)?,
         requests: Default::default(),
         trusted_proxies: config.trusted_proxies,
         notice: config.notice,
@@ -56,6 +63,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     rt::spawn(org::job::run_on_schedule(database.pool(1), config.token_secret.clone()));
     rt::spawn(housekeeping::run_on_schedule(state.clone()));
 
+    let needs_invitation = state.needs_invitation();
     let stop = stop_requested()?;
     let workers = cores.min(MAX_WORKERS);
     let connections = (config.database_connections / workers as u32).max(1);
@@ -78,7 +86,8 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     .listen(listener)?
     .run();
 
-    tracing::info!(host = config.site.host, port = config.site.port, url = config.site.url(), "listening");
+    let Site { host, port, .. } = &config.site;
+    tracing::info!(host, port, url = config.site.url(), needs_invitation, "listening");
     server.await?;
     tracing::info!("stopped");
     Ok(())

@@ -6,11 +6,11 @@ use ipnet::IpNet;
 use sqlx::PgPool;
 
 use crate::{
-    account::DeletedAccounts,
     auth::{PasswordHasher, TokenKeys},
     config::Site,
     mail::Mailer,
     rate_limit::RequestCounter,
+    restore::IdList,
     secret::ServerSecret,
 };
 
@@ -25,8 +25,17 @@ pub struct AppState {
     pub tokens: TokenKeys,
     pub passwords: PasswordHasher,
     pub mailer: Option<Mailer>,
-    pub deleted: DeletedAccounts,
+    /// Accounts.
+    pub deleted: IdList,
+    /// Grants of membership.
+    pub revoked: IdList,
     pub requests: Arc<RequestCounter>,
     pub trusted_proxies: Vec<IpNet>,
     pub notice: Option<String>,
+}
+
+impl AppState {
+    pub fn needs_invitation(&self) -> bool {
+        self.mailer.is_none() && self.site.is_shared()
+    }
 }

@@ -26,6 +26,8 @@ struct Health {
 struct ServerConfig {
     /// Whether the server sends mail: sign-up is then confirmed by a code.
     mail: bool,
+    /// Whether sign-up needs the operator's invitation link.
+    invitation_needed: bool,
     /// A line from the operator, which the app shows above every screen.
     #[schema(required)]
     notice: Option<String>,
@@ -48,6 +50,7 @@ async fn server_config(state: State) -> ApiResult<Json<ServerConfig>> {
         sqlx::query_scalar!(r#"SELECT upgrades_due() AS "due!""#).fetch_one(&state.pool).await?;
     Ok(Json(ServerConfig {
         mail: state.mailer.is_some(),
+        invitation_needed: state.needs_invitation(),
         notice: state.notice.clone(),
         upgrades_due,
         version: env!("CARGO_PKG_VERSION"),

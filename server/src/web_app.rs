@@ -4,7 +4,7 @@ use std::path::{Path, PathBuf};
 
 use actix_files::{Files, NamedFile};
 use actix_web::{
-    Error,
+    Error, HttpRequest, HttpResponse,
     body::MessageBody,
     dev::{ServiceRequest, ServiceResponse},
     guard,
@@ -52,8 +52,30 @@ pub fn routes(config: &mut web::ServiceConfig, dir: Option<&Path>) {
             .guard(reads)
             .wrap(from_fn(add_headers))
             .service(web::resource(["/", "/app", "/app/{screen:.*}"]).to(screen))
-            .service(Files::new("/", dir).try_compressed().disable_content_disposition()),
+            .service(
+                Files::new("/", dir)
+                    .try_compressed()
+                    .disable_content_disposition()
+                    .default_handler(web::to(no_such_file)),
+            ),
     );
+}
+
+/// Most often a proxy that serves the app under a path, so a browser is told in words.
+async fn no_such_file(request: HttpRequest) -> HttpResponse {
+    let response = HttpResponse::from_error(ApiError::not_found());
+    let accepted = request.headers().get(header::ACCEPT).and_then(|value| value.to_str().ok());
+    if !accepted.is_some_and(|types| types.contains("text/html")) {
+        return response;
+    }
+    let text = "There is nothing at this address.\n\nIf you run this server: the app needs an origin of its own, \
+        such as https://checkin.example.com, and not a path such as /checkin/. \
+        Any other page on its origin could read people's keys.\n";
+    let mut response = response.set_body(text).map_into_boxed_body();
+    response
+        .headers_mut()
+        .insert(header::CONTENT_TYPE, HeaderValue::from_static("text/plain; charset=utf-8"));
+    response
 }
 
 async fn add_headers(
@@ -61,12 +83,13 @@ async fn add_headers(
     next: Next<impl MessageBody>,
 ) -> Result<ServiceResponse<impl MessageBody>, Error> {
     // The names of assets change with their content. Everything else is checked on each use.
-    let caching = if request.path().starts_with("/assets/") {
-        "public, max-age=31536000, immutable"
-    } else {
-        "no-cache"
-    };
+    let is_asset = request.path().starts_with("/assets/");
     let mut response = next.call(request).await?;
+    let caching = match (response.status().is_client_error(), is_asset) {
+        (true, _) => "no-store",
+        (false, true) => "public, max-age=31536000, immutable",
+        (false, false) => "no-cache",
+    };
     for (name, value) in PAGE_HEADERS.into_iter().chain([(header::CACHE_CONTROL, caching)]) {
         response.headers_mut().insert(name, HeaderValue::from_static(value));
     }

@@ -53,10 +53,15 @@ export class Cluster {
     return this.urlFor(ADMIN_ROLE);
   }
 
+  /** The folder with the programs of the version that made it. */
+  programs(): Promise<string> {
+    return ensurePostgres(this.read('PG_VERSION').trim());
+  }
+
   /** Creates the cluster if need be, and resolves when it takes connections. */
   async start(): Promise<Running> {
     if (!this.exists) await createCluster(this.folder);
-    const programs = await ensurePostgres(this.read('PG_VERSION').trim());
+    const programs = await this.programs();
     const settings = Object.entries(SETTINGS).flatMap(([name, value]) => ['-c', `${name}=${value}`]);
     const deadline = performance.now() + LEFTOVER_LIMIT_MS;
     for (;;) {

@@ -3,7 +3,7 @@ import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { findOrInstall } from '../system/packages';
 import { Problem } from '../system/problem';
-import { isProgram, pathFolders } from '../system/programs';
+import { findProgram, isProgram, pathFolders } from '../system/programs';
 
 /** Most systems keep the server's programs off PATH, in a folder for each version. */
 const HOMES = [
@@ -46,3 +46,7 @@ export async function ensurePostgres(major?: string): Promise<string> {
       'Install that version, or name its programs’ folder in BURNOUT_POSTGRES_BIN.',
   );
 }
+
+/** Only the tests use it. Debian keeps it off an ordinary account's PATH. */
+export const ensurePgBouncer = () =>
+  findOrInstall('PgBouncer', () => findProgram('pgbouncer', [...pathFolders(), '/usr/sbin']));

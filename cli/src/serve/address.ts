@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, isIPv6 } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { Problem } from '../system/problem';
 import { waitUntil } from '../system/wait';
 
@@ -40,8 +41,17 @@ export async function requireFree(address: Address): Promise<void> {
   );
 }
 
+const isEveryAddress = (host: string) => host === '0.0.0.0' || host === '::';
+
 /** What to type into a browser on this machine. */
 export function urlOf({ host, port }: Address): string {
-  if (host === '0.0.0.0' || host === '::') return `http://127.0.0.1:${port}`;
+  if (isEveryAddress(host)) return `http://127.0.0.1:${port}`;
   return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+/** What links for other people start with, when no public address is set. */
+export function urlForOthers({ host, port }: Address): string {
+  const own = Object.values(networkInterfaces()).flatMap((addresses) => addresses ?? []);
+  const onNetwork = own.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+  return urlOf({ host: (isEveryAddress(host) && onNetwork) || host, port });
 }

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { inProject } from '../project';
+import { backUp, restore } from './backup';
 import type { Store } from './data-folder';
 import { operate } from './operate';
 import { serve } from './serve';
@@ -28,6 +29,20 @@ export function operatorCommands(openStore: () => Store): Command[] {
       .description('print a link with which a person can choose a new password')
       .argument('<email>', 'the address of their account')
       .action((email: string) => operate(['reset-link', email], openStore())),
+    new Command('invitation-link')
+      .description('print the link that sign-up needs on a server that others can reach and that has no mail')
+      .option('--new', 'stop every earlier link from working')
+      .action((options: { new?: true }) =>
+        operate(['invitation-link', ...(options.new ? ['--new'] : [])], openStore()),
+      ),
+    new Command('backup')
+      .description('copy the database to a file, whether or not the server is running')
+      .argument('<file>', 'where to write it')
+      .action((file: string) => backUp(file, openStore())),
+    new Command('restore')
+      .description('replace the database with a backup, sign everyone out and replace every code')
+      .argument('<file>', 'a file that `backup` wrote')
+      .action((file: string) => restore(file, openStore())),
     new Command('close-weeks')
       .description('close the team weeks that are due, as a running server does by itself')
       .action(() => operate(['close-weeks'], openStore())),

@@ -27,8 +27,10 @@ export interface StartedServer {
   address: string;
   dataDir: string;
   databaseUrl: string;
-  /** Runs one of the server's own commands. */
-  command(name: string): Promise<void>;
+  /** The link that sign-up needs, if it needs one. */
+  invitation?: string;
+  /** Runs one of the server's own commands, and resolves with what it prints. */
+  command(name: string): Promise<string>;
 }
 
 function defaultDataDir(): string {

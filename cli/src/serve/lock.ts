@@ -15,6 +15,8 @@ const SUSPENDED =
 export interface Holder {
   pid: number;
   address?: string;
+  /** What its links start with. */
+  publicUrl?: string;
   stopping?: boolean;
 }
 

@@ -3,8 +3,9 @@ import { ensureWebApp } from '../build/web';
 import { Cluster } from '../postgres/cluster';
 import { Problem } from '../system/problem';
 import { start, succeed, type Running } from '../system/process';
-import { requireFree, urlOf, wantedAddress } from './address';
+import { requireFree, urlForOthers, urlOf, wantedAddress } from './address';
 import type { Store } from './data-folder';
+import { blameFullDisk } from './full-disk';
 import { lockFolder, type Holder } from './lock';
 import { serverEnvironment, startServer, type LogLine } from './server';
 import { watchForStop } from './stop-request';
@@ -23,7 +24,8 @@ function showLog({ level, text }: LogLine) {
 
 async function failureOf(name: string, running: Running): Promise<never> {
   const cause = await running.exited;
-  const lastWords = running.output().split('\n').slice(-3).join('\n');
+  const lines = running.output().split('\n');
+  const lastWords = lines.filter((line, at) => at >= lines.length - 3 || line.includes('PANIC')).join('\n');
   throw new Problem(`${lastWords}\n${name} stopped unexpectedly (${cause}). Start again to carry on.`);
 }
 
@@ -33,8 +35,9 @@ export async function serve(store: Store): Promise<void> {
   const { dataDir, databaseUrl } = store;
   const stop = watchForStop();
   let address: string | undefined;
+  let publicUrl: string | undefined;
   let ending = false;
-  const lock = await lockFolder(dataDir, () => ({ address, stopping: ending || stop.isMade() }));
+  const lock = await lockFolder(dataDir, () => ({ address, publicUrl, stopping: ending || stop.isMade() }));
   if ('holder' in lock) throw inUse(lock.holder, dataDir);
   const cluster = new Cluster(dataDir);
   let server: Awaited<ReturnType<typeof startServer>> | undefined;
@@ -55,16 +58,26 @@ export async function serve(store: Store): Promise<void> {
     // Until it listens, what the server says is either routine or part of the failure's message.
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
-    const command = (name: string) => succeed(start(program, [name], { env }), `${name} failed.`);
+    const reachedAt = process.env.BURNOUT_PUBLIC_URL || urlForOthers({ host, port: server.port });
+    async function command(name: string) {
+      const running = start(program, [name], { env: { ...env, BURNOUT_PUBLIC_URL: reachedAt } });
+      await succeed(running, `${name} failed.`);
+      return running.output();
+    }
+    const invitation = server.needsInvitation ? await command('invitation-link') : undefined;
     const lines = await store.prepare?.({
       address,
       dataDir,
       databaseUrl: databaseUrl ?? cluster.url,
+      invitation,
       command,
     });
+    publicUrl = reachedAt;
 
     console.log(`\nBurnout Score Tracker is running at ${address}`);
     console.log(`Data: ${databaseUrl ? 'the database in DATABASE_URL, and ' : ''}${dataDir}`);
+    if (invitation)
+      console.log(`Others can reach it and it has no mail, so signing up needs this link:\n  ${invitation}`);
     if (lines) console.log(lines);
     console.log('Press Ctrl-C to stop.');
     return Promise.race([
@@ -75,6 +88,8 @@ export async function serve(store: Store): Promise<void> {
 
   try {
     await Promise.race([stop.made, run()]);
+  } catch (error) {
+    throw blameFullDisk(error, dataDir);
   } finally {
     ending = true;
     await server?.stop();

@@ -8,6 +8,7 @@ export interface LogLine {
   level?: string;
   message?: string;
   port?: number;
+  needs_invitation?: boolean;
 }
 
 function parse(text: string): LogLine {
@@ -31,19 +32,20 @@ export async function startServer(
   program: string,
   env: NodeJS.ProcessEnv,
   onLog: (line: LogLine) => void,
-): Promise<Running & { port: number }> {
+): Promise<Running & { port: number; needsInvitation: boolean }> {
   // All its state is in Postgres, so an orphan can go at once and free the port for the next start.
   const server = start(program, ['serve'], { env, orphanSignal: 'KILL' });
-  const listening = new Promise<number>((resolve) => {
+  const listening = new Promise<{ port: number; needsInvitation: boolean }>((resolve) => {
     for (const input of [server.child.stdout, server.child.stderr].filter((stream) => stream !== null)) {
       createInterface({ input }).on('line', (text) => {
         const line = parse(text);
-        if (line.message === 'listening' && line.port) resolve(line.port);
+        if (line.message === 'listening' && line.port)
+          resolve({ port: line.port, needsInvitation: line.needs_invitation === true });
         onLog(line);
       });
     }
   });
-  const port = await Promise.race([listening, server.exited.then(() => null)]);
-  if (port === null) throw new Problem(`The server did not start.\n${server.output()}`);
-  return { ...server, port };
+  const facts = await Promise.race([listening, server.exited.then(() => null)]);
+  if (facts === null) throw new Problem(`The server did not start.\n${server.output()}`);
+  return { ...server, ...facts };
 }

@@ -1,6 +1,6 @@
 //! Deleting an account, and deleting it again when a restored backup has brought it back.
 
-use actix_web::web::{self, Json};
+use actix_web::web::Json;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::{
     database::{Transaction, begin_as},
-    error::{ApiError, ApiResult},
+    error::ApiResult,
     http::Body,
     state::{AppState, State},
 };
@@ -22,11 +22,7 @@ pub async fn delete(state: &AppState, mut transaction: Transaction, user_id: Uui
         .execute(&mut *transaction)
         .await?;
     // Listed before the commit, so that no crash can leave a deletion that a restore would undo.
-    let list = state.deleted.clone();
-    web::block(move || list.add(user_id))
-        .await
-        .map_err(ApiError::internal)?
-        .map_err(ApiError::unavailable)?;
+    state.deleted.add(vec![user_id]).await?;
     Ok(transaction.commit().await?)
 }
 

@@ -1,6 +1,5 @@
 //! Reading and deleting one's own account.
 
-mod deleted_accounts;
 mod deletion;
 mod journals;
 mod readable_rows;
@@ -14,7 +13,6 @@ use serde::Serialize;
 use utoipa::{OpenApi, ToSchema};
 use uuid::Uuid;
 
-pub use deleted_accounts::DeletedAccounts;
 pub use deletion::{delete_again, delete_restored};
 
 use crate::{

@@ -1,14 +1,34 @@
-//! How much guessing is allowed. The limits on a network address leave room for an office of 500
-//! who all sign up in one hour, with mistakes.
+//! How much guessing and mail is allowed. Each count has one purpose and the narrowest subject that
+//! serves, so that using one up stops as few other people as it can. A _place_ is a network address.
 
 use crate::rate_limit::Limit;
 
-/// Keyed by network address too, so that a stranger's guesses do not lock the owner out.
+const DAY: i32 = 24 * 60;
+
 pub const PASSWORDS_FROM_ONE_PLACE: Limit = Limit { name: "password/place", max: 10, minutes: 15 };
+/// Past this, only a place where the account is already signed in is heard.
 pub const PASSWORDS_FOR_ACCOUNT: Limit = Limit { name: "password/account", max: 100, minutes: 60 };
-pub const CODES_FOR_EMAIL: Limit = Limit { name: "code/email", max: 10, minutes: 60 };
-pub const CODES_FOR_EMAIL_DAILY: Limit = Limit { name: "code/email/day", max: 30, minutes: 24 * 60 };
-pub const GUESSES_FROM_ADDRESS: Limit = Limit { name: "guess/address", max: 3_000, minutes: 60 };
-pub const MAIL_TO_EMAIL: Limit = Limit { name: "mail/email", max: 5, minutes: 60 };
-pub const SIGN_UPS_AND_RESETS_FROM_ADDRESS: Limit =
-    Limit { name: "sign-up/address", max: 2_000, minutes: 60 };
+/// Past this, each account has only `TRIES_IN_A_CROWD` from that place.
+pub const PASSWORDS_FROM_ADDRESS: Limit = Limit { name: "password/address", max: 3_000, minutes: 60 };
+pub const TRIES_IN_A_CROWD: i32 = 3;
+
+/// Two for each place and address, and one for the address, which no one place can use up.
+pub type EmailLimits = ([Limit; 2], Limit);
+pub const CODE_GUESSES: EmailLimits = (
+    [
+        Limit { name: "code/place", max: 10, minutes: 60 },
+        Limit { name: "code/place/day", max: 15, minutes: DAY },
+    ],
+    Limit { name: "code/email", max: 60, minutes: DAY },
+);
+pub const SIGN_UP_MAIL: EmailLimits = (
+    [
+        Limit { name: "sign-up/place", max: 5, minutes: 60 },
+        Limit { name: "sign-up/place/day", max: 10, minutes: DAY },
+    ],
+    Limit { name: "sign-up/email", max: 40, minutes: DAY },
+);
+/// Room for an office of 500 who all sign up in one hour, with mistakes.
+pub const SIGN_UPS_FROM_ADDRESS: Limit = Limit { name: "sign-up/address", max: 2_000, minutes: 60 };
+/// No longer than a link lasts, so whoever uses this up has put a working link in the owner's inbox.
+pub const RESET_MAIL: Limit = Limit { name: "reset/email", max: 5, minutes: 60 };

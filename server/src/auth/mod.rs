@@ -3,6 +3,7 @@
 mod caller;
 mod email;
 mod guessing;
+pub mod invitation;
 mod limits;
 mod password;
 mod password_change;

@@ -1,11 +1,17 @@
 //! The rule for passwords, and Argon2id kept off the threads that serve requests.
 
-use std::{sync::Arc, time::Duration};
+use std::{
+    sync::{Arc, Mutex, PoisonError},
+    time::Duration,
+};
 
 use actix_web::web;
 use argon2::{
-    Argon2,
-    password_hash::{PasswordHasher as _, PasswordVerifier, phc::PasswordHash},
+    Algorithm, Argon2, Block, Params, Version,
+    password_hash::{
+        self,
+        phc::{Output, ParamsString, PasswordHash, Salt},
+    },
 };
 use garde::Validate;
 use serde::Deserialize;
@@ -16,10 +22,10 @@ use utoipa::ToSchema;
 use crate::{
     error::{ApiError, ApiResult},
     http::separate_wait,
-    secret::random_secret,
 };
 
-const QUEUE_TIMEOUT: Duration = Duration::from_secs(30);
+/// Under the ten seconds for which the app waits.
+const QUEUE_TIMEOUT: Duration = Duration::from_secs(8);
 
 /// 12 to 256 characters of any kind.
 #[derive(Deserialize, Validate, ToSchema)]
@@ -39,54 +45,85 @@ fn allowed_length(password: &str, _: &()) -> garde::Result {
 #[derive(Clone)]
 pub struct PasswordHasher {
     turns: Arc<Semaphore>,
-    /// Checked when an address has no account, so that the answer takes as long as for one that has.
-    decoy: String,
+    /// Argon2's working memory, used again and again. An allocator keeps freed buffers of this size,
+    /// so one for each hash would add up to gigabytes.
+    spare_memory: Arc<Mutex<Vec<Vec<Block>>>>,
 }
 
 pub struct HashingTurn {
-    permit: OwnedSemaphorePermit,
-    decoy: String,
+    _permit: OwnedSemaphorePermit,
+    hasher: PasswordHasher,
 }
 
 impl PasswordHasher {
-    pub fn new(at_once: usize) -> ApiResult<Self> {
-        Ok(Self { turns: Arc::new(Semaphore::new(at_once)), decoy: hash(&random_secret())? })
+    pub fn new(at_once: usize) -> Self {
+        Self { turns: Arc::new(Semaphore::new(at_once)), spare_memory: Arc::default() }
     }
 
     pub async fn turn(&self) -> ApiResult<HashingTurn> {
         match separate_wait(QUEUE_TIMEOUT, self.turns.clone().acquire_owned()).await {
-            Ok(Ok(permit)) => Ok(HashingTurn { permit, decoy: self.decoy.clone() }),
-            _ => Err(ApiError::unavailable("too many passwords are waiting to be hashed")),
+            Ok(Ok(permit)) => Ok(HashingTurn { _permit: permit, hasher: self.clone() }),
+            _ => Err(ApiError::busy()),
         }
     }
 
     pub async fn hash(&self, password: &NewPassword) -> ApiResult<String> {
-        let password = password.0.clone();
-        self.turn().await?.run(move || hash(&password)).await?
+        Ok(self.turn().await?.hash(&password.0, Params::DEFAULT, Salt::generate()).await?.to_string())
     }
 }
 
 impl HashingTurn {
+    /// With no `stored` hash this is false, and takes as long.
     pub async fn verify(self, password: &str, stored: Option<&str>) -> ApiResult<bool> {
-        let password = normalised(password);
-        let stored = PasswordHash::new(stored.unwrap_or(&self.decoy)).map_err(ApiError::internal)?;
-        self.run(move || Argon2::default().verify_password(&password, &stored).is_ok()).await
+        let Some(stored) = stored else {
+            return self.hash(password, Params::DEFAULT, Salt::generate()).await.map(|_| false);
+        };
+        let stored = PasswordHash::new(stored).map_err(ApiError::internal)?;
+        let params = Params::try_from(&stored).map_err(ApiError::internal)?;
+        let salt = stored.salt.ok_or_else(|| ApiError::internal("a password hash has no salt"))?;
+        // `Output` compares in constant time.
+        Ok(self.hash(password, params, salt).await?.hash == stored.hash)
     }
 
-    /// The work holds the permit, so a client that hangs up does not free it early.
-    async fn run<T: Send + 'static>(self, work: impl FnOnce() -> T + Send + 'static) -> ApiResult<T> {
-        web::block(move || {
-            let _permit = self.permit;
-            work()
-        })
-        .await
-        .map_err(ApiError::internal)
+    /// The work holds the turn, so a client that hangs up does not free it early.
+    async fn hash(self, password: &str, params: Params, salt: Salt) -> ApiResult<PasswordHash> {
+        let password = normalised(password);
+        let work = move || {
+            let turn = self;
+            let spare = || turn.hasher.spare_memory.lock().unwrap_or_else(PoisonError::into_inner);
+            let mut memory = spare().pop().unwrap_or_default();
+            memory.resize(params.block_count(), Block::default());
+            let hash = argon2id(&password, params, salt, &mut memory);
+            spare().push(memory);
+            hash
+        };
+        web::block(work).await.map_err(ApiError::internal)?.map_err(ApiError::internal)
     }
 }
 
-/// The library's defaults are Argon2id with 19 MiB, two passes and one lane.
-fn hash(password: &str) -> ApiResult<String> {
-    Ok(Argon2::default().hash_password(&normalised(password)).map_err(ApiError::internal)?.to_string())
+/// The library's default parameters are 19 MiB, two passes and one lane.
+fn argon2id(
+    password: &[u8],
+    params: Params,
+    salt: Salt,
+    memory: &mut [Block],
+) -> password_hash::Result<PasswordHash> {
+    let (algorithm, version) = (Algorithm::Argon2id, Version::V0x13);
+    let described = ParamsString::try_from(&params)?;
+    let mut output = [0; Params::DEFAULT_OUTPUT_LEN];
+    Argon2::new(algorithm, version, params).hash_password_into_with_memory(
+        password,
+        &salt,
+        &mut output,
+        memory,
+    )?;
+    Ok(PasswordHash {
+        algorithm: algorithm.ident(),
+        version: Some(version.into()),
+        params: described,
+        salt: Some(salt),
+        hash: Some(Output::new(&output)?),
+    })
 }
 
 /// Keyboards differ in how they spell "é".

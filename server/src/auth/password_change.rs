@@ -122,8 +122,8 @@ pub async fn upgrade_account(
     address: ClientAddress,
     Body(body): Body<UpgradeRequest>,
 ) -> ApiResult<HttpResponse> {
-    let options = SessionOptions { cookie: body.cookie, key: body.key };
-    let guesser = Guesser::Anyone { address: &address, email: &body.email };
+    let options = SessionOptions { address, cookie: body.cookie, key: body.key };
+    let guesser = Guesser::Anyone { address, email: &body.email };
     let mut user = users::find(&state, &body.email).await?;
     if let Some(old) = user.as_ref().filter(|user| user.password_as_typed) {
         if !check_password(&state, guesser, &body.old_password, Some(old)).await? {
@@ -143,5 +143,5 @@ pub async fn upgrade_account(
     // Anything but a repeat is refused as a wrong password is, and takes as long.
     let user_id = user.as_ref().map(|user| user.id).unwrap_or_default();
     let is_repeat = wrapped_keys::are_stored(&state.pool, user_id, Some(&body.keys)).await?;
-    sign_in_as(&state, guesser, user.filter(|_| is_repeat), &body.password.0, &options).await
+    sign_in_as(&state, &body.email, user.filter(|_| is_repeat), &body.password.0, &options).await
 }

@@ -20,7 +20,7 @@ use crate::{
     config::Site,
     database::begin_as,
     error::{ApiError, ApiResult, ErrorCode},
-    http::{Body, ClientAddress},
+    http::Body,
     mail::Mail,
     rate_limit::Attempt,
     secret::{random_secret, stored_form},
@@ -61,7 +61,7 @@ async fn make_link(pool: &PgPool, site: &Site, user_id: Uuid, email: &Email) -> 
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
-    let email: String = form_urlencoded::byte_serialize(email.as_str().as_bytes()).collect();
+    let email: String = url::form_urlencoded::byte_serialize(email.as_str().as_bytes()).collect();
     Ok(format!("{}/app/reset-password#token={}{secret}&email={email}", site.url(), user_id.simple()))
 }
 
@@ -82,13 +82,14 @@ pub async fn link_for_operator(pool: &PgPool, site: &Site, email: &str) -> anyho
     responses((status = 202, description = "The same whether or not the address has an account.")))]
 pub(super) async fn request_reset(
     state: State,
-    address: ClientAddress,
     Body(ResetLinkRequest { email }): Body<ResetLinkRequest>,
 ) -> ApiResult<HttpResponse> {
     if let Some(mailer) = state.mailer.clone() {
-        let mut attempt = Attempt::new(&state);
-        attempt.count_address(&limits::SIGN_UPS_AND_RESETS_FROM_ADDRESS, &address).await?;
-        attempt.count(&limits::MAIL_TO_EMAIL, email.as_str()).await?;
+        if let Some(refusal) = Attempt::new(&state).tally(&limits::RESET_MAIL, email.as_str()).await?.refusal
+        {
+            return Err(refusal
+                .saying("Several links have been asked for in the last hour. Look for one in your inbox."));
+        }
         // After the answer, whose timing would otherwise tell. A failure is logged as its error is made.
         rt::spawn(async move {
             let Some(user) = users::find(&state, &email).await? else { return Ok(()) };

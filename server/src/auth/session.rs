@@ -12,7 +12,8 @@ use super::tokens::{AccessClaims, RefreshClaims};
 use crate::{
     database::{Transaction, begin_as},
     error::{ApiError, ApiResult},
-    secret::{random_secret, stored_form},
+    http::ClientAddress,
+    secret::{hex, random_secret, stored_form},
     state::AppState,
 };
 
@@ -34,11 +35,30 @@ pub struct Tokens {
 /// A browser cannot clear its HttpOnly cookie offline, but it can forget a key. The digest is inside
 /// the signed token, so moving the token from the cookie to the body does not get round it.
 pub fn key_digest(key: Option<&str>) -> Option<String> {
-    key.map(|key| stored_form(key).iter().map(|byte| format!("{byte:02x}")).collect())
+    key.map(|key| hex(&stored_form(key)))
 }
 
-/// What a device may ask for as it signs in.
+fn place(state: &AppState, user_id: Uuid, address: ClientAddress) -> Vec<u8> {
+    state.secret.digest("place", &format!("{user_id} {address}"))
+}
+
+/// Whether one of the account's sessions was last used from this network address.
+pub async fn exists_at(state: &AppState, user_id: Uuid, address: ClientAddress) -> ApiResult<bool> {
+    let mut transaction = begin_as(&state.pool, user_id).await?;
+    let found = sqlx::query!(
+        "SELECT id FROM sessions WHERE user_id = $1 AND place = $2",
+        user_id,
+        place(state, user_id, address)
+    )
+    .fetch_optional(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+    Ok(found.is_some())
+}
+
+/// Where a device signs in from, and what it asks for.
 pub struct SessionOptions {
+    pub address: ClientAddress,
     pub cookie: Option<bool>,
     pub key: Option<String>,
 }
@@ -58,7 +78,7 @@ pub async fn start(
         key_digest: key_digest(options.key.as_deref()),
     };
     sqlx::query!("WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
-         INSERT INTO sessions (user_id, id, secret_hash) VALUES ($1, $2, $3)", user_id, claims.sid, stored_form(&claims.secret), IDLE_DAYS)
+         INSERT INTO sessions (user_id, id, secret_hash, place) VALUES ($1, $2, $3, $5)", user_id, claims.sid, stored_form(&claims.secret), IDLE_DAYS, place(state, user_id, options.address),)
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
@@ -70,21 +90,26 @@ pub async fn start(
 /// The token just before the current one is still good, for as long as the current one is unused:
 /// its holder never got the answer, and gets the same again. A token ahead of the database means a
 /// restored backup. Anything older is a copy in other hands, and ends the session.
-pub async fn rotate(state: &AppState, presented: RefreshClaims) -> ApiResult<RefreshClaims> {
+pub async fn rotate(
+    state: &AppState,
+    presented: RefreshClaims,
+    address: ClientAddress,
+) -> ApiResult<RefreshClaims> {
     if state.deleted.contains(presented.sub) {
         return Err(ApiError::account_deleted());
     }
     let next = RefreshClaims { generation: presented.generation + 1, ..presented };
     let mut transaction = super::Caller { user_id: next.sub, session_id: next.sid }.begin(state).await?;
     let rotated = sqlx::query!(
-        "UPDATE sessions SET generation = $4, refreshed_at = now()
+        "UPDATE sessions SET generation = $4, refreshed_at = now(), place = $6
          WHERE user_id = $1 AND id = $2 AND secret_hash = $3 AND generation <= $4
            AND refreshed_at >= now() - make_interval(days => $5)",
         next.sub,
         next.sid,
         stored_form(&next.secret),
         next.generation,
-        IDLE_DAYS
+        IDLE_DAYS,
+        place(state, next.sub, address),
     )
     .execute(&mut *transaction)
     .await?;
@@ -117,8 +142,7 @@ pub fn respond(state: &AppState, claims: &RefreshClaims, in_cookie: bool) -> Api
 /// Browsers share cookies between ports, so two stores on one host, such as the demo and the real
 /// one, would sign each other out if they used one name.
 pub fn cookie_name(state: &AppState) -> String {
-    let digest = state.secret.digest("cookie", "name");
-    format!("refresh_{:02x}{:02x}{:02x}", digest[0], digest[1], digest[2])
+    format!("refresh_{}", hex(&state.secret.digest("cookie", "name")[..3]))
 }
 
 pub fn cookie(state: &AppState, token: String) -> Cookie<'static> {

@@ -8,7 +8,6 @@ use utoipa::ToSchema;
 use super::{
     Caller, Email,
     guessing::{Guesser, check_password},
-    limits,
     session::{self, SessionOptions, Tokens},
     tokens::RefreshClaims,
     users::{self, User},
@@ -17,7 +16,6 @@ use crate::{
     database::begin_as,
     error::{ApiError, ApiResult, ErrorCode},
     http::{Body, ClientAddress},
-    rate_limit::Attempt,
     state::{AppState, State},
 };
 
@@ -59,11 +57,12 @@ pub fn refused() -> ApiError {
 /// Starts a session, if there is a user and the password is theirs.
 pub async fn sign_in_as(
     state: &AppState,
-    guesser: Guesser<'_>,
+    email: &Email,
     user: Option<User>,
     password: &str,
     options: &SessionOptions,
 ) -> ApiResult<HttpResponse> {
+    let guesser = Guesser::Anyone { address: options.address, email };
     let right = check_password(state, guesser, password, user.as_ref()).await?;
     let user = user.filter(|_| right).ok_or_else(refused)?;
 
@@ -89,13 +88,12 @@ pub async fn login(
     Body(body): Body<LoginRequest>,
 ) -> ApiResult<HttpResponse> {
     let user = users::find(&state, &body.email).await?;
-    if user.is_none() && state.mailer.is_none() {
-        Attempt::new(&state).count_address(&limits::GUESSES_FROM_ADDRESS, &address).await?;
+    // Only this machine can reach such a server, and the answer saves its owner a step.
+    if user.is_none() && state.mailer.is_none() && !state.site.is_shared() {
         return Err(ApiError::new(ErrorCode::UnknownAccount, "This address has no account yet.").on("email"));
     }
-    let guesser = Guesser::Anyone { address: &address, email: &body.email };
-    let options = SessionOptions { cookie: body.cookie, key: body.key };
-    sign_in_as(&state, guesser, user, &body.password, &options).await
+    let options = SessionOptions { address, cookie: body.cookie, key: body.key };
+    sign_in_as(&state, &body.email, user, &body.password, &options).await
 }
 
 /// Exchanges a refresh token for new tokens.
@@ -104,13 +102,18 @@ pub async fn login(
 pub async fn refresh(
     state: State,
     request: HttpRequest,
+    address: ClientAddress,
     Body(body): Body<RefreshRequest>,
 ) -> ApiResult<HttpResponse> {
     let presented = body
         .claims(&state, &request)
         .filter(|claims| claims.key_digest == session::key_digest(body.key.as_deref()))
         .ok_or_else(ApiError::session_ended)?;
-    session::respond(&state, &session::rotate(&state, presented).await?, body.refresh_token.is_none())
+    session::respond(
+        &state,
+        &session::rotate(&state, presented, address).await?,
+        body.refresh_token.is_none(),
+    )
 }
 
 /// Ends this session.

@@ -7,9 +7,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    Email,
-    guessing::Guesser,
-    limits,
+    Email, invitation,
+    limits::{self, EmailLimits},
     password::NewPassword,
     session::{self, SessionOptions, Tokens},
     sign_in::sign_in_as,
@@ -36,6 +35,8 @@ pub struct RegisterRequest {
     password: NewPassword,
     #[garde(dive)]
     keys: Option<WrappedKeys>,
+    /// The operator's link, or what follows its `=`. Needed when `/config` says so.
+    invitation: Option<String>,
     /// Put the refresh token in an HttpOnly cookie instead of the body.
     cookie: Option<bool>,
     /// A random secret. Every refresh of this session must then repeat it.
@@ -73,16 +74,21 @@ pub async fn register(
     address: ClientAddress,
     Body(body): Body<RegisterRequest>,
 ) -> ApiResult<HttpResponse> {
+    invitation::require(&state, body.invitation.as_deref()).await?;
     let mut attempt = Attempt::new(&state);
-    attempt.count_address(&limits::SIGN_UPS_AND_RESETS_FROM_ADDRESS, &address).await?;
     let taken = users::find(&state, &body.email).await?.is_some();
     let Some(mailer) = &state.mailer else {
         let email_taken = ApiError::new(ErrorCode::EmailTaken, "This address already has an account.");
-        let created = if taken { None } else { create_account(&state, &body).await? };
-        return or_repeat(&state, &address, body, created, email_taken.on("email")).await;
+        let mut created = None;
+        if !taken {
+            attempt.count_address(&limits::SIGN_UPS_FROM_ADDRESS, &address).await?;
+            created = attempt.unless_unserved(create_account(&state, address, &body).await).await?;
+        }
+        return or_repeat(&state, address, body, created, email_taken.on("email")).await;
     };
 
-    attempt.count(&limits::MAIL_TO_EMAIL, body.email.as_str()).await?;
+    count(&mut attempt, &limits::SIGN_UP_MAIL, address, &body.email).await?;
+    attempt.count_address(&limits::SIGN_UPS_FROM_ADDRESS, &address).await?;
     // A code is stored either way, so that both answers take as long. The password is not kept:
     // it comes again with the code, so nobody can plant one on an address that is not theirs.
     let code = format!("{:06}", random_number() % 1_000_000);
@@ -98,10 +104,7 @@ pub async fn register(
         true => Mail::AlreadyRegistered { site_url: state.site.url() },
         false => Mail::SignUpCode { code, minutes: CODE_MINUTES },
     };
-    if let Err(error) = mailer.send(&body.email, mail).await {
-        attempt.forgive().await?;
-        return Err(error);
-    }
+    attempt.unless_unserved(mailer.send(&body.email, mail).await).await?;
     Ok(HttpResponse::Accepted().json(ConfirmationRequired { confirmation_required: true }))
 }
 
@@ -114,23 +117,34 @@ pub async fn confirm(
     Body(ConfirmRequest { email, password, keys, code, cookie, key }): Body<ConfirmRequest>,
 ) -> ApiResult<HttpResponse> {
     let mut attempt = Attempt::new(&state);
-    attempt.count_address(&limits::GUESSES_FROM_ADDRESS, &address).await?;
-    attempt.count(&limits::CODES_FOR_EMAIL, email.as_str()).await?;
-    attempt.count(&limits::CODES_FOR_EMAIL_DAILY, email.as_str()).await?;
+    count(&mut attempt, &limits::CODE_GUESSES, address, &email).await?;
     let digest = code_digest(&state, &email, &code.replace(|c: char| c.is_whitespace() || c == '-', ""));
     let known =
         sqlx::query!("SELECT digest FROM signup_codes WHERE digest = $1 AND expires_at > now()", digest)
             .fetch_optional(&state.pool)
             .await?;
     let refusal = ApiError::new(ErrorCode::InvalidCode, "That code is wrong or has expired.").on("code");
-    let body = RegisterRequest { email, password, keys, cookie, key };
+    let body = RegisterRequest { email, password, keys, invitation: None, cookie, key };
     let mut created = None;
     if known.is_some() && users::find(&state, &body.email).await?.is_none() {
         attempt.forgive().await?;
-        created = create_account(&state, &body).await?;
+        created = create_account(&state, address, &body).await?;
         sqlx::query!("DELETE FROM signup_codes WHERE digest = $1", digest).execute(&state.pool).await?;
     }
-    or_repeat(&state, &address, body, created, refusal).await
+    or_repeat(&state, address, body, created, refusal).await
+}
+
+async fn count(
+    attempt: &mut Attempt<'_>,
+    limits: &EmailLimits,
+    address: ClientAddress,
+    email: &Email,
+) -> ApiResult<()> {
+    let (from_one_place, from_anywhere) = limits;
+    for limit in from_one_place {
+        attempt.count(limit, &format!("{address} {}", email.as_str())).await?;
+    }
+    attempt.count(from_anywhere, email.as_str()).await
 }
 
 fn code_digest(state: &AppState, email: &Email, code: &str) -> Vec<u8> {
@@ -138,7 +152,11 @@ fn code_digest(state: &AppState, email: &Email, code: &str) -> Vec<u8> {
 }
 
 /// None if the address has been taken meanwhile.
-async fn create_account(state: &AppState, body: &RegisterRequest) -> ApiResult<Option<HttpResponse>> {
+async fn create_account(
+    state: &AppState,
+    address: ClientAddress,
+    body: &RegisterRequest,
+) -> ApiResult<Option<HttpResponse>> {
     let user = User {
         id: Uuid::new_v4(),
         password_hash: state.passwords.hash(&body.password).await?,
@@ -150,14 +168,14 @@ async fn create_account(state: &AppState, body: &RegisterRequest) -> ApiResult<O
         return Ok(None);
     }
     wrapped_keys::change(&mut transaction, user.id, body.keys.as_ref(), &[]).await?;
-    let options = SessionOptions { cookie: body.cookie, key: body.key.clone() };
+    let options = SessionOptions { address, cookie: body.cookie, key: body.key.clone() };
     session::start(state, transaction, user.id, &options).await.map(Some)
 }
 
 /// When no account was made, signs in if an earlier copy of this very request made it.
 async fn or_repeat(
     state: &AppState,
-    address: &ClientAddress,
+    address: ClientAddress,
     body: RegisterRequest,
     created: Option<HttpResponse>,
     refusal: ApiError,
@@ -170,8 +188,7 @@ async fn or_repeat(
     if !wrapped_keys::are_stored(&state.pool, user_id, body.keys.as_ref()).await? {
         return Err(refusal);
     }
-    let guesser = Guesser::Anyone { address, email: &body.email };
-    let options = SessionOptions { cookie: body.cookie, key: body.key };
-    let answer = sign_in_as(state, guesser, user, &body.password.0, &options).await;
+    let options = SessionOptions { address, cookie: body.cookie, key: body.key };
+    let answer = sign_in_as(state, &body.email, user, &body.password.0, &options).await;
     answer.map_err(|error| if error.code == ErrorCode::InvalidCredentials { refusal } else { error })
 }

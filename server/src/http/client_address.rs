@@ -4,6 +4,7 @@ use std::{
     fmt,
     future::{Ready, ready},
     net::{IpAddr, Ipv4Addr, SocketAddr},
+    sync::Once,
 };
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header};
@@ -11,7 +12,13 @@ use ipnet::{IpNet, Ipv6Net};
 
 use crate::{error::ApiError, state::State};
 
-pub struct ClientAddress(IpAddr);
+#[derive(Clone, Copy)]
+pub struct ClientAddress {
+    ip: IpAddr,
+    is_operator: bool,
+}
+
+static UNDECLARED_PROXY: Once = Once::new();
 
 impl ClientAddress {
     /// Each proxy appends its own peer to X-Forwarded-For, so the list is believed from the right,
@@ -28,17 +35,18 @@ impl ClientAddress {
                 _ => break,
             }
         }
-        Self(client)
+        Self { ip: client, is_operator: false }
     }
 
-    pub fn is_loopback(&self) -> bool {
-        self.0.is_loopback()
+    /// Whether the request comes straight from this machine, to a server that no other can reach.
+    pub fn is_operator(&self) -> bool {
+        self.is_operator
     }
 }
 
 impl fmt::Display for ClientAddress {
     fn fmt(&self, formatter: &mut fmt::Formatter) -> fmt::Result {
-        match self.0 {
+        match self.ip {
             IpAddr::V4(address) => address.fmt(formatter),
             // One IPv6 customer holds a whole /64.
             IpAddr::V6(address) => Ipv6Net::new_assert(address, 64).trunc().fmt(formatter),
@@ -55,7 +63,13 @@ impl FromRequest for ClientAddress {
         let peer = request.peer_addr().map_or(Ipv4Addr::UNSPECIFIED.into(), |socket| socket.ip());
         let lines = request.headers().get_all(header::X_FORWARDED_FOR);
         let hops: Vec<_> = lines.map(|line| String::from_utf8_lossy(line.as_bytes())).collect();
-        ready(Ok(Self::resolve(peer, &hops.join(","), &state.trusted_proxies)))
+        if !hops.is_empty() && state.trusted_proxies.is_empty() {
+            UNDECLARED_PROXY.call_once(|| {
+                tracing::warn!("a request came through a proxy; until BURNOUT_TRUSTED_PROXIES names it, everyone behind it shares one address's limits");
+            });
+        }
+        let client = Self::resolve(peer, &hops.join(","), &state.trusted_proxies);
+        ready(Ok(Self { is_operator: hops.is_empty() && !state.site.is_shared(), ..client }))
     }
 }
 

@@ -8,7 +8,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{Membership, codes, done};
+use super::{Membership, codes, done, done_for_good};
 use crate::{
     auth::Caller,
     database::Transaction,
@@ -117,5 +117,5 @@ pub async fn remove_admin(state: State, caller: Caller, user_id: Path<Uuid>) -> 
     if demoted == Some(true) && !steps_down {
         end_code(&mut transaction).await?;
     }
-    done(transaction).await
+    done_for_good(&state, transaction).await
 }

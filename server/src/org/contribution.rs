@@ -137,5 +137,5 @@ pub async fn pause(state: State, caller: Caller, Body(body): Body<Pause>) -> Api
     sqlx::query!("UPDATE members SET paused = $1 WHERE user_id = current_user_id()", body.paused)
         .execute(&mut *transaction)
         .await?;
-    super::done(transaction).await
+    super::done_for_good(&state, transaction).await
 }

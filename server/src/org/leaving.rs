@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use super::{
     Membership, Role, admins,
     contribution::{self, WeekSecret},
-    done,
+    done, done_for_good,
 };
 use crate::{
     auth::Caller,
@@ -51,7 +51,7 @@ pub async fn depart(transaction: &mut Transaction, caller: Caller, departure: &D
 pub async fn leave_org(state: State, caller: Caller, Body(body): Body<Departure>) -> ApiResult<HttpResponse> {
     let mut transaction = caller.begin(&state).await?;
     depart(&mut transaction, caller, &body).await?;
-    done(transaction).await
+    done_for_good(&state, transaction).await
 }
 
 /// Records that the caller has been told that their organisation ended, or their membership lapsed.

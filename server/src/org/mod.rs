@@ -21,8 +21,9 @@ use actix_web::{
 };
 use utoipa::OpenApi;
 
-use crate::{database::Transaction, error::ApiResult};
+use crate::{database::Transaction, error::ApiResult, restore, state::AppState};
 
+pub(crate) use codes::new_invite_code;
 pub(crate) use leaving::{Departure, depart};
 pub(crate) use membership::{Membership, OrgName, Role, Standing};
 
@@ -79,4 +80,12 @@ pub(crate) fn routes(config: &mut web::ServiceConfig) {
 async fn done(transaction: Transaction) -> ApiResult<HttpResponse> {
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
+}
+
+/// The same, for a change that takes something from a member and that no restore may undo.
+async fn done_for_good(state: &AppState, transaction: Transaction) -> ApiResult<HttpResponse> {
+    let answer = done(transaction).await?;
+    // The change stands either way. A failure has been logged, and housekeeping tries again.
+    drop(restore::list_revoked(state).await);
+    Ok(answer)
 }

@@ -98,7 +98,7 @@ fn syncs_that_race_with_deletion_leave_nothing() {
     let person = server.register();
     side_by_side(5, |device| {
         if device == 0 {
-            person.push(days(0..200, "first"));
+            person.push(days(20..220, "first"));
             return drop(person.delete("/account").ok());
         }
         loop {

@@ -62,6 +62,16 @@ fn a_query_without_its_filter_sees_one_person_when_a_superuser_connects() {
     forget_the_filter(TestDatabase::superuser_url);
 }
 
+#[test]
+fn nobodys_rows_are_opened_on_a_connection_that_has_lost_its_role() {
+    let server = TestServer::start();
+    System::new().block_on(async {
+        let unguarded = sqlx::PgPool::connect(&server.database.owner_url()).await.unwrap();
+        let refusal = begin_as(&unguarded, Uuid::nil()).await.unwrap_err();
+        assert!(refusal.to_string().contains("row-level security is off"));
+    });
+}
+
 /// Runs careless queries on a pool made as the server makes its own.
 fn forget_the_filter(url_of: fn(&TestDatabase) -> String) {
     let database = TestDatabase::create();

@@ -4,6 +4,7 @@
 mod bad_input;
 mod deletion;
 mod guessing;
+mod invitations;
 mod isolation;
 mod paging;
 mod passwords;
@@ -13,5 +14,6 @@ mod sessions;
 mod sign_up;
 mod support;
 mod teams;
+mod upgrading;
 mod web_app;
 mod wrapped_keys;

@@ -22,6 +22,7 @@ fn a_bad_setting_or_taken_port_is_explained_in_one_line() {
         ("BURNOUT_DATA_DIR", ""),
         ("BURNOUT_TRUSTED_PROXIES", "the proxy"),
         ("BURNOUT_PUBLIC_URL", "example.com"),
+        ("BURNOUT_PUBLIC_URL", "https://example.com/checkin/"),
         ("BURNOUT_WEB_DIR", "no such folder"),
         ("DATABASE_URL", "postgres"),
     ] {

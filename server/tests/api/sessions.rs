@@ -86,7 +86,7 @@ fn signing_out_stops_one_device_and_signing_out_everywhere_stops_all() {
     let (first, stranger) = (server.register(), server.register());
     let (second, third) = (server.sign_in(&first), server.sign_in(&first));
     let is_signed_out = |device: &Person| {
-        device.get(&format!("/users/{}/goals", device.id)).failure() == (401, "session_ended")
+        device.get(&format!("/users/{}/records", device.id)).failure() == (401, "session_ended")
             && server.client().refresh(&device.refresh_token).failure() == (401, "session_ended")
     };
 
@@ -102,7 +102,8 @@ fn signing_out_stops_one_device_and_signing_out_everywhere_stops_all() {
 #[test]
 fn a_browser_keeps_its_refresh_token_in_a_cookie_that_scripts_cannot_read() {
     let server = TestServer::start_with(&[("BURNOUT_PUBLIC_URL", "https://checkin.example.com")]);
-    let body = json!({ "email": "ada@example.com", "password": PASSWORD, "cookie": true });
+    let body = json!({ "email": "ada@example.com", "password": PASSWORD, "cookie": true,
+        "invitation": server.run(&["invitation-link"]) });
     let made = server.client().post("/auth/register", body);
     for attribute in ["HttpOnly", "SameSite=Strict", "Secure", "Path=/auth"] {
         assert!(made.header("set-cookie").split("; ").any(|part| part == attribute), "{attribute}");

@@ -49,3 +49,21 @@ fn without_mail_an_unknown_address_is_told_from_a_wrong_password() {
     assert_eq!(server.client().login("nobody@example.com", PASSWORD).failure(), (401, "unknown_account"));
     assert_eq!(server.client().login(&person.email, "wrong").failure(), (401, "invalid_credentials"));
 }
+
+#[cfg(target_os = "linux")]
+#[test]
+fn a_rush_of_sign_ups_takes_no_more_memory_than_a_few() {
+    let server = TestServer::start();
+    let client = server.client();
+    for round in 0..3 {
+        side_by_side(30, |n| {
+            let body = json!({ "email": format!("{round}-{n}@example.com"), "password": PASSWORD });
+            while client.post("/auth/register", body.clone()).body["error"]["code"] == "busy" {}
+        });
+    }
+    assert_eq!(server.database.query("SELECT count(*) FROM users"), [json!({ "count": 90 })]);
+    let status = std::fs::read_to_string(format!("/proc/{}/status", server.pid())).unwrap();
+    let peak_kb: u32 =
+        status.split("VmHWM:").nth(1).unwrap().split_whitespace().next().unwrap().parse().unwrap();
+    assert!(peak_kb < 150_000, "{peak_kb} kB");
+}

@@ -79,3 +79,13 @@ test('an answer that stalls half-way times out', async () => {
   timeOut();
   await expect(call).rejects.toMatchObject({ code: 'unreachable' });
 });
+
+test('a busy server is asked again, and only one that stays busy is the caller’s error', async () => {
+  const busyFor = (tries) => (_request, response) =>
+    seen.length <= tries ? json(response, 503, refusal('busy')) : json(response, 200, { userId: 'ada' });
+  const signIn = () => answerOf(createApi(address).POST('/auth/login', { body: {} }));
+  respond = busyFor(3);
+  expect(await signIn()).toEqual({ userId: 'ada' });
+  respond = busyFor(Infinity);
+  await expect(signIn()).rejects.toMatchObject({ code: 'busy' });
+});

@@ -3,6 +3,8 @@ import { ApiError, errorFrom, hasCode, unreachable } from './api-error';
 import type { paths } from './schema';
 
 export const TIMEOUT_MS = 10_000;
+/** About two minutes, since each try waits in the server's queue first. */
+const MAX_BUSY_TRIES = 12;
 
 /** Each call resolves with `{ data }` or rejects with an `ApiError`. */
 export type Api = Client<paths>;
@@ -14,7 +16,7 @@ export interface Credentials {
   onError(error: unknown): Promise<void>;
 }
 
-async function send(request: Request, body: string, token?: string): Promise<Response> {
+async function sendOnce(request: Request, body: string, token?: string): Promise<Response> {
   const headers = new Headers(request.headers);
   if (token) headers.set('Authorization', `Bearer ${token}`);
   const abort = new AbortController();
@@ -39,6 +41,19 @@ async function send(request: Request, body: string, token?: string): Promise<Res
   // A hotel's sign-in page answers 200 to anything, and must not pass for a confirmation.
   if (text && !response.headers.get('Content-Type')?.includes('json')) throw unreachable();
   return new Response(text || null, { status: response.status });
+}
+
+/** When a whole office signs up at once, the server asks some to wait their turn. Nobody needs to hear of that. */
+async function send(request: Request, body: string, token?: string): Promise<Response> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await sendOnce(request, body, token);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.code !== 'busy' || tries === MAX_BUSY_TRIES) throw error;
+      // Spread out, so that those who were turned away together do not come back together.
+      await new Promise<void>((resolve) => setTimeout(resolve, error.retryAfterMs * (1 + Math.random())));
+    }
+  }
 }
 
 async function sendSignedIn(request: Request, body: string, credentials: Credentials): Promise<Response> {

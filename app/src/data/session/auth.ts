@@ -3,6 +3,7 @@ import { ApiError, hasCode } from '../api/api-error';
 import type { components } from '../api/schema';
 import type { WayIn } from '../keys/way-in';
 import { action, downloaded } from './action';
+import { linkedInvitation } from './invitation';
 import { serverAddressFrom } from './server-address';
 import { signedInTo, type SessionStore } from './session-store';
 import type { Tokens } from './tokens';
@@ -23,8 +24,10 @@ export function createAuth(store: SessionStore, tokens: Tokens) {
       await (await passwords()).signIn(email, password, wayIn);
     }),
 
-    register: action(async (email: string, password: string) =>
-      (await passwords()).register(email, password),
+    linkedInvitation,
+
+    register: action(async (email: string, password: string, invitation?: string) =>
+      (await passwords()).register(email, password, invitation),
     ),
 
     confirm: action(async (email: string, password: string, code: string) =>

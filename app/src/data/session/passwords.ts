@@ -67,10 +67,10 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
       );
     },
 
-    async register(email: string, password: string): Promise<'signedIn' | 'confirm'> {
+    async register(email: string, password: string, invitation?: string): Promise<'signedIn' | 'confirm'> {
       await checkNewPassword(password, email);
       const signedIn = await enrol(email, password, 'email_taken', async (api, body) => {
-        const answer = await answerOf(api.POST('/auth/register', { body }));
+        const answer = await answerOf(api.POST('/auth/register', { body: { ...body, invitation } }));
         return 'accessToken' in answer ? answer : null;
       });
       return signedIn ? 'signedIn' : 'confirm';

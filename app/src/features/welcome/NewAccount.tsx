@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { hasCode } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useServerConfig } from '../../data/session';
 import { Button, Dialog, Field, Problem, Text, toast } from '../../ui';
@@ -14,10 +15,16 @@ interface Props {
 /** One confirmation against typos, then the mailed code where the server asks for one. */
 export function NewAccount({ email, password, onForgot, onCancel }: Props) {
   const auth = useAuth();
-  const mail = useServerConfig().data?.mail;
+  const { mail, invitationNeeded } = useServerConfig().data ?? {};
+  const [invitation, setInvitation] = useState(auth.linkedInvitation);
+  const [asksForLink, setAsksForLink] = useState(invitationNeeded && !invitation);
   const [code, setCode] = useState<string | null>(null);
   const register = useServerAction(async () => {
-    if ((await auth.register(email, password)) !== 'confirm') return;
+    const outcome = await auth.register(email, password, invitation || undefined).catch((error: unknown) => {
+      if (hasCode(error, 'invitation_needed')) setAsksForLink(true);
+      throw error;
+    });
+    if (outcome !== 'confirm') return;
     if (code !== null) toast('Sent again');
     setCode('');
   });
@@ -25,14 +32,37 @@ export function NewAccount({ email, password, onForgot, onCancel }: Props) {
   const address = <Text variant="strong">{email.trim()}</Text>;
   const create = { label: 'Create account', busy: register.busy, onPress: () => register.run() };
 
+  const linkError = register.errorAt('invitation');
+
   // This server never says whether an address has an account, so a typo and a newcomer look the same.
-  if (code === null && mail) {
+  if (code === null && (mail || invitationNeeded)) {
     return (
-      <Dialog title="That email and password do not match" cancelLabel="Try again" onCancel={onCancel}>
+      <Dialog
+        title={
+          invitationNeeded && !asksForLink ? 'Create an account?' : 'That email and password do not match'
+        }
+        cancelLabel="Try again"
+        onCancel={onCancel}
+      >
         {address}
-        <Text>New here? Check the spelling, and we will mail you a code.</Text>
+        <Text>
+          New here? Check the spelling{mail ? ', and we will mail you a code' : ' before you go on'}.
+        </Text>
+        {asksForLink && (
+          <Field
+            label="Invitation link"
+            hint="Paste the link from whoever runs this server."
+            value={invitation}
+            onChangeText={setInvitation}
+            onSubmitEditing={create.onPress}
+            error={linkError}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
         <Button {...create} />
-        <Problem text={register.error?.message} />
+        <Problem text={linkError ? null : register.error?.message} />
         <Text>Been here before?</Text>
         <Button label="Reset my password" onPress={onForgot} />
         <UpgradeOffer onLeave={onCancel} />

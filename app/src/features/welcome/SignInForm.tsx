@@ -38,8 +38,9 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
       const code = error instanceof ApiError && error.code;
       if (code === 'unreachable' || code === 'unavailable') toast("Can't sign in right now");
       if (code === 'journal_locked') return setAsking('unlock');
-      // A server with mail never says whether an address has an account, so any refusal may be a newcomer.
-      const maybeNew = code === 'invalid_credentials' && (await config.refetch()).data?.mail;
+      // A server that others can reach never says whether an address has an account, so any refusal may be a newcomer.
+      const server = code === 'invalid_credentials' ? (await config.refetch()).data : undefined;
+      const maybeNew = server?.mail || server?.invitationNeeded;
       if (!offersAccount || !(code === 'unknown_account' || maybeNew)) throw error;
       if (!maybeNew) await checkNewPassword(password, email);
       setAsking('create');

@@ -25,6 +25,14 @@ impl TestDatabase {
         url_with(&format!("dbname={}", self.name))
     }
 
+    /// Gives it the schema of an earlier release.
+    pub fn migrate_up_to(&self, version: i64) {
+        System::new().block_on(async {
+            let mut connection = PgConnection::connect(&self.owner_url()).await.unwrap();
+            sqlx::migrate!().run_to(version, &mut connection).await.unwrap();
+        });
+    }
+
     /// Runs statements as the superuser.
     pub fn execute(&self, sql: &str) {
         execute(&self.superuser_url(), sql);

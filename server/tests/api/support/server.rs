@@ -77,6 +77,10 @@ impl TestServer {
         log.join().unwrap()
     }
 
+    pub fn pid(&self) -> u32 {
+        self.running.as_ref().unwrap().0.id()
+    }
+
     pub fn client(&self) -> Client {
         Client::new(self.port)
     }

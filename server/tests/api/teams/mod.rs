@@ -5,6 +5,7 @@ mod curious_admin;
 mod departments;
 mod joining;
 mod reach;
+mod restores;
 mod upgrade;
 
 use serde_json::{Value, json};

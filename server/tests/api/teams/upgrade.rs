@@ -1,8 +1,6 @@
 //! An organisation as 0.1.0 left it.
 
-use actix_web::rt::System;
 use serde_json::json;
-use sqlx::{Connection, PgConnection};
 
 use super::{FOUNDED, Team, WEEK, contribute, set_clock};
 use crate::support::{TestDatabase, TestServer};
@@ -18,10 +16,7 @@ fn closed_weeks_stay_and_an_open_week_keeps_its_contributors_who_never_count_twi
     let users = json!(source.database.query("SELECT * FROM users ORDER BY created_at"));
 
     let database = TestDatabase::create();
-    System::new().block_on(async {
-        let mut connection = PgConnection::connect(&database.owner_url()).await.unwrap();
-        sqlx::migrate!().run_to(BEFORE_FIGURES, &mut connection).await.unwrap();
-    });
+    database.migrate_up_to(BEFORE_FIGURES);
     set_clock(&database, FOUNDED);
     database.execute(&format!(
         r#"INSERT INTO users SELECT * FROM json_populate_recordset(NULL::users, '{users}');
