@@ -1,9 +1,9 @@
 import { addDays } from '@burnout/core/calendar';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { all, entriesFrom, expect, nextStamp, run, test, type Api, type Stack } from '../support';
+import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
 
-/** A device that saves one new reflection after another, and never sends one twice. */
+/** A device that saves one new record after another, and never sends one twice. */
 class Writer {
   readonly acknowledged: string[] = [];
   readonly surprises: unknown[] = [];
@@ -17,11 +17,11 @@ class Writer {
   private async write() {
     let cursor = null;
     for (let day = 0; this.running; day++) {
-      const localDate = addDays('1900-01-01', day);
-      const changes = { reflections: [{ localDate, text: 'Saved.', updatedAt: nextStamp() }] };
-      const answer = await this.api.request('POST', '/sync', { cursor, changes }).catch(() => null);
+      const key = `day/${addDays('1900-01-01', day)}`;
+      const records = [{ key, base: null, sealed: btoa('Saved.') }];
+      const answer = await this.api.request('POST', '/sync', { cursor, records }).catch(() => null);
       if (answer?.status === 200 && !answer.body.reset) {
-        this.acknowledged.push(localDate);
+        this.acknowledged.push(key);
         cursor = answer.body.cursor;
         continue;
       }
@@ -50,9 +50,11 @@ async function killPostgres(stack: Stack) {
   await stack.postgres.stop('SIGKILL');
 }
 
-test('kill -9 of the server and of Postgres under load loses no acknowledged row', async ({ startStack }) => {
+test('kill -9 of the server and of Postgres under load loses no acknowledged record', async ({
+  startStack,
+}) => {
   const stack = await startStack();
-  const accounts = await Promise.all([1, 2, 3, 4, 5, 6].map(() => stack.api.register()));
+  const accounts = await Promise.all([1, 2, 3, 4, 5, 6].map(() => stack.api.registerWithoutPassword()));
   const writers = accounts.map(({ api }) => new Writer(api));
   const everyoneSavesMore = async () => {
     const before = writers.map((writer) => writer.acknowledged.length);
@@ -83,16 +85,21 @@ test('kill -9 of the server and of Postgres under load loses no acknowledged row
   }
 
   for (const { api, acknowledged, surprises } of writers) {
-    const stored = new Set((await api.rows('reflections')).map((row) => row.localDate));
-    expect(acknowledged.filter((date) => !stored.has(date))).toEqual([]);
+    const stored = new Set<string>();
+    for (let page = { cursor: null, more: true, records: [] }; page.more;) {
+      page = await api.post('/sync', { cursor: page.cursor });
+      for (const { key } of page.records) stored.add(key);
+    }
+    expect(acknowledged.filter((key) => !stored.has(key))).toEqual([]);
     expect(surprises).toEqual([]);
   }
 });
 
 test('the server answers 503 while Postgres is away, then carries on as before', async ({ startStack }) => {
   const stack = await startStack();
-  const { api, email, password, refreshToken } = await stack.api.register();
-  const { cursor } = await api.post('/sync', { cursor: null });
+  const { api, email, signInSecret: password, refreshToken } = await stack.api.register();
+  const journal = api.newDevice().cipher.journalId;
+  const { cursor } = await api.post('/sync', { journal });
 
   await stack.postgres.stop();
   const answers = await Promise.all([
@@ -107,7 +114,10 @@ test('the server answers 503 while Postgres is away, then carries on as before',
 
   await stack.postgres.start();
   await api.push(entriesFrom(run('2026-03-02', [all(4)])));
-  expect(await api.post('/sync', { cursor })).toMatchObject({ reset: false, changes: { settings: [] } });
+  expect(await api.post('/sync', { journal, cursor })).toMatchObject({
+    reset: false,
+    records: [{ key: 'day/2026-03-02' }],
+  });
   await api.post('/auth/refresh', { refreshToken });
 });
 

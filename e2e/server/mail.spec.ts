@@ -1,4 +1,5 @@
-import { expect, newEmail, PASSWORD, test, type Api } from '../support';
+import { expect, newEmail, PASSWORD, test } from '../support';
+import { Api } from '../support/api';
 import type { Mailbox } from '../support/mail';
 
 const NEW_PASSWORD = 'tea and toast at midnight';
@@ -64,7 +65,10 @@ test('a mailed link resets the password, and points at the public address', asyn
   const { email, api: signedIn } = await signUp(api, mailbox);
 
   await api.request('POST', '/auth/reset/request', { email }, { 'x-forwarded-host': 'other.example.com' });
-  const [page, token] = (await mailbox.nextLink(email)).split('#token=');
+  const [page, fragment] = (await mailbox.nextLink(email)).split('#');
+  const { token, ...rest } = Object.fromEntries(new URLSearchParams(fragment));
+  expect(rest).toEqual({ email });
+  expect(new Set(mailbox.greetings)).toEqual(new Set(['checkin.example.com']));
   expect(page).toBe('https://checkin.example.com/app/reset-password');
 
   await api.post('/auth/reset', { token, password: NEW_PASSWORD });
@@ -96,13 +100,62 @@ test('when mail fails, sign-up says so and can be tried again', async ({ startSt
   const { api, server } = await startStack(mailbox.env);
   const person = { email: newEmail(), password: PASSWORD };
 
-  mailbox.refusing = true;
+  mailbox.refusal = { responseCode: 451, message: 'Not now' };
   for (let tries = 0; tries < 6; tries++)
     expect((await answerTo(api, '/auth/register', person)).body.error.code).toBe('unavailable');
   await expect.poll(() => server.log.join()).toContain('the mail server answered');
   expect(server.log.join()).not.toContain(person.email);
 
-  mailbox.refusing = false;
+  mailbox.refusal = null;
   await api.post('/auth/register', person);
   await api.post('/auth/confirm', { ...person, code: await mailbox.nextCode(person.email) });
+});
+
+test('an address that the mail server refuses is called wrong, and a refused relay is not', async ({
+  startStack,
+  mailbox,
+}) => {
+  const { api, server } = await startStack(mailbox.env);
+  const email = newEmail();
+  for (const [message, error] of [
+    ['No such user', { code: 'invalid_request', field: 'email' }],
+    ['5.1.1 User unknown', { code: 'invalid_request', field: 'email' }],
+    ['5.7.1 Relaying denied', { code: 'unavailable' }],
+  ] as const) {
+    mailbox.refusal = { responseCode: 550, message };
+    expect(
+      (await answerTo(api, '/auth/register', { email, password: PASSWORD })).body,
+      message,
+    ).toMatchObject({ error });
+  }
+  expect(server.log.join()).not.toContain(email);
+  expect(new Set(mailbox.greetings)).toEqual(new Set(['example.com']));
+});
+
+test('a repeated confirmation signs in to the same account', async ({ startStack, mailbox }) => {
+  const { api } = await startStack(mailbox.env);
+  const person = { email: newEmail(), password: PASSWORD, keys: 'wrapped' };
+  await api.post('/auth/register', person);
+  const body = { ...person, code: await mailbox.nextCode(person.email) };
+  const { userId } = await api.post('/auth/confirm', body);
+  expect(await api.post('/auth/confirm', body)).toMatchObject({ userId });
+  expect((await answerTo(api, '/auth/confirm', { ...body, password: NEW_PASSWORD })).status).toBe(400);
+});
+
+test("a stranger's tries block neither a person's sign-up nor their reset mail", async ({
+  startStack,
+  mailbox,
+}) => {
+  const { url } = await startStack({ ...mailbox.env, BURNOUT_TRUSTED_PROXIES: '127.0.0.1' });
+  const [stranger, owner] = [new Api(url), new Api(url)];
+  const person = { email: newEmail(), password: PASSWORD };
+  for (const path of ['/auth/register', '/auth/confirm'])
+    for (let tries = 0; tries < 70; tries++)
+      await stranger.request('POST', path, { ...person, code: 'none' });
+  expect(mailbox.unread.splice(0)).toHaveLength(5);
+
+  await owner.post('/auth/register', person);
+  await owner.post('/auth/confirm', { ...person, code: await mailbox.nextCode(person.email) });
+  await stranger.post('/auth/reset/request', person);
+  expect((await mailbox.next(person.email)).subject).toBe('Choose a new password');
 });

@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
 
 const days = (from: string, count: number) => entriesFrom(run(from, Array(count).fill(all(4))));
-const cursorOf = async (api: Api) => (await api.post('/sync', { cursor: null })).cursor;
+const pull = (api: Api, cursor: string | null) =>
+  api.post('/sync', { journal: api.newDevice().cipher.journalId, cursor });
+const cursorOf = async (api: Api) => (await pull(api, null)).cursor;
 const refusalOf = async (api: Api) => (await api.request('POST', '/sync', {})).body.error.code;
 
 test('after a restore, devices are told what to do and deleted accounts go again', async ({ startStack }) => {
@@ -26,7 +28,7 @@ test('after a restore, devices are told what to do and deleted accounts go again
 
   await test.step('the deleted account is gone before any request', async () => {
     expect(await stack.sql('SELECT id FROM users')).toEqual([{ id: person.userId }]);
-    expect(await stack.sql('SELECT DISTINCT user_id FROM entries')).toEqual([{ user_id: person.userId }]);
+    expect(await stack.sql('SELECT DISTINCT user_id FROM records')).toEqual([{ user_id: person.userId }]);
     expect(await refusalOf(leaver.api)).toBe('account_deleted');
   });
 
@@ -38,15 +40,15 @@ test('after a restore, devices are told what to do and deleted accounts go again
 
   await test.step('a cursor from after the backup is reset, even once the counter has passed it', async () => {
     await person.api.push(days('2026-03-10', 5));
-    expect(await person.api.post('/sync', { cursor: beforeBackup })).toMatchObject({ reset: false });
-    const answer = await person.api.post('/sync', { cursor: afterBackup });
+    expect(await pull(person.api, beforeBackup)).toMatchObject({ reset: false });
+    const answer = await pull(person.api, afterBackup);
     expect(answer.reset).toBe(true);
-    expect(answer.changes.checkins).toHaveLength(12);
-    expect(await person.api.post('/sync', { cursor: answer.cursor })).toMatchObject({ reset: false });
+    expect(answer.records).toHaveLength(7);
+    expect(await pull(person.api, answer.cursor)).toMatchObject({ reset: false });
   });
 });
 
-/** The commands of docs/operations.md, run as the database's plain owner. */
+/** Postgres's own tools, run as the database's plain owner. */
 async function ownersBackup(stack: Stack) {
   const file = join(stack.dataDir, 'backup.dump');
   await stack.postgresTool('pg_dump', '--format=custom', `--file=${file}`, stack.postgres.url);
@@ -66,7 +68,7 @@ test('the owner can restore in place, and the same backup twice is noticed twice
     await restore();
     await stack.server.start();
     await api.push(days('2026-03-10', 2));
-    expect(await api.post('/sync', { cursor })).toMatchObject({ reset: true });
+    expect(await pull(api, cursor)).toMatchObject({ reset: true });
     expect(await api.rows('checkins')).toHaveLength(4);
   }
 });
@@ -93,6 +95,6 @@ test('putting back a copy of the files of Postgres is noticed too', async ({ sta
   });
 
   await api.push(days('2026-03-10', 2));
-  expect(await api.post('/sync', { cursor: beforeBackup })).toMatchObject({ reset: false });
-  expect(await api.post('/sync', { cursor: afterBackup })).toMatchObject({ reset: true });
+  expect(await pull(api, beforeBackup)).toMatchObject({ reset: false });
+  expect(await pull(api, afterBackup)).toMatchObject({ reset: true });
 });

@@ -3,7 +3,7 @@ import { existsSync, statSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { Cluster } from '../../cli/src/postgres/cluster';
-import { all, entriesFrom, expect, newEmail, PASSWORD, run, type Api } from '../support';
+import { all, entriesFrom, expect, run, type Api } from '../support';
 import { expectGone, test } from '../support/launcher';
 import { sqlOn } from '../support/sql';
 
@@ -88,13 +88,17 @@ test('a second start on the same data points to the first and leaves it running'
   await checkIn(api);
 });
 
-test('explains a taken port, a bad port and a folder that it cannot make', async ({ npmStart, home }) => {
+test('explains a taken port, a bad port, a path in its address and a folder that it cannot make', async ({
+  npmStart,
+  home,
+}) => {
   const other = createServer().listen(0, '127.0.0.1');
   await once(other, 'listening');
   const { port } = other.address() as AddressInfo;
   writeFileSync(join(home, 'file'), '');
   for (const [env, message] of [
     [{ PORT: String(port) }, `Port ${port} is taken`],
+    [{ BURNOUT_PUBLIC_URL: 'https://example.com/checkin/' }, 'needs an origin of its own'],
     [{ PORT: 'eighty' }, 'PORT must be a number'],
     [{ BURNOUT_DATA_DIR: join(home, 'file/data') }, 'BURNOUT_DATA_DIR'],
   ] as const) {
@@ -112,8 +116,8 @@ test('uses DATABASE_URL when it is set, but never for the demo', async ({
 }) => {
   const stack = await startStack();
   const env = { DATABASE_URL: stack.postgres.url };
-  const credentials = { email: newEmail(), password: PASSWORD };
-  await (await npmStart(env).ready()).register(credentials);
+  const { email, signInSecret } = await (await npmStart(env).ready()).register();
+  const credentials = { email, password: signInSecret };
   expect((await stack.api.request('POST', '/auth/login', credentials)).status).toBe(200);
   expect(existsSync(join(dataDir, 'postgres'))).toBe(false);
 

@@ -1,7 +1,7 @@
 import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { all, entriesFrom, expect, run, test } from '../support';
+import { all, entriesFrom, expect, run, test, type Account } from '../support';
 
 const UNAVAILABLE = { status: 503, body: { error: { code: 'unavailable' } } };
 const WAITING = 'SELECT pid FROM pg_stat_activity WHERE cardinality(pg_blocking_pids(pid)) > 0';
@@ -26,15 +26,20 @@ test('a request that Postgres leaves waiting gets 503, and a slow upload does no
   const blocker = new pg.Client(stack.postgres.adminUrl);
   await blocker.connect();
   await blocker.query('BEGIN; SELECT FROM journals FOR UPDATE');
-  const changes = { goals: [{ localDate: '2026-03-02', text: 'Rest', updatedAt: '2026-03-02T08:00:00Z' }] };
+  const save = ({ api }: Account) =>
+    api.request('POST', '/sync', {
+      journal: api.newDevice().cipher.journalId,
+      // Its base is wrong, so it waits for the lock and then stores nothing.
+      records: [{ key: 'day/2026-03-02', base: 99, sealed: btoa('Rest') }],
+    });
 
-  const unanswered = frozen.api.request('POST', '/sync', { changes });
+  const unanswered = save(frozen);
   await expect.poll(() => stack.sql(WAITING)).toHaveLength(1);
   // A stopped process cannot time itself out, so only the server's own limit can end this one.
   const [{ pid }] = await stack.sql(WAITING);
   process.kill(pid, 'SIGSTOP');
   try {
-    const blocked = locked.api.request('POST', '/sync', { changes });
+    const blocked = save(locked);
     const upload = slowSync(
       stack.url,
       slow.accessToken,

@@ -10,15 +10,15 @@ test('two servers share entries, sessions, limits and deletions', async ({ start
   const there = here.at(second.url);
 
   await test.step('a cursor from one works on the other', async () => {
-    const { cursor } = await here.post('/sync', { cursor: null });
+    const journal = here.newDevice().cipher.journalId;
+    const { cursor } = await here.post('/sync', { journal });
     await Promise.all([
       here.push(entriesFrom(run('2026-03-02', [all(4)]))),
       there.push(entriesFrom(run('2026-03-03', [all(2)]))),
     ]);
-    const answer = await there.post('/sync', { cursor });
+    const answer = await there.post('/sync', { journal, cursor });
     expect(answer.reset).toBe(false);
-    expect(answer.changes.checkins).toHaveLength(4);
-    expect(answer.changes.settings).toEqual([]);
+    expect(answer.records.map(({ key }) => key).sort()).toEqual(['day/2026-03-02', 'day/2026-03-03']);
   });
 
   await test.step('a refresh sent to both gives one token', async () => {

@@ -16,8 +16,10 @@ export interface Mail {
 export class Mailbox {
   /** Messages that `next` has not yet returned. */
   readonly unread: Mail[] = [];
-  /** While true, every recipient is turned away, as by a mail service in trouble. */
-  refusing = false;
+  /** While set, every recipient is turned away with it. */
+  refusal: { responseCode: number; message: string } | null = null;
+  /** The name that the sender gave in EHLO, for each recipient. */
+  readonly greetings: string[] = [];
 
   private readonly smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -28,7 +30,13 @@ export class Mailbox {
       username === LOGIN.username && password === LOGIN.password
         ? done(null, { user: username })
         : done(new Error('Wrong login')),
-    onRcptTo: ({ address }, _, done) => done(this.refusing ? new Error(`Not now, ${address}`) : null),
+    onRcptTo: ({ address }, { hostNameAppearsAs }, done) => {
+      this.greetings.push(hostNameAppearsAs);
+      done(
+        this.refusal &&
+          Object.assign(new Error(), this.refusal, { message: `${this.refusal.message} <${address}>` }),
+      );
+    },
     onData: async (stream, { envelope }, done) => {
       const { subject = '', text = '' } = await simpleParser(stream);
       for (const { address } of envelope.rcptTo) this.unread.push({ to: address, subject, text });

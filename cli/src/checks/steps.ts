@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { ensureServer } from '../build/server';
 import { ensureWebApp } from '../build/web';
-import { ensurePostgres } from '../postgres/programs';
+import { ensurePgBouncer, ensurePostgres } from '../postgres/programs';
 import { withScratchCluster } from '../postgres/scratch';
 import { inProject } from '../project';
 import { ensureFirefox, ensureWebKit, HAS_WEBKIT } from '../system/browsers';
@@ -81,7 +81,13 @@ export const STEPS: Step[] = [
   {
     name: 'playwright',
     lane: 'browser',
-    needs: [ensurePostgres, ensureChromium, ensureFirefox, ...(HAS_WEBKIT ? [ensureWebKit] : [])],
+    needs: [
+      ensurePostgres,
+      ensurePgBouncer,
+      ensureChromium,
+      ensureFirefox,
+      ...(HAS_WEBKIT ? [ensureWebKit] : []),
+    ],
     run: playwright,
   },
 ];

@@ -22,6 +22,13 @@ const PACKAGES = {
     apk: 'postgresql',
     brew: 'postgresql@17',
   },
+  PgBouncer: {
+    debian: 'pgbouncer',
+    dnf: 'pgbouncer',
+    pacman: 'pgbouncer',
+    apk: 'pgbouncer',
+    brew: 'pgbouncer',
+  },
   Chromium: {
     debian: 'chromium-headless-shell',
     dnf: 'chromium',
