@@ -40,7 +40,7 @@ export function Start({
         <Row
           icon={Sheet}
           title="A spreadsheet, as .xlsx or CSV"
-          detail="One row a day, with a date column and ratings from 1 to 5 under any of energy, mood, sleep, day and recovery. It may also have boosters, drainers, reflection, goal, sleep_minutes, steps, exercise_minutes and hrv_ms."
+          detail="One row a day, with a date column and ratings from 1 to 5 under any of energy, mood, sleep, day and recovery. It may also have boosters, drainers, reflection, goal, sleep_minutes, steps, exercise_minutes, hrv_ms and day_kind."
         />
         <Row
           icon={Archive}

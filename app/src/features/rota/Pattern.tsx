@@ -86,6 +86,9 @@ export function Pattern({ route }: StaticScreenProps<{ from?: string } | undefin
           expanded={picking}
           onPress={() => setPicking(!picking)}
         />
+        <Text variant="small" tone="soft">
+          Earlier days stay as they are.
+        </Text>
         {picking && (
           <MonthCalendar kinds={NO_DAY_KINDS} today={today} first={first} last={first} onPick={start} />
         )}

@@ -3,6 +3,7 @@ import { NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
 import type { CheckIn, Entries, HealthDay } from '../../journal';
 import { fitted, TagCollector, type Note } from './collect';
 import { dateReader, outOfRange } from './dates';
+import { dayKindIn } from './day-kind';
 import { FILE_LIMITS } from './limits';
 import { countIn, measureIn, ratingIn, sleepMinutesIn } from './numbers';
 import { BadCell, emptyReading, type Reading, type ReadOptions } from './reading';
@@ -30,6 +31,7 @@ const COLUMNS = [
   'steps',
   'exercise_minutes',
   'hrv_ms',
+  'day_kind',
 ] as const;
 type Column = (typeof COLUMNS)[number];
 
@@ -39,6 +41,8 @@ type CellOf = (column: Column) => [text: string, index: number];
 /** Something that a date has at most one of. */
 interface Part<Value = unknown> {
   name: string;
+  /** It can be planned, so its date may be in the future. */
+  ahead?: true;
   /** Null if the row has none. Throws a BadCell if it has a wrong one. */
   read(cell: CellOf, localDate: LocalDate): Value | null;
   add(value: Value, entries: Entries, noteOn: (column: Column) => Note): void;
@@ -98,6 +102,15 @@ const PARTS = [
         done: false,
       }),
   }),
+  part({
+    name: 'kind of day',
+    ahead: true,
+    read(cell, localDate) {
+      const kind = dayKindIn(...cell('day_kind'));
+      return kind && { localDate, kind };
+    },
+    add: (mark, { daymarks }) => daymarks.push(mark),
+  }),
 ];
 
 /** One row a day. A row with a wrong cell is left out whole, so that it can be imported once mended. */
@@ -122,15 +135,16 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
     refuseIfSlipped(table, row);
     if (isSummary(textIn(row, at.date))) return false;
     const localDate = dateIn(textIn(row, at.date));
-    const found = PARTS.flatMap(({ name, read, add }) => {
+    const found = PARTS.flatMap(({ name, ahead, read, add }) => {
       const value = read(cell, localDate);
-      return value === null ? [] : [{ name, value, add, earlier: seen.get(localDate + name) }];
+      return value === null ? [] : [{ name, ahead, value, add, earlier: seen.get(localDate + name) }];
     });
     const logs = TAG_KINDS.flatMap((kind) =>
       tags.namesIn(textIn(row, at[`${kind}s`])).map((name) => ({ name, kind })),
     );
     if (found.length + logs.length === 0) return false;
-    const reason = outOfRange(localDate, options.today);
+    const isPlan = logs.length === 0 && found.every(({ ahead }) => ahead);
+    const reason = outOfRange(localDate, isPlan ? undefined : options.today);
     if (reason) throw new BadCell(at.date, reason);
 
     // A date may come again with its other half, or as an exact copy, but not with a different version.
