@@ -11,13 +11,14 @@ const ENGINES = { Firefox: launchFirefox, ...(HAS_WEBKIT && { WebKit: launchWebK
 const REFLECTION = 'A long day, then tea';
 const OFFLINE_GOAL = 'Bed by eleven';
 /** WebKit freezes a page that is left, and a write frozen with it blocks the next page. Repeats make the write last. */
-const leaveDuringNextWrite = (path) => `void ((put) => {
+const rateAndLeaveMidWrite = (path) => `void ((put) => {
   IDBObjectStore.prototype.put = function (...args) {
     IDBObjectStore.prototype.put = put;
     for (let repeats = 0; repeats < 3000; repeats++) put.apply(this, args);
     location.assign('${path}');
     return put.apply(this, args);
   };
+  document.querySelector('[data-testid="day-3"]').click();
 })(IDBObjectStore.prototype.put)`;
 
 /** Screens that were left stay in the page, hidden. The last match is the one on top, such as a dialog's. */
@@ -36,6 +37,7 @@ function stepsIn(tab: Tab) {
   return {
     click,
     see: (text) => find(shown(`//*[text()[starts-with(., "${text}")]]`)),
+    saved: () => find(shown(`//*[(text() | @aria-label)[contains(., "Everything is saved")]]`)),
     press: (name) =>
       click(
         shown(
@@ -55,7 +57,7 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
     // Each host name has storage and cookies of its own, which is all that sets devices apart.
     const [first, second] = ['127.0.0.1', 'localhost'].map((host) => `http://${host}:${relay.port}`);
     const tab = await launch({ zone: EVENING_ZONE });
-    const { click, see, press, fill } = stepsIn(tab);
+    const { click, see, saved, press, fill } = stepsIn(tab);
     const email = newEmail();
     async function submitWelcome(address) {
       await tab.goto(address);
@@ -81,7 +83,7 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
         await fill('Reflection', REFLECTION);
         await press('Save');
         await see("Today's strain is 75");
-        await see('Saved');
+        await saved();
         await tab.goto(first);
         await see("Today's strain is 75");
       });
@@ -98,14 +100,13 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
         relay.setConnected(true);
         await tab.goto(first);
         await see(OFFLINE_GOAL);
-        await see('Saved');
+        await saved();
       });
 
       await test.step('leave in the middle of a write, and come back', async () => {
         await tab.goto(`${first}/app/check-in/${EVENING_DATE}/evening`);
         await see('Editing ');
-        await tab.evaluate(leaveDuringNextWrite('/app/settings'));
-        await click('//*[@data-testid="day-3"]');
+        await tab.evaluate(rateAndLeaveMidWrite('/app/settings'));
         await see('Export');
         await press('Today');
         await see(OFFLINE_GOAL);

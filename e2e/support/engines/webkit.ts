@@ -31,7 +31,7 @@ async function freePort() {
   return port;
 }
 
-/** WebKitGTK's own small browser on a virtual display, driven over WebDriver. */
+/** WebKitGTK's own small browser on a virtual display, driven over WebDriver. Resizing it there can hang. */
 export async function launchWebKit({ zone = 'UTC' }: EngineOptions = {}): Promise<Tab> {
   const program = await ensureWebKit();
   const [proxy, port] = [await deadEndProxy(), await freePort()];
@@ -73,8 +73,6 @@ export async function launchWebKit({ zone = 'UTC' }: EngineOptions = {}): Promis
       },
     };
     session += `/${(await command<{ sessionId: string }>('POST', session, { capabilities: { alwaysMatch } })).sessionId}`;
-    // As narrow as this browser goes, which gives the phone's layout.
-    await command('POST', `${session}/window/rect`, { width: 450, height: 900 });
   } catch (cause) {
     await close();
     throw new Error(`WebKit did not start.\n${driver.output()}`, { cause });
