@@ -1,28 +1,63 @@
 import type { LocalDate } from '../calendar';
 import type { Insight, Journal } from '../journal';
 import type { History } from '../scoring';
+import { leastRecent, suggestionsFor } from './advice';
 import type { Suggestion } from './catalogue';
 import type { Finding } from './finding';
 import { findingsOn } from './rules';
 import { awaitsAnswer, insightsOf } from './stored';
-import { suggestionById } from './suggestions';
+import { adviceBand, daysFor, suitsDay } from './suggestions';
 import { titleOf, topicOf } from './topics';
 
 /** An insight, worded from the journal as it is now. */
 export interface Card extends Finding {
+  /** With the suggestion that is on show, so that an answer records that one. */
   insight: Insight;
   title: string;
-  suggestion: Suggestion | undefined;
+  suggestion: Suggestion;
+  /** What the suggestion is for: `To ease “Worked late”`. */
+  purpose: string;
 }
 
-/** The unanswered insights whose patterns still hold, the most pressing first. */
-export function cardsOnShow(journal: Journal, history: History, today: LocalDate): Card[] {
-  const waiting = insightsOf(journal).filter((insight) => awaitsAnswer(insight, today));
+const LATER = {
+  working: ', when you are next at work',
+  night: ', for your next night',
+  off: ', on your next day off',
+  any: '',
+  notNight: '',
+};
+
+function purposeOf({ tag }: Finding): string {
+  if (!tag) return 'One thing to try';
+  return `${tag.kind === 'drainer' ? 'To ease' : 'To bring back'} “${tag.name}”`;
+}
+
+/**
+ * The unanswered insights whose patterns still hold, the most pressing first. Each keeps its suggestion unless
+ * that no longer fits the band or the tag's theme, or another suits `adviceDate` where it does not.
+ */
+export function cardsOnShow(
+  journal: Journal,
+  history: History,
+  today: LocalDate,
+  adviceDate = today,
+): Card[] {
+  const insights = insightsOf(journal);
+  const waiting = insights.filter((insight) => awaitsAnswer(insight, today));
   if (waiting.length === 0) return [];
   return findingsOn(journal, history, today).flatMap((finding) => {
     const insight = waiting.find(({ topic }) => topic === topicOf(finding));
     if (!insight) return [];
-    const title = titleOf(insight, journal.tags, finding.evidence);
-    return [{ ...finding, insight, title, suggestion: suggestionById(insight.suggestionId) }];
+    const fitting = suggestionsFor(finding, adviceBand(history, today));
+    const timely = fitting.filter((suggestion) => suitsDay(suggestion, journal, adviceDate));
+    const choice = timely.length > 0 ? timely : fitting;
+    const suggestion = choice.find(({ id }) => id === insight.suggestionId) ?? leastRecent(choice, insights);
+    return {
+      ...finding,
+      insight: { ...insight, suggestionId: suggestion.id },
+      title: titleOf(insight, journal.tags, finding.evidence),
+      suggestion,
+      purpose: purposeOf(finding) + (timely.length > 0 ? '' : LATER[daysFor(suggestion)]),
+    };
   });
 }

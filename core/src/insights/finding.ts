@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import type { Journal } from '../journal';
+import type { Journal, Tag } from '../journal';
 import type { History } from '../scoring';
 import type { PatternKind } from './topics';
 
@@ -14,6 +14,8 @@ export interface Facts {
 export interface Finding {
   kind: PatternKind;
   subject?: string;
+  /** For a pattern about a tag, whose id is the subject. */
+  tag?: Tag;
   /** The person's own numbers, in words that claim no cause. */
   pattern: string;
   /** Null for a plain count or average, which needs no test. */

@@ -1,10 +1,11 @@
 import type { LocalDate } from '../calendar';
 import type { Insight, Journal } from '../journal';
-import { standingOn, type History } from '../scoring';
+import type { History } from '../scoring';
+import { leastRecent, suggestionsFor } from './advice';
 import { isInsightDue } from './due';
 import { findingsOn } from './rules';
 import { insightsOf, newInsight, silencesTopic } from './stored';
-import { suggestionFor } from './suggestions';
+import { adviceBand } from './suggestions';
 import { topicOf } from './topics';
 
 /** The day's insight, or null when the limits allow none or no pattern is new. The same on every device. */
@@ -18,6 +19,6 @@ export function nextInsight(journal: Journal, history: History, today: LocalDate
     (found) => !found.slight && !silenced.has(topicOf(found)),
   );
   if (!finding) return null;
-  const suggestion = suggestionFor(finding.kind, standingOn(history, today)?.band ?? 'watch', earlier);
+  const suggestion = leastRecent(suggestionsFor(finding, adviceBand(history, today)), earlier);
   return newInsight(today, topicOf(finding), suggestion.id);
 }

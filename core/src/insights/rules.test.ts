@@ -1,6 +1,7 @@
 import { findingsOn } from '.';
+import { addDays, datesEnding } from '../calendar';
 import { all } from '../journal/testing/builders';
-import { followedBy, IRREGULAR, person, strain, tag, times } from '../tags/testing/people';
+import { FIRST, followedBy, IRREGULAR, person, strain, tag, times } from '../tags/testing/people';
 import { patternRates, SHIFTS } from './testing/simulation';
 
 const findings = (days, tags = []) => findingsOn(...person(days, { tags }));
@@ -89,6 +90,19 @@ describe('the week', () => {
     );
   });
 
+  test('days off come from the rota, and a week of leave says nothing about them', () => {
+    const rotas = [{ localDate: FIRST, cycle: 'OOWWWWW' }];
+    const days = [...weeks(8, [30, 30, 50, 50, 50, 50, 50]), ...times(28, strain(50))];
+    expect(findingsOn(...person(days, { rotas }))).toMatchObject([
+      {
+        kind: 'weekends',
+        pattern: expect.stringContaining('days off averaged 50, against 50 on working days'),
+      },
+    ]);
+    const daymarks = datesEnding(addDays(FIRST, 83), 7).map((localDate) => ({ localDate, kind: 'leave' }));
+    expect(findingsOn(...person(days, { rotas, daymarks }))).toEqual([]);
+  });
+
   test('easier weekends make no weekday hard', () => {
     expect(findings(weeks(16, [50, 50, 50, 50, 50, 25, 25]))).toEqual([]);
   });
@@ -141,5 +155,7 @@ test('in half a year of noise, few people are ever told of a pattern that is not
   expect(patternRates(20, SHIFTS['strain rises by 20'], { from: 140 })['rising or climbing']).toBeGreaterThan(
     80,
   );
-  expect(patternRates(10, SHIFTS['Wednesdays 15 harder'], { from: 140 })['weekday confirmed']).toBeGreaterThanOrEqual(80);
+  expect(
+    patternRates(10, SHIFTS['Wednesdays 15 harder'], { from: 140 })['weekday confirmed'],
+  ).toBeGreaterThanOrEqual(80);
 }, 120_000);

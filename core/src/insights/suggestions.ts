@@ -1,6 +1,7 @@
-import type { Band, Insight } from '../journal';
-import { SUGGESTIONS, type Suggestion } from './catalogue';
-import type { PatternKind } from './topics';
+import { isDayOff, kindOf, rotaOn, type DayKinds, type LocalDate } from '../calendar';
+import type { Band, TagTheme } from '../journal';
+import { standingOn, type History } from '../scoring';
+import { SUGGESTIONS, THEME_SUGGESTIONS, type Suggestion } from './catalogue';
 
 export function suggestionsIn(band: Band): Suggestion[] {
   return SUGGESTIONS.filter((suggestion) => suggestion.bands.includes(band));
@@ -10,16 +11,37 @@ export function suggestionById(id: string | null): Suggestion | undefined {
   return SUGGESTIONS.find((suggestion) => suggestion.id === id);
 }
 
-/**
- * Of the suggestions that answer a pattern in this band, the one offered longest ago. Every pattern has
- * some in every band where it can arise. `earlier` is newest first.
- */
-export function suggestionFor(kind: PatternKind, band: Band, earlier: readonly Insight[]): Suggestion {
-  const age = ({ id }: Suggestion) => {
-    const at = earlier.findIndex((insight) => insight.suggestionId === id);
-    return at < 0 ? earlier.length : at;
-  };
-  return suggestionsIn(band)
-    .filter((suggestion) => suggestion.answers.includes(kind))
-    .reduce((best, other) => (age(other) > age(best) ? other : best));
+/** The best fit first. Empty for `other`. */
+export function suggestionsAbout(theme: TagTheme | undefined, band: Band): Suggestion[] {
+  const ids = theme && theme !== 'other' ? THEME_SUGGESTIONS[theme] : [];
+  return ids.map((id) => suggestionById(id)!).filter(({ bands }) => bands.includes(band));
+}
+
+/** The person's band, or null when they have no score or only an old one. */
+export function currentBand(history: History, today: LocalDate): Band | null {
+  const standing = standingOn(history, today);
+  return standing && !standing.old ? standing.band : null;
+}
+
+/** The band that advice follows. */
+export const adviceBand = (history: History, today: LocalDate): Band =>
+  currentBand(history, today) ?? 'watch';
+
+/** The days on which a suggestion can be done. */
+export function daysFor({ days, moment }: Suggestion): NonNullable<Suggestion['days']> {
+  if (days) return days;
+  return moment === 'dayOff' ? 'off' : moment === 'beforeWork' || moment === 'duringWork' ? 'working' : 'any';
+}
+
+export function suitsDay(suggestion: Suggestion, kinds: DayKinds, date: LocalDate): boolean {
+  const kind = kindOf(kinds, date);
+  if (kind === 'sick') return !!suggestion.gentle;
+  if (suggestion.work === 'desk' && rotaOn(kinds, date)?.cycle.includes('N')) return false;
+  return {
+    any: true,
+    working: !isDayOff(kinds, date),
+    off: isDayOff(kinds, date),
+    night: kind === 'night',
+    notNight: kind !== 'night',
+  }[daysFor(suggestion)];
 }

@@ -35,6 +35,7 @@ export function tagIdOf(insight: Insight): string | null {
 /** An insight's heading. One about a tag leads with the tag's present name, and a rise is a fact only once confirmed. */
 export function titleOf(insight: Insight, tags: readonly Tag[], evidence: Evidence | null = null): string {
   const tagId = tagIdOf(insight);
+  if (insight.topic === 'weekends:daysOff') return 'Days off have been harder';
   return match({ kind: kindOf(insight), evidence, name: tags.find(({ id }) => id === tagId)?.name })
     .with({ kind: 'rising', evidence: P.not('confirmed') }, () => 'Strain may be rising')
     .with(

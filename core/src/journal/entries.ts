@@ -24,9 +24,11 @@ export type Goal = Entry<'goals'> & Conflicted;
 export type Reflection = Entry<'reflections'> & Conflicted;
 export type Tag = Entry<'tags'>;
 export type TagKind = Tag['kind'];
+export type TagTheme = NonNullable<Tag['theme']>;
 export type TagLog = Entry<'taglogs'>;
 export type HealthDay = Entry<'healthdays'>;
 export type Insight = Entry<'insights'>;
+export type Experiment = Entry<'experiments'>;
 export type Settings = Entry<'settings'>;
 
 export const TABLES = Object.keys(TABLE_DEFINITIONS) as Table[];

@@ -21,9 +21,29 @@ export const LIMITS = {
   minutes: 1440,
   steps: 1_000_000,
   hrvMs: 1000,
+  experimentDays: 366,
 } as const;
 
 export const TAG_KINDS = ['booster', 'drainer'] as const;
+
+/** What a tag is about, which decides its advice. `other` also stands for a question that was skipped. */
+export const TAG_THEMES = [
+  'workload',
+  'hours',
+  'meetings',
+  'cover',
+  'nights',
+  'conflict',
+  'breaks',
+  'sleep',
+  'screens',
+  'alcohol',
+  'movement',
+  'outdoors',
+  'people',
+  'rest',
+  'other',
+] as const;
 
 export type Fields = Record<string, unknown>;
 
@@ -71,6 +91,7 @@ export const TABLE_DEFINITIONS = {
       name: v.pipe(text(LIMITS.tagName), v.nonEmpty()),
       kind: v.picklist(TAG_KINDS),
       archived: flag,
+      theme: v.optional(v.picklist(TAG_THEMES)),
     },
   },
   checkins: {
@@ -169,6 +190,29 @@ export const TABLE_DEFINITIONS = {
     storedIn: 'list',
     /** The Monday of the week that was reviewed, and the focus chosen for the week after. */
     fields: { localDate, focus: v.pipe(text(LIMITS.goal), v.nonEmpty()) },
+  },
+  experiments: {
+    names: ['Experiment', 'Experiments'],
+    key: ['localDate'],
+    storedIn: 'list',
+    mergesWhole: true,
+    fields: {
+      localDate,
+      action: v.pipe(text(LIMITS.goal), v.nonEmpty()),
+      /** A mark for each day from `localDate`: 1 for "do it", 0 for "as usual" and - for neither. */
+      plan: v.pipe(v.string(), v.regex(/^[10-]+$/), v.maxLength(LIMITS.experimentDays)),
+      workdaysOnly: flag,
+      stoppedOn: orNull(localDate),
+      /** What the person made of the result. */
+      answer: orNull(v.picklist(['kept', 'closed'])),
+    },
+  },
+  experimentdays: {
+    names: ['Experiment answer', 'Experiment answers'],
+    key: ['localDate'],
+    storedIn: 'day',
+    dayField: 'experiment',
+    fields: { localDate, done: v.boolean() },
   },
   imports: {
     names: ['Import', 'Imports'],

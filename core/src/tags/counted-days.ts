@@ -1,12 +1,14 @@
 import { mean } from 'jstat';
-import { addDays, between, dayNumber, type LocalDate } from '../calendar';
+import { addDays, between, dayNumber, isAway, type LocalDate } from '../calendar';
 import { hasCheckIn, type Journal } from '../journal';
 import type { History } from '../scoring';
+import { groupOf } from './day-groups';
 
 /** A day that says something about tags: the person entered something, and the next day has a strain. */
 export interface CountedDay {
   localDate: LocalDate;
-  dayNumber: number;
+  /** Its weekday or kind of day. */
+  group: string;
   tagIds: readonly string[];
   /** Null when only tags were entered. */
   strain: number | null;
@@ -18,7 +20,7 @@ export interface CountedDay {
 /** From a day. The day itself and the next one are left out. */
 const SURROUNDING_DAYS = [-3, -2, -1, 2, 3, 4];
 
-/** The counted days among the `windowDays` that end today, oldest first. */
+/** The counted days among the `windowDays` that end today, oldest first. Leave and sick days are left out. */
 export function countedDays(
   journal: Journal,
   history: History,
@@ -27,18 +29,21 @@ export function countedDays(
 ): CountedDay[] {
   const first = addDays(today, 1 - windowDays);
   const rated = between(history.rated, addDays(first, SURROUNDING_DAYS[0]!), addDays(today, 1));
-  const strains = new Map(rated.map((day) => [day.dayNumber, day.strain]));
+  const strains = new Map(
+    rated.filter((day) => !isAway(journal, day.localDate)).map((day) => [day.dayNumber, day.strain]),
+  );
   const known = new Set(journal.tags.map((tag) => tag.id));
   const counted: CountedDay[] = [];
   for (const day of between(journal.days, first, today)) {
     const { localDate, tagIds } = day;
     const number = dayNumber(localDate);
     const nextStrain = strains.get(number + 1);
-    if (nextStrain === undefined || !(hasCheckIn(day) || tagIds.some((id) => known.has(id)))) continue;
+    if (nextStrain === undefined || isAway(journal, localDate)) continue;
+    if (!(hasCheckIn(day) || tagIds.some((id) => known.has(id)))) continue;
     const around = SURROUNDING_DAYS.flatMap((offset) => strains.get(number + offset) ?? []);
     counted.push({
       localDate,
-      dayNumber: number,
+      group: groupOf(journal, localDate),
       tagIds,
       strain: strains.get(number) ?? null,
       nextStrain,

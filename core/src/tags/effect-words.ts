@@ -42,9 +42,9 @@ export function evidenceSentence({ evidence, test }: TagEffect): string | null {
   if (!evidence) return null;
   if (!test) return 'This may be chance: there are too few days yet to check it.';
   if (!test.estimate) {
-    return 'This may be down to when it happens: it cannot yet be told apart from the weekday or from how those days already were.';
+    return 'This may be down to when it happens: it cannot yet be told apart from the weekday, the kind of day or how those days already were.';
   }
-  const allowing = 'allowing for the weekday and how hard those days already were';
+  const allowing = 'allowing for the kind of day and how hard those days already were';
   return {
     confirmed: `The link holds over ${test.days} days, ${allowing}.`,
     early: `This may be chance: it does not yet stand out after ${allowing}.`,

@@ -8,10 +8,11 @@ import {
   progressWords,
   tagEffects,
 } from '.';
-import { weekdayOf } from '../calendar';
+import { addDays, dayNumber, datesEnding, weekdayOf } from '../calendar';
+import { findingsOn } from '../insights';
 import { discoveryCut, observationOf } from './evidence';
 import { chanceOf, estimateEffect } from './regression';
-import { followedBy, IRREGULAR, person, strain, tag, times } from './testing/people';
+import { FIRST, followedBy, IRREGULAR, person, strain, tag, times } from './testing/people';
 import { LIVES, REAL_TAGS, simulatePerson, tagRates } from './testing/simulation';
 
 const effectOf = (days, tags = [tag('X')]) => tagEffects(...person(days, { tags }))[0];
@@ -106,6 +107,27 @@ describe('evidence', () => {
     expect(effectOf([...followedBy(IRREGULAR, ['X'], 40, 25), ...times(20, strain(65))]).test.days).toBe(67);
   });
 
+  test('a tag logged on every night of a rota is not credited with what follows nights', () => {
+    const days = followedBy('..xx....'.repeat(12), ['X'], 50, 25);
+    const rotas = [{ localDate: FIRST, cycle: 'WWNNOOOO' }];
+    const [found] = tagEffects(...person(days, { tags: [tag('X')], rotas }));
+    expect(found).toMatchObject({ effect: 25, evidence: 'early', test: { estimate: null } });
+  });
+
+  test("five weeks of work, then a fortnight's holiday with no tags: findings unchanged", () => {
+    const tags = [tag('Run', 'booster'), tag('On call')];
+    const work = followedBy(IRREGULAR.slice(0, 34), ['Run'], 40, 60).map((day, at) => ({
+      ...day,
+      tagIds: at % 3 === 0 ? [...day.tagIds, 'On call'] : day.tagIds,
+    }));
+    const daymarks = datesEnding(addDays(FIRST, 48), 14).map((localDate) => ({ localDate, kind: 'leave' }));
+    const before = person(work, { tags });
+    const after = person([...work, ...times(14, strain(25))], { tags, daymarks });
+    expect(tagEffects(...before)[0]).toMatchObject({ effect: -20, evidence: 'confirmed' });
+    expect(tagEffects(...after)).toEqual(tagEffects(...before));
+    expect(findingsOn(...after).filter(({ subject }) => subject)).toEqual([]);
+  });
+
   test('ratings that never vary give no effect', () => {
     expect(effectOf(followedBy(IRREGULAR, ['X'], 25, 25))).toMatchObject({
       effect: 0,
@@ -125,7 +147,7 @@ describe('evidence', () => {
             logged[at],
             day.strain,
             day.surroundingStrain,
-            ...times(7, (d) => Number(weekdayOf(day.dayNumber) === d)),
+            ...times(7, (d) => Number(weekdayOf(dayNumber(day.localDate)) === d)),
           ]),
         );
         const shared = estimateEffect(days.map(observationOf), logged.map(Boolean));

@@ -1,4 +1,4 @@
-import { addDays, between, indexOfDate, type LocalDate } from '../calendar';
+import { addDays, between, indexOfDate, isAway, type LocalDate } from '../calendar';
 import type { Journal, Tag } from '../journal';
 import { atLeast, round, type History } from '../scoring';
 import { countedDays, type CountedDay } from './counted-days';
@@ -40,7 +40,11 @@ export function tagEffects(journal: Journal, history: History, today: LocalDate)
   const longer = countedDays(journal, history, today, EVIDENCE_WINDOW_DAYS);
   const days = longer.slice(indexOfDate(longer, addDays(today, 1 - EFFECT_WINDOW_DAYS)));
   const entered = between(journal.days, addDays(today, 1 - EVIDENCE_WINDOW_DAYS), today);
-  const tests = testTags(journal.tags, entered, longer);
+  const tests = testTags(
+    journal.tags,
+    entered.filter(({ localDate }) => !isAway(journal, localDate)),
+    longer,
+  );
   const positions = positionsOfLogs(journal.tags, days);
   const counts = logCounts(journal.days);
   const total = days.reduce((sum, day) => sum + day.nextStrain, 0);

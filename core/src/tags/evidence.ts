@@ -1,4 +1,4 @@
-import { addDays, between, weekdayOf, type LocalDate } from '../calendar';
+import { addDays, between, type LocalDate } from '../calendar';
 import type { Day, Tag } from '../journal';
 import type { CountedDay } from './counted-days';
 import {
@@ -30,7 +30,7 @@ export function discoveryCut(pValues: readonly number[], rate: number): number {
 
 export function observationOf(day: CountedDay): Observation {
   return {
-    group: String(weekdayOf(day.dayNumber)),
+    group: day.group,
     covariates: [...orMissing(day.strain), ...orMissing(day.surroundingStrain)],
     outcome: day.nextStrain,
   };

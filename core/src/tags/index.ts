@@ -1,9 +1,12 @@
 export * from './changes';
 export * from './counted-days';
+export { kindsOfPair } from './day-groups';
 export * from './effect-words';
 export * from './effects';
 export type { Evidence } from './evidence';
 export * from './limits';
 export * from './names';
+export { estimateEffect, orMissing } from './regression';
 export * from './starters';
+export * from './themes';
 export * from './usage';

@@ -1,32 +1,33 @@
-import { foldName, type Tag } from '../journal';
+import { foldName, TAG_KINDS, type Tag, type TagKind, type TagTheme } from '../journal';
 
-export type StarterTag = Pick<Tag, 'name' | 'kind'>;
+export type StarterTag = Required<Pick<Tag, 'name' | 'kind' | 'theme'>>;
 
-const BOOSTERS = [
-  'Walk',
-  'Exercise',
-  'Proper break',
-  'Time outside',
-  'Time with friends',
-  'Finished on time',
-  'Early night',
-  'Hobby',
-];
-const DRAINERS = [
-  'Worked late',
-  'Back-to-back meetings',
-  'Night shift',
-  'Short-staffed',
-  'Skipped break',
-  'Conflict',
-  'Alcohol',
-  'Screens in bed',
-];
+const STARTERS: Record<TagKind, Record<string, TagTheme>> = {
+  booster: {
+    Walk: 'movement',
+    Exercise: 'movement',
+    'Proper break': 'breaks',
+    'Time outside': 'outdoors',
+    'Time with friends': 'people',
+    'Finished on time': 'hours',
+    'Early night': 'sleep',
+    Hobby: 'rest',
+  },
+  drainer: {
+    'Worked late': 'hours',
+    'Back-to-back meetings': 'meetings',
+    'Night shift': 'nights',
+    'Short-staffed': 'cover',
+    'Skipped break': 'breaks',
+    Conflict: 'conflict',
+    Alcohol: 'alcohol',
+    'Screens in bed': 'screens',
+  },
+};
 
-export const STARTER_TAGS: readonly StarterTag[] = [
-  ...BOOSTERS.map((name) => ({ name, kind: 'booster' as const })),
-  ...DRAINERS.map((name) => ({ name, kind: 'drainer' as const })),
-];
+export const STARTER_TAGS: readonly StarterTag[] = TAG_KINDS.flatMap((kind) =>
+  Object.entries(STARTERS[kind]).map(([name, theme]) => ({ name, kind, theme })),
+);
 
 /** The starters whose names the person does not have yet. */
 export function startersLeft(tags: readonly Tag[]): StarterTag[] {

@@ -19,13 +19,23 @@ export interface Suggestion {
   /** Short enough to be a daily goal. */
   action: string;
   how: string;
+  /** A few sentences to open the talk with. */
+  script?: string;
   /** At most 30. */
   minutes: number;
   moment: Moment;
   bands: readonly Band[];
-  /** Absent when it suits any work. Only those go on cards, since the app does not know a person's job. */
+  /** Absent when it suits any work. Others are offered only where a tag's theme or the rota points to them. */
   work?: keyof typeof WORK_NAMES;
-  /** The patterns whose cards may carry it. */
+  /** The days that it suits, where its moment does not say. */
+  days?: 'any' | 'working' | 'off' | 'night' | 'notNight';
+  /** It can be done day after day, and nobody comes to harm without it, so it can be an experiment. */
+  daily?: true;
+  /** It asks so little that it suits the high band or a sick day. */
+  gentle?: true;
+  /** It presumes something, such as drinking or a quarrel, so it waits for a tag about that. */
+  situational?: true;
+  /** The patterns whose cards may carry it, where no theme decides. */
   answers: readonly PatternKind[];
   /** The published advice that it follows. docs/scoring.md lists these. */
   guidance:
@@ -33,12 +43,14 @@ export interface Suggestion {
     | 'everyturn'
     | 'foundation'
     | 'hse'
+    | 'hseStandards'
     | 'mind'
     | 'nhsBreathing'
     | 'nhsBusters'
     | 'healthwatch'
     | 'nimh'
-    | 'sleepReview';
+    | 'sleepReview'
+    | 'tuc';
 }
 
 // Anything that takes effort is kept from people who have none to spare.

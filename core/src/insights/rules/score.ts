@@ -1,5 +1,5 @@
 import { mean } from 'jstat';
-import { addDays, between, datesEnding } from '../../calendar';
+import { addDays, between, datesEnding, isAway } from '../../calendar';
 import {
   atLeast,
   BAND_DETAILS,
@@ -27,10 +27,12 @@ const MAX_CHANCE_EARLY = 0.003;
 const MAX_CHANCE_TO_STAY = 0.05;
 const IMPROVED = { days: 14, minDays: 10, points: 10 };
 
-/** The strains of the last `days` days, and of the four weeks before them. */
-function strainsOf({ history, today }: Facts, days: number): { recent: number[]; usual: number[] } {
+/** The strains of the last `days` days, and of the four weeks before them, without leave and sick days. */
+function strainsOf({ journal, history, today }: Facts, days: number): { recent: number[]; usual: number[] } {
   const from = (first: number, last: number) =>
-    between(history.rated, addDays(today, -first), addDays(today, -last)).map((day) => day.strain);
+    between(history.rated, addDays(today, -first), addDays(today, -last))
+      .filter(({ localDate }) => !isAway(journal, localDate))
+      .map((day) => day.strain);
   return { recent: from(days - 1, 0), usual: from(days + USUAL_DAYS - 1, days) };
 }
 
@@ -38,7 +40,8 @@ export const highWeek: Rule = (facts) => {
   const values = datesEnding(facts.today, WEEK).map((date) => standingOn(facts.history, date)?.value ?? 0);
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
-  if (lowest < BAND_DETAILS.high.from || strainsOf(facts, WEEK).recent.length < MIN_DAYS_OF_A_WEEK) return [];
+  const rated = between(facts.history.rated, addDays(facts.today, 1 - WEEK), facts.today);
+  if (lowest < BAND_DETAILS.high.from || rated.length < MIN_DAYS_OF_A_WEEK) return [];
   const range = lowest === highest ? `at ${lowest}` : `between ${lowest} and ${highest}`;
   const pattern =
     `Your score was in the high band on each of the last ${WEEK} days, ${range}. ` +
@@ -52,6 +55,7 @@ function longChange(facts: Facts, direction: LongView['direction']): Omit<Findin
   const view = longViewOn(facts.journal, facts.history, facts.today);
   if (view?.direction !== direction || view.turned) return null;
   const { recent, usual } = strainsOf(facts, LONG_VIEW_DAYS);
+  if (Math.min(recent.length, usual.length) < MIN_USUAL_DAYS) return null;
   const chance =
     direction === 'climbing' ? chanceOfGap(recent, usual, 'days') : chanceOfGap(usual, recent, 'days');
   return {

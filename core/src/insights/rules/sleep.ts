@@ -1,4 +1,4 @@
-import { addDays, onDate } from '../../calendar';
+import { addDays, isAway, onDate } from '../../calendar';
 import { ratingWord, type Day } from '../../journal';
 import { isShortSleep, ratingOn, SHORT_SLEEP_MINUTES } from '../../scoring';
 import type { Rule } from '../finding';
@@ -12,13 +12,13 @@ const MEASURED = `slept under ${SHORT_SLEEP_MINUTES / 60} hours`;
 
 const isKnown = (day?: Day) => !!day && !!(ratingOn(day, 'sleep') ?? day.health?.sleepMinutes);
 
-/** A night that nothing is known about ends the run, unless it is last night, which may yet be entered. */
+/** Leave or sickness ends the run. So does an unknown night, unless it is last night, which may yet be entered. */
 export const lowSleep: Rule = ({ journal, today }) => {
   const last = isKnown(onDate(journal.days, today)) ? today : addDays(today, -1);
   const nights: Day[] = [];
   for (;;) {
     const day = onDate(journal.days, addDays(last, -nights.length));
-    if (!day || !(ratedLow(day) || measuredShort(day))) break;
+    if (!day || isAway(journal, day.localDate) || !(ratedLow(day) || measuredShort(day))) break;
     nights.push(day);
   }
   if (nights.length < LOW_SLEEP_NIGHTS) return [];

@@ -1,4 +1,4 @@
-import { addDays, between, daysBetween } from '../../calendar';
+import { addDays, between, datesEnding, daysBetween, isAway } from '../../calendar';
 import { hasCheckIn, type Day } from '../../journal';
 import {
   EFFECT_WINDOW_DAYS,
@@ -14,7 +14,7 @@ import type { Finding, Rule } from '../finding';
 const DRAINER_RECENT_DAYS = 28;
 const LAPSE = { days: 7, usualGaps: 2, daysCheckedIn: 4 };
 
-/** A weekly booster has not lapsed after a week, and none has while the person was away from the app. */
+/** A weekly booster has not lapsed after a week, and none has while the person was on leave or away from the app. */
 function hasLapsed(logs: readonly Day[], daysSince: number, window: readonly Day[]): boolean {
   const last = logs[logs.length - 1]!.localDate;
   const usualGap = daysBetween(logs[0]!.localDate, last) / (logs.length - 1);
@@ -24,6 +24,7 @@ function hasLapsed(logs: readonly Day[], daysSince: number, window: readonly Day
 
 export const tagsThatMatter: Rule = ({ journal, history, today }) => {
   const window = between(journal.days, addDays(today, 1 - EFFECT_WINDOW_DAYS), today);
+  const ordinary = window.filter(({ localDate }) => !isAway(journal, localDate));
   // Older days would add only to the log counts, which no rule reads.
   const days = between(journal.days, addDays(today, -EVIDENCE_WINDOW_DAYS), today);
   return tagEffects({ ...journal, days }, history, today)
@@ -34,12 +35,14 @@ export const tagsThatMatter: Rule = ({ journal, history, today }) => {
       const logs = window.filter((day) => day.tagIds.includes(tag.id));
       const daysSince = daysBetween(logs[logs.length - 1]!.localDate, today);
       const basis = `${effectSentence(found)} ${evidenceSentence(found)} A link is not proof of a cause.`;
-      const finding = { kind: tag.kind, subject: tag.id, evidence, basis };
+      const finding = { kind: tag.kind, subject: tag.id, tag, evidence, basis };
       const pattern =
         `Days after “${tag.name}” averaged ${Math.abs(effect)} points ${effect > 0 ? 'harder' : 'easier'}.` +
         (evidence === 'early' ? ' This may be chance.' : '');
-      if (tag.kind === 'drainer') return daysSince <= DRAINER_RECENT_DAYS ? [{ ...finding, pattern }] : [];
-      if (!hasLapsed(logs, daysSince, window)) return [];
+      const ordinaryDaysSince = datesEnding(today, daysSince).filter((date) => !isAway(journal, date)).length;
+      if (tag.kind === 'drainer')
+        return ordinaryDaysSince <= DRAINER_RECENT_DAYS ? [{ ...finding, pattern }] : [];
+      if (!hasLapsed(logs, ordinaryDaysSince, ordinary)) return [];
       return [{ ...finding, pattern: `${pattern} You last logged it ${daysSince} days ago.` }];
     });
 };

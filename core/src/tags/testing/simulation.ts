@@ -6,7 +6,6 @@ import { historyOf } from '../../scoring';
 import { hasBadge, tagEffects } from '../effects';
 import { seeded } from './seeded';
 
-const SD = 12;
 const CORRELATION = 0.4;
 const MISSED = 0.1;
 const WEEKEND_RELIEF = 8;
@@ -38,9 +37,11 @@ export function simulatePerson(
   {
     days = 180,
     tagCount = 10,
+    sd = 12,
     real = [],
     shift = (_day, _weekday) => 0,
     records = (_day, _tag) => true,
+    leave = [],
   } = {},
 ) {
   const random = seeded(seed);
@@ -58,18 +59,19 @@ export function simulatePerson(
     };
   });
 
-  let noise = normal.inv(random(), 0, SD);
+  let noise = normal.inv(random(), 0, sd);
   let logged = [];
   const entered = Array.from({ length: days }, (_, day) => {
     const weekday = weekdayOf(dayNumber(first) + day);
-    noise = CORRELATION * noise + normal.inv(random(), 0, SD * Math.sqrt(1 - CORRELATION ** 2));
+    noise = CORRELATION * noise + normal.inv(random(), 0, sd * Math.sqrt(1 - CORRELATION ** 2));
     const carried = logged.reduce((sum, tag) => sum + tag.truth, 0);
     const strain = 45 + noise + carried - (weekday >= 5 ? WEEKEND_RELIEF : 0) + shift(day, weekday);
     logged = tags.filter((tag) => random() < HABITS[tag.habit](weekday, logged.includes(tag), tag.favourite));
     logged = logged.filter((tag) => records(day, tag));
     return random() < MISSED ? null : { ...ratingsFor(strain, random), tagIds: logged.map((tag) => tag.id) };
   });
-  const journal = journalOf({ ...entriesFrom(run(first, entered)), tags });
+  const daymarks = leave.map((day) => ({ localDate: addDays(first, day), kind: 'leave' }));
+  const journal = journalOf({ ...entriesFrom(run(first, entered)), tags, daymarks });
   return { journal, history: historyOf(journal.days), first, today: addDays(first, days - 1) };
 }
 
@@ -82,12 +84,13 @@ const holidayFrom = (first) => {
 };
 const spell = (day) => (day >= 140 ? 20 : 0);
 
-/** What else goes on in a person's 180 days. The holiday is not marked as leave. */
+/** What else goes on in a person's 180 days. A holiday is not marked as leave. */
 export const LIVES = {
   steady: {},
   'hard spell': { shift: spell, records: (day, tag) => day >= 140 || tag.truth !== 0 },
   holiday: holidayFrom(100),
   'recent holiday': holidayFrom(150),
+  'recent leave': { ...holidayFrom(150), leave: Array.from({ length: 14 }, (_, day) => 150 + day) },
   'slow drift': { shift: (day) => (30 * day) / 180 - 15 },
 };
 /** The real tags begin with the hard spell too, and so have only 40 days. */

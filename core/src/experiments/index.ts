@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './plan';
+export * from './progress';
+export * from './result';
+export * from './result-words';

@@ -1,0 +1,69 @@
+import { sortBy } from 'es-toolkit/array';
+import { addDays, datesEnding, daysBetween, onDate, type LocalDate } from '../calendar';
+import type { Experiment, Journal } from '../journal';
+import { assignmentOn, lastDayOf, type Assignment } from './plan';
+
+export type ExperimentStatus = 'running' | 'finished' | 'stopped';
+
+/** Newest first. */
+export function experimentsOf({ experiments }: Pick<Journal, 'experiments'>): Experiment[] {
+  return sortBy(experiments, ['localDate']).reverse();
+}
+
+/** When it was stopped, or when a later one took its place, as can happen on two devices that are offline. */
+function stopDateOf(experiment: Experiment, { experiments }: Journal): LocalDate | undefined {
+  const starts = experiments.map(({ localDate }) => localDate);
+  const successors = starts.filter((date) => date > experiment.localDate && date <= lastDayOf(experiment));
+  return experiment.stoppedOn ?? successors.sort()[0];
+}
+
+/** It runs until the day after its last is complete, since that day's strain is the last day's outcome. */
+export function statusOf(experiment: Experiment, journal: Journal, today: LocalDate): ExperimentStatus {
+  if (stopDateOf(experiment, journal)) return 'stopped';
+  const dayAfter = addDays(lastDayOf(experiment), 1);
+  const complete = today > dayAfter || (today === dayAfter && onDate(journal.days, today)?.evening);
+  return complete ? 'finished' : 'running';
+}
+
+/** One runs at a time. It may not start until tomorrow. */
+export function runningExperiment(journal: Journal, today: LocalDate): Experiment | undefined {
+  return experimentsOf(journal).find((experiment) => statusOf(experiment, journal, today) === 'running');
+}
+
+export interface ExperimentDay {
+  localDate: LocalDate;
+  assignment: Assignment | null;
+  /** Null where the person did not say. */
+  done: boolean | null;
+}
+
+export function daysOfExperiment(experiment: Experiment, journal: Journal): ExperimentDay[] {
+  return datesEnding(lastDayOf(experiment), experiment.plan.length).map((localDate) => ({
+    localDate,
+    assignment: assignmentOn(experiment, journal, localDate),
+    done: onDate(journal.days, localDate)?.experiment?.done ?? null,
+  }));
+}
+
+/** The experiment that the evening check-in of a date asks about. */
+export function experimentAskedOn(journal: Journal, date: LocalDate): Experiment | undefined {
+  return experimentsOf(journal).find((experiment) => {
+    const stopped = stopDateOf(experiment, journal);
+    return assignmentOn(experiment, journal, date) && !(stopped && stopped <= date);
+  });
+}
+
+/** What a running experiment asks of today, and how far it has come. */
+export function dayWords(experiment: Experiment, journal: Journal, today: LocalDate) {
+  const day = daysBetween(experiment.localDate, today) + 1;
+  const { length } = experiment.plan;
+  const wordsFor = (date: LocalDate) =>
+    ({ on: 'a “do it” day', off: 'an “as usual” day', none: 'not part of it' })[
+      assignmentOn(experiment, journal, date) ?? 'none'
+    ];
+  if (day < 1)
+    return { headline: `Tomorrow is ${wordsFor(experiment.localDate)}`, progress: 'Starts tomorrow' };
+  if (day > length)
+    return { headline: 'The result comes after this evening’s check-in', progress: 'Nearly there' };
+  return { headline: `Today is ${wordsFor(today)}`, progress: `Day ${day} of ${length}` };
+}
