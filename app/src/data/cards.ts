@@ -1,4 +1,5 @@
 import { cardsOnShow, type Card } from '@burnout/core/insights';
+import { dateForGoal } from '@burnout/core/journal';
 import { useMemo } from 'react';
 import { useNow } from './clock';
 import { useHistory, useJournal } from './journal';
@@ -7,6 +8,11 @@ import { useHistory, useJournal } from './journal';
 export function useCards(): Card[] {
   const journal = useJournal();
   const history = useHistory();
-  const today = useNow().localDate;
-  return useMemo(() => cardsOnShow(journal, history, today), [journal, history, today]);
+  const now = useNow();
+  const today = now.localDate;
+  const adviceDate = dateForGoal(now);
+  return useMemo(
+    () => cardsOnShow(journal, history, today, adviceDate),
+    [journal, history, today, adviceDate],
+  );
 }

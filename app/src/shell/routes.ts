@@ -27,6 +27,8 @@ export type Routes = {
   Tags: undefined;
   Tag: { id: string };
   Insights: undefined;
+  NewExperiment: { suggestion?: string; tag?: string; repeat?: string } | undefined;
+  Experiment: { localDate: string };
   Support: undefined;
   Method: undefined;
 
@@ -79,6 +81,8 @@ export const PATHS: Record<RouteName, string> = {
   Tags: 'tags',
   Tag: 'tags/:id',
   Insights: 'insights',
+  NewExperiment: 'new-experiment',
+  Experiment: 'experiment/:localDate',
   Support: 'support',
   Method: 'method',
 

@@ -35,6 +35,8 @@ export const SIGNED_IN_SCREENS: Screens = {
   Tags: deferred(async () => (await import('../features/tags/Tags')).Tags),
   Tag: deferred(async () => (await import('../features/tags/Tag')).Tag),
   Insights: deferred(async () => (await import('../features/insights/Insights')).Insights),
+  NewExperiment: deferred(async () => (await import('../features/experiments/NewExperiment')).NewExperiment),
+  Experiment: deferred(async () => (await import('../features/experiments/Experiment')).Experiment),
   Method: deferred(async () => (await import('../features/method/Method')).Method),
 
   Team: deferred(async () => (await import('../features/team/Team')).Team),

@@ -1,4 +1,5 @@
 import { between, type LocalDate } from '@burnout/core/calendar';
+import { finishedExperiments, type ExperimentResult } from '@burnout/core/experiments';
 import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
 import { historyOf, longViewOn, scoreOf, standingOn, type History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';

@@ -1,7 +1,17 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
-import { currentBand } from '../insights';
-import { characterCount, cleanText, LIMITS, type Journal } from '../journal';
+import { currentBand, daysFor, suggestionById, suggestionsAbout, type Suggestion } from '../insights';
+import {
+  characterCount,
+  cleanText,
+  LIMITS,
+  type Band,
+  type Experiment,
+  type Journal,
+  type Tag,
+} from '../journal';
 import type { History } from '../scoring';
+import { themeOf } from '../tags';
 import { runningExperiment } from './progress';
 
 const TREATMENT =
@@ -29,4 +39,29 @@ export function whyNoExperiment(
 ): 'running' | 'high' | null {
   if (runningExperiment(journal, today)) return 'running';
   return currentBand(history, today) === 'high' ? 'high' : null;
+}
+
+export type Idea = Pick<Experiment, 'action' | 'workdaysOnly'>;
+const IDEAS = 4;
+const GENERAL_IDEAS = ['finish-on-time', 'easy-walk', 'wind-down', 'full-break'];
+
+/**
+ * Things to test, the best fit first: a suggestion that can be done daily, a booster itself, what fits a tag's
+ * theme, and then general ones.
+ */
+export function ideasFor({ suggestion, tag }: { suggestion?: Suggestion; tag?: Tag }, band: Band): Idea[] {
+  const theme = tag && themeOf(tag);
+  const daily = (list: readonly Suggestion[]) =>
+    list
+      .filter((each) => each.daily)
+      .map((each) => ({ action: each.action, workdaysOnly: daysFor(each) === 'working' }));
+  const ideas = [
+    ...daily(suggestion ? [suggestion] : []),
+    ...(tag?.kind === 'booster' ? [{ action: `Make time for “${tag.name}”`, workdaysOnly: false }] : []),
+    ...daily(suggestionsAbout(theme, band)),
+    ...daily(GENERAL_IDEAS.map((id) => suggestionById(id)!)),
+  ];
+  return uniqBy(ideas, ({ action }) => action)
+    .filter(({ action }) => !actionProblem(action))
+    .slice(0, IDEAS);
 }

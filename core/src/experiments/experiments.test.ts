@@ -8,6 +8,8 @@ import {
   drawPlan,
   experimentAskedOn,
   experimentFrom,
+  experimentRemovals,
+  ideasFor,
   finishedExperiments,
   newExperiment,
   rangeSentence,
@@ -19,7 +21,7 @@ import {
 } from '.';
 import { addDays, NO_DAY_KINDS } from '../calendar';
 import { all } from '../journal/testing/builders';
-import { FIRST, followedBy, person, strain, times } from '../tags/testing/people';
+import { FIRST, followedBy, person, strain, tag, times } from '../tags/testing/people';
 import { seeded } from '../tags/testing/seeded';
 import { simulatePerson } from '../tags/testing/simulation';
 import { verdictRates } from './testing/simulation';
@@ -96,6 +98,25 @@ describe('its course', () => {
     const [journal] = lived(25, 35, { experiments: [later, experiment] });
     expect(statusOf(experiment, journal, day(4))).toBe('stopped');
     expect(runningExperiment(journal, day(4))).toBe(later);
+  });
+
+  test('is deleted with its own answers, and not those of the next', () => {
+    const experimentdays = [2, 3].map((at) => ({ localDate: day(at), done: true }));
+    const [journal] = lived(25, 35, {
+      experiments: [experiment, { ...experiment, localDate: day(3) }],
+      experimentdays,
+    });
+    expect(experimentRemovals(experiment, journal)).toEqual([
+      { table: 'experiments', remove: { localDate: FIRST } },
+      { table: 'experimentdays', remove: { localDate: day(2) } },
+    ]);
+  });
+
+  test('starts from a booster itself, or from what eases a drainer, but never from treatment', () => {
+    const first = (...named) => ideasFor({ tag: tag(...named) }, 'watch')[0];
+    expect(first('Choir', 'booster')).toEqual({ action: 'Make time for “Choir”', workdaysOnly: false });
+    expect(first('Skipped break')).toEqual({ action: 'Take your whole meal break', workdaysOnly: true });
+    expect(first('Therapy', 'booster').action).not.toContain('Therapy');
   });
 
   test('is not offered beside another, or in the high band', () => {

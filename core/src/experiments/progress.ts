@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import { addDays, datesEnding, daysBetween, onDate, type LocalDate } from '../calendar';
-import type { Experiment, Journal } from '../journal';
+import type { Change, Experiment, Journal } from '../journal';
 import { assignmentOn, lastDayOf, type Assignment } from './plan';
 
 export type ExperimentStatus = 'running' | 'finished' | 'stopped';
@@ -53,12 +53,26 @@ export function experimentAskedOn(journal: Journal, date: LocalDate): Experiment
   });
 }
 
+/** Deletes an experiment and the answers given before the next one began. */
+export function experimentRemovals(experiment: Experiment, journal: Journal): Change[] {
+  const next = experimentsOf(journal)
+    .filter(({ localDate }) => localDate > experiment.localDate)
+    .pop();
+  const answered = daysOfExperiment(experiment, journal).filter(
+    ({ localDate, done }) => done !== null && !(next && next.localDate <= localDate),
+  );
+  return [
+    { table: 'experiments', remove: { localDate: experiment.localDate } },
+    ...answered.map(({ localDate }): Change => ({ table: 'experimentdays', remove: { localDate } })),
+  ];
+}
+
 /** What a running experiment asks of today, and how far it has come. */
 export function dayWords(experiment: Experiment, journal: Journal, today: LocalDate) {
   const day = daysBetween(experiment.localDate, today) + 1;
   const { length } = experiment.plan;
   const wordsFor = (date: LocalDate) =>
-    ({ on: 'a “do it” day', off: 'an “as usual” day', none: 'not part of it' })[
+    ({ on: 'a “do it” day', off: 'an “as usual” day', none: 'a day off from it' })[
       assignmentOn(experiment, journal, date) ?? 'none'
     ];
   if (day < 1)

@@ -5,7 +5,7 @@ import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalS
 import * as v from 'valibot';
 import { useObservable, UserDataContext, useUserData } from '../context';
 
-export { newId } from '../../platform/random';
+export { newId, randomBytes } from '../../platform/random';
 
 export type JournalStore = Pick<
   Replica,

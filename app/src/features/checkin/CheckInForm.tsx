@@ -12,6 +12,7 @@ import {
   Button,
   Dialog,
   Field,
+  laterPart,
   Note,
   overLimit,
   RatingControl,
@@ -23,13 +24,15 @@ import {
 import { formChanges, formRatings, loggedTags, TEXTS } from './form';
 import { TagPicker } from './TagPicker';
 
+const ExperimentQuestion = laterPart(async () => (await import('./ExperimentQuestion')).ExperimentQuestion);
+
 /** Without its ratings, it corrects what was written on a day that can no longer be rated. */
 export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: boolean }) {
   const navigation = useNavigation();
   const now = useNow();
   const store = useJournalStore();
   const journal = useJournal();
-  const { days, tags } = journal;
+  const { days, experiments, tags } = journal;
   const drafts = useDrafts();
   const day = onDate(days, slot.localDate);
 
@@ -109,6 +112,7 @@ export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: bo
         />
       ) : (
         <>
+          {experiments.length > 0 && <ExperimentQuestion localDate={slot.localDate} />}
           <TagPicker today={now.localDate} logged={logged} onChange={switchTag} />
           <Field placeholder="Anything to set down before you rest? (optional)" multiline {...text} />
         </>

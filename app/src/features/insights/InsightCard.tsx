@@ -7,12 +7,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJournalStore } from '../../data/journal';
-import { Badge, Button, Dialog, Inline, RADIUS, space, Stack, Text, trySaving, useTheme } from '../../ui';
-import { GoalChip } from './GoalChip';
+import { Badge, Button, Dialog, Inline, space, Stack, Text, trySaving, useTheme } from '../../ui';
+import { Advice } from './Advice';
 import type { GoalChoice } from './use-goal-choice';
 
 export function InsightCard({ card, today, goal }: { card: Card; today: LocalDate; goal: GoalChoice }) {
-  const { insight, title, evidence, suggestion } = card;
+  const { insight, title, evidence } = card;
   const theme = useTheme();
   const navigation = useNavigation();
   const store = useJournalStore();
@@ -37,15 +37,7 @@ export function InsightCard({ card, today, goal }: { card: Card; today: LocalDat
           )}
         </Inline>
       </Stack>
-      {suggestion && (
-        <Stack gap="xs" style={[styles.suggestion, { backgroundColor: theme.wash }]}>
-          <Inline spread wrap>
-            <Text variant="label" tone="soft">{`One thing to try · ${suggestion.minutes} min`}</Text>
-            <GoalChip text={suggestion.action} goal={goal} />
-          </Inline>
-          <Text>{`${suggestion.action}. ${suggestion.how}`}</Text>
-        </Stack>
-      )}
+      <Advice card={card} goal={goal} />
       <Inline wrap gap="l">
         <Button icon={Check} label="Tried it" onPress={() => answer('tried')} />
         <Button kind="quiet" label="Dismiss" onPress={() => answer('dismissed')} />
@@ -75,5 +67,4 @@ function HowSure({ card, onClose }: { card: Card; onClose: () => void }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.l, borderBottomWidth: 1 },
-  suggestion: { padding: space.m, borderRadius: RADIUS },
 });

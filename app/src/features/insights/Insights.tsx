@@ -1,10 +1,13 @@
-import { INSIGHTS_A_WEEK, insightsOf } from '@burnout/core/insights';
+import { figure, type LocalDate } from '@burnout/core/calendar';
+import { insightsOf, lowestRatingLately } from '@burnout/core/insights';
+import { RATING_NAMES } from '@burnout/core/journal';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useCards } from '../../data/cards';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { Columns, Note, Screen, Section, useWide } from '../../ui';
+import { Columns, Folded, Note, Screen, Section } from '../../ui';
+import { Experiments } from './Experiments';
 import { InsightCard } from './InsightCard';
 import { JustAnswered } from './JustAnswered';
 import { PastInsights } from './PastInsights';
@@ -17,34 +20,49 @@ export function Insights() {
   const insights = useMemo(() => insightsOf(journal), [journal]);
   const cards = useCards();
   const goal = useGoalChoice();
-  // On a phone the cards fill the screen, so they are drawn first.
-  const cardsFirst = !useWide() && cards.length > 0;
-  const withSuggestions = useDeferredValue(true, !cardsFirst);
   return (
-    <Screen full title="Insights" subtitle="Your own patterns, and one thing to try.">
+    <Screen full title="Insights">
       <Columns
         left={
           <>
+            <JustAnswered insights={insights} today={today} />
             {cards.length > 0 ? (
               <Section title="What your days show" rows>
-                {cards.map((card) => (
-                  <InsightCard key={card.insight.localDate} card={card} today={today} goal={goal} />
-                ))}
+                <Folded items={cards} first={1} name="insights">
+                  {(card) => (
+                    <InsightCard key={card.insight.localDate} card={card} today={today} goal={goal} />
+                  )}
+                </Folded>
               </Section>
             ) : (
-              <Note
-                icon={Lightbulb}
-                title={insights.length > 0 ? 'Nothing new' : 'No insights yet'}
-                text={`One appears after an evening check-in when your days show a pattern, and never more than ${INSIGHTS_A_WEEK} a week. Most patterns take a few weeks to show, and logging boosters and drainers helps.`}
-              />
+              <NoCard first={insights.length === 0} today={today} />
             )}
-            <JustAnswered insights={insights} today={today} />
+          </>
+        }
+        right={
+          <>
+            <Suggestions goal={goal} except={cards[0]?.suggestion} />
+            <Experiments today={today} />
             <PastInsights insights={insights} today={today} />
           </>
         }
-        right={withSuggestions && <Suggestions today={today} goal={goal} />}
       />
       {goal.question}
     </Screen>
+  );
+}
+
+/** Until a pattern stands out, the week's lowest rating is somewhere to start. */
+function NoCard({ first, today }: { first: boolean; today: LocalDate }) {
+  const lowest = lowestRatingLately(useJournal(), today);
+  const waiting = 'A pattern appears here after an evening check-in. Most take a few weeks to show.';
+  if (!lowest)
+    return <Note icon={Lightbulb} title={first ? 'No insights yet' : 'Nothing new'} text={waiting} />;
+  return (
+    <Note
+      icon={Lightbulb}
+      title={`A place to start: ${RATING_NAMES[lowest.key].toLowerCase()}`}
+      text={`It was your lowest rating over the last 7 days, at ${figure(lowest.mean, 1)} out of 5. ${waiting}`}
+    />
   );
 }

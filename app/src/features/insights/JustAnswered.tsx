@@ -1,28 +1,59 @@
 import type { LocalDate } from '@burnout/core/calendar';
-import { answerChange, answerDateOf, DAYS_QUIET_AFTER_DISMISSAL, titleOf } from '@burnout/core/insights';
+import {
+  answerChange,
+  answerDateOf,
+  DAYS_QUIET_AFTER_DISMISSAL,
+  suggestionById,
+  tagIdOf,
+  titleOf,
+} from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMayExperiment } from '../../data/experiments';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { Button, Row, trySaving } from '../../ui';
+import { Button, Inline, Note, trySaving } from '../../ui';
 
-/** Today's dismissals, which can be taken back until the day ends. */
+/** Today's answers, which can be taken back until the day ends. What was tried leads on to an experiment. */
 export function JustAnswered({ insights, today }: { insights: readonly Insight[]; today: LocalDate }) {
-  const store = useJournalStore();
-  const { tags } = useJournal();
   return insights
-    .filter((insight) => insight.state === 'dismissed' && answerDateOf(insight) === today)
-    .map((insight) => (
-      <Row
-        key={insight.localDate}
-        title={titleOf(insight, tags)}
-        detail={`Dismissed for ${DAYS_QUIET_AFTER_DISMISSAL} days`}
-        control={
+    .filter((insight) => insight.state !== 'new' && answerDateOf(insight) === today)
+    .map((insight) => <Answered key={insight.localDate} insight={insight} today={today} />);
+}
+
+function Answered({ insight, today }: { insight: Insight; today: LocalDate }) {
+  const navigation = useNavigation();
+  const store = useJournalStore();
+  const mayExperiment = useMayExperiment();
+  const title = titleOf(insight, useJournal().tags);
+  const suggestion = suggestionById(insight.suggestionId);
+  const tried = insight.state === 'tried';
+  const source = { suggestion: suggestion?.id, tag: tagIdOf(insight) ?? undefined };
+  return (
+    <Note
+      icon={tried ? Check : EyeOff}
+      text={
+        tried
+          ? `Tried: ${suggestion?.action ?? title}`
+          : `Dismissed for ${DAYS_QUIET_AFTER_DISMISSAL} days: ${title}`
+      }
+    >
+      <Inline wrap gap="l" style={{ rowGap: 0 }}>
+        {tried && mayExperiment && (
           <Button
             kind="quiet"
-            label="Undo"
-            spoken={`Undo dismissing ${titleOf(insight, tags)}`}
-            onPress={() => trySaving(store.save([answerChange(insight, 'new', today)]))}
+            label={suggestion?.daily ? 'Find out if it helps' : 'Find out what helps'}
+            onPress={() => navigation.navigate('NewExperiment', source)}
           />
-        }
-      />
-    ));
+        )}
+        <Button
+          kind="quiet"
+          label="Undo"
+          spoken={`Undo: ${title}`}
+          onPress={() => trySaving(store.save([answerChange(insight, 'new', today)]))}
+        />
+      </Inline>
+    </Note>
+  );
 }

@@ -1,6 +1,8 @@
 import { dateInWords, type LocalDate } from '@burnout/core/calendar';
 import { answerChange, awaitsAnswer, suggestionById, titleOf } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
+import { useNavigation } from '@react-navigation/native';
+import { useMayExperiment } from '../../data/experiments';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Button, Folded, Row, Section, trySaving } from '../../ui';
 
@@ -8,14 +10,14 @@ import { Button, Folded, Row, Section, trySaving } from '../../ui';
 export function PastInsights({ insights, today }: { insights: readonly Insight[]; today: LocalDate }) {
   const unanswered = insights.filter((insight) => insight.state === 'new' && !awaitsAnswer(insight, today));
   const groups = [
-    { title: 'Tried', first: 2, items: insights.filter(({ state }) => state === 'tried') },
-    { title: 'Earlier insights', first: 0, items: unanswered },
+    { title: 'Tried', items: insights.filter(({ state }) => state === 'tried') },
+    { title: 'Earlier insights', items: unanswered },
   ];
   return groups
     .filter(({ items }) => items.length > 0)
-    .map(({ title, first, items }) => (
+    .map(({ title, items }) => (
       <Section key={title} title={title} rows>
-        <Folded items={items} first={first} name={title.toLowerCase()}>
+        <Folded items={items} first={0} name={title.toLowerCase()}>
           {(insight) => <PastInsight key={insight.localDate} insight={insight} today={today} />}
         </Folded>
       </Section>
@@ -25,13 +27,25 @@ export function PastInsights({ insights, today }: { insights: readonly Insight[]
 function PastInsight({ insight, today }: { insight: Insight; today: LocalDate }) {
   const store = useJournalStore();
   const about = `${titleOf(insight, useJournal().tags)} · ${dateInWords(insight.localDate, today)}`;
-  const action = suggestionById(insight.suggestionId)?.action;
+  const navigation = useNavigation();
+  const suggestion = suggestionById(insight.suggestionId);
+  const action = suggestion?.action;
+  const testable = useMayExperiment() && suggestion?.daily;
   return (
     <Row
       title={action ?? about}
       detail={action && about}
       control={
-        insight.state === 'new' && (
+        insight.state === 'tried' ? (
+          testable && (
+            <Button
+              kind="quiet"
+              label="Test it"
+              spoken={`Test it: ${action}`}
+              onPress={() => navigation.navigate('NewExperiment', { suggestion: suggestion.id })}
+            />
+          )
+        ) : (
           <Button
             kind="quiet"
             label="Tried it"

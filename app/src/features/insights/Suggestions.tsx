@@ -1,78 +1,64 @@
-import { dayNumber, type LocalDate } from '@burnout/core/calendar';
-import { MOMENT_NAMES, suggestionsIn, WORK_NAMES, type Suggestion } from '@burnout/core/insights';
-import { BANDS, type Band } from '@burnout/core/journal';
-import { BAND_DETAILS, standingOn } from '@burnout/core/scoring';
+import {
+  adviceBand,
+  currentBand,
+  fewSuggestions,
+  lowestRatingLately,
+  type Suggestion,
+} from '@burnout/core/insights';
+import { dateForGoal } from '@burnout/core/journal';
+import { BAND_DETAILS } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useState } from 'react';
-import { useHistory } from '../../data/journal';
-import { Button, Folded, Note, Row, Section, Segmented, Stack, Text } from '../../ui';
-import { GoalChip } from './GoalChip';
+import { useNow } from '../../data/clock';
+import { useHistory, useJournal } from '../../data/journal';
+import { Button, Note, Section, Stack, Text } from '../../ui';
+import { Catalogue } from './Catalogue';
+import { SuggestionRow } from './SuggestionRow';
 import type { GoalChoice } from './use-goal-choice';
 
-const BAND_OPTIONS = BANDS.map((value) => ({ value, label: BAND_DETAILS[value].name }));
-const ROWS_AT_FIRST = 2;
-
-/** Different ones lead each day. Those for one kind of work follow those that suit anyone. */
-function inTurn(suggestions: readonly Suggestion[], today: LocalDate): Suggestion[] {
-  const general = suggestions.filter(({ work }) => !work);
-  const turn = dayNumber(today) % general.length;
-  return [...general.slice(turn), ...general.slice(0, turn), ...suggestions.filter(({ work }) => work)];
-}
-
-export function Suggestions({ today, goal }: { today: LocalDate; goal: GoalChoice }) {
+/** Three that fit the band and the day, with the whole catalogue one tap away. `except` is on a card already. */
+export function Suggestions({ goal, except }: { goal: GoalChoice; except: Suggestion | undefined }) {
   const navigation = useNavigation();
-  const own = standingOn(useHistory(), today)?.band;
-  const [chosen, setChosen] = useState<Band | null>(null);
-  const band = chosen ?? own ?? 'watch';
-  const suggestions = suggestionsIn(band);
+  const journal = useJournal();
+  const history = useHistory();
+  const now = useNow();
+  const [all, setAll] = useState(false);
+  const own = currentBand(history, now.localDate);
+  const band = adviceBand(history, now.localDate);
+  const date = dateForGoal(now);
+  const lowest = lowestRatingLately(journal, now.localDate)?.key;
   return (
     <Stack gap="l">
-      <Stack gap="s">
-        <Text variant="heading" level={2}>
-          Recovery suggestions
-        </Text>
-        <Text variant="small" tone="soft">
-          {`${own ? `Your band is ${BAND_DETAILS[own].name}.` : 'Once you have a score, these follow your band.'} Any of them can be your daily goal.`}
-        </Text>
-        <Segmented
-          label="Suggestions for the band"
-          options={BAND_OPTIONS}
-          value={band}
-          onChange={setChosen}
+      <Section
+        title="Recovery suggestions"
+        aside={own ? `${goal.day} · ${BAND_DETAILS[own].name} band` : goal.day}
+        rows
+      >
+        {!all &&
+          fewSuggestions(journal, { band, date, lowest, except }).map((suggestion) => (
+            <SuggestionRow key={suggestion.id} suggestion={suggestion} goal={goal} />
+          ))}
+        <Button
+          kind="quiet"
+          icon={all ? ChevronUp : ChevronDown}
+          label={all ? 'Just three' : 'All suggestions'}
+          onPress={() => setAll(!all)}
         />
-      </Stack>
+      </Section>
+      {all && <Catalogue own={band} date={date} goal={goal} />}
       {band === 'high' && (
         <Note
           icon={HeartHandshake}
-          text="Small steps may not be enough at this level. A doctor or another qualified professional can help."
+          text="Small steps may not be enough at this level. A qualified professional can help."
         >
           <Button kind="quiet" label="Who to talk to" onPress={() => navigation.navigate('Support')} />
         </Note>
       )}
-      {Object.entries(MOMENT_NAMES).map(([moment, name]) => (
-        <Section key={moment} title={name} rows>
-          <Folded
-            items={inTurn(
-              suggestions.filter((suggestion) => suggestion.moment === moment),
-              today,
-            )}
-            first={ROWS_AT_FIRST}
-            name={name.toLowerCase()}
-          >
-            {({ id, action, how, minutes, work }) => (
-              <Row
-                key={id}
-                title={action}
-                detail={`${minutes} min${work ? ` · ${WORK_NAMES[work]}` : ''} · ${how}`}
-                control={<GoalChip text={action} goal={goal} />}
-              />
-            )}
-          </Folded>
-        </Section>
-      ))}
       <Text variant="small" tone="soft">
-        These are general ideas, not medical advice. No clinician has reviewed them.
+        General ideas, not medical advice. No clinician has reviewed them.
       </Text>
     </Stack>
   );

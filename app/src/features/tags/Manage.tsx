@@ -1,20 +1,25 @@
-import { counted } from '@burnout/core/journal';
-import type { TagEffect } from '@burnout/core/tags';
+import { counted, type TagTheme } from '@burnout/core/journal';
+import { THEME_NAMES, themeOf, type TagEffect } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { Dialog, Row, Section, toast, trySaving } from '../../ui';
+import { Dialog, Row, Section, TagThemeDialog, toast, trySaving } from '../../ui';
 import { TagForm } from './TagForm';
 
 export function Manage({ found }: { found: TagEffect }) {
   const { tag } = found;
   const store = useJournalStore();
-  const [open, setOpen] = useState<'edit' | 'delete' | null>(null);
+  const [open, setOpen] = useState<'edit' | 'theme' | 'delete' | null>(null);
   const close = () => setOpen(null);
+  const current = themeOf(tag);
+  const saveTheme = async (theme: TagTheme) => {
+    if (await trySaving(store.save([{ table: 'tags', put: { ...tag, theme } }]))) close();
+  };
   const toggleArchived = async () => {
     if (await trySaving(store.save([{ table: 'tags', put: { ...tag, archived: !tag.archived } }]))) {
       toast(tag.archived ? 'Restored.' : 'Archived. Its logs are kept.');
@@ -24,6 +29,12 @@ export function Manage({ found }: { found: TagEffect }) {
     <Section title="Manage" rows>
       <Row icon={Pencil} title="Rename or change kind" onPress={() => setOpen('edit')} />
       <Row
+        icon={Shapes}
+        title="What it is about"
+        value={current ? THEME_NAMES[current] : 'Not set'}
+        onPress={() => setOpen('theme')}
+      />
+      <Row
         icon={tag.archived ? ArchiveRestore : Archive}
         title={tag.archived ? 'Restore' : 'Archive'}
         detail={tag.archived ? 'Brings it back to check-ins' : 'Takes it out of check-ins and keeps its logs'}
@@ -31,6 +42,7 @@ export function Manage({ found }: { found: TagEffect }) {
       />
       <Row icon={Trash} title="Delete" onPress={() => setOpen('delete')} />
       {open === 'edit' && <TagForm tag={tag} name={tag.name} onClose={close} />}
+      {open === 'theme' && <TagThemeDialog tag={tag} onAnswer={saveTheme} />}
       {open === 'delete' && <ConfirmDelete found={found} onCancel={close} />}
     </Section>
   );

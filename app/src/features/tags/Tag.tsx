@@ -5,6 +5,7 @@ import {
   EFFECT_WINDOW_DAYS,
   effectSentence,
   evidenceSentence,
+  hasBadge,
   MIN_DAYS_EACH_SIDE,
   type TagEffect,
 } from '@burnout/core/tags';
@@ -20,6 +21,7 @@ import { EffectBadge } from './EffectBadge';
 import { KIND_WORDS } from './kinds';
 import { Manage } from './Manage';
 import { RecentLogs } from './RecentLogs';
+import { WhatToTry } from './WhatToTry';
 
 /** One tag, and the days behind its number. */
 export function Tag({ route }: StaticScreenProps<{ id: string }>) {
@@ -62,6 +64,13 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
                 <DayDots title="After days without" days={unlogged} mean={means.unlogged} />
               </Section>
             )}
+            {!tag.archived && (
+              <WhatToTry
+                tag={tag}
+                withAdvice={tag.kind === 'drainer' && hasBadge(found) && !found.againstKind}
+                today={today}
+              />
+            )}
             {!tag.archived && <RecentLogs tagId={tag.id} />}
           </>
         }
@@ -70,7 +79,7 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
             <DayList title="Days with it" days={logged} first={5} today={today} />
             <DayList title="Days without" days={unlogged} first={3} today={today} />
             <Text variant="small" tone="soft">
-              {`Each figure is the next day's strain. These are from the last ${EFFECT_WINDOW_DAYS} days, and a day counts when you entered something on it and checked in the day after.`}
+              {`Each figure is the next day's strain. These are from the last ${EFFECT_WINDOW_DAYS} days, and a day counts when you entered something on it and checked in the day after. Leave and sick days are left out.`}
             </Text>
             <Manage found={found} />
           </>
@@ -85,7 +94,7 @@ function Reading({ found }: { found: TagEffect }) {
   const notes = [againstKindSentence(found), evidenceSentence(found)].filter((note) => note !== null);
   return (
     <Stack>
-      {found.matters && <EffectBadge found={found} />}
+      <EffectBadge found={found} />
       <Text variant="heading">{effectSentence(found)}</Text>
       {!found.means && <Progress label="Days towards a comparison" share={share} />}
       {found.matters && <Text tone="soft">{`${notes.join(' ')} A link is not proof of a cause.`}</Text>}

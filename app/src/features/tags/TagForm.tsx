@@ -1,5 +1,5 @@
 import { LIMITS, TAG_KINDS, type Tag, type TagKind } from '@burnout/core/journal';
-import { checkTagName, type NameCheck } from '@burnout/core/tags';
+import { checkTagName, themeOf, type NameCheck } from '@burnout/core/tags';
 import { useState } from 'react';
 import { newId, useJournal, useJournalStore } from '../../data/journal';
 import { Button, Dialog, Field, Segmented, Stack, Text, trySaving } from '../../ui';
@@ -31,7 +31,10 @@ export function TagForm({ tag, name, onSaved, onClose }: Props) {
   };
   const submit = () => {
     const check = checkTagName(typed, tags, id);
-    if (check.problem === null) void save({ id, name: check.name, kind, archived: tag?.archived ?? false });
+    // A starter's theme goes by its name, so it is written down before the name changes.
+    const theme = tag && themeOf(tag);
+    if (check.problem === null)
+      void save({ id, name: check.name, kind, archived: tag?.archived ?? false, theme });
     else setRefusal(check);
   };
 

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
-import { tagLogChange, type TagEffect } from '@burnout/core/tags';
+import { progressWords, tagLogChange, type TagEffect } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useJournalStore } from '../../data/journal';
-import { Chip, Row, trySaving } from '../../ui';
+import { Chip, Inline, Row, Text, trySaving } from '../../ui';
 import { EffectBadge } from './EffectBadge';
 import { KIND_WORDS } from './kinds';
 
@@ -15,7 +15,7 @@ export function TagRow({ found, today, logged }: { found: TagEffect; today: Loca
   return (
     <Row
       title={tag.name}
-      detail={`${KIND_WORDS[tag.kind].one} · ${counted(logCount, 'log')}`}
+      detail={tag.archived ? KIND_WORDS[tag.kind].one : undefined}
       onPress={() => navigation.navigate('Tag', { id: tag.id })}
       control={
         tag.archived ? (
@@ -35,7 +35,12 @@ export function TagRow({ found, today, logged }: { found: TagEffect; today: Loca
         )
       }
     >
-      {!tag.archived && <EffectBadge found={found} />}
+      <Inline wrap style={{ rowGap: 0 }}>
+        {!tag.archived && <EffectBadge found={found} />}
+        <Text variant="small" tone="soft">
+          {[counted(logCount, 'log'), !tag.archived && progressWords(found)].filter(Boolean).join(' · ')}
+        </Text>
+      </Inline>
     </Row>
   );
 }

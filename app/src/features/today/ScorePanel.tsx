@@ -4,11 +4,13 @@ import { BAND_DETAILS, standingOn, type Standing } from '@burnout/core/scoring';
 import { StyleSheet } from 'react-native';
 import { useHistory } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
-import { BandLabel, Dial, Loading, Note, Stack, Text } from '../../ui';
+import { BandLabel, Dial, laterPart, Loading, Note, Stack, Text } from '../../ui';
 import { Direction } from './Direction';
 import { FactorChips } from './FactorChips';
 import { NoScoreYet } from './NoScoreYet';
 import { SupportNote } from './SupportNote';
+
+const GentleThing = laterPart(async () => (await import('./GentleThing')).GentleThing);
 
 export function ScorePanel({ today }: { today: LocalDate }) {
   const history = useHistory();
@@ -34,7 +36,12 @@ export function ScorePanel({ today }: { today: LocalDate }) {
       ) : (
         <>
           <Reading standing={standing} today={today} />
-          {standing.band === 'high' && <SupportNote />}
+          {standing.band === 'high' && (
+            <>
+              <SupportNote />
+              <GentleThing today={today} />
+            </>
+          )}
           <Direction standing={standing} date={date} />
           <FactorChips day={standing.source} today={today} />
         </>

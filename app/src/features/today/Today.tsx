@@ -14,11 +14,13 @@ import { TodaysTags } from './TodaysTags';
 import { WaitingInsights } from './WaitingInsights';
 
 const KindOfDay = laterPart(async () => (await import('./KindOfDay')).KindOfDay);
+const TodaysExperiment = laterPart(async () => (await import('./TodaysExperiment')).TodaysExperiment);
 
 export function Today() {
   const now = useNow();
   const wide = useWide();
   const journal = useJournal();
+  const hasExperiment = useJournal().experiments.length > 0;
   const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
   const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
@@ -36,6 +38,7 @@ export function Today() {
         right={
           <>
             {wide && due}
+            {hasExperiment && <TodaysExperiment today={now.localDate} />}
             <ThisWeek today={now.localDate} />
             <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />

@@ -12,7 +12,7 @@ export function TopFinding() {
       <Row
         icon={Lightbulb}
         title={card.title}
-        detail={card.suggestion && `Try: ${card.suggestion.action}`}
+        detail={`Try: ${card.suggestion.action}`}
         onPress={() => navigation.navigate('Insights')}
       />
     </Section>

@@ -1,22 +1,11 @@
 import { addDays, between, type LocalDate } from '@burnout/core/calendar';
 import { awaitsAnswer, DAYS_ON_SHOW } from '@burnout/core/insights';
-import { lazy, Suspense, type FunctionComponent } from 'react';
 import { useJournal } from '../../data/journal';
+import { laterPart } from '../../ui';
 
-// The rules stay out of the first download. If they cannot be fetched, Today does without the finding.
-const TopFinding = lazy<FunctionComponent>(() =>
-  import('./TopFinding').then(
-    (module) => ({ default: module.TopFinding }),
-    () => ({ default: () => null }),
-  ),
-);
+const TopFinding = laterPart(async () => (await import('./TopFinding')).TopFinding);
 
 export function WaitingInsights({ today }: { today: LocalDate }) {
   const recent = between(useJournal().days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1));
-  if (!recent.some(({ insight }) => insight && awaitsAnswer(insight, today))) return null;
-  return (
-    <Suspense>
-      <TopFinding />
-    </Suspense>
-  );
+  return recent.some(({ insight }) => insight && awaitsAnswer(insight, today)) && <TopFinding />;
 }

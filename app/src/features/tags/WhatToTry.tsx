@@ -1,0 +1,33 @@
+import type { LocalDate } from '@burnout/core/calendar';
+import { adviceBand, suggestionsFor } from '@burnout/core/insights';
+import type { Tag } from '@burnout/core/journal';
+import { useNavigation } from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useMayExperiment } from '../../data/experiments';
+import { useHistory } from '../../data/journal';
+import { Row, Section } from '../../ui';
+
+const SHOWN = 2;
+
+/** `withAdvice` is false where the days give no reason to change anything. */
+export function WhatToTry({ tag, withAdvice, today }: { tag: Tag; withAdvice: boolean; today: LocalDate }) {
+  const navigation = useNavigation();
+  const mayExperiment = useMayExperiment();
+  const band = adviceBand(useHistory(), today);
+  const advice = withAdvice ? suggestionsFor({ kind: tag.kind, tag }, band).slice(0, SHOWN) : [];
+  if (advice.length === 0 && !mayExperiment) return null;
+  return (
+    <Section title="What to try" rows>
+      {advice.map(({ id, action, how, script }) => (
+        <Row key={id} title={action} detail={script ? `${how} You could say: “${script}”` : how} />
+      ))}
+      {mayExperiment && (
+        <Row
+          icon={FlaskConical}
+          title={tag.kind === 'booster' ? 'Find out if it helps' : 'Find out what helps'}
+          onPress={() => navigation.navigate('NewExperiment', { tag: tag.id })}
+        />
+      )}
+    </Section>
+  );
+}

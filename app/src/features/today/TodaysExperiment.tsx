@@ -1,0 +1,46 @@
+import { daysBetween, type LocalDate } from '@burnout/core/calendar';
+import { daysOfExperiment, dayWords, experimentsOf, lastDayOf, statusOf } from '@burnout/core/experiments';
+import { useNavigation } from '@react-navigation/native';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useJournal } from '../../data/journal';
+import { ExperimentStrip, Row, Section } from '../../ui';
+
+/** After this long, an unread result waits under Insights alone. */
+const DAYS_RESULT_IS_NEWS = 14;
+
+/** The latest experiment: what it asks today, its result once that is ready, or the habit that was kept. */
+export function TodaysExperiment({ today }: { today: LocalDate }) {
+  const navigation = useNavigation();
+  const journal = useJournal();
+  const [experiment] = experimentsOf(journal);
+  if (!experiment) return null;
+  const { localDate, action, answer } = experiment;
+  const open = () => navigation.navigate('Experiment', { localDate });
+  const status = statusOf(experiment, journal, today);
+
+  if (status === 'running') {
+    const { headline, progress } = dayWords(experiment, journal, today);
+    return (
+      <Section title="Your experiment" aside={progress} rows>
+        <Row icon={FlaskConical} title={headline} detail={action} onPress={open}>
+          <ExperimentStrip days={daysOfExperiment(experiment, journal)} today={today} />
+        </Row>
+      </Section>
+    );
+  }
+  if (answer === 'kept') {
+    return (
+      <Section title="A habit you kept" rows>
+        <Row icon={Repeat} title={action} onPress={open} />
+      </Section>
+    );
+  }
+  if (status === 'stopped' || answer || daysBetween(lastDayOf(experiment), today) > DAYS_RESULT_IS_NEWS)
+    return null;
+  return (
+    <Section title="Your experiment" rows>
+      <Row icon={FlaskConical} title="The result is ready" detail={action} onPress={open} />
+    </Section>
+  );
+}
