@@ -114,6 +114,7 @@ test('a week in the high band points to a professional, and the suggestions foll
   await goTo(page, 'Insights');
   const card = page.getByRole('article', { name: 'A week in the high band' });
   await expect(card).toContainText('Book a talk with a doctor or counsellor');
+  await button(page, 'All suggestions').click();
   await expect(page.getByRole('radio', { name: 'High' })).toBeChecked();
 
   const effortful = page.getByText('Do half an hour of exercise that you enjoy');
@@ -134,6 +135,7 @@ test("one tap makes a suggestion today's goal, and a goal is replaced only after
   await setClock(page, `${TODAY}T08:00:00Z`);
   await signIn(page, account);
   await goTo(page, 'Insights');
+  await button(page, 'All suggestions').click();
   await page.getByRole('button', { name: 'more: before work' }).click();
   const goal = (text: string) => page.getByRole('checkbox', { name: `Today's goal: ${text}` });
   const [first, second] = ['Get ten minutes of daylight', 'Sit down to eat before work'];

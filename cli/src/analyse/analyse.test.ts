@@ -93,6 +93,18 @@ test('tags come with their effect and evidence', async () => {
   );
 });
 
+test('an experiment gets its verdict once it has finished', async () => {
+  const plan = '1001101011001001101001001011';
+  const rows = [...plan, ''].map((mark, day) =>
+    [addDays('2026-01-05', day), plan[day - 1] === '1' ? 4 : 3, { 1: 'on', 0: 'off' }[mark] ?? ''].join(),
+  );
+  const upTo = (count) => file(['date,energy,experiment', ...rows.slice(0, count)].join('\n'));
+  expect((await json(upTo(29))).experiment).toEqual({ verdict: 'helped', effect: -25, low: -27, high: -23 });
+  expect((await analyse(upTo(28))).lines[0]).toContain('Experiment helped: next-day strain −25');
+  expect((await json(upTo(14))).experiment).toBeNull();
+  expect((await json('--today', '2026-01-31', upTo(29))).experiment).toBeNull();
+});
+
 test('a bad file gets its lines and columns, fails the run, and holds up no other', async () => {
   const bad = file('date,energy\n2026-03-02,7\n2026-02-30,3\n2026-03-04,3\n', 'bad.csv');
   const { lines, errors, code } = await analyse('--json', bad, join(folder, 'absent.csv'), file(EXAMPLE));

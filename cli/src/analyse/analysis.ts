@@ -1,4 +1,4 @@
-import { between, type LocalDate } from '@burnout/core/calendar';
+import { addDays, between, type LocalDate } from '@burnout/core/calendar';
 import { finishedExperiments, type ExperimentResult } from '@burnout/core/experiments';
 import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
 import { historyOf, longViewOn, scoreOf, standingOn, type History } from '@burnout/core/scoring';
@@ -10,6 +10,8 @@ export interface Analysis {
   journal: Journal;
   history: History;
   effects: TagEffect[];
+  /** The result of the latest experiment that has finished. */
+  experiment: ExperimentResult | undefined;
 }
 
 /** A file as the app would show it on one date, by default its last. Null if it has no dated entry. */
@@ -20,10 +22,18 @@ export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null 
   const today = date ?? livedDates(entries).at(-1) ?? last.localDate;
   const journal = { ...whole, days: between(whole.days, first.localDate, today) };
   const history = historyOf(journal.days);
-  return { today, journal, history, effects: tagEffects(journal, history, today) };
+  // The app waits for the day after an experiment's last. Once a file has ended, there is nothing to wait for.
+  const [latest] = finishedExperiments(journal, history, date ?? addDays(today, 2));
+  return {
+    today,
+    journal,
+    history,
+    effects: tagEffects(journal, history, today),
+    experiment: latest?.result,
+  };
 }
 
-export function jsonOf({ journal, history, effects, today }: Analysis) {
+export function jsonOf({ journal, history, effects, today, experiment }: Analysis) {
   return {
     scores: history.rated.flatMap((day) => {
       const score = scoreOf(day);
@@ -41,5 +51,8 @@ export function jsonOf({ journal, history, effects, today }: Analysis) {
     })),
     oneHardDay: standingOn(history, today)?.oneHardDay ?? null,
     longView: longViewOn(journal, history, today)?.direction ?? null,
+    experiment: experiment
+      ? { verdict: experiment.verdict, effect: null, low: null, high: null, ...experiment.estimate }
+      : null,
   };
 }

@@ -1,4 +1,5 @@
 import { CHECK_IN_KINDS, daysAgo, fullDate } from '@burnout/core/calendar';
+import { resultLine } from '@burnout/core/experiments';
 import { counted, signed } from '@burnout/core/journal';
 import {
   BAND_DETAILS,
@@ -74,6 +75,9 @@ export function reportOf(file: string, analysis: Analysis): string {
     ['Entries', `${checkIns} on ${counted(history.rated.length, 'day')}${since} up to ${fullDate(today)}`],
     ...scoreLines(analysis),
     ...tagLines(analysis),
+    ...(analysis.experiment
+      ? [['Trial', `Experiment ${resultLine(analysis.experiment)}`] satisfies Line]
+      : []),
   ];
   return [file, ...lines.map(([label, text]) => `  ${label.padEnd(9)}${text}`), ''].join('\n');
 }

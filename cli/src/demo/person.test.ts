@@ -1,4 +1,5 @@
 import { CHECK_IN_KINDS, datesEnding, onDate } from '@burnout/core/calendar';
+import { statusOf } from '@burnout/core/experiments';
 import { cardsOnShow } from '@burnout/core/insights';
 import { journalOf } from '@burnout/core/journal';
 import { historyOf } from '@burnout/core/scoring';
@@ -17,6 +18,10 @@ it.each(SLOTS)('has evidence, insights and a check-in to make on $localDate in t
   expect(evidence).toEqual(expect.arrayContaining(['confirmed', 'early', null]));
   expect(cardsOnShow(journal, historyOf(journal.days), now.localDate).length).toBeGreaterThan(1);
   expect(journal.reviews).toHaveLength(8);
+  expect(journal.experiments.map((one) => statusOf(one, journal, now.localDate))).toEqual([
+    'finished',
+    'running',
+  ]);
   expect(journal.days.length).toBeGreaterThan(160);
   expect(onDate(journal.days, now.localDate)?.[now.kind]).toBeUndefined();
 });

@@ -12,7 +12,7 @@ const localDate = '2026-03-02';
 
 /** A new table needs a sample here, and a new field a value in one that is not its default. */
 const SAMPLES = {
-  tags: [{ id: tagId(1), name: 'Café', kind: 'drainer', archived: true }],
+  tags: [{ id: tagId(1), name: 'Café', kind: 'drainer', archived: true, theme: 'people' }],
   checkins: [
     { localDate, kind: 'morning', energy: 1, mood: 2, sleep: 3 },
     { localDate, kind: 'evening', day: 4, recovery: 5 },
@@ -35,6 +35,10 @@ const SAMPLES = {
   ],
   rotas: [{ localDate: '2026-04-06', cycle: 'WWNNOOOO' }],
   daymarks: [{ localDate: '2026-08-03', kind: 'leave' }],
+  experiments: [
+    { localDate, action: 'Walk', plan: '10-1', workdaysOnly: true, stoppedOn: TODAY, answer: 'closed' },
+  ],
+  experimentdays: [{ localDate, done: false }],
   reviews: [{ localDate: '2026-02-23', focus: 'Lunch outside' }],
   settings: [
     {

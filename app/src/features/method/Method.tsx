@@ -101,13 +101,21 @@ export function Method() {
           {`Strain on the day after you log one is compared with the day after you do not, over the last ${EFFECT_WINDOW_DAYS} days. With ${MIN_DAYS_EACH_SIDE} days on each side and a gap of ${MATTERS_POINTS} points, it matters.`}
         </Text>
         <Text>
-          {`Chance alone often makes such a gap, so it starts as an early sign. It is confirmed when it holds on up to ${EVIDENCE_WINDOW_DAYS} days, allowing for the weekday, how hard those days already were and how many things you track. If nothing is left of it then, it reads “Probably chance”. Even a confirmed one is a link, not proof of a cause.`}
+          {`Chance alone often makes such a gap, so it starts as an early sign. It is confirmed when it holds on up to ${EVIDENCE_WINDOW_DAYS} days, allowing for the kind of day, how hard those days already were and how many things you track. If nothing is left of it then, it reads “Probably chance”. Even a confirmed one is a link, not proof of a cause.`}
         </Text>
       </Section>
 
       <Section title="Insights">
         <Text>
           {`Fixed rules look for a pattern after an evening check-in. You get at most one a day and ${INSIGHTS_A_WEEK} a week, and one that you dismiss stays away for ${DAYS_QUIET_AFTER_DISMISSAL} days.`}
+        </Text>
+      </Section>
+
+      <Section title="Experiments">
+        <Text>
+          Chance picks your “do it” days, so a bad week that ends by itself cannot take the credit. At the
+          end, the days after them are compared with the days after the others. About one useless action in
+          twenty still seems to help.
         </Text>
       </Section>
 

@@ -146,6 +146,24 @@ test('a wrong row is left out whole, and listed with its line and column', async
   expect(reading.entries.reflections).toEqual([{ localDate: '2026-03-01', text: 'two\nlines' }]);
 });
 
+test('the experiment column makes one experiment, whatever the order of the rows', async () => {
+  const rows = [
+    '2026-03-04,4,Off',
+    '2026-03-02,4,on',
+    '2026-03-03,4,',
+    '2026-03-05,4,maybe',
+    '2024-03-05,4,on',
+  ];
+  const text = ['date,energy,experiment', ...rows].join('\n');
+  expect((await entriesIn(text)).experiments).toMatchObject([
+    { localDate: '2026-03-02', plan: '1-0'.padEnd(28, '-') },
+  ]);
+  expect(await problemsIn(text)).toEqual([
+    'line 5, column 3 (experiment): “maybe” is not on or off',
+    'line 6, column 3 (experiment): a file holds one experiment, and this day is over a year from its others',
+  ]);
+});
+
 test('a stray quote names every line that it swallows', async () => {
   const text =
     'date,day,reflection\n2026-03-01,4,"No" he said\n2026-03-02,3,\n2026-03-03,3,"ok"\n2026-03-04,2,\n';

@@ -1,12 +1,13 @@
-import { CHECK_IN_KINDS, type CheckInKind, type LocalDate } from '../../calendar';
-import { NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
+import { CHECK_IN_KINDS, daysBetween, type CheckInKind, type LocalDate } from '../../calendar';
+import { experimentFrom, type Assignment } from '../../experiments';
+import { LIMITS, NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
 import type { CheckIn, Entries, HealthDay } from '../../journal';
 import { fitted, TagCollector, type Note } from './collect';
 import { dateReader, outOfRange } from './dates';
 import { dayKindIn } from './day-kind';
 import { FILE_LIMITS } from './limits';
-import { countIn, measureIn, ratingIn, sleepMinutesIn } from './numbers';
-import { BadCell, emptyReading, type Reading, type ReadOptions } from './reading';
+import { countIn, isMissing, measureIn, ratingIn, sleepMinutesIn } from './numbers';
+import { BadCell, emptyReading, quoted, type Reading, type ReadOptions } from './reading';
 import {
   columnsOf,
   isSummary,
@@ -32,6 +33,7 @@ const COLUMNS = [
   'exercise_minutes',
   'hrv_ms',
   'day_kind',
+  'experiment',
 ] as const;
 type Column = (typeof COLUMNS)[number];
 
@@ -113,6 +115,26 @@ const PARTS = [
   }),
 ];
 
+/** The days of the file's one experiment, which is put together once they have all been read. */
+const experimentDays = (assigned: Map<LocalDate, Assignment>) =>
+  part<[LocalDate, Assignment]>({
+    name: 'experiment day',
+    ahead: true,
+    read(cell, localDate) {
+      const [text, index] = cell('experiment');
+      if (isMissing(text)) return null;
+      const assignment = text.toLowerCase();
+      if (assignment !== 'on' && assignment !== 'off')
+        throw new BadCell(index, `${quoted(text)} is not on or off`);
+      if (
+        [...assigned.keys()].some((other) => Math.abs(daysBetween(other, localDate)) >= LIMITS.experimentDays)
+      )
+        throw new BadCell(index, 'a file holds one experiment, and this day is over a year from its others');
+      return [localDate, assignment];
+    },
+    add: (day) => assigned.set(...day),
+  });
+
 /** One row a day. A row with a wrong cell is left out whole, so that it can be imported once mended. */
 export async function readSpreadsheet(table: Table, options: ReadOptions): Promise<Reading> {
   const at = columnsOf(table, COLUMNS);
@@ -127,6 +149,8 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
   const dates = table.rows.map((row) => ({ line: row.line, text: textIn(row, at.date) }));
   const dateIn = dateReader(dates, at.date, options);
   const tags = new TagCollector(reading);
+  const assigned = new Map<LocalDate, Assignment>();
+  const parts = [...PARTS, experimentDays(assigned)];
   const seen = new Map<string, { line: number; value: unknown }>();
 
   await takeRows(table, reading, options.pause, (row) => {
@@ -135,7 +159,7 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
     refuseIfSlipped(table, row);
     if (isSummary(textIn(row, at.date))) return false;
     const localDate = dateIn(textIn(row, at.date));
-    const found = PARTS.flatMap(({ name, ahead, read, add }) => {
+    const found = parts.flatMap(({ name, ahead, read, add }) => {
       const value = read(cell, localDate);
       return value === null ? [] : [{ name, ahead, value, add, earlier: seen.get(localDate + name) }];
     });
@@ -160,5 +184,7 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
     for (const { name, kind } of logs) tags.log(name, kind, localDate, noteOn(`${kind}s`));
     return true;
   });
+  const experiment = experimentFrom(assigned);
+  if (experiment) reading.entries.experiments.push(experiment);
   return reading;
 }
