@@ -17,7 +17,7 @@ test('the evening check-in brings one insight, which stays findable once tried',
   });
   await signIn(page, account);
   await goTo(page, 'Insights');
-  await expect(page.getByText('No insights yet')).toBeVisible();
+  await expect(page.getByText('A pattern appears here')).toBeVisible();
 
   await goTo(page, 'Today');
   await checkIn(page, 'Evening check-in', { day: 4, recovery: 4 });
@@ -51,7 +51,7 @@ test('a card goes when the entry behind it is corrected', async ({ page, account
   await account.api.push(daysUpTo(TODAY, [all(4)]));
   await page.reload();
   await goTo(page, 'Insights');
-  await expect(page.getByText('Nothing new')).toBeVisible();
+  await expect(page.getByText('A pattern appears here')).toBeVisible();
 });
 
 test('an evening that is filled in the next morning brings an insight', async ({ page, account }) => {
@@ -101,7 +101,7 @@ test("a dismissal holds when another device makes the same day's insight", async
   await expect(lowSleep(other)).toContainText('each of the last 3 nights');
   await other.unroute('**/sync');
   await other.reload();
-  await expect(other.getByText('Nothing new')).toBeVisible();
+  await expect(other.getByText('A pattern appears here')).toBeVisible();
   expect(await account.api.rows('insights')).toMatchObject(dismissed);
 });
 
@@ -119,7 +119,7 @@ test('a week in the high band points to a professional, and the suggestions foll
 
   const effortful = page.getByText('Do half an hour of exercise that you enjoy');
   await page.getByRole('button', { name: 'more: after work' }).click();
-  await expect(page.getByText('Tell someone you trust how things really are')).toBeVisible();
+  await expect(button(page, /^Tell someone you trust/)).toBeVisible();
   await expect(effortful).toHaveCount(0);
   await page.getByRole('radio', { name: 'Low' }).click();
   await expect(effortful).toBeVisible();
