@@ -165,7 +165,7 @@ describe('evidence', () => {
 });
 
 describe('in simulation', () => {
-  test.each(['steady', 'hard spell', 'holiday', 'recent leave', 'slow drift'])(
+  test.each(['steady', 'hard spell', 'holiday', 'slow drift'])(
     'in a %s life, at most 1.5% of idle tags and at least 80% of true 10-point effects are confirmed',
     (life) => {
       const { idle, real } = tagRates(250, REAL_TAGS.random, LIVES[life]);

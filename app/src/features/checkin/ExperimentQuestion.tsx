@@ -1,12 +1,7 @@
 import { onDate, type LocalDate } from '@burnout/core/calendar';
 import { assignmentOn, experimentAskedOn } from '@burnout/core/experiments';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { Section, Segmented, Text, trySaving } from '../../ui';
-
-const ANSWERS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+import { Chip, Inline, Section, Text, trySaving } from '../../ui';
 
 /** Asked on "as usual" days too, since the result shows both. The answer is an entry of its own, saved at once. */
 export function ExperimentQuestion({ localDate }: { localDate: LocalDate }) {
@@ -18,12 +13,17 @@ export function ExperimentQuestion({ localDate }: { localDate: LocalDate }) {
   return (
     <Section title={planned ? 'Did you do it?' : 'Did you do it anyway?'} aside="Either answer is fine">
       <Text>{experiment.action}</Text>
-      <Segmented
-        label={`Did you do it: ${experiment.action}`}
-        options={ANSWERS}
-        value={onDate(journal.days, localDate)?.experiment?.done ?? null}
-        onChange={(done) => trySaving(store.save([{ table: 'experimentdays', put: { localDate, done } }]))}
-      />
+      <Inline role="radiogroup" aria-label={`Did you do it: ${experiment.action}`}>
+        {[true, false].map((done) => (
+          <Chip
+            key={String(done)}
+            radio
+            label={done ? 'Yes' : 'No'}
+            checked={done === onDate(journal.days, localDate)?.experiment?.done}
+            onPress={() => trySaving(store.save([{ table: 'experimentdays', put: { localDate, done } }]))}
+          />
+        ))}
+      </Inline>
     </Section>
   );
 }

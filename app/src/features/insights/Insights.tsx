@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useCards } from '../../data/cards';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { Columns, Folded, Note, Screen, Section } from '../../ui';
+import { Columns, Folded, Note, Screen, Section, useWide } from '../../ui';
 import { Experiments } from './Experiments';
 import { InsightCard } from './InsightCard';
 import { JustAnswered } from './JustAnswered';
@@ -20,6 +20,13 @@ export function Insights() {
   const insights = useMemo(() => insightsOf(journal), [journal]);
   const cards = useCards();
   const goal = useGoalChoice();
+  const wide = useWide();
+  const tried = (
+    <>
+      <Experiments today={today} />
+      <PastInsights insights={insights} today={today} />
+    </>
+  );
   return (
     <Screen full title="Insights">
       <Columns
@@ -37,13 +44,13 @@ export function Insights() {
             ) : (
               <NoCard first={insights.length === 0} today={today} />
             )}
+            {wide && tried}
           </>
         }
         right={
           <>
             <Suggestions goal={goal} except={cards[0]?.suggestion} />
-            <Experiments today={today} />
-            <PastInsights insights={insights} today={today} />
+            {!wide && tried}
           </>
         }
       />

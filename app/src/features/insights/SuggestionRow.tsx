@@ -7,13 +7,15 @@ import { GoalChip } from './GoalChip';
 import type { GoalChoice } from './use-goal-choice';
 
 export function SuggestionRow({ suggestion, goal }: { suggestion: Suggestion; goal: GoalChoice }) {
-  const { action, minutes, work } = suggestion;
+  const { action, minutes, work, script } = suggestion;
   const [open, setOpen] = useState(false);
   return (
     <>
       <Row
         title={action}
-        detail={`${minutes} min${work ? ` · ${WORK_NAMES[work]}` : ''}`}
+        detail={[`${minutes} min`, work && WORK_NAMES[work], script ? 'What to say ›' : 'How ›']
+          .filter(Boolean)
+          .join(' · ')}
         onPress={() => setOpen(true)}
         control={<GoalChip text={action} goal={goal} />}
       />

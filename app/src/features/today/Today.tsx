@@ -15,15 +15,17 @@ import { WaitingInsights } from './WaitingInsights';
 
 const KindOfDay = laterPart(async () => (await import('./KindOfDay')).KindOfDay);
 const TodaysExperiment = laterPart(async () => (await import('./TodaysExperiment')).TodaysExperiment);
+const KeptHabit = laterPart(async () => (await import('./KeptHabit')).KeptHabit);
 
 export function Today() {
   const now = useNow();
   const wide = useWide();
   const journal = useJournal();
-  const hasExperiment = useJournal().experiments.length > 0;
+  const hasExperiment = journal.experiments.length > 0;
   const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
   const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
+  const experiment = hasExperiment && <TodaysExperiment today={now.localDate} />;
   return (
     <Screen
       full
@@ -32,14 +34,16 @@ export function Today() {
       actions={!wide && <SyncMark />}
     >
       {!wide && due}
+      {!wide && experiment}
       <UpgradePrompt />
       <Columns
         left={<ScorePanel today={now.localDate} />}
         right={
           <>
             {wide && due}
-            {hasExperiment && <TodaysExperiment today={now.localDate} />}
+            {wide && experiment}
             <ThisWeek today={now.localDate} />
+            {hasExperiment && <KeptHabit />}
             <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />
             <TodaysTags today={now.localDate} />

@@ -2,14 +2,13 @@ import { daysBetween, type LocalDate } from '@burnout/core/calendar';
 import { daysOfExperiment, dayWords, experimentsOf, lastDayOf, statusOf } from '@burnout/core/experiments';
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useJournal } from '../../data/journal';
 import { ExperimentStrip, Row, Section } from '../../ui';
 
 /** After this long, an unread result waits under Insights alone. */
 const DAYS_RESULT_IS_NEWS = 14;
 
-/** The latest experiment: what it asks today, its result once that is ready, or the habit that was kept. */
+/** The latest experiment: what it asks today, or its result once that is ready. */
 export function TodaysExperiment({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const journal = useJournal();
@@ -26,13 +25,6 @@ export function TodaysExperiment({ today }: { today: LocalDate }) {
         <Row icon={FlaskConical} title={headline} detail={action} onPress={open}>
           <ExperimentStrip days={daysOfExperiment(experiment, journal)} today={today} />
         </Row>
-      </Section>
-    );
-  }
-  if (answer === 'kept') {
-    return (
-      <Section title="A habit you kept" rows>
-        <Row icon={Repeat} title={action} onPress={open} />
       </Section>
     );
   }
