@@ -89,7 +89,7 @@ test('a failing server and a full account are not called being offline', async (
     }));
     await route.fulfill({ json: { ...answer, rejected } });
   });
-  await expect(page.getByText('1 entry could not be saved to your account.')).toBeVisible({
+  await expect(page.getByRole('main').getByText('1 entry could not be saved to your account.')).toBeVisible({
     timeout: 30_000,
   });
   await expect(page.getByText('This account is full.')).toBeVisible();
