@@ -8,7 +8,7 @@ test('four contributors give the message, and the fifth a median straight away',
   teams,
   newDevice,
 }) => {
-  await signIn(page, await teams.stack.api.register());
+  await signIn(page, await teams.stack.api.registerWithoutPassword({ onboarded: true }));
   await goTo(page, 'Settings', 'Organisation');
   await expectAccessible(page);
   await page.getByLabel('Organisation name').fill('Ward 7');
@@ -17,7 +17,7 @@ test('four contributors give the message, and the fifth a median straight away',
   const code = await page.getByText(/^[A-Z2-9]{8}$/).innerText();
 
   await teams.contributors(code, [10, 20, 60, 70]);
-  const fifth = await teams.stack.api.register();
+  const fifth = await teams.stack.api.registerWithoutPassword({ onboarded: true });
   await fifth.api.post('/org/join', { inviteCode: code });
   await page.reload();
   await expect(figure(page, 'Members')).toHaveText(/^6/);

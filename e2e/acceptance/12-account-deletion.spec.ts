@@ -14,6 +14,8 @@ import {
   test,
 } from '../support';
 
+test.use({ withPassword: true });
+
 const DELETED = 'Your account and everything in it have been deleted.';
 
 test.beforeEach(({ account }) => account.api.push(entriesFrom(run('2026-03-02', [all(4), all(4)]))));

@@ -18,6 +18,8 @@ import {
 } from '../support';
 import { keepRecoveryKey, killAfter, loseAnswer, NEW_PASSWORD, shownKey, submitReset } from '../support/keys';
 
+test.use({ withPassword: true });
+
 test('a new address leads to an account and its recovery key, even if an answer is lost', async ({
   page,
   api,

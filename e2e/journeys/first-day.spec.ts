@@ -1,5 +1,7 @@
 import { button, expect, heading, press, setClock, test } from '../support';
 
+test.use({ withPassword: true });
+
 test.use({ onboarded: false });
 
 test('a new account is set up, closes its first day and changes its settings by keyboard', async ({

@@ -13,6 +13,8 @@ import {
   test,
 } from '../support';
 
+test.use({ withPassword: true });
+
 const settingsOf = (account) => expect.poll(async () => (await account.api.rows('settings'))[0]);
 
 async function enterTime(page: Page, label: string, typed: string) {

@@ -15,6 +15,8 @@ import {
 } from '../support';
 import { storedValues } from '../support/device-storage';
 
+test.use({ withPassword: true });
+
 const saved = (page) => page.getByText('Saved', { exact: true });
 const welcome = (page) => button(page, 'Continue');
 

@@ -14,6 +14,8 @@ import {
 } from '../support';
 import { daysUpTo, newTag } from '../support/history';
 
+test.use({ withPassword: true });
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 test.beforeEach(async ({ page }) => {

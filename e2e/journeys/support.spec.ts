@@ -1,5 +1,7 @@
 import { button, expect, expectAccessible, goTo, heading, signIn, submitWelcome, test } from '../support';
 
+test.use({ withPassword: true });
+
 test.describe('in Toronto, with a device that speaks US English', () => {
   test.use({ timezoneId: 'America/Toronto', locale: 'en-US' });
 

@@ -166,7 +166,7 @@ test('an admin creates an organisation and works the dashboard by keyboard', asy
   context,
   teams,
 }) => {
-  const admin = await teams.stack.api.register();
+  const admin = await teams.stack.api.registerWithoutPassword({ onboarded: true });
   const enter = (name: string | RegExp) => press(page, button(page, name), 'Enter');
   const currentCode = async () => (await admin.api.get('/org')).inviteCode;
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);

@@ -28,7 +28,7 @@ async function returnToNewRelease(page) {
 test('once visited, the app opens on any screen with the server gone', async ({ page, startStack }) => {
   const stack = await startStack();
   await setClock(page, '2026-03-04T21:00:00Z');
-  await signIn(page, await stack.api.register());
+  await signIn(page, await stack.api.registerWithoutPassword({ onboarded: true }));
   await installed(page);
   await stack.server.kill();
 
@@ -65,7 +65,7 @@ test('a new release arrives without costing a draft or an unsent entry', async (
     writeFileSync(join(folder, name), readFileSync(join(folder, name), 'utf8').replace(from, to));
   try {
     const stack = await startStack({ BURNOUT_WEB_DIR: folder });
-    const account = await stack.api.register();
+    const account = await stack.api.registerWithoutPassword({ onboarded: true });
     await setClock(page, '2026-03-04T21:00:00Z');
     await signIn(page, account);
     await installed(page);

@@ -5,6 +5,8 @@ import { PROJECT_ROOT } from '../../cli/src/project';
 import { BEARABLE } from '../../core/src/transfer/testing/diaries';
 import { expect, test, type Account } from '../support';
 
+test.use({ withPassword: true });
+
 function run({ api, email, password }: Account, ...args: string[]) {
   const env = { ...process.env, BURNOUT_PASSWORD: password };
   const all = ['start', '-s', '--', ...args, '--server', api.url, '--email', email];

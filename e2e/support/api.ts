@@ -1,6 +1,6 @@
 import { wasmArgon2id } from '@burnout/core/argon2';
 import { TABLES, type Change, type Table } from '@burnout/core/journal';
-import { byPassword, Keyring, newJournal, passwordKeysOf, type PasswordKeys } from '@burnout/core/keys';
+import { byPassword, Keyring, newJournal, passwordKeysOf } from '@burnout/core/keys';
 import { scoresOf } from '@burnout/core/scoring';
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { Device } from '../../cli/src/device/device';
@@ -72,21 +72,19 @@ export class Api {
   post = (path: string, body?: unknown) => this.succeed('POST', path, body);
   delete = (path: string) => this.succeed('DELETE', path);
 
-  /** Signs up as a device does. */
+  /** Signs up as a device does. With no password it is far quicker, and nobody can sign in through the form. */
   async register({ email = newEmail(), password = PASSWORD, onboarded = true } = {}): Promise<Account> {
-    const account = await this.registerWith(
-      email,
-      password,
-      await passwordKeysOf(email, password, wasmArgon2id),
-    );
-    if (onboarded) await account.api.push({ settings: [{ onboarded }] });
-    return account;
+    const { signInSecret, passwordKey } = password
+      ? await passwordKeysOf(email, password, wasmArgon2id)
+      : { signInSecret: randomUUID(), passwordKey: randomBytes(32) };
+    const { journalKey, keys } = newJournal(passwordKey, randomBytes, { recoverySaved: true });
+    const tokens = await this.post('/auth/register', { email, password: signInSecret, keys });
+    const api = this.withToken(tokens.accessToken, journalKey);
+    if (onboarded) await api.push({ settings: [{ onboarded }] });
+    return { ...tokens, email, password, signInSecret, journalKey, api };
   }
 
-  /** Far quicker, as no password is stretched. So nobody can sign in to it through the form. */
-  registerWithoutPassword(email = newEmail()): Promise<Account> {
-    return this.registerWith(email, '', { signInSecret: randomUUID(), passwordKey: randomBytes(32) });
-  }
+  registerWithoutPassword = ({ onboarded = false } = {}) => this.register({ password: '', onboarded });
 
   /** Signs in as a device does. */
   async signIn({ email, password }: { email: string; password: string }): Promise<Account> {
@@ -122,13 +120,6 @@ export class Api {
     const device = this.newDevice();
     await device.read();
     return table === 'scores' ? scoresOf(device.replica.history()) : (await device.replica.rows())[table];
-  }
-
-  private async registerWith(email: string, password: string, { signInSecret, passwordKey }: PasswordKeys) {
-    const { journalKey, keys } = newJournal(passwordKey, randomBytes, { recoverySaved: true });
-    const tokens = await this.post('/auth/register', { email, password: signInSecret, keys });
-    const api = this.withToken(tokens.accessToken, journalKey);
-    return { ...tokens, email, password, signInSecret, journalKey, api };
   }
 
   private async succeed(method: string, path: string, body?: unknown) {

@@ -1,5 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type CDPSession, type Page } from '@playwright/test';
+import type { Account } from './api';
+import { giveSession } from './session';
 
 interface Credentials {
   email: string;
@@ -13,10 +15,11 @@ export async function submitWelcome(page: Page, { email, password }: Credentials
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
-/** Opens the app of the account's own server, signs in and waits for Today. */
-export async function signIn(page: Page, account: Credentials & { api?: { url: string } }) {
+/** Opens the app of the account's own server and waits for Today. An account with a password uses the form. */
+export async function signIn(page: Page, account: Account | (Credentials & { api?: { url: string } })) {
+  if (!account.password) await giveSession(page, account as Account);
   await page.goto(account.api?.url ?? '/');
-  await submitWelcome(page, account);
+  if (account.password) await submitWelcome(page, account);
   await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible({ timeout: 30_000 });
 }
 

@@ -21,3 +21,18 @@ export function storedValues(page: Page, userId: string, entries: Record<string,
     [`burnout-${userId}`, entries] as const,
   );
 }
+
+/** Makes IndexedDB databases, given by name, in the page's origin. It must not have them yet. */
+export function giveStorage(page: Page, databases: Record<string, Record<string, string>>) {
+  return page.evaluate(async (databases) => {
+    for (const [name, entries] of Object.entries(databases)) {
+      const opening = indexedDB.open(name, 1);
+      opening.onupgradeneeded = () => {
+        const store = opening.result.createObjectStore('entries');
+        for (const [key, text] of Object.entries(entries)) store.put(text, key);
+      };
+      await new Promise((onsuccess, onerror) => Object.assign(opening, { onsuccess, onerror }));
+      opening.result.close();
+    }
+  }, databases);
+}

@@ -11,6 +11,8 @@ interface Fixtures {
   /** A new account, past onboarding unless `test.use({ onboarded: false })`. */
   account: Account;
   onboarded: boolean;
+  /** Whether `account` has a password. Only a test that types it needs one, and it is slow to make. */
+  withPassword: boolean;
   /** SQL on the shared database, as the superuser. */
   sql: Sql;
   /** Opens another browser, with storage of its own. */
@@ -26,11 +28,13 @@ interface Fixtures {
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 export const test = base.extend<Fixtures>({
   onboarded: [true, { option: true }],
+  withPassword: [false, { option: true }],
   baseURL: ({}, use) => use(process.env.E2E_URL),
   extraHTTPHeaders: ({}, use) => use(ownAddress()),
   api: ({ baseURL }, use) => use(new Api(baseURL!)),
   sql: ({}, use) => use(sqlOn(process.env.E2E_ADMIN_DATABASE_URL!)),
-  account: async ({ api, onboarded }, use) => use(await api.register({ onboarded })),
+  account: async ({ api, onboarded, withPassword }, use) =>
+    use(await (withPassword ? api.register({ onboarded }) : api.registerWithoutPassword({ onboarded }))),
 
   faults: async ({}, use) => {
     const faults: string[] = [];

@@ -2,6 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PROJECT_ROOT } from '../../cli/src/project';
+import { giveStorage } from './device-storage';
 import { test as base } from './fixtures';
 import type { Stack } from './stack';
 
@@ -63,17 +64,7 @@ export async function giveReleasedStorage(context: BrowserContext, serverUrl: st
   const page = await context.newPage();
   await page.route('**/*', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(serverUrl);
-  await page.evaluate(async (databases) => {
-    for (const [name, entries] of Object.entries(databases)) {
-      const opening = indexedDB.open(name, 1);
-      opening.onupgradeneeded = () => {
-        const store = opening.result.createObjectStore('entries');
-        for (const [key, text] of Object.entries(entries)) store.put(text, key);
-      };
-      await new Promise((onsuccess, onerror) => Object.assign(opening, { onsuccess, onerror }));
-      opening.result.close();
-    }
-  }, databases);
+  await giveStorage(page, databases);
   await page.close();
 }
 

@@ -34,7 +34,7 @@ export class TeamServer {
   }
 
   async found(name = 'Ward 7'): Promise<{ admin: Account; inviteCode: string }> {
-    const admin = await this.stack.api.register();
+    const admin = await this.stack.api.registerWithoutPassword({ onboarded: true });
     return { admin, inviteCode: (await admin.api.post('/org', { name })).inviteCode };
   }
 

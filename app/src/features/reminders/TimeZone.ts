@@ -18,7 +18,7 @@ export function TimeZone() {
   const report = useEffectEvent(async () => {
     const timezone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
     if (!timezone || timezone === reported.value) return;
-    await settings.change({ timezone });
+    if ((await settings.pulled()).timezone !== timezone) await settings.change({ timezone });
     await reported.set(timezone);
   });
   useEffect(() => {
