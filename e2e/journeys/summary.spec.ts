@@ -1,3 +1,4 @@
+import { datesEnding } from '@burnout/core/calendar';
 import type { Page } from '@playwright/test';
 import { all, entriesFrom, expect, expectAccessible, goTo, run, setClock, signIn, test } from '../support';
 
@@ -38,6 +39,19 @@ test('the summary prints on one page, and has only the reflections that are tick
   await account.api.push({
     ...entriesFrom(run('2025-11-05', Array(40).fill(cycle).flat())),
     tags,
+    // With these, and both lines filled to their limits, every part of the page is at its longest.
+    daymarks: [
+      ...datesEnding('2026-02-13', 5).map((localDate) => ({ localDate, kind: 'leave' })),
+      ...['2026-02-03', '2026-02-24'].map((localDate) => ({ localDate, kind: 'sick' })),
+    ],
+    experiments: ['2025-11-10', '2025-12-08', '2026-01-05', '2026-02-20'].map((localDate) => ({
+      localDate,
+      action: 'W'.repeat(120),
+      plan: '10'.repeat(14),
+      workdaysOnly: false,
+      stoppedOn: null,
+      answer: 'closed',
+    })),
     reflections: [
       { localDate: '2026-03-02', text: 'For my eyes only' },
       { localDate: '2026-03-03', text: 'Headaches <i>again</i>' },
@@ -53,14 +67,14 @@ test('the summary prints on one page, and has only the reflections that are tick
   await page.getByRole('radio', { name: 'Last 90 days' }).click();
 
   await page.getByLabel('Name', { exact: true }).fill('Wilhelmina '.repeat(6).slice(0, 60));
-  await page.getByLabel('What I want help with').fill('Why I wake\n'.repeat(27));
+  await page.getByLabel('What I want help with').fill('Why I WAKE\n'.repeat(18));
 
   const paper = await newDevice();
   const pageCount = async (format: string) =>
     (await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g).length;
   await paper.setContent(await printed(page));
   await expect(paper.getByText('self-reported on 90 of 90 days')).toBeVisible();
-  await expect(paper.getByRole('definition').first()).toHaveText(/^Why I wake/);
+  await expect(paper.getByRole('definition').first()).toHaveText(/^Why I WAKE/);
   await expect(paper.getByRole('row', { name: /^<b>Long meeting/ })).toHaveCount(4);
   await expect(paper.getByText(/Headaches|eyes only/)).toHaveCount(0);
   expect([await pageCount('A4'), await pageCount('Letter')]).toEqual([1, 1]);

@@ -1,6 +1,8 @@
-import { dayNumber } from '../calendar';
-import { counted, RATING_NAMES, type RatingKey, type TagKind } from '../journal';
+import { addDays, datesEnding, dayNumber, type DayKinds } from '../calendar';
+import { RATING_THEMES, suggestionsAbout, suitsDay } from '../insights';
+import { counted, RATING_NAMES, type TagKind, type TagTheme } from '../journal';
 import { bandOf, round } from '../scoring';
+import { themeOf } from '../tags';
 import type { NotableDay, WeekReview } from './week';
 
 export interface FocusOffer {
@@ -10,15 +12,6 @@ export interface FocusOffer {
 }
 
 const OFFERS = 3;
-
-/** Each suits any job and any hours, and asks for little. They take turns, week by week. */
-const FOR_RATING: Record<RatingKey, readonly [string, string]> = {
-  energy: ['Take one real break every working day', 'Get outside in daylight on most days'],
-  mood: ['Talk to someone you like, twice this week', 'Put one thing you enjoy in the diary'],
-  sleep: ['Keep the last half hour before bed quiet', 'Go to bed half an hour earlier, three times'],
-  day: ['Pick one thing that must get done each day', 'Drop, delay or hand over one task'],
-  recovery: ['Keep two stretches of time off free of work', 'Leave work messages until you are next at work'],
-};
 
 const AFTER_A_VERY_HARD_WEEK: FocusOffer = {
   text: 'Tell one person how things really are',
@@ -30,20 +23,35 @@ const AFTER_A_FINE_WEEK: FocusOffer = {
 };
 
 /** Up to three things to keep in mind next week, each prompted by the week under review. */
-export function focusOffers(review: WeekReview): FocusOffer[] {
-  const { monday, meanStrain, weakest, extremes } = review;
-  const turn = Math.floor(dayNumber(monday) / 7);
+export function focusOffers(kinds: DayKinds, review: WeekReview): FocusOffer[] {
+  const { monday, sunday, meanStrain, weakest, extremes } = review;
+  const band = bandOf(round(meanStrain ?? 0));
+  const nextWeek = datesEnding(addDays(sunday, 7), 7);
+  // The two best fits take turns, so that a long struggle does not get the same advice every week.
+  const actionAbout = (theme: TagTheme | undefined, taken?: string) => {
+    const fitting = suggestionsAbout(theme, band)
+      .filter(
+        (suggestion) =>
+          suggestion.action !== taken && nextWeek.some((date) => suitsDay(suggestion, kinds, date)),
+      )
+      .slice(0, 2);
+    return fitting[Math.floor(dayNumber(monday) / 7) % fitting.length]?.action;
+  };
+
   const drainer = tellingTag(review, 'drainer', extremes?.hardest, 'hardest');
   const booster = tellingTag(review, 'booster', extremes?.best, 'best');
+  const forDrainer = drainer && {
+    text: actionAbout(themeOf(drainer.tag)) ?? `Less “${drainer.tag.name}”, or more rest after it`,
+    reason: drainer.reason,
+  };
+  const forRating = weakest && {
+    text: actionAbout(RATING_THEMES[weakest.key], forDrainer?.text) ?? 'Keep some time off free for rest',
+    reason: `Your weakest rating was ${RATING_NAMES[weakest.key].toLowerCase()}.`,
+  };
   const offers = [
-    bandOf(round(meanStrain ?? 0)) === 'high' && AFTER_A_VERY_HARD_WEEK,
-    drainer && { text: `Less “${drainer.tag.name}”, or more rest after it`, reason: drainer.reason },
-    weakest
-      ? {
-          text: FOR_RATING[weakest.key][turn % 2]!,
-          reason: `Your weakest rating was ${RATING_NAMES[weakest.key].toLowerCase()}.`,
-        }
-      : AFTER_A_FINE_WEEK,
+    band === 'high' && AFTER_A_VERY_HARD_WEEK,
+    forDrainer,
+    forRating ?? AFTER_A_FINE_WEEK,
     booster && { text: `Make room for “${booster.tag.name}” again`, reason: booster.reason },
   ];
   return offers.flatMap((offer) => offer || []).slice(0, OFFERS);

@@ -1,4 +1,5 @@
-import { addDays } from '../calendar';
+import { addDays, NO_DAY_KINDS } from '../calendar';
+import { suggestionsAbout } from '../insights';
 import { journalOf } from '../journal';
 import { all, daysFrom, entriesFrom, run } from '../journal/testing/builders';
 import { historyOf } from '../scoring';
@@ -35,10 +36,13 @@ test('a first week has its hardest and best day, weakest rating and goals', () =
     goals: [{ localDate: '2026-03-08' }],
   });
   expect(weakestWords(review.weakest)).toBe('Nearest to “patchy”.');
-  expect(focusOffers(review).map(({ reason }) => reason)).toEqual([
+  expect(focusOffers(NO_DAY_KINDS, review).map(({ reason }) => reason)).toEqual([
     'You logged “Worked late” on your hardest day.',
     'Your weakest rating was sleep quality.',
   ]);
+  expect(suggestionsAbout('hours', 'watch').map(({ action }) => action)).toContain(
+    focusOffers(NO_DAY_KINDS, review)[0].text,
+  );
   expect(weekWords(review)).toEqual({
     headline: 'A fair week',
     detail: 'It built up midweek, and eased at the weekend. Strain averaged 39 over 6 days.',
@@ -74,8 +78,10 @@ test.each([
 });
 
 test('every week has a focus to offer, and a very hard one begins with telling someone', () => {
-  expect(focusOffers(reviewOf(weeks(1, 5)))).toHaveLength(1);
-  expect(focusOffers(reviewOf(weeks(1, 1)))[0].text).toBe('Tell one person how things really are');
+  expect(focusOffers(NO_DAY_KINDS, reviewOf(weeks(1, 5)))).toHaveLength(1);
+  expect(focusOffers(NO_DAY_KINDS, reviewOf(weeks(1, 1)))[0].text).toBe(
+    'Tell one person how things really are',
+  );
 });
 
 test('a review is offered from Sunday’s evening check-in until Wednesday', () => {

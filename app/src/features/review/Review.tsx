@@ -93,7 +93,7 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
               </Section>
             )}
             {monday === ended && review.ratedDays > 0 && (
-              <Focus monday={monday} focus={focus} offers={focusOffers(review)} />
+              <Focus monday={monday} focus={focus} offers={focusOffers(journal, review)} />
             )}
             {monday > ended && (
               <Text variant="small" tone="soft">

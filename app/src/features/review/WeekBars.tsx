@@ -1,8 +1,9 @@
-import { formatDate, weekdayName, type LocalDate } from '@burnout/core/calendar';
+import { formatDate, DAY_KIND_NAMES, kindOf, weekdayName, type LocalDate } from '@burnout/core/calendar';
 import type { WeekReview } from '@burnout/core/review';
 import { bandOf, round } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSchedule } from '../../data/clock';
 import { space, Text, Touchable, useTheme } from '../../ui';
 import { valueWords } from '../../ui/charts';
 
@@ -12,15 +13,19 @@ const TALLEST = 96;
 export function WeekBars({ strains, today }: { strains: WeekReview['strains']; today: LocalDate }) {
   const navigation = useNavigation();
   const theme = useTheme();
+  const schedule = useSchedule();
+  const anyKind = strains.some(({ localDate }) => kindOf(schedule, localDate));
   return (
     <View role="group" aria-label="Strain by day" style={styles.week}>
       {strains.map(({ localDate, strain }) => {
         const value = strain === null ? null : round(strain);
+        const kind = kindOf(schedule, localDate);
+        const kindName = kind && DAY_KIND_NAMES[kind];
         const missing = localDate > today ? 'still to come' : 'no check-in';
         return (
           <Touchable
             key={localDate}
-            aria-label={`${weekdayName(localDate)}: ${value === null ? missing : valueWords(value)}`}
+            aria-label={`${weekdayName(localDate)}${kindName ? ` (${kindName})` : ''}: ${value === null ? missing : valueWords(value)}`}
             disabled={localDate > today}
             onPress={() => navigation.navigate('Day', { localDate })}
             style={styles.day}
@@ -41,6 +46,11 @@ export function WeekBars({ strains, today }: { strains: WeekReview['strains']; t
             <Text variant="small" tone="soft" center maxFontSizeMultiplier={1.2}>
               {formatDate(localDate, 'shortWeekday')}
             </Text>
+            {anyKind && (
+              <Text variant="small" tone="soft" center numberOfLines={1} maxFontSizeMultiplier={1}>
+                {kindName ?? '\u00a0'}
+              </Text>
+            )}
           </Touchable>
         );
       })}

@@ -1,11 +1,13 @@
-import { addDays, daysBetween, shortDate, type LocalDate } from '../../calendar';
+import { addDays, DAY_KIND_NAMES, daysBetween, shortDate, type LocalDate } from '../../calendar';
 import { BANDS, type Band } from '../../journal';
 import { BAND_DETAILS } from '../../scoring';
 import type { Summary } from './summary';
 
-const SIZE = { width: 690, height: 160 };
-const PLOT = { left: 28, right: 630, top: 8, bottom: 138, inset: 8 };
+const SIZE = { width: 690, height: 150 };
+const PLOT = { left: 28, right: 630, top: 14, bottom: 128, inset: 8 };
 const TICKS = 6;
+/** A narrower shaded stretch is named by its initial. */
+const NAMED_FROM_WIDTH = 18;
 /** Pale enough for a grey printer. Each band also has its name beside it. */
 export const WASHES: Record<Band, string> = {
   low: '#E9F0E1',
@@ -37,14 +39,26 @@ interface Line {
   scores: readonly { localDate: LocalDate; value: number }[];
   /** Dates to mark on the axis. */
   marks?: LocalDate[];
+  shaded?: { first: LocalDate; last: LocalDate; name: string }[];
 }
 
-export function chartOf({ period: { first, scores }, length }: Summary): string {
-  return lineChart({ label: 'Score by day', first, length, daysApart: 1, scores });
+export function chartOf({ period: { first, scores }, length, away }: Summary): string {
+  const shaded = (['leave', 'sick'] as const).flatMap((kind) =>
+    away[kind].spells.map((spell) => ({ ...spell, name: DAY_KIND_NAMES[kind] })),
+  );
+  return lineChart({ label: 'Score by day', first, length, daysApart: 1, scores, shaded });
 }
 
 /** Scores over the bands, as SVG. The line breaks at a place with no score. */
-export function lineChart({ label, first, length, daysApart, scores, marks = [] }: Line): string {
+export function lineChart({
+  label,
+  first,
+  length,
+  daysApart,
+  scores,
+  marks = [],
+  shaded = [],
+}: Line): string {
   const placeOf = (date: LocalDate) => daysBetween(first, date) / daysApart;
   const step = (PLOT.right - PLOT.left - 2 * PLOT.inset) / (length - 1);
   const x = (day: number) => (PLOT.left + PLOT.inset + day * step).toFixed(1);
@@ -54,10 +68,19 @@ export function lineChart({ label, first, length, daysApart, scores, marks = [] 
   );
   const levels = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
   const ticks = Array.from({ length: TICKS }, (_, tick) => Math.round((tick * (length - 1)) / (TICKS - 1)));
+  const spells = shaded.map(({ first: from, last: to, name }) => {
+    const left = Number(x(placeOf(from))) - step / 2;
+    const width = step * (placeOf(to) - placeOf(from) + 1);
+    return (
+      `<rect x="${left}" y="${PLOT.top}" width="${width}" height="${PLOT.bottom - PLOT.top}" fill="#26281C" opacity=".12"/>` +
+      `<text x="${left + width / 2}" y="${PLOT.top - 3}" text-anchor="middle">${width < NAMED_FROM_WIDTH ? name[0] : name}</text>`
+    );
+  });
   const spoken = scores.map(({ localDate, value }) => `${shortDate(localDate)}: ${value}`).join(', ');
   return [
     `<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${label}. ${spoken || 'No scores.'}">`,
     ...bands(),
+    ...spells,
     ...levels.map(
       (level) => `<text x="${PLOT.left - 6}" y="${y(level)}" dy="4" text-anchor="end">${level}</text>`,
     ),

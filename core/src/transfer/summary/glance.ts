@@ -1,5 +1,6 @@
 import { dateInWords, type LocalDate } from '../../calendar';
-import { counted } from '../../journal';
+import { counted, shorten } from '../../journal';
+import { leaveWords } from '../../rota';
 import { BAND_DETAILS, bandOf, inFull, longViewWords, trendWords } from '../../scoring';
 import type { Summary } from './summary';
 
@@ -8,6 +9,10 @@ export interface GlanceLine {
   name: string;
   text: string;
 }
+
+/** More, or longer, would push the summary onto a second page. */
+const TRIED_SHOWN = 3;
+const ACTION_LENGTH = 50;
 
 type Wording = (summary: Summary, on: (date: LocalDate) => string) => string | null;
 
@@ -33,10 +38,35 @@ const latestScore: Wording = ({ standing }, on) => {
   return `${standing.value} on ${on(standing.source.localDate)}, in the ${band} band. ${trendWords(standing).headline}.`;
 };
 
+const leave: Wording = ({ away, leaveEffects: [newest], period }) => {
+  if (away.leave.days === 0) return null;
+  const effect = newest && leaveWords(newest, period.last);
+  return `${counted(away.leave.days, 'day')}.${effect ? ` ${effect.dates}: ${effect.sentence.replace('The', 'the')}` : ''}`;
+};
+
+const sickDays: Wording = ({ away: { sick } }, on) => {
+  const last = sick.spells[sick.spells.length - 1]?.last;
+  if (!last || sick.days === 0) return null;
+  if (sick.days === 1) return `1, on ${on(last)}.`;
+  return `${sick.days}, in ${counted(sick.spells.length, 'spell')}. The last was ${on(last)}.`;
+};
+
+const triedThings: Wording = ({ tried }) => {
+  const shown = tried.slice(0, TRIED_SHOWN).map(({ action, outcome }) => {
+    const start = shorten(action, ACTION_LENGTH);
+    return `“${start}${start === action ? '' : '…'}”${outcome ? `, ${outcome}` : ''}.`;
+  });
+  if (tried.length > TRIED_SHOWN) shown.push(`And ${tried.length - TRIED_SHOWN} more.`);
+  return shown.join(' ');
+};
+
 const LINES: [name: string, Wording][] = [
   ['High days', highDays],
   ['Latest score', latestScore],
   ['Long view', ({ longView }) => longView && inFull(longViewWords(longView))],
+  ['Leave', leave],
+  ['Sick days', sickDays],
+  ['Tried', triedThings],
 ];
 
 /** The opening of a summary, as both the screen and the page show it. A line with nothing to say is left out. */

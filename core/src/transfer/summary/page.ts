@@ -23,7 +23,7 @@ export interface OwnLines {
 }
 
 /** In characters. More would not leave the page room. */
-export const OWN_LINE_LIMITS = { name: 60, help: 300 } as const;
+export const OWN_LINE_LIMITS = { name: 60, help: 200 } as const;
 
 function glance(summary: Summary, help: string): string {
   const lines = [...(help ? [{ name: 'What I want help with', text: help }] : []), ...glanceOf(summary)];

@@ -9,8 +9,8 @@ h1 bdi { margin-left: 8px; font-size: 16px }
 h2 { margin: 12px 0 4px; padding-bottom: 3px; border-bottom: 1px solid #85836B; color: #4A5A1E;
   font-size: 12px; letter-spacing: .3px; break-after: avoid }
 p { margin: 3px 0 }
-dl { display: grid; grid-template-columns: 96px 1fr; gap: 4px 12px; margin: 10px 0 0; padding: 10px 12px;
-  border: 1px solid #85836B; border-radius: 6px; font-size: 13px; line-height: 1.3 }
+dl { display: grid; grid-template-columns: 76px 1fr; gap: 3px 12px; margin: 10px 0 0; padding: 8px 12px;
+  border: 1px solid #85836B; border-radius: 6px; line-height: 1.3 }
 dt { font-weight: 600 }
 dd { margin: 0 }
 .soft, thead th { color: #5F5F4B }
@@ -18,7 +18,7 @@ dd { margin: 0 }
 .pair { display: flex; justify-content: space-between }
 .pair > section { width: 48% }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
-th, td { padding: 2px 0 2px 10px; border-bottom: 1px solid #E4DFCC; font-weight: 400; text-align: right; white-space: nowrap }
+th, td { padding: 1px 0 1px 10px; border-bottom: 1px solid #E4DFCC; font-weight: 400; text-align: right; white-space: nowrap }
 th:first-child { padding-left: 0; text-align: left }
 thead th { font-size: 11px }
 .tags { table-layout: fixed }

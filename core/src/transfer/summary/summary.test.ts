@@ -52,6 +52,30 @@ test.each([
   expect(lines[0]).toEqual({ name: 'High days', text });
 });
 
+test('it says what leave did, counts sick days so far, and lists what was tried', () => {
+  const marks = (kind, dates) => dates.map((day) => ({ localDate: `2026-${day}`, kind }));
+  const journal = journalOf({
+    ...entriesFrom(run('2026-01-01', [...times(39, 2), ...times(7, 4), ...times(14, 2)].map(all))),
+    daymarks: [
+      ...marks('leave', ['02-09', '02-10', '02-11', '02-12', '02-13']),
+      ...marks('sick', ['01-05', '02-03', '02-24', '02-25', '03-04']),
+    ],
+    experiments: [
+      { localDate: '2026-01-10', action: 'Lunch outside', plan: '10'.repeat(14), stoppedOn: null },
+      { localDate: '2026-02-20', action: 'Home by six', plan: '10'.repeat(14), stoppedOn: null },
+    ],
+    insights: [{ localDate: '2026-02-02', state: 'tried', topic: 'rising', suggestionId: 'daylight' }],
+  });
+  const lines = glanceOf(summaryOf(journal, historyOf(journal.days), '2026-03-01', 30)).slice(-3);
+  expect(lines.map(({ text }) => text)).toEqual([
+    '5 days. 9 February to 13 February: the score fell from 75 to 29. It was back near 75 after 8 days.',
+    '3, in 2 spells. The last was 25 February.',
+    expect.stringMatching(
+      /^“Lunch outside”, unclear: .*\. “Home by six”, being tested now\. “Get ten minutes of daylight”\.$/,
+    ),
+  ]);
+});
+
 test('the long view, a name and a request come before the chart, as text', () => {
   const page = summaryPage(summary(), new Set(), { name: 'Jo <b>', help: 'Sleep & <i>work' });
   expect(page).toMatch(/Jo &lt;b&gt;[^]*Sleep &amp; &lt;i&gt;work[^]*Climbing[^]*<svg/);

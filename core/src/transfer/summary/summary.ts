@@ -1,6 +1,7 @@
 import { addDays, between, indexOfDate, type LocalDate } from '../../calendar';
 import { RATING_KEYS, type Day, type Journal, type RatingKey } from '../../journal';
 import { meanOf, valuesOf } from '../../review';
+import { leaveEffects, spellsOf, type LeaveEffect, type Spell } from '../../rota';
 import {
   bandOf,
   isShortSleep,
@@ -11,6 +12,7 @@ import {
   type Standing,
 } from '../../scoring';
 import { hasBadge, strongestFirst, tagEffects, type TagEffect } from '../../tags';
+import { triedSince, type Tried } from './tried';
 
 export const SUMMARY_LENGTHS = [30, 90] as const;
 export type SummaryLength = (typeof SUMMARY_LENGTHS)[number];
@@ -40,6 +42,11 @@ export interface Summary {
   longView: LongView | null;
   /** Where the score is high: the first scored day of its present run, which may be before the period. */
   highSince: LocalDate | null;
+  /** Each spell as far as it lies in the period, oldest first, and the days marked. */
+  away: Record<'leave' | 'sick', { spells: Spell[]; days: number }>;
+  /** Newest first. */
+  leaveEffects: LeaveEffect[];
+  tried: Tried[];
   /** The tags that matter and fit on the page, strongest first. */
   tags: TagEffect[];
   /** How many more matter. */
@@ -54,6 +61,20 @@ function highSince({ rated }: History, today: LocalDate): LocalDate | null {
     since = rated[at]!.localDate;
   }
   return since;
+}
+
+function awayIn(journal: Journal, kind: 'leave' | 'sick', { first, last }: Period) {
+  return {
+    spells: spellsOf(journal, kind)
+      .filter((spell) => spell.first <= last && spell.last >= first)
+      .map((spell) => ({
+        first: spell.first > first ? spell.first : first,
+        last: spell.last < last ? spell.last : last,
+      })),
+    days: journal.daymarks.filter(
+      (mark) => mark.kind === kind && mark.localDate >= first && mark.localDate <= last,
+    ).length,
+  };
 }
 
 function periodOf(allDays: readonly Day[], history: History, last: LocalDate, length: number): Period {
@@ -92,6 +113,9 @@ export function summaryOf(
     standing: standingOn(history, today),
     longView: longViewOn(journal, history, today),
     highSince: highSince(history, today),
+    away: { leave: awayIn(journal, 'leave', period), sick: awayIn(journal, 'sick', period) },
+    leaveEffects: leaveEffects(journal, history, period, today),
+    tried: triedSince(journal, history, period.first, today),
     tags: mattering.slice(0, MAX_TAGS),
     weakerTags: mattering.slice(MAX_TAGS).length,
     reflections: between(journal.days, period.first, today).flatMap(({ localDate, reflection }) =>
