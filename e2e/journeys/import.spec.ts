@@ -106,10 +106,10 @@ test('an import that ran out of space says so, is finished by a second go, and i
   await openImport(page, account);
   await page.evaluate((lastRecord) => {
     const { put } = IDBObjectStore.prototype;
-    // A full disk shows only after the writes of a transaction have been asked for.
+    // A full disk fails a transaction after its writes have been asked for, as adding a key twice does.
     IDBObjectStore.prototype.put = function (value, key) {
       const request = put.call(this, value, key);
-      if (key === lastRecord) request.onsuccess = () => this.transaction.abort();
+      if (key === lastRecord) this.add(value, key);
       return request;
     };
   }, `day/${TODAY}`);

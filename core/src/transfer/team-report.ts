@@ -90,7 +90,7 @@ function teams(figures: TeamFigures): string {
       name,
       figures.weeks.map(({ weekStart }) => {
         const median = weeks.find((week) => week.weekStart === weekStart)?.medianScore;
-        return cell(median, median == null ? '' : bandOf(median));
+        return cell(median, typeof median === 'number' ? bandOf(median) : '');
       }),
     ),
   );
