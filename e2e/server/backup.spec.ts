@@ -1,7 +1,9 @@
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { all, entriesFrom, expect, run, type Api } from '../support';
 import { test } from '../support/launcher';
+import { loadDump, RELEASED } from '../support/released';
+import { Stack } from '../support/stack';
 
 const day = (date: string) => entriesFrom(run(date, [all(4)]));
 const codeOf = async (answer: ReturnType<Api['request']>) => (await answer).body.error?.code;
@@ -56,3 +58,24 @@ for (const database of ['the private Postgres', 'DATABASE_URL']) {
     expect(await codeOf(again.request('POST', '/org/join', { inviteCode }))).toBe('not_found');
   });
 }
+
+test('a backup made with 0.1.0 restores into a new data folder, and again over the present release', async ({
+  npmStart,
+  home,
+}) => {
+  const file = join(home, 'released.dump');
+  const source = await Stack.start({}, async (stack) => {
+    await loadDump(stack);
+    copyFileSync(await stack.dump(), file);
+  });
+  await source.close();
+  for (let round = 0; round < 2; round++)
+    expect(await npmStart({}, 'restore', file).ended()).toMatchObject({ exit: 0 });
+
+  const api = await npmStart().ready();
+  const person = api.withToken((await api.post('/auth/login', RELEASED.person)).accessToken);
+  expect(await person.get('/account/keys')).toMatchObject({ readableRows: true });
+  expect(await codeOf(person.request('POST', '/org/lookup', { inviteCode: RELEASED.inviteCode }))).toBe(
+    'not_found',
+  );
+});

@@ -48,7 +48,7 @@ const STOP_TIME = `
     AS $$ SELECT timestamptz '${RELEASED.now}' $$;
   UPDATE sessions SET refreshed_at = now()`;
 
-async function loadDump(stack: Stack) {
+export async function loadDump(stack: Stack) {
   const options = ['--no-psqlrc', '--quiet', '--single-transaction', '--set=ON_ERROR_STOP=1'];
   await stack.postgresTool('psql', ...options, `--file=${fileOf('database.sql')}`, stack.postgres.adminUrl);
   await stack.sql(STOP_TIME);
