@@ -86,7 +86,14 @@ test('at 320 px and 200% text, Today and both forms hold many tags with long nam
 });
 
 const SETTINGS_SCREENS = {
-  'the day and help': ['Reminders', 'Day start', 'Support', 'How the score works', 'Privacy'],
+  'the day and help': [
+    'Reminders',
+    'Day start',
+    'Work and leave',
+    'Support',
+    'How the score works',
+    'Privacy',
+  ],
   'data and the account': [
     'Sync',
     'Export',

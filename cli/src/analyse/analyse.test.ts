@@ -171,3 +171,36 @@ test('a goal for tomorrow does not move today, and --day-start moves a diary’s
   const diary = file('full_date,time,mood\n2026-03-04,12:00,good\n');
   expect((await analyse('--day-start', '15:00', diary)).lines[0]).toContain('up to 3 March 2026');
 });
+
+test('a fortnight’s leave after five weeks of work leaves the findings as they were', async () => {
+  // A run is followed by an easier day, and being on call by nothing.
+  const work = Array.from({ length: 35 }, (_, day) => {
+    const rating = day % 3 === 1 ? 3 : 2;
+    return `${rating},${rating},${day % 3 === 0 ? 'Run' : ''},${day % 4 === 0 ? 'On call' : ''},work`;
+  });
+  const after = (rows) =>
+    json(
+      file(
+        [
+          'date,energy,day,boosters,drainers,day_kind',
+          ...rows.map((row, day) => `${addDays('2026-01-05', day)},${row}`),
+        ].join('\n'),
+      ),
+    );
+  const findings = ({ tags, longView }) => ({
+    tags: tags.map(({ name, effect, matters }) => ({ name, effect, matters })),
+    longView,
+  });
+
+  const before = await after(work);
+  const onLeave = await after([...work, ...Array(14).fill('5,5,,,leave')]);
+  const unmarked = await after([...work, ...Array(14).fill('5,5,,,')]);
+  expect(before.tags).toMatchObject([
+    { name: 'Run', matters: true },
+    { name: 'On call', matters: false },
+  ]);
+  expect(findings(onLeave).tags).toEqual(findings(before).tags);
+  expect(findings(unmarked).tags).not.toEqual(findings(before).tags);
+  expect([onLeave.longView, unmarked.longView]).toEqual(['level', 'easing']);
+  expect(onLeave.scores).toEqual(unmarked.scores);
+});
