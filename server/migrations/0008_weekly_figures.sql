@@ -61,46 +61,22 @@ CREATE INDEX admins_by_org ON members (org_id) WHERE is_admin;
 -- The figures of each team that stood alone, and of the pool, as the API sends them.
 ALTER TABLE team_weeks ADD teams json NOT NULL DEFAULT '[]', ADD pool json;
 
--- Weeks in progress. These three tables have no policy, so requests reach them only through the
+-- Weeks in progress. These tables have no policy, so requests reach them only through the
 -- functions below. A week's rows are erased when it closes.
 
 CREATE TABLE open_weeks (
   org_id uuid NOT NULL REFERENCES orgs ON DELETE CASCADE,
   week_start date NOT NULL,
   contributors integer NOT NULL DEFAULT 0,
-  -- How many medians have been published, and how many people's figures are newer than the last.
-  publications integer NOT NULL DEFAULT 0,
-  changes integer NOT NULL DEFAULT 0,
-  -- The last one outlasts a dip below 5 contributors, or leaving and joining would buy a fresh one.
+  -- The notes of the first few people who have added or changed a figure since the last median.
+  changed_notes uuid[] NOT NULL DEFAULT '{}',
+  -- The last median outlasts a dip below 5 contributors, or leaving and joining would buy a fresh one.
   median_score smallint,
   median_contributors integer CHECK (median_contributors >= 5),
   median_taken_at timestamptz,
   PRIMARY KEY (org_id, week_start)
 );
 ALTER TABLE open_weeks ENABLE ROW LEVEL SECURITY;
-
--- That a member has contributed, and not what. A note outlasts a leaver who could not withdraw their
--- figure, so that coming back adds no second one. That is why it holds a hash and no account id.
-CREATE TABLE contribution_notes (
-  org_id uuid NOT NULL,
-  week_start date NOT NULL,
-  id uuid NOT NULL,
-  -- False once the person has left or paused.
-  counted boolean NOT NULL DEFAULT true,
-  team_id smallint,
-  -- The week's `publications` when the figure last changed.
-  changed_after integer NOT NULL DEFAULT 0,
-  -- The figure that this migration made from the person's readable scores, until they replace it.
-  migrated_figure uuid,
-  PRIMARY KEY (org_id, week_start, id),
-  FOREIGN KEY (org_id, week_start) REFERENCES open_weeks ON DELETE CASCADE
-);
-CREATE INDEX uncounted_notes ON contribution_notes (org_id, week_start) WHERE NOT counted;
-ALTER TABLE contribution_notes ENABLE ROW LEVEL SECURITY;
-
-CREATE FUNCTION note_id(p_user uuid, p_week date) RETURNS uuid LANGUAGE sql IMMUTABLE AS $$
-  SELECT encode(substr(sha256(uuid_send(p_user) || date_send(p_week)), 1, 16), 'hex')::uuid
-$$;
 
 -- What was contributed, and not by whom. With a row each, a figure's place in the table and its
 -- transaction id would tie it to its note. So up to 256 share a row, in the order of their ids, which
@@ -120,6 +96,46 @@ CREATE TABLE figure_lists (
 ALTER TABLE figure_lists ALTER ids SET STORAGE EXTERNAL, ALTER teams SET STORAGE EXTERNAL;
 ALTER TABLE figure_lists ENABLE ROW LEVEL SECURITY;
 
+-- That a member has contributed, and not what. A note outlasts a leaver who could not withdraw their
+-- figure, so that coming back adds no second one. That is why it is a hash and not an account id.
+CREATE FUNCTION note_id(p_user uuid, p_week date) RETURNS uuid LANGUAGE sql IMMUTABLE AS $$
+  SELECT encode(substr(sha256(uuid_send(p_user) || date_send(p_week)), 1, 16), 'hex')::uuid
+$$;
+
+-- Notes share rows too, so that closing a week has few to erase. They are split at the same ids as the
+-- figures, and a person's note and figure fall in the same range only by chance.
+CREATE TABLE note_lists (
+  org_id uuid NOT NULL,
+  week_start date NOT NULL,
+  lowest_id uuid NOT NULL DEFAULT '00000000-0000-0000-0000-000000000000',
+  notes uuid[] NOT NULL DEFAULT '{}',
+  PRIMARY KEY (org_id, week_start, lowest_id),
+  FOREIGN KEY (org_id, week_start) REFERENCES open_weeks ON DELETE CASCADE
+);
+ALTER TABLE note_lists ALTER notes SET STORAGE EXTERNAL, ENABLE ROW LEVEL SECURITY;
+
+-- People who left or paused without withdrawing their figure.
+CREATE TABLE uncounted_notes (
+  org_id uuid NOT NULL,
+  week_start date NOT NULL,
+  note uuid NOT NULL,
+  team_id smallint,
+  PRIMARY KEY (org_id, week_start, note),
+  FOREIGN KEY (org_id, week_start) REFERENCES open_weeks ON DELETE CASCADE
+);
+ALTER TABLE uncounted_notes ENABLE ROW LEVEL SECURITY;
+
+-- The figure that this migration made from a person's readable scores, until they replace it.
+CREATE TABLE migrated_figures (
+  org_id uuid NOT NULL,
+  week_start date NOT NULL,
+  note uuid NOT NULL,
+  figure_id uuid NOT NULL,
+  PRIMARY KEY (org_id, week_start, note),
+  FOREIGN KEY (org_id, week_start) REFERENCES open_weeks ON DELETE CASCADE
+);
+ALTER TABLE migrated_figures ENABLE ROW LEVEL SECURITY;
+
 -- The weeks that had not closed keep their contributors.
 
 CREATE TEMPORARY TABLE migrated AS
@@ -132,10 +148,10 @@ FROM (
 WHERE joined_at < closing_time(week_start)
 GROUP BY org_id, week_start, user_id;
 
-INSERT INTO open_weeks (org_id, week_start, contributors, changes)
-SELECT org_id, week_start, count(*), count(*) FROM migrated GROUP BY org_id, week_start;
+INSERT INTO open_weeks (org_id, week_start, contributors)
+SELECT org_id, week_start, count(*) FROM migrated GROUP BY org_id, week_start;
 
-INSERT INTO contribution_notes (org_id, week_start, id, migrated_figure)
+INSERT INTO migrated_figures
 SELECT org_id, week_start, note_id(user_id, week_start), id FROM migrated ORDER BY 1, 2, 3;
 
 INSERT INTO figure_lists
@@ -149,27 +165,27 @@ FROM (
 ) numbered
 GROUP BY org_id, week_start, list;
 
+INSERT INTO note_lists
+SELECT org_id, week_start, lowest_id, ARRAY(
+  SELECT note FROM migrated_figures m
+  WHERE (m.org_id, m.week_start) = (l.org_id, l.week_start) AND note >= lowest_id AND note < next_id ORDER BY note
+) FROM (
+  SELECT org_id, week_start, lowest_id, lead(lowest_id, 1, 'ffffffff-ffff-ffff-ffff-ffffffffffff'::uuid)
+    OVER (PARTITION BY org_id, week_start ORDER BY lowest_id) AS next_id
+  FROM figure_lists
+) l;
+
 DROP TABLE scores, migrated;
 
 -- Contributing.
 
-CREATE FUNCTION count_note() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  was_counted constant boolean := TG_OP = 'UPDATE' AND OLD.counted;
-BEGIN
-  UPDATE open_weeks SET
-    contributors = contributors + NEW.counted::integer - was_counted::integer,
-    changes = changes + (NEW.counted AND NEW.changed_after = publications)::integer
-      - (was_counted AND OLD.changed_after = publications)::integer
-  WHERE org_id = NEW.org_id AND week_start = NEW.week_start;
-  RETURN NULL;
-END
-$$;
-CREATE TRIGGER counts AFTER INSERT OR UPDATE ON contribution_notes FOR EACH ROW EXECUTE FUNCTION count_note();
-
 CREATE FUNCTION list_for(p_org uuid, p_week date, p_id uuid) RETURNS figure_lists LANGUAGE sql STABLE AS $$
   SELECT * FROM figure_lists WHERE org_id = p_org AND week_start = p_week AND lowest_id <= p_id
   ORDER BY lowest_id DESC LIMIT 1
+$$;
+
+CREATE FUNCTION figure_by_id(p_org uuid, p_week date, p_id uuid) RETURNS smallint LANGUAGE sql STABLE AS $$
+  SELECT figures[array_position(ids, p_id)] FROM list_for(p_org, p_week, p_id)
 $$;
 
 -- Adds or replaces a figure, or with a null one removes it.
@@ -191,9 +207,64 @@ BEGIN
     kept := kept / 2;
     INSERT INTO figure_lists VALUES
       (p_org, p_week, list.ids[kept + 1], list.ids[kept + 1:], list.figures[kept + 1:], list.teams[kept + 1:]);
+    INSERT INTO note_lists SELECT p_org, p_week, list.ids[kept + 1],
+      ARRAY(SELECT note FROM unnest(notes) note WHERE note >= list.ids[kept + 1])
+    FROM note_lists WHERE (org_id, week_start, lowest_id) = (p_org, p_week, list.lowest_id);
+    UPDATE note_lists SET notes = ARRAY(SELECT note FROM unnest(notes) note WHERE note < list.ids[kept + 1])
+    WHERE (org_id, week_start, lowest_id) = (p_org, p_week, list.lowest_id);
   END IF;
   UPDATE figure_lists SET ids = list.ids[:kept], figures = list.figures[:kept], teams = list.teams[:kept]
   WHERE org_id = p_org AND week_start = p_week AND lowest_id = list.lowest_id;
+END
+$$;
+
+CREATE FUNCTION notes_around(p_org uuid, p_week date, p_note uuid) RETURNS note_lists LANGUAGE sql STABLE AS $$
+  SELECT * FROM note_lists WHERE org_id = p_org AND week_start = p_week AND lowest_id <= p_note
+  ORDER BY lowest_id DESC LIMIT 1
+$$;
+
+-- 'counted', 'uncounted' or 'absent'.
+CREATE FUNCTION note_state(p_org uuid, p_week date, p_note uuid) RETURNS text LANGUAGE sql STABLE AS $$
+  SELECT CASE
+    WHEN EXISTS (SELECT FROM uncounted_notes WHERE (org_id, week_start, note) = (p_org, p_week, p_note)) THEN 'uncounted'
+    WHEN p_note = ANY ((notes_around(p_org, p_week, p_note)).notes) THEN 'counted'
+    ELSE 'absent'
+  END
+$$;
+
+-- Puts a note in one of those states, and keeps the week's count in step.
+CREATE FUNCTION set_note(p_org uuid, p_week date, p_note uuid, p_state text, p_team smallint DEFAULT NULL)
+RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  earlier constant text := note_state(p_org, p_week, p_note);
+  list constant note_lists := notes_around(p_org, p_week, p_note);
+BEGIN
+  IF p_state = earlier THEN
+    RETURN;
+  END IF;
+  UPDATE note_lists SET notes = ARRAY(
+    SELECT note FROM unnest(notes) note WHERE note <> p_note UNION SELECT p_note WHERE p_state <> 'absent' ORDER BY 1
+  ) WHERE (org_id, week_start, lowest_id) = (p_org, p_week, list.lowest_id);
+  DELETE FROM uncounted_notes WHERE (org_id, week_start, note) = (p_org, p_week, p_note);
+  INSERT INTO uncounted_notes SELECT p_org, p_week, p_note, p_team WHERE p_state = 'uncounted';
+  UPDATE open_weeks SET changed_notes = array_remove(changed_notes, p_note),
+    contributors = contributors + (p_state = 'counted')::integer - (earlier = 'counted')::integer
+  WHERE org_id = p_org AND week_start = p_week;
+END
+$$;
+
+-- Removes a person's migrated figure, and returns it. Null if they have none.
+CREATE FUNCTION take_migrated_figure(p_org uuid, p_week date, p_note uuid) RETURNS smallint LANGUAGE plpgsql AS $$
+DECLARE
+  id uuid;
+  figure smallint;
+BEGIN
+  DELETE FROM migrated_figures WHERE (org_id, week_start, note) = (p_org, p_week, p_note) RETURNING figure_id INTO id;
+  IF FOUND THEN
+    figure := figure_by_id(p_org, p_week, id);
+    PERFORM set_figure(p_org, p_week, id, NULL, NULL);
+  END IF;
+  RETURN figure;
 END
 $$;
 
@@ -202,14 +273,15 @@ CREATE FUNCTION first_open_week(p_org orgs) RETURNS date LANGUAGE sql STABLE AS 
   SELECT greatest(p_org.open_week, oldest_open_week(team_clock()))
 $$;
 
--- The caller's team in a week. Their first figure fixes it, and a retired team has nobody.
-CREATE FUNCTION own_team_in(p_week date) RETURNS smallint LANGUAGE sql STABLE
-SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT t.id FROM members m
-  LEFT JOIN contribution_notes n ON (n.org_id, n.week_start, n.id) = (m.org_id, p_week, note_id(m.user_id, p_week))
-  JOIN teams t ON t.org_id = m.org_id AND t.id = CASE
-    WHEN n.id IS NOT NULL THEN n.team_id WHEN p_week < m.moves_in_week THEN m.earlier_team_id ELSE m.team_id END
-  WHERE m.user_id = current_user_id() AND p_week BETWEEN t.first_week AND coalesce(t.last_week, 'infinity')
+-- A member's team in a week. A retired team has nobody.
+CREATE FUNCTION team_in(p_member members, p_week date) RETURNS smallint LANGUAGE sql STABLE AS $$
+  SELECT id FROM teams
+  WHERE org_id = p_member.org_id AND p_week BETWEEN first_week AND coalesce(last_week, 'infinity')
+    AND id = CASE WHEN p_week < p_member.moves_in_week THEN p_member.earlier_team_id ELSE p_member.team_id END
+$$;
+
+CREATE FUNCTION own_team_in(p_week date) RETURNS smallint LANGUAGE sql STABLE AS $$
+  SELECT team_in(members, p_week) FROM members WHERE user_id = current_user_id()
 $$;
 
 -- Sets or withdraws the caller's figure. Returns 'stored', 'not_open' or 'other_secret'.
@@ -218,10 +290,7 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   own_note constant uuid := note_id(current_user_id(), p_week);
   org orgs;
-  note contribution_notes;
-  list figure_lists;
   earlier smallint;
-  published integer;
 BEGIN
   SELECT * INTO STRICT org FROM orgs WHERE id = own_org_id() FOR NO KEY UPDATE;
   -- Monday begins 14 hours before it does in UTC.
@@ -229,32 +298,24 @@ BEGIN
     RETURN 'not_open';
   END IF;
 
-  SELECT * INTO note FROM contribution_notes WHERE (org_id, week_start, id) = (org.id, p_week, own_note);
-  IF FOUND THEN
-    list := list_for(org.id, p_week, coalesce(note.migrated_figure, p_id));
-    earlier := list.figures[array_position(list.ids, coalesce(note.migrated_figure, p_id))];
-    IF earlier IS NULL THEN
-      RETURN 'other_secret';
-    END IF;
-  END IF;
-  IF p_figure IS NOT DISTINCT FROM earlier AND note.counted IS NOT FALSE AND note.migrated_figure IS NULL THEN
+  earlier := coalesce(take_migrated_figure(org.id, p_week, own_note), figure_by_id(org.id, p_week, p_id));
+  IF earlier IS NULL AND note_state(org.id, p_week, own_note) <> 'absent' THEN
+    RETURN 'other_secret';
+  ELSIF earlier IS NULL AND p_figure IS NULL THEN
     RETURN 'stored';
   END IF;
 
   INSERT INTO open_weeks VALUES (org.id, p_week) ON CONFLICT DO NOTHING;
   IF FOUND THEN
     INSERT INTO figure_lists VALUES (org.id, p_week);
-  END IF;
-  IF note.migrated_figure IS NOT NULL THEN
-    PERFORM set_figure(org.id, p_week, note.migrated_figure, NULL, NULL);
+    INSERT INTO note_lists VALUES (org.id, p_week);
   END IF;
   PERFORM set_figure(org.id, p_week, p_id, p_figure, p_sealed_team);
-
-  SELECT publications INTO published FROM open_weeks WHERE org_id = org.id AND week_start = p_week;
-  INSERT INTO contribution_notes AS n VALUES (org.id, p_week, own_note, true, own_team_in(p_week), published)
-  ON CONFLICT (org_id, week_start, id) DO UPDATE SET counted = p_figure IS NOT NULL, migrated_figure = NULL,
-    changed_after = CASE WHEN p_figure = earlier THEN n.changed_after ELSE published END;
-  DELETE FROM contribution_notes WHERE (org_id, week_start, id) = (org.id, p_week, own_note) AND NOT counted;
+  PERFORM set_note(org.id, p_week, own_note, CASE WHEN p_figure IS NULL THEN 'absent' ELSE 'counted' END);
+  -- Five make a median due. The rest are in case some of those withdraw.
+  UPDATE open_weeks SET changed_notes = changed_notes || own_note
+  WHERE org_id = org.id AND week_start = p_week AND p_figure <> coalesce(earlier, -1)
+    AND own_note <> ALL (changed_notes) AND cardinality(changed_notes) < 20;
   RETURN 'stored';
 END
 $$;
@@ -263,11 +324,10 @@ $$;
 CREATE FUNCTION own_counted_weeks() RETURNS date[] LANGUAGE sql STABLE
 SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT ARRAY(
-    SELECT week_start FROM open_weeks w
-    WHERE org_id = own_org_id() AND week_start >= oldest_open_week(team_clock()) AND (
-      SELECT counted FROM contribution_notes n
-      WHERE (n.org_id, n.week_start, n.id) = (w.org_id, w.week_start, note_id(current_user_id(), w.week_start))
-    ) ORDER BY 1
+    SELECT week_start FROM open_weeks
+    WHERE org_id = own_org_id() AND week_start >= oldest_open_week(team_clock())
+      AND note_state(org_id, week_start, note_id(current_user_id(), week_start)) = 'counted'
+    ORDER BY 1
   )
 $$;
 
@@ -301,16 +361,16 @@ CREATE FUNCTION stop_counting() RETURNS trigger LANGUAGE plpgsql
 SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   week date;
-  note contribution_notes;
+  note uuid;
 BEGIN
-  FOR week IN
-    SELECT week_start FROM open_weeks WHERE org_id = OLD.org_id AND week_start >= oldest_open_week(team_clock())
+  FOR week, note IN
+    SELECT week_start, note_id(OLD.user_id, week_start) FROM open_weeks
+    WHERE org_id = OLD.org_id AND week_start >= oldest_open_week(team_clock())
   LOOP
-    UPDATE contribution_notes SET counted = false
-    WHERE (org_id, week_start, id) = (OLD.org_id, week, note_id(OLD.user_id, week)) RETURNING * INTO note;
-    IF note.migrated_figure IS NOT NULL THEN
-      PERFORM set_figure(OLD.org_id, week, note.migrated_figure, NULL, NULL);
-      DELETE FROM contribution_notes WHERE (org_id, week_start, id) = (OLD.org_id, week, note.id);
+    IF take_migrated_figure(OLD.org_id, week, note) IS NOT NULL THEN
+      PERFORM set_note(OLD.org_id, week, note, 'absent');
+    ELSIF note_state(OLD.org_id, week, note) = 'counted' THEN
+      PERFORM set_note(OLD.org_id, week, note, 'uncounted', team_in(OLD, week));
     END IF;
   END LOOP;
   RETURN NULL;
@@ -366,24 +426,29 @@ $$;
 
 -- Figures.
 
+CREATE FUNCTION median_is_due(p_week open_weeks) RETURNS boolean LANGUAGE sql STABLE AS $$
+  SELECT p_week.contributors >= 5 AND (p_week.median_score IS NULL OR cardinality(p_week.changed_notes) >= 5)
+    AND p_week.week_start <= week_of(team_clock())
+$$;
+
 -- A median is published by the first reader who finds it due, so contributing has nothing more to do.
 CREATE FUNCTION publish_due_medians() RETURNS void LANGUAGE plpgsql
 SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   org constant uuid := own_org_id();
 BEGIN
-  IF NOT EXISTS (SELECT FROM open_weeks WHERE org_id = org AND changes >= 5) THEN
+  IF NOT EXISTS (SELECT FROM open_weeks w WHERE org_id = org AND median_is_due(w)) THEN
     RETURN;
   END IF;
   PERFORM FROM orgs WHERE id = org FOR NO KEY UPDATE;
-  UPDATE open_weeks w SET publications = publications + 1, changes = 0,
+  UPDATE open_weeks w SET changed_notes = '{}',
     median_contributors = contributors, median_taken_at = date_trunc('second', team_clock()),
     -- A numeric rounds halves away from zero; a float would round them to even.
     median_score = (
       SELECT round(percentile_cont(0.5) WITHIN GROUP (ORDER BY figure)::numeric)
       FROM figure_lists l, unnest(figures) figure WHERE (l.org_id, l.week_start) = (w.org_id, w.week_start)
     )
-  WHERE org_id = org AND changes >= 5 AND week_start <= week_of(team_clock());
+  WHERE org_id = org AND median_is_due(w);
 END
 $$;
 
@@ -444,8 +509,7 @@ BEGIN
         WHERE t.org_id = due.id AND week BETWEEN first_week AND coalesce(last_week, 'infinity')
       ) AS has_teams,
       ARRAY(
-        SELECT coalesce(team_id, 0::smallint) FROM contribution_notes n
-        WHERE n.org_id = due.id AND n.week_start = week AND NOT counted
+        SELECT coalesce(team_id, 0::smallint) FROM uncounted_notes n WHERE n.org_id = due.id AND n.week_start = week
       ) AS uncounted
     FROM unnest(due) AS due (id)
   ) o LEFT JOIN figure_lists l ON l.org_id = o.id AND l.week_start = week;

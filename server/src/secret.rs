@@ -1,7 +1,7 @@
 //! Random secrets, and everything derived from the server's own.
 
 use hmac::{Hmac, KeyInit, Mac};
-use ring::aead::{Aad, CHACHA20_POLY1305, LessSafeKey, NONCE_LEN, Nonce, UnboundKey};
+use ring::aead::{AES_256_GCM, Aad, LessSafeKey, NONCE_LEN, Nonce, UnboundKey};
 use sha2::{Digest, Sha256};
 
 #[derive(Clone)]
@@ -20,7 +20,7 @@ impl ServerSecret {
     }
 
     pub fn sealer(&self, purpose: &str) -> Sealer {
-        let key = UnboundKey::new(&CHACHA20_POLY1305, &self.digest("sealing key", purpose));
+        let key = UnboundKey::new(&AES_256_GCM, &self.digest("sealing key", purpose));
         Sealer(LessSafeKey::new(key.expect("a digest is as long as a key")))
     }
 }

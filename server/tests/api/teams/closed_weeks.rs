@@ -20,7 +20,7 @@ fn the_median_rounds_halves_up_and_closing_erases_figures_and_notes() {
     team.close_weeks_at(CLOSING);
     assert_eq!(team.seen(WEEK), (6, Some(43)));
     assert_eq!(team.dashboard()["memberCount"], 8);
-    for table in ["open_weeks", "contribution_notes", "figure_lists"] {
+    for table in ["open_weeks", "note_lists", "figure_lists"] {
         assert!(team.server.database.query(&format!("SELECT FROM {table}")).is_empty(), "{table}");
     }
 }

@@ -71,7 +71,7 @@ fn leaving_pausing_and_deleting_the_account_withdraw_the_figure() {
     pause(true);
     assert_eq!(offer(&people[2], WEEK, &secret_for(WEEK), 30).failure(), (403, "forbidden"));
     assert_eq!((stored_figures(&team), team.seen(WEEK)), (json!([40]), (1, None)));
-    assert_eq!(team.server.database.query("SELECT FROM contribution_notes").len(), 1);
+    assert_eq!(team.server.database.query("SELECT unnest(notes) FROM note_lists").len(), 1);
     assert_eq!(team.dashboard()["memberCount"], 3);
     assert_eq!(people[0].get("/org/published").failure(), (403, "forbidden"));
 
@@ -128,7 +128,7 @@ fn nothing_stored_ties_a_figure_to_its_sender() {
 #[test]
 fn a_full_list_splits_and_every_figure_can_still_be_found() {
     let team = Team::found();
-    let person = team.contributors(&[100]).remove(0);
+    let people = team.contributors(&[100; 6]);
     let for_each = |numbers: &str, figure: &str| {
         team.server.database.execute(&format!(
             "SELECT set_figure(id, '{WEEK}', md5(n::text)::uuid, ({figure})::smallint, '') FROM orgs, generate_series({numbers}) n"
@@ -139,6 +139,9 @@ fn a_full_list_splits_and_every_figure_can_still_be_found() {
         team.server.database.query("SELECT cardinality(ids) BETWEEN 128 AND 256 AS fits FROM figure_lists");
     assert!(sizes.len() > 3 && sizes.iter().all(|list| list["fits"] == true));
     for_each("3, 1000", "NULL");
-    contribute(&person, WEEK, 99);
-    assert_eq!(stored_figures(&team), json!([1, 2, 99]));
+    for person in &people {
+        assert_eq!(offer(person, WEEK, OTHER_SECRET, 0).status, 409);
+        contribute(person, WEEK, 99);
+    }
+    assert_eq!((stored_figures(&team), team.seen(WEEK).0), (json!([1, 2, 99, 99, 99, 99, 99, 99]), 6));
 }

@@ -83,7 +83,7 @@ fn reaches_only_aggregates(url_of: fn(&TestDatabase) -> String) {
             ("SELECT FROM members", 1),
             ("SELECT FROM orgs", 1),
             ("SELECT FROM figure_lists", 0),
-            ("SELECT FROM contribution_notes", 0),
+            ("SELECT FROM note_lists", 0),
             ("SELECT FROM take_due_weeks(10)", 0),
             ("UPDATE team_weeks SET contributors = 99", 0),
             ("DELETE FROM open_weeks", 0),
