@@ -85,6 +85,14 @@ test('at 320 px and 200% text, Today and both forms hold many tags with long nam
   }
 });
 
+test('at 320 px and 200% text, the weekly review can be used', async ({ page, account }) => {
+  const rotas = [{ localDate: '2026-02-01', cycle: 'WWNNOOOO' }];
+  await account.api.push({ rotas, ...daysUpTo('2026-03-01', [1, 2, 3, 4, 2, 5, 3].map(all)) });
+  await signIn(page, account);
+  await button(page, 'Your weekly review is ready').click();
+  await expectUsable(page, 'Weekly review');
+});
+
 const SETTINGS_SCREENS = {
   'the day and help': [
     'Reminders',
