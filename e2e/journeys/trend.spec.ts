@@ -8,7 +8,6 @@ import {
   expectAccessible,
   goTo,
   heading,
-  nextStamp,
   setClock,
   signIn,
   test,
@@ -196,7 +195,7 @@ for (const healthLinked of [false, true]) {
     const [settings] = await account.api.rows('settings');
     await account.api.push({
       ...daysUpTo(TODAY, [all(4), all(4), { ...all(4), health: { sleepMinutes: 120 } }]),
-      settings: [{ ...settings, healthLinked, updatedAt: nextStamp() }],
+      settings: [{ ...settings, healthLinked }],
     });
     await start(page, account);
     await openTrend(page);
