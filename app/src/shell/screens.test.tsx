@@ -71,7 +71,8 @@ test('a person makes an account, checks in three times, and still has the score 
 test('every screen opens for someone with a month of entries and a team', async () => {
   const account = await renderApp({ rows: { tags: [tag], ...entriesFrom(run('2026-02-02', month)) } });
   await relaunch(() => account.api.post('/org', { name: 'Harbour Clinic' }));
-  const names = Object.keys(SIGNED_IN_SCREENS).filter((name) => name !== 'Today');
+  // Upgrade closes itself unless the account is from 0.1.0.
+  const names = Object.keys(SIGNED_IN_SCREENS).filter((name) => name !== 'Today' && name !== 'Upgrade');
   const titles = await openEach(names);
   expect(Object.entries(titles).filter(([, title]) => FAILURES.test(title))).toEqual([]);
 });
