@@ -35,8 +35,22 @@ function positionsOfLogs(tags: readonly Tag[], days: readonly CountedDay[]): Map
   return positions;
 }
 
-/** What follows each tag, archived ones included, in the order of `journal.tags`. */
+const known = new WeakMap<Journal, { history: History; today: LocalDate; effects: readonly TagEffect[] }>();
+
+/**
+ * What follows each tag, archived ones included, in the order of `journal.tags`. Cards and several screens ask
+ * for it, and a journal is never mutated, so it is worked out once for each.
+ */
 export function tagEffects(journal: Journal, history: History, today: LocalDate): TagEffect[] {
+  let last = known.get(journal);
+  if (last?.history !== history || last.today !== today) {
+    last = { history, today, effects: effectsOn(journal, history, today) };
+    known.set(journal, last);
+  }
+  return [...last.effects];
+}
+
+function effectsOn(journal: Journal, history: History, today: LocalDate): TagEffect[] {
   const longer = countedDays(journal, history, today, EVIDENCE_WINDOW_DAYS);
   const days = longer.slice(indexOfDate(longer, addDays(today, 1 - EFFECT_WINDOW_DAYS)));
   const entered = between(journal.days, addDays(today, 1 - EVIDENCE_WINDOW_DAYS), today);

@@ -40,7 +40,11 @@ export function observationOf(day: CountedDay): Observation {
 function spansOf(days: readonly Day[]): Map<string, { first: LocalDate; last: LocalDate }> {
   const spans = new Map<string, { first: LocalDate; last: LocalDate }>();
   for (const { localDate, tagIds } of days) {
-    for (const id of tagIds) spans.set(id, { first: spans.get(id)?.first ?? localDate, last: localDate });
+    for (const id of tagIds) {
+      const span = spans.get(id);
+      if (span) span.last = localDate;
+      else spans.set(id, { first: localDate, last: localDate });
+    }
   }
   return spans;
 }

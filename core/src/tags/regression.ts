@@ -70,7 +70,9 @@ export function estimateEffect(days: readonly Observation[], treated: readonly b
     return left;
   };
   days[0]?.covariates.forEach((_, which) => {
-    const column = residualOf(days.map((day) => day.covariates[which]!));
+    const values = days.map((day) => day.covariates[which]!);
+    if (!values.some(Boolean)) return;
+    const column = residualOf(values);
     const squares = dot(column, column);
     if (squares > NEGLIGIBLE) basis.push({ column, squares });
   });

@@ -1,13 +1,6 @@
 import { addDays, between, datesEnding, daysBetween, isAway } from '../../calendar';
 import { hasCheckIn, type Day } from '../../journal';
-import {
-  EFFECT_WINDOW_DAYS,
-  effectSentence,
-  EVIDENCE_WINDOW_DAYS,
-  evidenceSentence,
-  strongestFirst,
-  tagEffects,
-} from '../../tags';
+import { EFFECT_WINDOW_DAYS, effectSentence, evidenceSentence, strongestFirst, tagEffects } from '../../tags';
 import type { Finding, Rule } from '../finding';
 
 /** A drainer that has not come up for this long needs no advice. */
@@ -25,9 +18,7 @@ function hasLapsed(logs: readonly Day[], daysSince: number, window: readonly Day
 export const tagsThatMatter: Rule = ({ journal, history, today }) => {
   const window = between(journal.days, addDays(today, 1 - EFFECT_WINDOW_DAYS), today);
   const ordinary = window.filter(({ localDate }) => !isAway(journal, localDate));
-  // Older days would add only to the log counts, which no rule reads.
-  const days = between(journal.days, addDays(today, -EVIDENCE_WINDOW_DAYS), today);
-  return tagEffects({ ...journal, days }, history, today)
+  return tagEffects(journal, history, today)
     .sort(strongestFirst)
     .flatMap((found): Finding[] => {
       const { tag, effect, evidence } = found;
