@@ -216,7 +216,7 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   await page.route('/org', (route) => route.abort());
   await second.api.post('/org/leave');
   await button(page, 'Leave').click();
-  await expect(page.getByText('You are the last admin of Ward 7')).toBeVisible();
+  await expect(page.getByText('You are the last admin of Ward 7', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Leave').click();
   await expect(page.getByLabel('Invite code')).toBeVisible();

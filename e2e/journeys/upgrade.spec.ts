@@ -55,6 +55,11 @@ test('a signed-in browser works until it is upgraded, and sends the old password
 
   await expectSealed(stack, RELEASED.merged);
   expect(asTyped).toEqual([`${stack.url}/auth/upgrade`]);
+  // The device has replaced the figure that the migration made for this person, who still counts once.
+  await expect.poll(async () => (await stack.sql('SELECT FROM migrated_figures')).length).toBe(6);
+  expect((await (await stack.api.signIn(renewed)).api.get('/org/published')).weeks).toMatchObject(
+    RELEASED.teamWeeks.map((week) => (week.closed ? week : { contributors: week.contributors })),
+  );
   await page.goto(`${stack.url}/app/check-in/2026-03-03/evening`);
   await expect(page.getByLabel('Reflection')).toHaveValue('Quieter today. And a draft');
 });

@@ -1,13 +1,8 @@
 import { departmentsOf, departmentsReading } from '@burnout/core/teams';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { button, dial, expect, expectAccessible, goTo, signIn, type Api } from '../support';
+import { button, dial, expect, expectAccessible, goTo, signIn } from '../support';
 import { test } from '../support/launcher';
-
-async function enter(api: Api, credentials: object) {
-  const { userId, accessToken } = await api.post('/auth/login', credentials);
-  return { userId, api: api.withToken(accessToken) };
-}
 
 test('the demo is whole, says that it is made up, and is made afresh on a later day', async ({
   page,
@@ -22,7 +17,7 @@ test('the demo is whole, says that it is made up, and is made afresh on a later 
   const [person, admin] = printed.match(/\S+@\S+/g)!.map((email) => ({ email, password }));
   expect(readdirSync(dataDir)).toEqual(['demo']);
 
-  const before = await enter(api, admin);
+  const before = await api.signIn(admin);
   const figures = await before.api.get('/org/team-weeks');
   const { memberCount, weeks, actions } = figures;
   expect(memberCount).toBe(51);
@@ -48,7 +43,7 @@ test('the demo is whole, says that it is made up, and is made afresh on a later 
   await launch.running.stop();
   writeFileSync(join(dataDir, 'demo/made-for'), '2026-03-04 2026-03-04');
   const later = await npmStart({}, '--demo').ready();
-  const after = await enter(later, admin);
+  const after = await later.signIn(admin);
   expect(after.userId).not.toBe(before.userId);
   expect((await after.api.get('/org/team-weeks')).memberCount).toBe(51);
   expect((await before.api.at(later.url).request('GET', '/account')).body.error.code).toBe('account_deleted');

@@ -16,4 +16,3 @@ export function quartersOf({ weeks }: TeamFigures): { name: string; weeks: numbe
     .reverse()
     .map((name) => ({ name, weeks: names.filter((each) => each === name).length }));
 }
-

@@ -20,7 +20,7 @@ import { lineChart, WASHES } from './summary/chart';
 import { STYLE } from './summary/style';
 
 /** What one page holds, on A4 and on US Letter. */
-const MOST_TEAMS = 13;
+const MOST_TEAMS = 12;
 const MOST_ACTIONS = 3;
 
 const INKS: Partial<Record<Band, string>> = { elevated: '#9C5428', high: '#744468' };
@@ -28,7 +28,7 @@ const GRID_STYLE = `
 h2 { margin-top: 10px }
 .reading { font: 16px/1.3 Georgia, serif }
 h1, .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-svg { height: 165px; margin-top: 0 }
+svg { margin-top: 0 }
 .grid { table-layout: fixed; font-size: 11px; line-height: 13px }
 .grid th, .grid td { padding: 1px 0; border: 1px solid #fff; text-align: center }
 .grid th:first-child { width: 24%; padding-right: 8px; overflow: hidden; text-align: left; text-overflow: ellipsis }
@@ -105,7 +105,7 @@ function done({ actions }: TeamFigures, all: TeamFigures): string {
   if (actions.length === 0) return '';
   const lines = actions.slice(-MOST_ACTIONS).map((action) => {
     const { who, around } = describeAction(action, all);
-    return `<p class="small">▲ <strong>${shortDate(action.date)}, ${encode(who)}: ${encode(action.text)}</strong>
+    return `<p class="small">▲ ${shortDate(action.date)}, ${encode(who)}: <strong>${encode(action.text)}</strong> ·
 <span class="soft">${around}</span></p>`;
   });
   const earlier = actions.length - lines.length;
