@@ -67,9 +67,9 @@ export function departmentsReading(
   const known = departmentsOf(figures)
     .filter(({ latest }) => latest !== null)
     .sort((a, b) => b.latest! - a.latest!);
-  const whole = figures.weeks.filter((week) => week.closed).pop()?.medianScore;
+  const whole = figures.weeks.filter((week) => week.closed).pop()?.medianScore ?? null;
   const [top] = known;
-  if (!top || known.length < 2 || whole == null) return null;
+  if (!top || known.length < 2 || whole === null) return null;
   const strained = known.filter(({ latest }) => latest! >= BAND_DETAILS.elevated.from);
   if (strained.length === 0 && top.latest! - whole < SWING_POINTS) {
     const detail = `In the last closed week, medians ran from ${known[known.length - 1]!.latest} to ${top.latest}.`;

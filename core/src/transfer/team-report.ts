@@ -89,7 +89,7 @@ function teams(figures: TeamFigures): string {
     row(
       name,
       figures.weeks.map(({ weekStart }) => {
-        const median = weeks.find((week) => week.weekStart === weekStart)?.medianScore;
+        const median = weeks.find((week) => week.weekStart === weekStart)?.medianScore ?? null;
         return cell(median, typeof median === 'number' ? bandOf(median) : '');
       }),
     ),

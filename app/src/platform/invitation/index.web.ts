@@ -3,9 +3,9 @@ import type { Invitation } from './types';
 const KEY = 'join-link';
 
 /** In this tab only, so that the next person at a shared computer is not invited. Blocked storage keeps nothing. */
-function kept<T>(use: (storage: Storage) => T): T | null {
+function kept<T>(work: (storage: Storage) => T): T | null {
   try {
-    return use(sessionStorage);
+    return work(sessionStorage);
   } catch {
     return null;
   }
