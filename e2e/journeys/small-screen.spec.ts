@@ -12,7 +12,7 @@ import {
   submitWelcome,
   test,
 } from '../support';
-import { daysUpTo, newTag } from '../support/history';
+import { daysUpTo, followedBy, IRREGULAR, newTag } from '../support/history';
 
 test.use({ withPassword: true });
 
@@ -128,3 +128,29 @@ for (const [topic, titles] of Object.entries(SETTINGS_SCREENS)) {
     }
   });
 }
+
+test('at 320 px and 200% text, a card, the tag list and experiments can be used', async ({
+  page,
+  account,
+}) => {
+  const tag = newTag('Worked late');
+  const plan = '1001101011001001101001001011';
+  await account.api.push({
+    tags: [tag],
+    ...daysUpTo('2026-03-04', followedBy(IRREGULAR, [tag.id], 40, 25)),
+    experiments: [{ localDate: '2026-01-12', action: 'Walk', plan }],
+  });
+  await signIn(page, account);
+  await goTo(page, 'Boosters & Drainers');
+  await expectUsable(page, 'Boosters & Drainers');
+  await goTo(page, 'Insights');
+  await expect(page.getByRole('article')).toBeVisible();
+  await expectUsable(page, 'Insights');
+  await button(page, /^Walk (Unclear|It)/).click();
+  await expectUsable(page, 'Walk');
+  await button(page, 'Try another').click();
+  await expectUsable(page, 'Find out if it helps');
+  await button(page, 'Go for an easy walk').click();
+  await button(page, 'Start tomorrow').click();
+  await expectUsable(page, 'Go for an easy walk');
+});

@@ -15,19 +15,19 @@ export function RangeBar({ effect, low, high }: { effect: number; low: number; h
       role="img"
       aria-label={`Next-day strain ${signed(effect)}, likely between ${signed(low)} and ${signed(high)}`}
     >
+      <Text variant="small" tone="soft" center>
+        No change
+      </Text>
       <View style={styles.plot}>
         <View style={[styles.range, { left: `${at(low)}%`, width: `${at(high) - at(low)}%` }]} />
         <View style={styles.zero} />
         <View style={[styles.dot, { left: `${at(effect)}%` }]} />
       </View>
-      <Inline gap="xs">
-        <Text variant="small" tone="soft" style={styles.end}>
+      <Inline spread>
+        <Text variant="small" tone="soft">
           Easier
         </Text>
         <Text variant="small" tone="soft">
-          No change
-        </Text>
-        <Text variant="small" tone="soft" style={[styles.end, styles.right]}>
           Harder
         </Text>
       </Inline>
@@ -60,6 +60,4 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: DOT / 2,
     backgroundColor: theme.accent,
   },
-  end: { flex: 1 },
-  right: { textAlign: 'right' },
 }));
