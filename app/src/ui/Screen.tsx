@@ -94,7 +94,11 @@ export function Screen({ title, subtitle, masthead, actions, footer, full, onBac
               </Text>
               {subtitle ? <Text tone="soft">{subtitle}</Text> : null}
             </View>
-            {actions && <Inline gap="xs">{actions}</Inline>}
+            {actions && (
+              <Inline wrap gap="xs" style={styles.actions}>
+                {actions}
+              </Inline>
+            )}
           </Inline>
           {children}
         </View>
@@ -115,5 +119,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 28 },
   back: { alignSelf: 'flex-start', marginLeft: -space.m, marginVertical: space.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(160), gap: 2 },
+  actions: { flexShrink: 1 },
   footer: { borderTopWidth: 1, paddingTop: space.m },
 });

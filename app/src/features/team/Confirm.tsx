@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useServerAction } from '../../data/server-action';
-import { Button, Dialog, Problem, toast } from '../../ui';
+import { Button, Dialog, IconButton, Problem, toast, type Glyph } from '../../ui';
 
 interface Props {
   button: Omit<Parameters<typeof Button>[0], 'onPress'>;
+  /** In place of the button's words, where there is no room for them. */
+  icon?: Glyph;
   question: string;
   consequence: string;
   /** The word that goes ahead. */
@@ -14,22 +16,24 @@ interface Props {
 }
 
 /** A button whose change is asked about first. */
-export function Confirm({ button, question, consequence, verb, action, done }: Props) {
+export function Confirm({ button, icon, question, consequence, verb, action, done }: Props) {
   const [asking, setAsking] = useState(false);
   const change = useServerAction(async () => {
     await action();
     setAsking(false);
     toast(done);
   });
+  function ask() {
+    change.reset();
+    setAsking(true);
+  }
   return (
     <>
-      <Button
-        {...button}
-        onPress={() => {
-          change.reset();
-          setAsking(true);
-        }}
-      />
+      {icon ? (
+        <IconButton icon={icon} label={button.label} onPress={ask} />
+      ) : (
+        <Button {...button} onPress={ask} />
+      )}
       {asking && (
         <Dialog
           title={question}

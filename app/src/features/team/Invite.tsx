@@ -5,9 +5,9 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { useAuth } from '../../data/session';
+import { useAuth, useServerConfig } from '../../data/session';
 import type { Org } from '../../data/team';
-import { Button, Columns, Section, Text } from '../../ui';
+import { Button, Columns, Note, Section, Text } from '../../ui';
 import { TeamChoice } from '../../ui/team';
 import { copy } from './Code';
 import { OrgScreen } from './ForAdmins';
@@ -36,8 +36,12 @@ function Ways({ org, code }: { org: Org; code: string }) {
   const [teamId, setTeamId] = useState<number | null>(null);
   const link = joinLink(useAuth().serverAddress, code, teamId);
   const message = launchMessage(org.name, link, code);
+  const needsAccountLink = useServerConfig().data?.invitationNeeded;
   return (
     <>
+      {needsAccountLink && (
+        <Note text="This server sends no mail, so people without an account also need its sign-up link. Ask whoever runs it." />
+      )}
       {org.teams.length > 1 && (
         <TeamChoice
           label="Invitation for"

@@ -1,4 +1,5 @@
 import { CONTRIBUTORS_FOR_A_MEDIAN } from '@burnout/core/teams';
+import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -49,16 +50,15 @@ export function Teams({ org }: { org: Org }) {
             control={
               <>
                 <IconButton icon={Pencil} label={`Rename ${team.name}`} onPress={() => setRenaming(team)} />
-                <View>
-                  <Confirm
-                    button={{ kind: 'quiet', label: 'Retire', spoken: `Retire ${team.name}` }}
-                    question={`Retire ${team.name}?`}
-                    consequence="This week is its last, and its past figures stay. Its members remain in the organisation, with no team until they pick another."
-                    verb="Retire"
-                    action={() => retireTeam(team.id)}
-                    done={`${team.name} retired`}
-                  />
-                </View>
+                <Confirm
+                  button={{ label: `Retire ${team.name}` }}
+                  icon={Archive}
+                  question={`Retire ${team.name}?`}
+                  consequence="This week is its last, and its past figures stay. Its members remain in the organisation, with no team until they pick another."
+                  verb="Retire"
+                  action={() => retireTeam(team.id)}
+                  done={`${team.name} retired`}
+                />
               </>
             }
           />

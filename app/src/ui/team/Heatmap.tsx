@@ -69,8 +69,8 @@ function Line({ team, columns, onOpen }: LineProps) {
       aria-label={`${name}: ${team.latest === null ? absence || 'no figure' : valueWords(team.latest)}. Open the trend`}
       style={styles.line}
     >
-      <Inline gap="m">
-        <Text style={wide ? styles.name : styles.grow}>{name}</Text>
+      <Inline wrap={!wide} style={styles.top}>
+        <Text style={wide ? styles.name : styles.nameAbove}>{name}</Text>
         {wide && cells}
         <Inline spread style={wide && styles.end}>
           {team.latest === null ? (
@@ -160,17 +160,27 @@ export function Heatmap({ figures, onOpen }: { figures: TeamFigures; onOpen: (id
 const useStyles = themedStyles((theme) => ({
   line: { justifyContent: 'center', gap: space.xs, paddingVertical: 6 },
   name: { width: textWidth(170), maxWidth: '24%' },
+  top: { columnGap: space.m, rowGap: 0 },
+  nameAbove: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
   end: { width: textWidth(104), maxWidth: '22%' },
   grow: { flex: 1, minWidth: 0 },
   cells: { flexDirection: 'row', gap: 2 },
-  cell: { flex: 1, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
+  cell: {
+    flex: 1,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   tall: { height: 32 },
   // The two higher bands are solid, so that they stand out without their hue.
   low: { backgroundColor: theme.bandWash.low },
   watch: { backgroundColor: theme.bandWash.watch },
   elevated: { backgroundColor: theme.band.elevated },
   high: { backgroundColor: theme.band.high },
-  withheld: { borderWidth: 1, borderColor: theme.rule },
+  withheld: { borderColor: theme.rule },
   number: { fontSize: 12, color: theme.ink },
   reversed: { color: theme.paper, fontWeight: '600' },
   date: { fontSize: 11, color: theme.soft, textAlign: 'center' },
