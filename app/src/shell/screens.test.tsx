@@ -51,6 +51,7 @@ test('a person makes an account, checks in three times, and still has the score 
   await type('Password', PASSWORD);
   await press('Continue');
   await press(/^Create/);
+  await press("I've saved it");
   await seeText(/^Step 1/);
   while (screen.queryByText(/^Step \d/)) await press('Skip');
 
