@@ -50,3 +50,14 @@ test('a script imports a file, exports the journal privately, and restores it el
   const reflections = (await account.api.rows('reflections')).map(({ updatedAt, ...row }) => row);
   expect(await other.api.rows('reflections')).toMatchObject(reflections);
 });
+
+test('an export that lacks a damaged record says so', async ({ account }, { outputDir }) => {
+  mkdirSync(outputDir, { recursive: true });
+  const { journalId, seal } = account.api.newDevice().cipher;
+  const records = [{ key: 'day/2026-03-02', base: null, sealed: seal('another/name', '{}') }];
+  await account.api.post('/sync', { journal: journalId, cursor: null, records });
+  expect(await run(account, 'export', '--out', `${outputDir}/out.zip`)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('lacks 1 record'),
+  });
+});

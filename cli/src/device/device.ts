@@ -38,9 +38,9 @@ export class Device {
     return this.exchange.run(this.cipher).catch(rethrowCause);
   }
 
-  /** Fetches the journal and changes nothing on the server. */
-  async read(): Promise<void> {
-    await takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
+  /** Fetches the journal and changes nothing on the server. Resolves with how many records did not open. */
+  read(): Promise<number> {
+    return takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
   }
 
   /** The server's reason, if it refused anything in the last sync. */
@@ -49,10 +49,5 @@ export class Device {
       .unsentChanges()
       .map(({ record }) => this.exchange.outbox.refusalOf(record))
       .find(Boolean);
-  }
-
-  /** How many of the server's records did not open. */
-  damaged(): number {
-    return [...this.replica.store.records.values()].filter(({ unreadable }) => unreadable).length;
   }
 }

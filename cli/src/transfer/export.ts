@@ -30,7 +30,7 @@ async function writePrivately(path: string, content: Uint8Array): Promise<void> 
 
 export function exportJournal(options: SignInOptions & { out?: string }): Promise<void> {
   return asDevice(options, async (device, connection) => {
-    await device.read();
+    const damaged = await device.read();
     const { org, ...account } = v.parse(ACCOUNT, await connection.send('GET', '/account'));
     const entries = await device.replica.rows();
     const now = new Date();
@@ -42,9 +42,9 @@ export function exportJournal(options: SignInOptions & { out?: string }): Promis
     );
     await writePrivately(path, await zipOf(files));
     console.error(`Saved ${counted(countOf(entries), 'entry', 'entries')} in ${path}.`);
-    if (device.damaged() > 0) {
+    if (damaged > 0) {
       throw new Problem(
-        `The export lacks ${counted(device.damaged(), 'record')} that did not open. Export from a device that has the whole journal.`,
+        `The export lacks ${counted(damaged, 'record')} that did not open. Export from a device that has the whole journal.`,
       );
     }
   });
