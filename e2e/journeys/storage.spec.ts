@@ -186,3 +186,23 @@ for (const secure of [true, false]) {
       .toMatchObject([{ day: 5 }, { energy: 2 }]);
   });
 }
+
+test('a page that was frozen while it held a lock starts afresh when Back restores it', async ({
+  page,
+  context,
+  account,
+}) => {
+  await signIn(page, account);
+  const syncing = new Promise((resolve) => void context.route('**/sync', resolve));
+  await button(page, /^Evening check-in/).click();
+  await rate(page, { day: 5 });
+  await button(page, 'Save').click();
+  await syncing;
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(() => {
+    for (const name of ['pagehide', 'pageshow'])
+      dispatchEvent(new PageTransitionEvent(name, { persisted: true }));
+  });
+  await reloaded;
+  await expect(page.getByText("Today's strain is 0")).toBeVisible();
+});

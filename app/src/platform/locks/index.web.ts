@@ -1,4 +1,5 @@
 import { databaseLock } from './database-lock';
+import { watchedForFreezing } from './frozen-page';
 import type { Locks } from './types';
 
 const channel = new BroadcastChannel('burnout');
@@ -6,7 +7,9 @@ const channel = new BroadcastChannel('burnout');
 export const locks: Locks = {
   // Browsers give Web Locks only to HTTPS and loopback origins.
   named: (name) =>
-    isSecureContext ? async (task) => navigator.locks.request(name, task) : databaseLock(name),
+    watchedForFreezing(
+      isSecureContext ? async (task) => navigator.locks.request(name, task) : databaseLock(name),
+    ),
   announce: (topic) => channel.postMessage(topic),
   listen(topic, listener) {
     const hear = (event: MessageEvent) => event.data === topic && listener();

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@burnout/core/store';
 import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { hasLostLocks } from '../locks/frozen-page';
 
 const STORE = 'entries';
 type Schema = { [STORE]: { key: string; value: string } };
@@ -43,6 +44,7 @@ export function indexedDbStorage(name: string): KeyValueStore {
     });
   }
   const write = async (task: (store: Store<'readwrite'>) => Promise<unknown>) => {
+    if (hasLostLocks()) throw new Error('This page is about to reload.');
     await transact('readwrite', task);
   };
   return {
