@@ -22,6 +22,11 @@ async function expectSealed(stack, expected) {
     await expect.poll(() => api.rows(table)).toEqual(expect.arrayContaining(rows));
     expect(await api.rows(table)).toHaveLength(rows.length);
   }
+  expect(await api.rows('settings')).toMatchObject(expected.settings);
+  const insights = expected.insights.map(({ localDate, state, topic, suggestionId, dismissedOn }) =>
+    expect.objectContaining({ localDate, state, topic, suggestionId, answeredOn: dismissedOn }),
+  );
+  expect(await api.rows('insights')).toEqual(expect.arrayContaining(insights));
 }
 
 async function expectUnsentEdit(page: Page, stack) {
@@ -62,6 +67,8 @@ test('a signed-in browser works until it is upgraded, and sends the old password
   );
   await page.goto(`${stack.url}/app/check-in/2026-03-03/evening`);
   await expect(page.getByLabel('Reflection')).toHaveValue('Quieter today. And a draft');
+  await page.goto(`${stack.url}/app/check-in/2026-03-04/morning`);
+  await expect(page.getByRole('textbox', { name: /goal/i })).toHaveValue('A draft goal');
 });
 
 test('a kill at each step of the upgrade loses nothing', async ({ page, context, startReleased }) => {
