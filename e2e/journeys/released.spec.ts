@@ -1,4 +1,5 @@
 import { expect, heading } from '../support';
+import { giveStorage, storedValues } from '../support/device-storage';
 import { giveReleasedStorage, RELEASED, test } from '../support/released';
 
 test('a browser left by 0.1.0 opens signed in, with its unsent edit and its draft', async ({
@@ -19,4 +20,22 @@ test('a browser left by 0.1.0 opens signed in, with its unsent edit and its draf
   expect(await stack.sql('SELECT median_score FROM team_weeks ORDER BY week_start')).toEqual(
     closed.map((week) => ({ median_score: week.medianScore })),
   );
+});
+
+test('what 0.1.0 kept for someone who signed in earlier goes once their account is deleted', async ({
+  page,
+  api,
+}) => {
+  const [deleted, staying] = [await api.registerWithoutPassword(), await api.registerWithoutPassword()];
+  await deleted.api.delete('/account');
+  const unsent = { 'value/drafts': 'Unsent' };
+  await page.goto('/healthz');
+  await giveStorage(page, {
+    burnout: { session: JSON.stringify({ version: 1, user: null }) },
+    [`burnout-${deleted.userId}`]: unsent,
+    [`burnout-${staying.userId}`]: unsent,
+  });
+  await page.goto('/');
+  await expect.poll(() => storedValues(page, deleted.userId)).toEqual({});
+  expect(await storedValues(page, staying.userId)).toEqual(unsent);
 });

@@ -57,7 +57,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
 }
 
 function SignedIn({ session, children }: { session: Session & { status: 'signedIn' }; children: ReactNode }) {
-  const { userId, expired, journalKey } = session;
+  const { userId, expired, journalKey, registered } = session;
   const { tokens } = useAccounts();
   const [data] = useState(() => createUserData(userId, tokens.apiFor(userId)));
 
@@ -71,8 +71,8 @@ function SignedIn({ session, children }: { session: Session & { status: 'signedI
     }
     // After signing in again, what failed meanwhile is fetched.
     void data.queryClient.refetchQueries({ predicate: (query) => query.state.status === 'error' });
-    return journalKey ? startSync(data, journalKey) : undefined;
-  }, [data, expired, journalKey]);
+    return journalKey ? startSync(data, journalKey, registered) : undefined;
+  }, [data, expired, journalKey, registered]);
 
   return (
     <UserDataContext value={data}>

@@ -12,3 +12,9 @@ export function journalDatabase(userId: string) {
   const name = `burnout-${userId}`;
   return { name, storage: storage.open(name), lock: locks.named(name) };
 }
+
+/** The ids of the accounts that have a database here, as far as the device can list them. */
+export async function journalOwners(): Promise<string[]> {
+  const names = await storage.names().catch(() => []);
+  return names.flatMap((name) => /^burnout-([\da-f-]{36})$/.exec(name)?.[1] ?? []);
+}

@@ -1,5 +1,5 @@
 import { wasmArgon2id } from '@burnout/core/argon2';
-import { byPassword, Keyring, passwordKeysOf } from '@burnout/core/keys';
+import { Keyring, passwordKeysOf } from '@burnout/core/keys';
 import { randomBytes } from 'node:crypto';
 import * as v from 'valibot';
 import { Problem } from '../system/problem';
@@ -9,7 +9,10 @@ const TIMEOUT_MS = 60_000;
 
 const refusal = v.object({ error: v.object({ code: v.string(), message: v.string() }) });
 const tokens = v.object({ accessToken: v.string(), refreshToken: v.string() });
-const wrappedKeys = v.object({ keys: v.array(v.object({ id: v.unknown(), keys: v.unknown() })) });
+const wrappedKeys = v.object({
+  keys: v.array(v.object({ id: v.unknown(), keys: v.unknown() })),
+  journals: v.array(v.object({ id: v.string(), records: v.number() })),
+});
 
 /** The server's own refusal. */
 export class Refusal extends Problem {
@@ -58,8 +61,8 @@ export class Connection {
   async signIn(email: string, password: string): Promise<Device> {
     const { signInSecret, passwordKey } = await passwordKeysOf(email, password, wasmArgon2id);
     await this.enter('/auth/login', { email, password: signInSecret });
-    const { keys } = v.parse(wrappedKeys, await this.send('GET', '/account/keys'));
-    const [journalKey] = new Keyring(keys, randomBytes).open(byPassword(passwordKey));
+    const { keys, journals } = v.parse(wrappedKeys, await this.send('GET', '/account/keys'));
+    const journalKey = new Keyring(keys, randomBytes).inUse(passwordKey, journals);
     if (!journalKey)
       throw new Problem(
         'This password does not open the journal yet. Sign in once in the app, to unlock it.',

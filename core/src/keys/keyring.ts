@@ -58,10 +58,17 @@ export class Keyring<Id = string> {
     this.wrappings = this.items.flatMap((item) => item.wrappings);
   }
 
-  /** The journal keys that it opens, oldest wrapping first. Of those that the password opens, the first is in use. */
+  /** The journal keys that it opens, oldest wrapping first. */
   open(opener: Opener): Uint8Array[] {
     const opened = this.wrappings.map((wrapping) => unwrap(wrapping, opener)).filter((key) => key !== null);
     return uniqBy(opened, journalIdOf);
+  }
+
+  /** The journal that a sign-in takes. One that was cut short can leave a second, which is empty. */
+  inUse(passwordKey: Uint8Array, journals: { id: string; records: number }[]): Uint8Array | undefined {
+    const opened = this.open(byPassword(passwordKey));
+    const used = journals.filter(({ records }) => records > 0).map(({ id }) => id);
+    return opened.find((key) => used.includes(journalIdOf(key))) ?? opened[0];
   }
 
   /** The journal's recovery keys, oldest first. It has several after a merge. */
@@ -70,10 +77,24 @@ export class Keyring<Id = string> {
     return recoveries.filter((recovery) => recovery !== null);
   }
 
-  /** Wraps the journal under this password, and under no earlier one. */
+  /** The keys of the journals that are still to be merged into this one. */
+  toMerge(journalKey: Uint8Array): Uint8Array[] {
+    return this.open(byJournal(journalKey)).filter((other) => !this.isDamaged(journalIdOf(other)));
+  }
+
+  /** Whether the journal has been merged, apart from records that did not open. */
+  isDamaged(journalId: string): boolean {
+    return this.wrappings.some(({ journal, damaged }) => journal === journalId && damaged);
+  }
+
+  /**
+   * Wraps the journal under this password, and under no earlier one. Any other journal that the password opens is
+   * marked to merge into this one, or the next device to sign in would take that one in its place.
+   */
   setPassword(journalKey: Uint8Array, passwordKey: Uint8Array): KeysChange<Id> {
     const wrapping = wrap(journalKey, byPassword(passwordKey), this.randomBytes);
-    return this.replace(alike(wrapping), [wrapping]);
+    const { isOutdated, added } = this.linking(journalKey, this.open(byPassword(passwordKey)));
+    return this.replace((old) => alike(wrapping)(old) || isOutdated(old), [wrapping, ...added]);
   }
 
   /** Every other recovery key of the journal stops working. */
@@ -93,24 +114,39 @@ export class Keyring<Id = string> {
    * the merge, and their recovery keys open this one.
    */
   link(journalKey: Uint8Array, otherKeys: Uint8Array[]): KeysChange<Id> {
-    const present = journalIdOf(journalKey);
-    const reached = otherKeys.flatMap((other) => [other, ...this.open(byJournal(other))]);
-    const others = uniqBy(reached, journalIdOf).filter((other) => journalIdOf(other) !== present);
-    const wrappings = others.flatMap((other) => [
-      wrap(other, byJournal(journalKey), this.randomBytes),
-      ...this.recoveriesOf(other).map((recovery) => wrapForRecovery(journalKey, recovery, this.randomBytes)),
-    ]);
-    const merging = others.map(journalIdOf);
-    // The present journal may itself have been marked once, and must not now be merged away.
-    return this.replace(
-      ({ journal, by }) => merging.includes(journal) || (journal === present && by === 'journal'),
-      wrappings,
-    );
+    const { isOutdated, added } = this.linking(journalKey, otherKeys);
+    return this.replace(isOutdated, added);
+  }
+
+  /** Ends a merge and keeps the key, since what did not open may yet be mended. */
+  markDamaged(journalId: string): KeysChange<Id> {
+    const isOfIt = ({ journal }: Wrapping) => journal === journalId;
+    const marked = this.wrappings.filter(isOfIt).map((wrapping) => ({ ...wrapping, damaged: true }));
+    return this.replace(isOfIt, marked);
   }
 
   /** Erases every wrapping of a journal that is gone. */
   forget(journalId: string): KeysChange<Id> {
     return this.replace(({ journal }) => journal === journalId, []);
+  }
+
+  private linking(journalKey: Uint8Array, otherKeys: Uint8Array[]) {
+    const present = journalIdOf(journalKey);
+    const isOther = (key: Uint8Array) => journalIdOf(key) !== present;
+    const reached = otherKeys.filter(isOther).flatMap((other) => [other, ...this.open(byJournal(other))]);
+    const others = uniqBy(reached, journalIdOf).filter(isOther);
+    const merging = others.map(journalIdOf);
+    return {
+      // The present journal may itself have been marked once, and must not now be merged away.
+      isOutdated: ({ journal, by }: Wrapping) =>
+        merging.includes(journal) || (others.length > 0 && journal === present && by === 'journal'),
+      added: others.flatMap((other) => [
+        wrap(other, byJournal(journalKey), this.randomBytes),
+        ...this.recoveriesOf(other).map((recovery) =>
+          wrapForRecovery(journalKey, recovery, this.randomBytes),
+        ),
+      ]),
+    };
   }
 
   /** An item is erased whole, so its other wrappings move to the new one. */

@@ -15,7 +15,9 @@ const SEALED_MARK = { record: SETTINGS_RECORD, row: 'readable-rows-sealed' };
 export const areSealed = ({ store }: Replica) =>
   store.records.get(SEALED_MARK.record)?.rows[SEALED_MARK.row] !== undefined;
 
+/** Also for a new account, which has none. */
 export function markSealed(transaction: Transaction): void {
+  if (transaction.row(SEALED_MARK).length > 0) return;
   transaction.setRow(SEALED_MARK, [{ id: 'sealed', at: 0, says: 'present' }]);
 }
 

@@ -115,12 +115,12 @@ export class SyncLoop {
     });
   }
 
-  /** Resolves only once all of another journal is stored in the present one, so that it can then be deleted. */
-  async mergeJournal(other: RecordCipher): Promise<void> {
+  /** Resolves once all that opens of another journal is stored in the present one, with how many records did not open. */
+  async mergeJournal(other: RecordCipher): Promise<number> {
     const damaged = await takeJournal(this.replica, this.host.server, other);
     await this.nextRun();
-    if (damaged > 0 || this.exchange.outbox.hasRefusals())
-      throw new Error('Part of the other journal could not be moved.');
+    if (this.exchange.outbox.hasRefusals()) throw new Error('Part of the other journal could not be moved.');
+    return damaged;
   }
 
   private async run(cipher: RecordCipher): Promise<void> {

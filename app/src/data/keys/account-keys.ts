@@ -1,5 +1,4 @@
 import {
-  byJournal,
   byPassword,
   byRecoveryKey,
   journalIdOf,
@@ -31,9 +30,6 @@ export async function fetchKeys(api: Api) {
 }
 
 export type AccountKeys = Awaited<ReturnType<typeof fetchKeys>>;
-
-export const hasMergeDue = ({ ring }: AccountKeys, journalKey: Uint8Array) =>
-  ring.open(byJournal(journalKey)).length > 0;
 
 /** The keys of the journals that a recovery key or an earlier password opens. Neither is sent anywhere. */
 export async function unlockedBy({ by, typed }: Unlock, email: string, { ring }: AccountKeys) {
@@ -79,15 +75,17 @@ export async function openJournal(
     account = await fetchKeys(api);
   }
 
-  const [journalKey, ...alsoOpened] = account.ring.open(byPassword(passwordKey));
+  const journalKey = account.ring.inUse(passwordKey, account.journals);
   if (!journalKey) throw new ApiError('unavailable', "The server didn't keep your journal's key. Try again.");
   const journalId = journalIdOf(journalKey);
-  const others = [...alsoOpened, ...known].filter((key) => journalIdOf(key) !== journalId);
+  const others = [...account.ring.open(byPassword(passwordKey)), ...known].filter(
+    (key) => journalIdOf(key) !== journalId,
+  );
   if (others.length > 0) await api.POST('/account/keys', { body: account.ring.link(journalKey, others) });
   return {
     journalKey,
     journalId,
     offerRecoveryKey: opensNothing && known.length === 0,
-    merging: others.length > 0 || hasMergeDue(account, journalKey),
+    merging: others.length > 0 || account.ring.toMerge(journalKey).length > 0,
   };
 }

@@ -1,9 +1,9 @@
-import { byJournal, formatRecoveryKey, journalIdOf, newRecoveryKey, recordCipher } from '@burnout/core/keys';
+import { formatRecoveryKey, journalIdOf, newRecoveryKey, recordCipher } from '@burnout/core/keys';
 import { randomBytes } from '../../platform/random';
 import { ApiError } from '../api/api-error';
 import { signedInTo, type SessionStore } from '../session/session-store';
 import type { UserData } from '../user-data';
-import { fetchKeys, hasMergeDue, unlockedBy } from './account-keys';
+import { fetchKeys, unlockedBy } from './account-keys';
 import type { Unlock } from './way-in';
 
 /** What a signed-in device does with the account's keys. */
@@ -30,12 +30,14 @@ export function createKeyActions(store: SessionStore, data: UserData) {
   return {
     /** Holds no key, so it may be cached on the device. */
     async status() {
-      const account = await fetchKeys(api);
-      const open = [journalId, ...account.ring.open(byJournal(journalKey)).map(journalIdOf)];
-      if (hasMergeDue(account, journalKey)) await store.dispatch({ type: 'mergeDue', userId });
+      const { ring, journals } = await fetchKeys(api);
+      const toMerge = ring.toMerge(journalKey).map(journalIdOf);
+      if (toMerge.length > 0) await store.dispatch({ type: 'mergeDue', userId });
       return {
-        recoveryKeySaved: account.ring.recoveriesOf(journalKey).some(({ saved }) => saved),
-        lockedJournals: account.journals.filter(({ id, records }) => records > 0 && !open.includes(id)),
+        recoveryKeySaved: ring.recoveriesOf(journalKey).some(({ saved }) => saved),
+        lockedJournals: journals
+          .filter(({ id, records }) => records > 0 && id !== journalId && !toMerge.includes(id))
+          .map((journal) => ({ ...journal, damaged: ring.isDamaged(journal.id) })),
       };
     },
 
@@ -75,10 +77,12 @@ export function createKeyActions(store: SessionStore, data: UserData) {
     /** The server erases nothing until it has all of it in this journal, so this can be cut short and run again. */
     async merge() {
       const { ring } = await fetchKeys(api);
-      for (const other of ring.open(byJournal(journalKey))) {
-        if (journalIdOf(other) === journalId) continue;
-        await data.mergeJournal(recordCipher(other, randomBytes));
-        await erase(journalIdOf(other));
+      for (const other of ring.toMerge(journalKey)) {
+        const id = journalIdOf(other);
+        if (id === journalId) continue;
+        const damaged = await data.mergeJournal(recordCipher(other, randomBytes));
+        if (damaged === 0) await erase(id);
+        else await api.POST('/account/keys', { body: (await fetchKeys(api)).ring.markDamaged(id) });
       }
       await store.dispatch({ type: 'merged', userId });
     },

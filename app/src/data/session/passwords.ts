@@ -1,4 +1,4 @@
-import { newJournal, normaliseEmail, type PasswordKeys } from '@burnout/core/keys';
+import { journalIdOf, newJournal, normaliseEmail, type PasswordKeys } from '@burnout/core/keys';
 import { randomBytes } from '../../platform/random';
 import { ApiError, hasCode } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
@@ -12,8 +12,8 @@ const isRefusal = (error: unknown) =>
   hasCode(error, 'invalid_credentials') || hasCode(error, 'unknown_account');
 
 /**
- * Everything that takes a password. Where an earlier try may have gone through and lost its answer, a refusal is
- * followed by a sign-in with the new password, so that trying again ends as the first try would have.
+ * Everything that takes a password. Where an earlier try may have gone through and lost its answer, the new password
+ * is tried as a sign-in, so that trying again ends as the first try would have.
  */
 export function createPasswords(store: SessionStore, tokens: Tokens) {
   const login =
@@ -21,31 +21,51 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     (api, delivery) =>
       answerOf(api.POST('/auth/login', { body: { email, password: signInSecret, ...delivery } }));
 
+  const orRefused = <T>(request: Promise<T>) =>
+    request.catch((error: unknown) => {
+      if (!isRefusal(error)) throw error;
+      return null;
+    });
+
+  /** Whether a sign-in would take these keys. It leaves no session behind. */
+  async function signsIn(email: string, keys: PasswordKeys): Promise<boolean> {
+    const api = tokens.publicApi();
+    const issued = await orRefused(login(email, keys)(api, { cookie: false }));
+    if (issued) await api.POST('/auth/logout', { body: { refreshToken: issued.refreshToken } });
+    return !!issued;
+  }
+
   /** Sends a request that sets the account's first password of this kind, with a new journal's keys. */
   async function enrol(
     email: string,
     password: string,
-    refusedIfDone: string,
+    kind: 'signUp' | 'upgrade',
     send: (
       api: Api,
       body: { email: string; password: string; keys: unknown; cookie: boolean },
     ) => ReturnType<SignInRequest>,
   ) {
     const keys = await keysOf(email, password);
-    const body = { email, password: keys.signInSecret, keys: newJournal(keys.passwordKey, randomBytes).keys };
+    const made = newJournal(keys.passwordKey, randomBytes);
+    const body = { email, password: keys.signInSecret, keys: made.keys };
     return tokens.signIn(
       normaliseEmail(email),
-      (api, delivery) =>
-        send(api, { ...body, ...delivery }).catch(async (refusal: unknown) => {
-          if (!hasCode(refusal, refusedIfDone)) throw refusal;
-          return login(email, keys)(api, delivery).catch((error: unknown) => {
-            throw isRefusal(error) ? refusal : error;
-          });
-        }),
-      async (api, heldKey) => ({
-        ...(await openJournal(api, email, keys.passwordKey, heldKey)),
-        offerRecoveryKey: true,
-      }),
+      async (api, delivery) => {
+        const earlierTry = () => orRefused(login(email, keys)(api, delivery));
+        // An upgrade asks first, so that the old password is not sent again once it has been replaced.
+        if (kind === 'upgrade') return (await earlierTry()) ?? send(api, { ...body, ...delivery });
+        return send(api, { ...body, ...delivery }).catch(async (refusal: unknown) => {
+          const mayBeDone = hasCode(refusal, 'email_taken') || hasCode(refusal, 'invalid_code');
+          const issued = mayBeDone && (await earlierTry());
+          if (!issued) throw refusal;
+          return issued;
+        });
+      },
+      async (api, heldKey) => {
+        const journal = await openJournal(api, email, keys.passwordKey, heldKey);
+        const registered = kind === 'signUp' && journal.journalId === journalIdOf(made.journalKey);
+        return { ...journal, offerRecoveryKey: true, registered };
+      },
     );
   }
 
@@ -69,7 +89,7 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
 
     async register(email: string, password: string, invitation?: string): Promise<'signedIn' | 'confirm'> {
       await checkNewPassword(password, email);
-      const signedIn = await enrol(email, password, 'email_taken', async (api, body) => {
+      const signedIn = await enrol(email, password, 'signUp', async (api, body) => {
         const answer = await answerOf(api.POST('/auth/register', { body: { ...body, invitation } }));
         return 'accessToken' in answer ? answer : null;
       });
@@ -77,14 +97,21 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     },
 
     async confirm(email: string, password: string, code: string) {
-      await enrol(email, password, 'invalid_code', (api, body) =>
+      await enrol(email, password, 'signUp', (api, body) =>
         answerOf(api.POST('/auth/confirm', { body: { ...body, code } })),
       );
     },
 
     async upgrade(email: string, oldPassword: string, newPassword: string) {
       await checkNewPassword(newPassword, email, 'newPassword', oldPassword);
-      await enrol(email, newPassword, 'invalid_credentials', (api, body) =>
+      const session = store.session.get();
+      const isDue = session.status === 'signedIn' && session.access === 'upgradeDue' && !session.expired;
+      // Someone who took a mistyped sign-in for a due upgrade would send the password that guards their journal.
+      if (!isDue && (await signsIn(email, await keysOf(email, oldPassword)))) {
+        const message = 'This password needs no replacing. Go back and sign in with it.';
+        throw new ApiError('invalid_request', message, 'oldPassword');
+      }
+      await enrol(email, newPassword, 'upgrade', (api, body) =>
         answerOf(api.POST('/auth/upgrade', { body: { ...body, oldPassword } })),
       );
     },
@@ -116,15 +143,10 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     async reset(email: string, token: string, password: string) {
       await checkNewPassword(password, email);
       const keys = await keysOf(email, password);
-      const api = tokens.publicApi();
       try {
-        await api.POST('/auth/reset', { body: { token, password: keys.signInSecret } });
+        await tokens.publicApi().POST('/auth/reset', { body: { token, password: keys.signInSecret } });
       } catch (refusal) {
-        if (!hasCode(refusal, 'invalid_code')) throw refusal;
-        const issued = await login(email, keys)(api, { cookie: false }).catch((error: unknown) => {
-          throw isRefusal(error) ? refusal : error;
-        });
-        await api.POST('/auth/logout', { body: { refreshToken: issued?.refreshToken } });
+        if (!hasCode(refusal, 'invalid_code') || !(await signsIn(email, keys))) throw refusal;
       }
     },
   };

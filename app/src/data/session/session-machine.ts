@@ -1,8 +1,5 @@
 import { match } from 'ts-pattern';
-import type { SessionRecord, SessionUser } from './session-record';
-
-/** With the present person, that is as many as the server answers for at once. */
-const MAX_FORMER_USERS = 49;
+import { MAX_FORMER_USERS, type SessionRecord, type SessionUser } from './session-record';
 
 export interface SignedIn {
   type: 'signedIn';
@@ -15,6 +12,7 @@ export interface SignedIn {
   at: number;
   offerRecoveryKey: boolean;
   merging: boolean;
+  registered?: boolean;
 }
 
 /** Each names its person, so that one which arrives after someone else has signed in changes nothing. */
@@ -64,7 +62,7 @@ export function nextRecord(record: SessionRecord, event: SessionEvent): SessionR
 
 /** Whoever was signed in before keeps only their unsent entries here, unseen, until they return. */
 function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
-  const { userId, email, journalId, cookieKey, offerRecoveryKey, merging } = event;
+  const { userId, email, journalId, cookieKey, offerRecoveryKey, merging, registered = false } = event;
   const same = record.user?.userId === userId ? record.user : null;
   const replaced = !same && record.user ? [{ userId: record.user.userId, server: record.user.server }] : [];
   const formerUsers = [...record.formerUsers, ...replaced].filter((former) => former.userId !== userId);
@@ -78,6 +76,7 @@ function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
       expired: false,
       offerRecoveryKey,
       merging,
+      registered,
       passwordAskedAt: event.at,
       passwordChecks: 0,
     },

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
-import { appDatabase } from '../databases';
+import { appDatabase, journalOwners } from '../databases';
 
 const KEY = 'session';
 const VERSION = 2;
+/** With the present person, that is as many as the server answers for at once. */
+export const MAX_FORMER_USERS = 49;
 
 /** `server` is the record's `serverAddress` at the time of the sign-in. */
 const account = v.object({ userId: v.string(), server: v.optional(v.string()) });
@@ -18,6 +20,8 @@ const user = v.object({
   offerRecoveryKey: v.optional(v.boolean(), false),
   /** Another journal of the account has been opened, and is still to be merged into this one. */
   merging: v.optional(v.boolean(), false),
+  /** This sign-in made the account, so it has no rows from 0.1.0. */
+  registered: v.optional(v.boolean(), false),
   /** When the password was last typed or asked for here, and how often it has been asked for since it was new. */
   passwordAskedAt: v.optional(v.number(), 0),
   passwordChecks: v.optional(v.number(), 0),
@@ -64,7 +68,15 @@ export async function readSessionRecord(): Promise<SessionRecord | null> {
   const { version } = stored.output;
   if (version > VERSION) throw new Error('The session was saved by a newer version of the app.');
   const record = v.safeParse(version === 1 ? fromVersion1 : schema, stored.output);
-  return record.success ? record.output : null;
+  if (!record.success) return null;
+  return version === 1 ? withFormerUsers(record.output) : record.output;
+}
+
+/** Version 1 kept no list of them, so they are found by their databases. */
+async function withFormerUsers(record: SessionRecord): Promise<SessionRecord> {
+  const others = (await journalOwners()).filter((userId) => userId !== record.user?.userId);
+  const formerUsers = others.map((userId) => ({ userId, server: record.serverAddress }));
+  return { ...record, formerUsers: formerUsers.slice(-MAX_FORMER_USERS) };
 }
 
 export function writeSessionRecord(record: SessionRecord): Promise<void> {

@@ -24,7 +24,9 @@ export type SignInRequest = (api: Api, delivery: Delivery) => Promise<Issued | n
 export type OpenJournal = (
   api: Api,
   heldKey: Uint8Array | null,
-) => Promise<{ journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging'>>;
+) => Promise<
+  { journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging' | 'registered'>
+>;
 
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');
 const accountReplaced = () =>
@@ -105,6 +107,9 @@ export class Tokens {
 
   private async admit(email: string, { userId, accessToken }: Issued, openJournal: OpenJournal) {
     const { user } = await this.store.read();
+    // On the server's word alone, one person would get the journal and the key that another has here.
+    if (user?.userId === userId && user.email.normalize() !== email)
+      throw new ApiError('unavailable', 'The server answered for another account, so nothing was changed.');
     if (user?.email === email && user.userId !== userId) {
       // Unless it was deleted, the earlier account was lost in a restore, and this device has the only copy.
       const deleted = await this.wipeDeleted({ evenIfSignedIn: true });

@@ -34,6 +34,7 @@ export function LockedJournal() {
     toast('Locked journal deleted');
   });
   const locked = status?.lockedJournals;
+  const canOpen = locked?.some(({ damaged }) => !damaged);
 
   return (
     <Screen title="Locked journal">
@@ -53,8 +54,9 @@ export function LockedJournal() {
       {!!locked?.length && (
         <>
           <Text>
-            This is from before your password was reset. Open it here, or sign in on a device that still has
-            it, and its entries join your journal.
+            {canOpen
+              ? 'This is from before your password was reset. Open it here, or sign in on a device that still has it, and its entries join your journal.'
+              : 'Your earlier entries are back, apart from some that are damaged. If another device still has them, sign in there.'}
           </Text>
           {locked.map((journal) => (
             <Note key={journal.id} icon={LockKeyhole} text={datesOf(journal)}>
@@ -66,6 +68,10 @@ export function LockedJournal() {
               />
             </Note>
           ))}
+        </>
+      )}
+      {canOpen && (
+        <>
           <UnlockField
             value={typed}
             onChange={(value) => {

@@ -4,5 +4,6 @@ import type { DeviceStorage } from './types';
 
 export const storage: DeviceStorage = {
   open: indexedDbStorage,
+  names: async () => (await indexedDB.databases()).flatMap(({ name }) => name ?? []),
   keep,
 };
