@@ -51,7 +51,11 @@ test.each([
   ],
   ['does not call a level score a fall', times(30, all(2)), ['The score stayed near 75.']],
   ['owns up to a rise', [...times(14, all(4)), ...HARD, all(2)], ['The score rose from 25 to 75.']],
-  ['says nothing with no score from just before', [...times(9, all(2)), ...times(5, null), ...times(20, all(4))], []],
+  [
+    'says nothing with no score from just before',
+    [...times(9, all(2)), ...times(5, null), ...times(20, all(4))],
+    [],
+  ],
 ])('after leave it %s', (_name, days, sentences) => {
   expect(said(days)).toEqual(sentences);
 });

@@ -1,4 +1,13 @@
-import { addDays, between, dateInWords, daysBetween, isDayOff, kindOf, type DayKinds, type LocalDate } from '../calendar';
+import {
+  addDays,
+  between,
+  dateInWords,
+  daysBetween,
+  isDayOff,
+  kindOf,
+  type DayKinds,
+  type LocalDate,
+} from '../calendar';
 import { counted } from '../journal';
 import type { History } from '../scoring';
 
@@ -56,7 +65,8 @@ function effectOf(kinds: DayKinds, history: History, spell: Spell, today: LocalD
 
   const before = scores(addDays(spell.first, -NEAR_DAYS), addDays(spell.first, -1)).pop();
   // Reminders rest on leave, so for many the first news of it is the first check-in back.
-  const after = scores(addDays(end, 1 - NEAR_DAYS), end).pop() ?? scores(addDays(end, 1), addDays(end, NEAR_DAYS))[0];
+  const after =
+    scores(addDays(end, 1 - NEAR_DAYS), end).pop() ?? scores(addDays(end, 1), addDays(end, NEAR_DAYS))[0];
   if (!before || !after) return null;
 
   let watchedUntil = end;
@@ -76,7 +86,12 @@ function effectOf(kinds: DayKinds, history: History, spell: Spell, today: LocalD
 }
 
 /** What each finished spell of leave that ended from `first` to `last` did to the score, newest first. */
-export function leaveEffects(kinds: DayKinds, history: History, { first, last }: Spell, today: LocalDate): LeaveEffect[] {
+export function leaveEffects(
+  kinds: DayKinds,
+  history: History,
+  { first, last }: Spell,
+  today: LocalDate,
+): LeaveEffect[] {
   return spellsOf(kinds, 'leave')
     .filter((spell) => first <= spell.last && spell.last <= last)
     .flatMap((spell) => effectOf(kinds, history, spell, today) ?? [])
@@ -87,7 +102,8 @@ export function leaveEffects(kinds: DayKinds, history: History, { first, last }:
 export function leaveWords(effect: LeaveEffect, today: LocalDate): { dates: string; sentence: string } {
   const { first, last, before, after, backAfter, latest } = effect;
   const dates = [...new Set([first, last])].map((date) => dateInWords(date, today)).join(' to ');
-  if (after - before >= CHANGE_POINTS) return { dates, sentence: `The score rose from ${before} to ${after}.` };
+  if (after - before >= CHANGE_POINTS)
+    return { dates, sentence: `The score rose from ${before} to ${after}.` };
   if (before - after < CHANGE_POINTS) return { dates, sentence: `The score stayed near ${before}.` };
   const since =
     backAfter !== null

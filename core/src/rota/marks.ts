@@ -6,7 +6,11 @@ export function markChanges(kinds: DayKinds, dates: readonly LocalDate[], kind: 
   return dates.flatMap((localDate): Change[] => {
     const wanted = kind === rotaKindOf(kinds, localDate) ? null : kind;
     if (wanted === markOn(kinds, localDate)) return [];
-    return [wanted ? { table: 'daymarks', put: { localDate, kind: wanted } } : { table: 'daymarks', remove: { localDate } }];
+    return [
+      wanted
+        ? { table: 'daymarks', put: { localDate, kind: wanted } }
+        : { table: 'daymarks', remove: { localDate } },
+    ];
   });
 }
 

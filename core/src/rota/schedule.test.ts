@@ -1,11 +1,37 @@
 import fc from 'fast-check';
 import { runInThisContext } from 'node:vm';
-import { addDays, clockAfter, clockTimeOf, DAY_KINDS, datesEnding, instantOf, isAway, isDayOff, isSameSlot, kindOf, minutesOf, nextSlot, slotAt, steadySchedule, wallClockAt, windowMinutes, windowOn } from '../calendar';
+import {
+  addDays,
+  clockAfter,
+  clockTimeOf,
+  DAY_KINDS,
+  datesEnding,
+  instantOf,
+  isAway,
+  isDayOff,
+  isSameSlot,
+  kindOf,
+  minutesOf,
+  nextSlot,
+  slotAt,
+  steadySchedule,
+  wallClockAt,
+  windowMinutes,
+  windowOn,
+} from '../calendar';
 import { DEFAULT_SETTINGS, journalOf } from '../journal';
 import { planReminders } from '../reminders';
 import { checkIn, log, morning, signedIn, syncAll, tag, tagId } from '../store/testing/device';
 import { ModelServer } from '../sync/testing/model-server';
-import { cycleAsWeek, markChanges, moveChanges, rotaName, strandedBetween, unmarkChanges, weekAsCycle } from '.';
+import {
+  cycleAsWeek,
+  markChanges,
+  moveChanges,
+  rotaName,
+  strandedBetween,
+  unmarkChanges,
+  weekAsCycle,
+} from '.';
 
 // A test's own `process.env` is only a copy, which Date does not read.
 const { env } = runInThisContext('process');
@@ -25,12 +51,21 @@ describe('kinds', () => {
       rotas: [{ localDate: '2026-03-09', cycle: '' }, { localDate: '2026-03-06', cycle: 'NO' }, ROTA],
       daymarks: [{ localDate: '2026-03-03', kind: 'sick' }],
     });
-    expect(datesEnding('2026-03-09', 9).map((date) => kindOf(journal, date) ?? '?').join(' ')).toBe('? work sick night night night off night ?');
+    expect(
+      datesEnding('2026-03-09', 9)
+        .map((date) => kindOf(journal, date) ?? '?')
+        .join(' '),
+    ).toBe('? work sick night night night off night ?');
   });
 
   test('the weekend stands in only where the kind is unknown', () => {
     const journal = journalOf({ rotas: [{ localDate: '2026-03-08', cycle: 'WO' }] });
-    expect(datesEnding('2026-03-09', 4).map((date) => isDayOff(journal, date))).toEqual([false, true, false, true]);
+    expect(datesEnding('2026-03-09', 4).map((date) => isDayOff(journal, date))).toEqual([
+      false,
+      true,
+      false,
+      true,
+    ]);
   });
 
   test('a usual week keeps its weekdays whichever date it starts on', () => {
@@ -55,8 +90,26 @@ describe('two days, two nights, four off', () => {
   const journal = journalOf({ rotas: [ROTA], settings: [REMINDING] });
 
   test('asks about sleep on waking and about the day before bed, on every day of the cycle', () => {
-    const wakings = ['02 05:45', '03 05:45', '04 09:00', '05 14:30', '06 13:15', '07 08:00', '08 08:00', '09 08:00'];
-    const bedtimes = ['02 22:00', '03 22:30', '05 08:15', '06 08:15', '06 23:00', '08 00:30', '08 23:00', '09 21:30'];
+    const wakings = [
+      '02 05:45',
+      '03 05:45',
+      '04 09:00',
+      '05 14:30',
+      '06 13:15',
+      '07 08:00',
+      '08 08:00',
+      '09 08:00',
+    ];
+    const bedtimes = [
+      '02 22:00',
+      '03 22:30',
+      '05 08:15',
+      '06 08:15',
+      '06 23:00',
+      '08 00:30',
+      '08 23:00',
+      '09 21:30',
+    ];
     const asked = (moment) => named(slotAt(clock(`2026-03-${moment.slice(0, 2)}`, moment.slice(3)), journal));
     const dates = datesEnding('2026-03-09', 8);
     expect(wakings.map(asked)).toEqual(dates.map((localDate) => named({ localDate, kind: 'morning' })));
@@ -70,7 +123,9 @@ describe('two days, two nights, four off', () => {
 
   test('rings no reminder during a shift or the sleep after it', () => {
     const plan = planReminders(journal, clock('2026-03-04', '05:00')).slice(0, 7);
-    expect(plan.map(({ slot, at }) => `${named(slot)} on ${at.date.slice(8)} at ${clockTimeOf(at.minutes)}`)).toEqual([
+    expect(
+      plan.map(({ slot, at }) => `${named(slot)} on ${at.date.slice(8)} at ${clockTimeOf(at.minutes)}`),
+    ).toEqual([
       '04 morning on 04 at 07:00',
       '04 evening on 05 at 08:00',
       '05 morning on 05 at 15:00',
@@ -83,16 +138,29 @@ describe('two days, two nights, four off', () => {
 });
 
 test('reminders rest on leave and sick days unless the person says otherwise', () => {
-  const daymarks = datesEnding('2026-05-31', 90).map((localDate, at) => ({ localDate, kind: at ? 'leave' : 'sick' }));
+  const daymarks = datesEnding('2026-05-31', 90).map((localDate, at) => ({
+    localDate,
+    kind: at ? 'leave' : 'sick',
+  }));
   const first = (remindWhenAway) =>
-    planReminders(journalOf({ daymarks, settings: [{ ...REMINDING, remindWhenAway }] }), clock(MONDAY, '21:00'))[0].id;
+    planReminders(
+      journalOf({ daymarks, settings: [{ ...REMINDING, remindWhenAway }] }),
+      clock(MONDAY, '21:00'),
+    )[0].id;
   expect([first(false), first(true)]).toEqual(['2026-06-01/morning', '2026-03-03/morning']);
 });
 
 test('a day start inside the repeated hour starts the day once', () => {
   env.TZ = 'Europe/London';
-  const dateAt = (utc) => slotAt(wallClockAt(new Date(`2026-10-25T${utc}Z`)), steadySchedule('01:30')).localDate;
-  expect(['00:29', '00:30', '01:00', '01:29', '01:30'].map(dateAt).map((date) => date.slice(8))).toEqual(['24', '25', '25', '25', '25']);
+  const dateAt = (utc) =>
+    slotAt(wallClockAt(new Date(`2026-10-25T${utc}Z`)), steadySchedule('01:30')).localDate;
+  expect(['00:29', '00:30', '01:00', '01:29', '01:30'].map(dateAt).map((date) => date.slice(8))).toEqual([
+    '24',
+    '25',
+    '25',
+    '25',
+    '25',
+  ]);
 });
 
 /** Each zone, with the dates on which its clocks change. */
@@ -110,7 +178,11 @@ const anyTime = fc.nat(1439).map(clockTimeOf);
 const anyCycle = fc.string({ unit: fc.constantFrom('W', 'N', 'O'), maxLength: 84, size: 'medium' });
 /** Half of the day starts fall in the hours in which clocks change. */
 const anyStart = fc.oneof(anyTime, fc.nat(239).map(clockTimeOf));
-const byDate = (shape, days) => fc.uniqueArray(fc.record({ offset: fc.integer(days), ...shape }), { selector: ({ offset }) => offset, maxLength: 3 });
+const byDate = (shape, days) =>
+  fc.uniqueArray(fc.record({ offset: fc.integer(days), ...shape }), {
+    selector: ({ offset }) => offset,
+    maxLength: 3,
+  });
 const anySchedule = fc.record({
   rotas: byDate({ cycle: anyCycle }, { min: -100, max: 1 }),
   daymarks: byDate({ kind: fc.constantFrom(...DAY_KINDS) }, { min: -3, max: 3 }),
@@ -120,7 +192,11 @@ const anySchedule = fc.record({
 
 function entriesAround(date, { rotas, daymarks, ...settings }) {
   const dated = ({ offset, ...rest }) => ({ localDate: addDays(date, offset), ...rest });
-  return { rotas: rotas.map(dated), daymarks: daymarks.map(dated), settings: [{ ...DEFAULT_SETTINGS, ...settings }] };
+  return {
+    rotas: rotas.map(dated),
+    daymarks: daymarks.map(dated),
+    settings: [{ ...DEFAULT_SETTINGS, ...settings }],
+  };
 }
 
 test('with any rota, in any zone and across a change of the clocks, every instant is in exactly one window, in order', () => {
@@ -161,7 +237,12 @@ test('with any rota, each reminder rings in its own window, and none on a day aw
   fc.assert(
     fc.property(anySchedule, intoWindow, intoWindow, chosen, chosen, (schedule, early, late, bed, wake) => {
       const after = (minutes) => clockTimeOf(minutesOf(schedule.dayStart) + minutes);
-      const times = { morningReminder: after(early), eveningReminder: after(720 + late), bedReminderAfterNight: bed, wakeReminderAfterNight: wake };
+      const times = {
+        morningReminder: after(early),
+        eveningReminder: after(720 + late),
+        bedReminderAfterNight: bed,
+        wakeReminderAfterNight: wake,
+      };
       const journal = journalOf(entriesAround(MONDAY, { ...schedule, ...times }));
       const plan = planReminders(journal, clockAfter(MONDAY, -3000));
       expect(plan.map(({ at }) => slotAt(at, journal))).toEqual(plan.map(({ slot }) => slot));
@@ -174,7 +255,12 @@ test('with any rota, each reminder rings in its own window, and none on a day aw
 test('changing a rota moves no stored entry, here or on another device, and rewrites no day’s record', async () => {
   const server = new ModelServer();
   const [phone, laptop] = [await signedIn(server), await signedIn(server)];
-  await phone.save(datesEnding(addDays(MONDAY, 3), 7).flatMap((date) => [morning(date), checkIn(date, 'evening', { day: 2 })]));
+  await phone.save(
+    datesEnding(addDays(MONDAY, 3), 7).flatMap((date) => [
+      morning(date),
+      checkIn(date, 'evening', { day: 2 }),
+    ]),
+  );
   await syncAll(phone, laptop);
   const { days } = phone.journal.get();
   await fc.assert(
@@ -194,12 +280,20 @@ test('changing a rota moves no stored entry, here or on another device, and rewr
 
 describe('a check-in at 08:00, and then a day start of 15:00', () => {
   const TUESDAY = '2026-03-03';
-  const [was, now] = ['04:00', '15:00'].map((start) => slotAt(clock(TUESDAY, '08:10'), steadySchedule(start)));
+  const [was, now] = ['04:00', '15:00'].map((start) =>
+    slotAt(clock(TUESDAY, '08:10'), steadySchedule(start)),
+  );
   const goal = (localDate, text) => ({ table: 'goals', put: { localDate, text, done: false } });
 
   async function moved(earlier) {
     const app = await signedIn(new ModelServer());
-    await app.save([...earlier, morning(TUESDAY, 2), goal(TUESDAY, 'Walk'), tag(tagId(1), 'Run'), log(tagId(1), TUESDAY)]);
+    await app.save([
+      ...earlier,
+      morning(TUESDAY, 2),
+      goal(TUESDAY, 'Walk'),
+      tag(tagId(1), 'Run'),
+      log(tagId(1), TUESDAY),
+    ]);
     const { days } = app.journal.get();
     const [stranded, ...others] = strandedBetween(days, now, was);
     expect(others).toEqual([]);

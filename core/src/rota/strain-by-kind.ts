@@ -15,9 +15,14 @@ export function strainByKind(
   { rated }: History,
   { first, last }: { first: LocalDate; last: LocalDate },
 ): KindStrain[] {
-  const known = between(rated, first, last).map(({ localDate, strain }) => ({ strain, kind: kindOf(kinds, localDate) }));
+  const known = between(rated, first, last).map(({ localDate, strain }) => ({
+    strain,
+    kind: kindOf(kinds, localDate),
+  }));
   return DAY_KINDS.flatMap((kind) => {
     const days = known.filter((day) => day.kind === kind);
-    return days.length > 0 ? { kind, days: days.length, mean: round(meanBy(days, ({ strain }) => strain)) } : [];
+    return days.length > 0
+      ? { kind, days: days.length, mean: round(meanBy(days, ({ strain }) => strain)) }
+      : [];
   });
 }

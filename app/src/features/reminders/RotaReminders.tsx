@@ -1,5 +1,18 @@
-import { hasNights, lateStartOf, timeInWords, windowInWords, windowOf, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
-import { canRing, NIGHT_REMINDER_SETTING, nightReminderTime, reminderTimeProblem } from '@burnout/core/reminders';
+import {
+  hasNights,
+  lateStartOf,
+  timeInWords,
+  windowInWords,
+  windowOf,
+  type CheckInKind,
+  type ClockTime,
+} from '@burnout/core/calendar';
+import {
+  canRing,
+  NIGHT_REMINDER_SETTING,
+  nightReminderTime,
+  reminderTimeProblem,
+} from '@burnout/core/reminders';
 import { useState } from 'react';
 import { useJournal } from '../../data/journal';
 import { useSettingsStore } from '../../data/settings';

@@ -19,7 +19,10 @@ export function AfterNights({ onChange }: { onChange: (time: ClockTime) => void 
         label="The next day starts at"
         hint="A little before you wake. Until then, you’re asked how the shift went."
         value={lateStartOf(settings)}
-        error={nearest && `Choose a time no ${nearest === settings.dayStart ? 'earlier' : 'later'} than ${timeInWords(nearest)}.`}
+        error={
+          nearest &&
+          `Choose a time no ${nearest === settings.dayStart ? 'earlier' : 'later'} than ${timeInWords(nearest)}.`
+        }
         onChange={choose}
       />
     </Section>

@@ -1,4 +1,12 @@
-import { addDays, DAY_KIND_NAMES, longDate, nameOfWeekday, ROTA_LETTERS, type LocalDate, type RotaLetter } from '@burnout/core/calendar';
+import {
+  addDays,
+  DAY_KIND_NAMES,
+  longDate,
+  nameOfWeekday,
+  ROTA_LETTERS,
+  type LocalDate,
+  type RotaLetter,
+} from '@burnout/core/calendar';
 import { range } from 'es-toolkit/math';
 import { Stack, Text } from '../../ui';
 import { columnOf, DayCell, DayGrid, weekdaysInOrder } from './DayGrid';

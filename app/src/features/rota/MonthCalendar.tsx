@@ -1,4 +1,13 @@
-import { addDays, DAY_KIND_NAMES, datesEnding, formatDate, kindOf, longDate, type DayKinds, type LocalDate } from '@burnout/core/calendar';
+import {
+  addDays,
+  DAY_KIND_NAMES,
+  datesEnding,
+  formatDate,
+  kindOf,
+  longDate,
+  type DayKinds,
+  type LocalDate,
+} from '@burnout/core/calendar';
 import { useState } from 'react';
 import { Pager, Stack } from '../../ui';
 import { columnOf, DayCell, DayGrid } from './DayGrid';
@@ -24,7 +33,11 @@ export function MonthCalendar({ kinds, today, first, last, onPick }: Props) {
     <Stack gap="xs">
       <Pager
         title={title}
-        back={{ label: 'Month before', disabled: false, onPress: () => setMonth(monthOf(addDays(month, -1))) }}
+        back={{
+          label: 'Month before',
+          disabled: false,
+          onPress: () => setMonth(monthOf(addDays(month, -1))),
+        }}
         forward={{ label: 'Month after', disabled: false, onPress: () => setMonth(next) }}
       />
       <DayGrid label={title} firstColumn={columnOf(month)}>

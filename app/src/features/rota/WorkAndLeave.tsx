@@ -43,8 +43,8 @@ export function WorkAndLeave() {
               )}
             </Section>
             <Text variant="small" tone="soft">
-              Leave and sick days count in your score, and are left out when looking for what helps or drains you. An
-              employer never sees this calendar.
+              Leave and sick days count in your score, and are left out when looking for what helps or drains
+              you. An employer never sees this calendar.
             </Text>
           </>
         }

@@ -1,4 +1,12 @@
-import { CHECK_IN_NAMES, longDate, slotAt, timeInWords, wallClockAt, weekdayName, windowOn } from '@burnout/core/calendar';
+import {
+  CHECK_IN_NAMES,
+  longDate,
+  slotAt,
+  timeInWords,
+  wallClockAt,
+  weekdayName,
+  windowOn,
+} from '@burnout/core/calendar';
 import type { Change } from '@burnout/core/journal';
 import { moveChanges, strandedBetween, type Stranded } from '@burnout/core/rota';
 import { useState } from 'react';
@@ -50,7 +58,11 @@ function MoveOffer({ stranded, onAnswer }: { stranded: Stranded; onAnswer: () =>
         'Left there, your check-in is hidden until then, and counts as that one.' +
         (replaces ? ` Moving it replaces the ratings of ${earlier}’s ${from.kind}.` : '')
       }
-      action={{ label: replaces ? `Replace ${earlier}’s` : `Move it to ${earlier}`, kind: replaces ? 'final' : 'main', onPress: move }}
+      action={{
+        label: replaces ? `Replace ${earlier}’s` : `Move it to ${earlier}`,
+        kind: replaces ? 'final' : 'main',
+        onPress: move,
+      }}
       cancelLabel={`Leave it on ${later}`}
       onCancel={onAnswer}
     />
