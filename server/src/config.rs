@@ -6,6 +6,8 @@ use anyhow::{Context, anyhow, ensure};
 use ipnet::IpNet;
 use url::Url;
 
+use crate::push::PushServices;
+
 const MIN_SECRET_CHARS: usize = 32;
 
 pub struct Config {
@@ -16,6 +18,7 @@ pub struct Config {
     pub data_dir: PathBuf,
     pub web_dir: Option<PathBuf>,
     pub mail: Option<MailConfig>,
+    pub(crate) push_services: PushServices,
     pub trusted_proxies: Vec<IpNet>,
     pub notice: Option<String>,
 }
@@ -47,6 +50,7 @@ impl Config {
             data_dir: data_dir()?,
             web_dir: optional("BURNOUT_WEB_DIR").map(PathBuf::from),
             mail,
+            push_services: PushServices::from_setting(optional("BURNOUT_PUSH_SERVICES").as_deref())?,
             trusted_proxies: networks(&optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default())?,
             notice: optional("BURNOUT_NOTICE"),
         })

@@ -11,6 +11,7 @@ pub mod logging;
 mod mail;
 pub mod openapi;
 pub mod org;
+mod push;
 mod rate_limit;
 pub mod restore;
 mod secret;

@@ -11,7 +11,7 @@ use utoipa::{
     },
 };
 
-use crate::{account, auth, error::ErrorBody, org, status, sync};
+use crate::{account, auth, error::ErrorBody, org, push, status, sync};
 
 #[derive(OpenApi)]
 #[openapi(info(title = "Burnout tracker API"), paths(openapi), components(schemas(ErrorBody)))]
@@ -25,6 +25,7 @@ static DOCUMENT: LazyLock<String> = LazyLock::new(|| {
         account::Api::openapi(),
         sync::Api::openapi(),
         org::Api::openapi(),
+        push::Api::openapi(),
         status::Api::openapi(),
     ] {
         api.merge(part);

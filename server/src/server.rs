@@ -12,7 +12,7 @@ use crate::{
     database::Database,
     housekeeping, http,
     mail::Mailer,
-    openapi, org,
+    openapi, org, push,
     restore::{self, IdList},
     secret::ServerSecret,
     state::AppState,
@@ -31,6 +31,7 @@ fn routes(config: &mut web::ServiceConfig) {
         .configure(auth::routes)
         .configure(account::routes)
         .configure(org::routes)
+        .configure(push::routes)
         .configure(status::routes)
         .configure(openapi::routes);
 }
@@ -50,6 +51,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         pool: database.pool(1),
         site: config.site.clone(),
         tokens: TokenKeys::new(&secret)?,
+        push: push::Sender::new(config.push_services, &secret, &config.site)?.into(),
         secret,
         passwords: PasswordHasher::new(cores.div_ceil(2).min(MAX_HASHERS)),
         mailer: config.mail.as_ref().map(|mail| Mailer::new(mail, &config.site)).transpose()?,
@@ -62,6 +64,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     housekeeping::run(&state).await?;
     rt::spawn(org::job::run_on_schedule(database.pool(1), config.token_secret.clone()));
     rt::spawn(housekeeping::run_on_schedule(state.clone()));
+    rt::spawn(push::ringing::run_on_schedule(state.clone()));
 
     let needs_invitation = state.needs_invitation();
     let stop = stop_requested()?;

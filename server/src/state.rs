@@ -9,6 +9,7 @@ use crate::{
     auth::{PasswordHasher, TokenKeys},
     config::Site,
     mail::Mailer,
+    push::Sender,
     rate_limit::RequestCounter,
     restore::IdList,
     secret::ServerSecret,
@@ -25,6 +26,7 @@ pub struct AppState {
     pub tokens: TokenKeys,
     pub passwords: PasswordHasher,
     pub mailer: Option<Mailer>,
+    pub push: Arc<Sender>,
     /// Accounts.
     pub deleted: IdList,
     /// Grants of membership.

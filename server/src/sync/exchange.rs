@@ -18,6 +18,7 @@ use crate::{
     auth::Caller,
     error::{ApiError, ApiResult, ErrorCode},
     http::{parse, read_body},
+    push::RingTimes,
     state::State,
     timestamp::Stamp,
 };
@@ -38,6 +39,10 @@ pub struct SyncResponse {
     /// from the beginning, and the device should send again whatever the server lacks.
     reset: bool,
     server_time: Stamp,
+    /// Present only while one of the account's browsers is subscribed to reminders.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    ring_times: Option<RingTimes>,
 }
 
 /// Stores the records sent, and returns the next page of records changed since the cursor.
@@ -52,7 +57,7 @@ pub async fn sync(
     payload: Payload,
 ) -> ApiResult<Json<SyncResponse>> {
     let body = read_body(&request, payload, MAX_REQUEST_BYTES).await?;
-    let SyncRequest { journal, cursor, limit, records, changes } = parse(&body)?;
+    let SyncRequest { journal, cursor, limit, records, ring_times, changes } = parse(&body)?;
     if changes.is_some() {
         let message = "Update the app to sync. Your entries are safe on this device.";
         return Err(ApiError::new(ErrorCode::UpgradeNeeded, message));
@@ -65,12 +70,14 @@ pub async fn sync(
     let batch = Batch::read(records);
     drop(body);
     let cursor = cursor.as_deref().map(Cursor::read).unwrap_or_default();
+    let ring_times = ring_times.map(RingTimes::still_to_come);
 
     // `fetch_all` reads to the end of the answer, which comes after the commit.
     let mut outcomes = sqlx::query!(
         r#"SELECT reset AS "reset!", conflicts AS "conflicts!", no_room AS "no_room!", new_head AS "head!",
              new_run AS "run!", (page).more AS "more!", (page).reached, (page).before_key,
-             (page).keys AS "keys!", (page).versions AS "versions!", (page).contents AS "contents!"
+             (page).keys AS "keys!", (page).versions AS "versions!", (page).contents AS "contents!",
+             exchange_ring_times($1, $15, $16) AS ring_times
            FROM sync_records($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)"#,
         caller.user_id,
         caller.session_id,
@@ -86,6 +93,8 @@ pub async fn sync(
         PAGE_BYTES,
         MAX_JOURNALS,
         MAX_ACCOUNT_BYTES,
+        ring_times.as_ref().map(|times| times.sealed(&state.secret)),
+        ring_times.as_ref().and_then(RingTimes::first),
     )
     .fetch_all(&state.pool)
     .await?;
@@ -113,5 +122,6 @@ pub async fn sync(
         rejected,
         reset: outcome.reset,
         server_time: Utc::now().into(),
+        ring_times: outcome.ring_times.map(|sealed| RingTimes::open(&state.secret, sealed)),
     }))
 }

@@ -11,9 +11,10 @@ use serde_json::value::RawValue;
 use utoipa::ToSchema;
 
 use super::{JournalId, MAX_RECORD_BYTES, MAX_REQUEST_RECORDS, record::is_key};
-use crate::http::parse;
+use crate::{http::parse, push::RingTimes};
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct SyncRequest<'a> {
     /// When absent, the account's default journal.
     pub journal: Option<JournalId>,
@@ -25,6 +26,8 @@ pub struct SyncRequest<'a> {
     #[serde(borrow)]
     #[schema(value_type = Option<Vec<SentRecord>>)]
     pub records: Option<Unread<'a>>,
+    /// Replaces the times at which the account's browsers ring. Not kept unless one is subscribed.
+    pub ring_times: Option<RingTimes>,
     /// What 0.1.0 sends.
     #[schema(ignore, value_type = Option<Object>)]
     pub changes: Option<IgnoredAny>,
