@@ -42,6 +42,9 @@ const installable = VitePWA({
     scope: '/',
     background_color: '#FAF6EC',
     theme_color: '#FAF6EC',
+    shortcuts: [
+      { name: 'Check in', url: '/app/check-in', icons: [{ src: '/icon-192.png', sizes: '192x192' }] },
+    ],
     icons: [
       { src: '/icon.svg', sizes: 'any', type: 'image/svg+xml' },
       { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
@@ -54,6 +57,7 @@ const installable = VitePWA({
     // Its word lists are large, and a password is only ever chosen with a connection.
     globIgnores: ['**/password-strength-*'],
     navigateFallbackAllowlist: [/^\/(app(\/|$)|\?|$)/],
+    importScripts: ['/reminders-worker.js'],
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     clientsClaim: true,

@@ -20,7 +20,7 @@ test('a new account is set up, closes its first day and changes its settings by 
   await page.keyboard.press('Enter');
   await press(page, page.getByRole('switch', { name: /^Morning reminder/ }), 'Space');
   await write('Evening time', '10 pm');
-  await activate('Save reminders');
+  await activate('Add to my calendar');
   await expect(heading(page, 'Join your organisation')).toBeFocused();
   await activate('Skip');
 

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import {
   all,
   button,
+  checkIn,
+  dial,
   entriesFrom,
   expect,
   expectAccessible,
@@ -25,7 +27,7 @@ async function enterTime(page: Page, label: string, typed: string) {
 test.describe('a new account', () => {
   test.use({ onboarded: false, timezoneId: 'Europe/Berlin' });
 
-  test('types its reminder times, skips the rest, and is not asked again on any device', async ({
+  test('puts its reminder times in a calendar where it cannot ring, skips the rest, and is not asked again on any device', async ({
     page,
     account,
     newDevice,
@@ -33,16 +35,18 @@ test.describe('a new account', () => {
     await page.goto('/');
     await submitWelcome(page, account);
     await expect(page.getByText('Step 1 of 2')).toBeVisible();
-    await expect(page.getByText(/Reminders ring on your phone/)).toBeVisible();
+    await expect(page.getByText(/Notifications are blocked/)).toBeVisible();
 
     await page.getByLabel('Morning time').fill('5 pm');
-    await button(page, 'Save reminders').click();
+    await button(page, 'Add to my calendar').click();
     await expect(page.getByRole('alert')).toContainText('open from 04:00 to 15:59');
     await expectAccessible(page);
 
     await page.getByLabel('Morning time').fill('7.15');
     await page.getByLabel('Evening time').fill('9:30 pm');
-    await button(page, 'Save reminders').click();
+    const download = page.waitForEvent('download');
+    await button(page, 'Add to my calendar').click();
+    expect((await download).suggestedFilename()).toBe('check-in-reminders.ics');
     await expect(heading(page, 'Join your organisation')).toBeVisible();
     await button(page, 'Back').click();
     await expect(page.getByLabel('Evening time')).toHaveValue('21:30');
@@ -59,6 +63,33 @@ test.describe('a new account', () => {
       timezone: 'Europe/Berlin',
     });
     await signIn(await newDevice(), account);
+  });
+
+  test('saves no times that nothing will ring, and is led to a first score at once', async ({
+    page,
+    account,
+  }) => {
+    await setClock(page, '2026-03-04T08:00:00Z');
+    await page.goto('/');
+    await submitWelcome(page, account);
+    for (const title of ['Set your reminders', 'Join your organisation']) {
+      await expect(heading(page, title)).toBeVisible();
+      await button(page, 'Skip').click();
+    }
+    await expect(page.getByText('Fill in yesterday to see it now.')).toBeVisible();
+    await expect(heading(page, 'Check-ins')).toBeHidden();
+    await checkIn(page, 'Morning check-in', { mood: 4 });
+    await expect(heading(page, 'Check-ins')).toBeVisible();
+    await expect(button(page, 'Add yesterday’s evening')).toBeInViewport();
+    await expectAccessible(page);
+    await checkIn(page, 'Add yesterday’s evening', { day: 4 });
+    await checkIn(page, 'Add yesterday’s morning', { mood: 4 });
+    await expect(dial(page)).toHaveAccessibleName(/^Burnout score 25/);
+    await settingsOf(account).toMatchObject({
+      onboarded: true,
+      morningReminder: null,
+      eveningReminder: null,
+    });
   });
 });
 

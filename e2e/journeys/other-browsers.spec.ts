@@ -3,7 +3,7 @@ import { HAS_WEBKIT } from '../../cli/src/system/browsers';
 import { expect, newEmail, PASSWORD, test } from '../support';
 import { launchFirefox } from '../support/engines/firefox';
 import { relayTo } from '../support/engines/sockets';
-import type { Tab } from '../support/engines/tab';
+import { stepsIn } from '../support/engines/steps';
 import { launchWebKit } from '../support/engines/webkit';
 import { EVENING_DATE, EVENING_ZONE } from '../support/evening';
 
@@ -20,34 +20,6 @@ const rateAndLeaveMidWrite = (path) => `void ((put) => {
   };
   document.querySelector('[data-testid="day-3"]').click();
 })(IDBObjectStore.prototype.put)`;
-
-/** Screens that were left stay in the page, hidden. The last match is the one on top, such as a dialog's. */
-const shown = (xpath) => `(${xpath}[not(ancestor-or-self::*[@aria-hidden="true"])])[last()]`;
-
-function stepsIn(tab: Tab) {
-  async function find(xpath) {
-    const exists = `document.evaluate(${JSON.stringify(xpath)}, document, null, XPathResult.BOOLEAN_TYPE).booleanValue`;
-    await expect(async () => {
-      const [found, text] = await tab.evaluate(`[${exists}, document.body.innerText]`);
-      expect(found, `${xpath} on a page that reads:\n${text}`).toBe(true);
-    }).toPass({ timeout: 30_000, intervals: [50] });
-    return xpath;
-  }
-  const click = async (xpath) => tab.click(await find(xpath));
-  return {
-    click,
-    see: (text) => find(shown(`//*[text()[starts-with(., "${text}")]]`)),
-    saved: () => find(shown(`//*[(text() | @aria-label)[contains(., "Everything is saved")]]`)),
-    press: (name) =>
-      click(
-        shown(
-          `//*[self::button or @role="button"][starts-with(., "${name}") or starts-with(@aria-label, "${name}")]`,
-        ),
-      ),
-    fill: async (label, text) =>
-      tab.type(await find(shown(`//*[self::input or self::textarea][@aria-label="${label}"]`)), text),
-  };
-}
 
 for (const [engine, launch] of Object.entries(ENGINES)) {
   test(`in ${engine}, a person signs up, checks in, works offline, and exports from a second device`, async ({

@@ -67,9 +67,10 @@ export class Api {
     return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(text) : text };
   }
 
-  /** These three resolve with the body, and throw unless the request succeeded. */
+  /** These four resolve with the body, and throw unless the request succeeded. */
   get = (path: string) => this.succeed('GET', path);
   post = (path: string, body?: unknown) => this.succeed('POST', path, body);
+  put = (path: string, body?: unknown) => this.succeed('PUT', path, body);
   delete = (path: string) => this.succeed('DELETE', path);
 
   /** Signs up as a device does. With no password it is far quicker, and nobody can sign in through the form. */

@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { Api, ownAddress, type Account } from './api';
 import { watchForFaults } from './faults';
 import { Mailbox } from './mail';
+import { PushService } from './push-service';
 import { sqlOn, type Sql } from './sql';
 import { Stack } from './stack';
 
@@ -21,6 +22,8 @@ interface Fixtures {
   startStack: typeof Stack.start;
   /** A real SMTP server. `startStack(mailbox.env)` sends its mail there. */
   mailbox: Mailbox;
+  /** A stand-in push service. `startStack(pushService.env)` sends its reminders there. */
+  pushService: PushService;
   /** The test fails unless this ends empty. One that provokes a fault on purpose takes it out. */
   faults: string[];
 }
@@ -63,6 +66,12 @@ export const test = base.extend<Fixtures>({
     const mailbox = await Mailbox.start();
     await use(mailbox);
     await mailbox.close();
+  },
+
+  pushService: async ({}, use) => {
+    const service = await PushService.start();
+    await use(service);
+    await service.close();
   },
 
   startStack: async ({}, use) => {

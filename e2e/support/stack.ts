@@ -14,6 +14,8 @@ import { sqlOn } from './sql';
 const run = promisify(execFile);
 type Environment = Record<string, string>;
 
+const NO_REAL_PUSH = { BURNOUT_PUSH_SERVICES: 'none' };
+
 /** One server process. It keeps its address across restarts. */
 export class Server {
   /** Every line that it has written, over all its starts. */
@@ -86,7 +88,7 @@ export class Stack {
   async addServer(env: Environment = {}): Promise<Server> {
     // Nothing is inherited, so that a developer's own mail or database settings cannot reach a test.
     const base = serverEnvironment(this.dataDir, this.postgres.url);
-    const server = new Server({ ...base, ...this.env, ...env });
+    const server = new Server({ ...base, ...NO_REAL_PUSH, ...this.env, ...env });
     this.servers.push(server);
     await server.start();
     return server;

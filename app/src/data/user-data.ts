@@ -8,6 +8,7 @@ import { answerOf, type Api } from './api/client';
 import { journalDatabase } from './databases';
 import { DeviceValues } from './journal/device-values';
 import { createQueryClient, persistenceIn } from './query-cache';
+import { syncRequestTo } from './sync/sync-request';
 import { inForeground, onWaking } from './wakings';
 
 /** All that belongs to the signed-in person. Making it starts nothing. */
@@ -21,9 +22,9 @@ export function createUserData(userId: string, api: Api) {
     announce: () => locks.announce(name),
   });
   const values = new DeviceValues(replica, () => locks.announce(valuesTopic));
-  const loop = new SyncLoop(replica, {
+  const loop: SyncLoop = new SyncLoop(replica, {
     server: {
-      sync: (body) => answerOf(api.POST('/sync', { body })),
+      sync: syncRequestTo(api, replica, () => loop.wake()),
       readableRows: (after) => answerOf(api.GET('/account/readable-rows', { params: { query: { after } } })),
       eraseReadableRows: () => api.DELETE('/account/readable-rows'),
     },

@@ -17,6 +17,7 @@ export type Routes = {
 
   Today: undefined;
   CheckIn: Slot;
+  DueCheckIn: { at?: string } | undefined;
   Breakdown: { localDate: string };
 
   Trend: undefined;
@@ -71,6 +72,7 @@ export const PATHS: Record<RouteName, string> = {
 
   Today: 'today',
   CheckIn: 'check-in/:localDate/:kind',
+  DueCheckIn: 'check-in',
   Breakdown: 'breakdown/:localDate',
 
   Trend: 'trend',

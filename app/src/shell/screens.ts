@@ -25,6 +25,7 @@ export const SIGNED_OUT_SCREENS: Screens = { Welcome, DeleteAccount: SignInToDel
 export const SIGNED_IN_SCREENS: Screens = {
   Today,
   CheckIn,
+  DueCheckIn: deferred(async () => (await import('../features/reminders/DueCheckIn')).DueCheckIn),
   Breakdown: deferred(async () => (await import('../features/today/Breakdown')).Breakdown),
 
   Trend: deferred(async () => (await import('../features/trend/Trend')).Trend),

@@ -1,2 +1,4 @@
 export * from './plan';
+export * from './ring-times';
+export * from './series';
 export * from './times';

@@ -1,6 +1,8 @@
 import { CHECK_IN_KINDS, timeInWords } from '@burnout/core/calendar';
 import { REMINDER_SETTING, reminderTimeProblem } from '@burnout/core/reminders';
 import { notifications, type NotificationPermission } from '../../platform/notifications';
+import { webPush } from '../../platform/web-push';
+import { useRingingWanted } from '../browser-ringing';
 import { useJournal } from '../journal';
 import { systemAnswer } from './foreground';
 
@@ -34,8 +36,11 @@ export function useReminderSummary(): string {
   const { settings } = useJournal();
   const allowed = useNotificationPermission();
   const stranded = useHasStrandedReminder();
+  const wantedHere = useRingingWanted().value;
   const times = CHECK_IN_KINDS.flatMap((kind) => settings[REMINDER_SETTING[kind]] ?? []);
   if (times.length === 0) return 'Off';
   if (allowed && allowed.status !== 'granted') return 'Not allowed yet';
-  return stranded ? 'Needs a new time' : times.map(timeInWords).join(', ');
+  if (stranded) return 'Needs a new time';
+  if (webPush && !(wantedHere && webPush.access() === 'granted')) return 'Off in this browser';
+  return times.map(timeInWords).join(', ');
 }

@@ -45,19 +45,9 @@ export function RecoveryKeyPage({ onDone, children }: { onDone?: () => void; chi
 
   return (
     <Screen title={written === null ? 'Your recovery key' : 'Save your recovery key'}>
-      <Text>
-        Only you can open your journal, so nobody can open it for you. If you forget your password, this key
-        does.
-      </Text>
+      <Text>If you forget your password, this key opens your journal. Nobody else can.</Text>
       {children}
-      {written && session.status === 'signedIn' && (
-        <>
-          <KeyToKeep written={written} email={session.email} />
-          <Text tone="soft">
-            Keep it somewhere of your own, such as a password manager or a drawer at home.
-          </Text>
-        </>
-      )}
+      {written && session.status === 'signedIn' && <KeyToKeep written={written} email={session.email} />}
       {written === null && (
         <Note title="You have saved one" text="If it is lost or someone has seen it, make a new one." />
       )}

@@ -1,5 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
+import { justSetUp } from '../../data/first-look';
+import { useJournalStore } from '../../data/journal';
 import { useSettingsStore } from '../../data/settings';
 import { Button, Progress, Screen, trySaving, useAndroidBack } from '../../ui';
 
@@ -12,14 +14,16 @@ export interface OnboardingStep {
 export function Onboarding({ steps }: { steps: OnboardingStep[] }) {
   const navigation = useNavigation();
   const settings = useSettingsStore();
+  const store = useJournalStore();
   const [position, setPosition] = useState(0);
   const index = Math.min(position, steps.length - 1);
   const { title, Step } = steps[index]!;
 
   const back = () => setPosition(index - 1);
   const next = () => {
-    if (index < steps.length - 1) setPosition(index + 1);
-    else void trySaving(settings.change({ onboarded: true }));
+    if (index < steps.length - 1) return setPosition(index + 1);
+    justSetUp.add(store);
+    void trySaving(settings.change({ onboarded: true }));
   };
   useAndroidBack(useIsFocused() && index > 0, back);
 

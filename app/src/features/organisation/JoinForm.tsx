@@ -45,11 +45,7 @@ export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
     <Stack>
       <Field
         label={forAdmin ? 'Admin code' : 'Invite code'}
-        hint={
-          forAdmin
-            ? 'A one-time code from one of your admins.'
-            : 'A code or link from your employer. Nothing is shared until you confirm.'
-        }
+        hint={forAdmin ? 'A one-time code from one of your admins.' : 'Nothing is shared until you confirm.'}
         // The row that opened the form has gone, and would take the focus with it.
         autoFocus={forAdmin}
         value={typed}

@@ -17,16 +17,13 @@ export function JoinStep({ onDone }: { onDone: () => void }) {
   }
   return (
     <Stack gap="l">
-      <Text>
-        If your employer gave you a code, you can add your score to your team's trend. They see figures for
-        groups only, and the app works just the same without it.
-      </Text>
+      <Text>Optional. Employers see team trends, never you.</Text>
       <Stack gap="s">
         <CodeForm onFound={setOffer} />
         <Button label="Skip" onPress={onDone} />
       </Stack>
       <Text variant="small" tone="soft">
-        Setting this up for your team? Skip this step, then open Settings and choose Organisation.
+        Or start one in Settings.
       </Text>
     </Stack>
   );

@@ -12,6 +12,10 @@ const SECTIONS = {
     'Whoever runs it could try to guess your password, so choose a hard one. They could also alter the web app that they serve, which encryption cannot stop. Ask who that is if you don’t know.',
     'An account from before encryption stays readable on the server until you choose a new password, and in older backups until those are discarded.',
   ],
+  'Reminders in a browser': [
+    'If you turn them on, the server also keeps that browser’s push address and the next few weeks’ times to ring. It isn’t told why a time moves or is missing, but whoever runs it could guess at night shifts or time off.',
+    'They travel through your browser maker’s push service, which sees when one is sent. The message says nothing about you. Turning them off or signing out erases the address and its times.',
+  ],
   'Health data': [
     'If you link Health Connect or Apple Health, the app reads sleep, steps, exercise and heart rate variability. It never writes to them.',
     'Your phone turns these into one summary a day, and only that summary goes to your account, encrypted. It is used for your score and insights, and for nothing else. You can end access in the health store at any time. Past summaries stay until you remove them in Settings.',

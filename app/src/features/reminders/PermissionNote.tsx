@@ -1,20 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { allowReminders, useNotificationPermission } from '../../data/phone/reminders';
 import { notifications } from '../../platform/notifications';
 import { Button, Note } from '../../ui';
 
-/** Whatever stands between the chosen times and a reminder that rings on time. */
+/** Whatever stands between the chosen times and a reminder that rings on time, on a phone. */
 export function PermissionNote({ anySaved }: { anySaved: boolean }) {
   const permission = useNotificationPermission();
-  if (!notifications) {
-    return (
-      <Note
-        icon={Smartphone}
-        text="Reminders ring on your phone, in the app. A browser keeps the times but doesn’t ring."
-      />
-    );
-  }
+  if (!notifications) return null;
   if (permission?.status === 'denied') {
     return (
       <Note icon={BellOff} text="Notifications are off for this app, so reminders can’t ring.">

@@ -17,9 +17,11 @@ interface Props {
   onChange: (time: ClockTime | null) => void;
   /** Hears that what was entered could not be taken. */
   onRefuse?: () => void;
+  /** Names its window only when a time falls outside it. */
+  brief?: boolean;
 }
 
-export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
+export function ReminderControl({ kind, time, onChange, onRefuse, brief }: Props) {
   const { dayStart } = useJournal().settings;
   const denied = useNotificationPermission()?.status === 'denied';
   const [refused, setRefused] = useState<ClockTime | null>(null);
@@ -43,7 +45,7 @@ export function ReminderControl({ kind, time, onChange, onRefuse }: Props) {
     <View>
       <SwitchRow
         title={`${NAMES[kind]} reminder`}
-        detail={`Any time from ${windowInWords(windowOf(kind, dayStart))}`}
+        detail={brief ? undefined : `Any time from ${windowInWords(windowOf(kind, dayStart))}`}
         checked={on}
         disabled={denied}
         onChange={toggle}

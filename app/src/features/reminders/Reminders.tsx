@@ -3,10 +3,12 @@ import { REMINDER_SETTING } from '@burnout/core/reminders';
 import { useJournal } from '../../data/journal';
 import { allowReminders } from '../../data/phone/reminders';
 import { useSettingsStore } from '../../data/settings';
+import { webPush } from '../../platform/web-push';
 import { Screen, Stack, Text, toast, trySaving } from '../../ui';
 import { PermissionNote } from './PermissionNote';
 import { ReminderControl } from './ReminderControl';
 import { RotaReminders } from './RotaReminders';
+import { ThisBrowser } from './ThisBrowser';
 
 export function Reminders() {
   const { settings } = useJournal();
@@ -23,7 +25,7 @@ export function Reminders() {
       <Text>
         One quiet notification for each check-in, skipped when you’ve already done it. It never shows a score.
       </Text>
-      <PermissionNote anySaved={CHECK_IN_KINDS.some(timeOf)} />
+      {webPush ? <ThisBrowser /> : <PermissionNote anySaved={CHECK_IN_KINDS.some(timeOf)} />}
       <Stack gap="l">
         {CHECK_IN_KINDS.map((kind) => (
           <ReminderControl key={kind} kind={kind} time={timeOf(kind)} onChange={(time) => save(kind, time)} />

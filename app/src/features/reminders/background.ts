@@ -6,6 +6,7 @@ import { useJournal } from '../../data/journal';
 import { useReturns } from '../../data/phone/foreground';
 import { useNotificationPermission } from '../../data/phone/reminders';
 import { notifications } from '../../platform/notifications';
+import { onShortcut } from '../../platform/shortcut';
 import { toast } from '../../ui';
 
 /** Keeps the phone's pending reminders equal to the plan, whatever changes it: this device, a sync or the clock. */
@@ -35,15 +36,17 @@ export function ReminderSchedule() {
   return null;
 }
 
-/** Rendered once there are screens to open, so that a tap waits through start-up and the app lock. */
+/** Rendered once there are screens to open, so that a tap on a reminder or the shortcut waits through start-up and the app lock. */
 export function ReminderTaps({ open }: { open: (slot: Slot) => void }) {
   const journal = useJournal();
-  const follow = useEffectEvent((tapped: Slot) => {
+  const follow = useEffectEvent((tapped?: Slot) => {
     // The clock is read afresh: a tap can arrive before the app has noticed that it is in front again.
-    const slot = slotToOpen(tapped, slotAt(wallClockAt(new Date()), journal));
+    const due = slotAt(wallClockAt(new Date()), journal);
+    const slot = slotToOpen(tapped ?? due, due);
     if (!onDate(journal.days, slot.localDate)?.[slot.kind]) open(slot);
   });
   useEffect(() => notifications?.onTap((slot) => follow(slot)), []);
+  useEffect(() => onShortcut(() => follow()), []);
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { dateInWords, daysAgo, daysBetween, type LocalDate } from '@burnout/core/calendar';
+import { dateInWords, daysAgo, daysBetween, onDate, openSlots, type LocalDate } from '@burnout/core/calendar';
 import {
   bandOf,
   CHECK_INS_FOR_A_SCORE,
@@ -9,7 +9,8 @@ import {
   type RatedDay,
 } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
-import { useHistory } from '../../data/journal';
+import { useNearDayName, useNow } from '../../data/clock';
+import { useHistory, useJournal } from '../../data/journal';
 import { Button, Inline, Stack, Text } from '../../ui';
 import { SupportNote } from './SupportNote';
 
@@ -28,22 +29,38 @@ export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate 
             : 'Complete 3 check-ins to see your first score.'}
         </Text>
         <Text tone="soft">{`${latest?.checkIns ?? 0} of ${CHECK_INS_FOR_A_SCORE} so far`}</Text>
+        {!last && <ScoreNow begun={!!latest} />}
         {last ? (
           <Text variant="small" tone="soft" center>
             {`Your last score, ${last.value} on ${dateInWords(last.localDate, today)}, is too old to build on.`}
           </Text>
         ) : (
           <Inline>
-            <Button
-              kind="quiet"
-              label="Tracked before? Import your history"
-              onPress={() => navigation.navigate('Import')}
-            />
+            <Button kind="quiet" label="Import your history" onPress={() => navigation.navigate('Import')} />
           </Inline>
         )}
       </Stack>
       {latest && daysBetween(latest.localDate, today) < OLD_SCORE_DAYS && (
         <OneDay day={latest} today={today} />
+      )}
+    </>
+  );
+}
+
+/** Three check-ins need not take two days: those just past can be filled in from memory. */
+function ScoreNow({ begun }: { begun: boolean }) {
+  const navigation = useNavigation();
+  const { days } = useJournal();
+  const nameOf = useNearDayName();
+  const [, ...earlier] = openSlots(useNow());
+  const slot = earlier.find(({ localDate, kind }) => !onDate(days, localDate)?.[kind]);
+  if (!slot) return null;
+  const day = nameOf(slot.localDate).replace(/^(Today|Yesterday)$/, (word) => word.toLowerCase());
+  return (
+    <>
+      <Text center>Fill in yesterday to see it now.</Text>
+      {begun && (
+        <Button label={`Add ${day}’s ${slot.kind}`} onPress={() => navigation.navigate('CheckIn', slot)} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { dayName, onDate } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../data/clock';
+import { useIsFirstLook } from '../../data/first-look';
 import { useJournal } from '../../data/journal';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, Icon, laterPart, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
@@ -22,6 +23,7 @@ export function Today() {
   const wide = useWide();
   const journal = useJournal();
   const hasExperiment = journal.experiments.length > 0;
+  const firstLook = useIsFirstLook();
   const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
   const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
@@ -46,9 +48,13 @@ export function Today() {
             {hasExperiment && <KeptHabit />}
             <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />
-            <TodaysTags today={now.localDate} />
-            <CheckIns now={now} />
-            <KindOfDay today={now.localDate} />
+            {!firstLook && (
+              <>
+                <TodaysTags today={now.localDate} />
+                <CheckIns now={now} />
+                <KindOfDay today={now.localDate} />
+              </>
+            )}
           </>
         }
       />

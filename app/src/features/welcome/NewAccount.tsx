@@ -73,7 +73,7 @@ export function NewAccount({ email, password, onForgot, onCancel }: Props) {
     return (
       <Dialog
         title="Create an account?"
-        text="There is no account for this address yet. Check the spelling before you go on."
+        text="This address is new here. Check its spelling."
         action={create}
         cancelLabel="Go back"
         onCancel={onCancel}

@@ -16,6 +16,7 @@ export function Welcome() {
   const session = useSession();
   const { canSetServerAddress } = useAuth();
   const wide = useWide();
+  const ifWide = (text: string) => (wide ? text : undefined);
   const form = (
     <Section title="Sign in or create an account">
       <SignInForm offersAccount />
@@ -29,12 +30,12 @@ export function Welcome() {
         <Row
           icon={Gauge}
           title="One honest score"
-          detail="It follows your weeks, so one bad day is never a crisis."
+          detail={ifWide('It follows your weeks, so one bad day is never a crisis.')}
         />
         <Row
           icon={Lightbulb}
           title="What drives it, and one thing to try"
-          detail="From your own entries, with how sure the data is."
+          detail={ifWide('From your own entries, with how sure the data is.')}
         />
         <Row
           icon={Lock}
@@ -45,7 +46,7 @@ export function Welcome() {
         <Row
           icon={HeartHandshake}
           title="Support"
-          detail="Who to talk to, and crisis lines"
+          detail={ifWide('Who to talk to, and crisis lines')}
           onPress={() => navigate('Support')}
         />
       </Section>

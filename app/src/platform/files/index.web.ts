@@ -1,9 +1,8 @@
 import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
 import { locks } from '../locks';
+import { download } from './download.web';
 import type { Files } from './types';
 
-/** Safari reads a download's address some time after the click. */
-const DOWNLOAD_GRACE_MS = 60_000;
 const FRAME_ID = 'page-to-print';
 
 function chooseFile(): Promise<File | undefined> {
@@ -15,13 +14,6 @@ function chooseFile(): Promise<File | undefined> {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
   }).finally(() => input.remove());
-}
-
-function download(name: string, content: BlobPart, type: string): true {
-  const href = URL.createObjectURL(new Blob([content], { type }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-  return true;
 }
 
 export const files: Files = {

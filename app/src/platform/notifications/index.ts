@@ -25,7 +25,9 @@ const WORDS = {
   evening: { title: 'Evening check-in', body: 'Twenty seconds to close the day.' },
 };
 
-async function scheduleOne({ id, slot, at }: Reminder) {
+const LAST_WORDS = { body: 'This is the last reminder until you open the app.' };
+
+async function scheduleOne({ id, slot, at }: Reminder, isLast: boolean) {
   const timestamp = instantOf(at).getTime();
   // The library throws on a time that has passed, as one may have while the others were being set.
   if (timestamp <= Date.now() + 1000) return;
@@ -33,6 +35,7 @@ async function scheduleOne({ id, slot, at }: Reminder) {
     {
       id,
       ...WORDS[slot.kind],
+      ...(isLast && LAST_WORDS),
       android: { channelId: CHANNEL.id, smallIcon: 'ic_reminder', color: '#4A5A1E' },
       ios: { sound: 'default' },
     },
@@ -50,7 +53,7 @@ async function schedule(plan: readonly Reminder[], standing: readonly string[]) 
   }
   if (plan.length > 0) await notifee.createChannel(CHANNEL);
   // Those already listed are set again: Android drops a force-stopped app's alarms, and the list does not show it.
-  for (const reminder of plan) await scheduleOne(reminder);
+  for (const reminder of plan) await scheduleOne(reminder, reminder === plan.at(-1));
 }
 
 let queue: Promise<unknown> = Promise.resolve();

@@ -2,5 +2,5 @@ import type { Notifications } from './types';
 
 export type * from './types';
 
-/** A closed browser tab cannot ring without a push service, so reminders ring on phones alone. */
+/** A closed page cannot ring by itself: see platform/web-push. */
 export const notifications: Notifications | null = null;

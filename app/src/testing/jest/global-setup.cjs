@@ -5,6 +5,7 @@ const { once } = require('node:events');
 module.exports = async () => {
   const child = fork(require.resolve('./stack.mts'), { execArgv: ['--import', 'tsx'] });
   const failed = once(child, 'exit').then(() => Promise.reject(new Error('The test server did not start.')));
-  [process.env.PHONE_TEST_SERVER] = await Promise.race([once(child, 'message'), failed]);
+  const [addresses] = await Promise.race([once(child, 'message'), failed]);
+  [process.env.PHONE_TEST_SERVER, process.env.PHONE_TEST_PUSH_SERVICE] = addresses;
   globalThis.phoneTestServer = child;
 };

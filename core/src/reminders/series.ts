@@ -1,0 +1,48 @@
+import {
+  addDays,
+  CHECK_IN_KINDS,
+  isAway,
+  slotAt,
+  steadySchedule,
+  type CheckInKind,
+  type WallClock,
+} from '../calendar';
+import type { Journal } from '../journal';
+import { canRing, reminderClock } from './times';
+
+const DAYS_FOLLOWED = 365;
+
+/** One check-in's reminder as a calendar holds it: a daily repeat, and where the rota departs from that. */
+export interface ReminderSeries {
+  kind: CheckInKind;
+  first: WallClock;
+  /** Where a rota's departures would go on past those listed, the repeat ends after so many days. */
+  days?: number;
+  /** Repeats that do not ring. */
+  skipped: WallClock[];
+  /** Rings outside the repeat, after night shifts. */
+  added: WallClock[];
+}
+
+export function reminderSeries(
+  journal: Pick<Journal, 'settings' | 'rotas' | 'daymarks'>,
+  now: WallClock,
+): ReminderSeries[] {
+  const { settings } = journal;
+  const steady = { ...steadySchedule(settings.dayStart), settings };
+  const today = slotAt(now, journal).localDate;
+  return CHECK_IN_KINDS.filter((kind) => canRing(kind, settings)).map((kind) => {
+    const first = reminderClock({ localDate: today, kind }, steady);
+    const series: ReminderSeries = { kind, first, skipped: [], added: [] };
+    for (let ahead = 0; ahead < DAYS_FOLLOWED; ahead++) {
+      const slot = { localDate: addDays(today, ahead), kind };
+      const usual = { date: addDays(first.date, ahead), minutes: first.minutes };
+      const at = reminderClock(slot, journal);
+      const rests = isAway(journal, slot.localDate) && !settings.remindWhenAway;
+      if (!rests && at.date === usual.date && at.minutes === usual.minutes) continue;
+      series.skipped.push(usual);
+      if (!rests) series.added.push(at);
+    }
+    return series.added.length > 0 ? { ...series, days: DAYS_FOLLOWED } : series;
+  });
+}
