@@ -101,7 +101,7 @@ test('Firefox rings with the page closed, and not once the check-in is done on a
 
     await test.step('signing out ends it on the server and in the browser', async () => {
       await tab.goto(`${due.origin}/app/account`);
-      await press('Sign out');
+      await click('//*[text()="Sign out"]');
       await see('Sign out?');
       await press('Sign out');
       await see('Is strain outpacing');

@@ -20,10 +20,12 @@ export interface Offer extends Invitation {
 interface CodeFormProps {
   /** For someone who is already a member, and so has no use for an invite code. */
   forAdmin?: boolean;
+  /** Its screen already says what joining means. */
+  brief?: boolean;
   onFound: (offer: Offer) => void;
 }
 
-export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
+export function CodeForm({ forAdmin, brief, onFound }: CodeFormProps) {
   const { lookUp } = useOrgActions();
   const [link] = useState(invitation.link);
   const [typed, setTyped] = useState(link ? readInvitation(link).code : '');
@@ -41,11 +43,14 @@ export function CodeForm({ forAdmin, onFound }: CodeFormProps) {
   });
   const followLink = useEffectEvent(() => link && lookup.run(link));
   useEffect(() => void followLink(), []);
+  const hint = forAdmin
+    ? 'A one-time code from one of your admins.'
+    : 'A code or link from your employer. Nothing is shared until you confirm.';
   return (
     <Stack>
       <Field
         label={forAdmin ? 'Admin code' : 'Invite code'}
-        hint={forAdmin ? 'A one-time code from one of your admins.' : 'Nothing is shared until you confirm.'}
+        hint={brief ? undefined : hint}
         // The row that opened the form has gone, and would take the focus with it.
         autoFocus={forAdmin}
         value={typed}

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useAccount } from '../../data/session';
-import { Button, Stack, Text } from '../../ui';
+import { Button, Stack, Text, useWide } from '../../ui';
 import { CodeForm, Consent, type Offer } from './JoinForm';
 
 export function JoinStep({ onDone }: { onDone: () => void }) {
   const org = useAccount().data?.org;
+  const wide = useWide();
   const [offer, setOffer] = useState<Offer | null>(null);
   if (offer) return <Consent offer={offer} onJoined={onDone} onCancel={() => setOffer(null)} />;
   if (org) {
@@ -19,12 +20,14 @@ export function JoinStep({ onDone }: { onDone: () => void }) {
     <Stack gap="l">
       <Text>Optional. Employers see team trends, never you.</Text>
       <Stack gap="s">
-        <CodeForm onFound={setOffer} />
+        <CodeForm brief onFound={setOffer} />
         <Button label="Skip" onPress={onDone} />
       </Stack>
-      <Text variant="small" tone="soft">
-        Or start one in Settings.
-      </Text>
+      {wide && (
+        <Text variant="small" tone="soft">
+          To start one for your team, skip this and open Settings.
+        </Text>
+      )}
     </Stack>
   );
 }

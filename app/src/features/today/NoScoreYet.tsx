@@ -10,6 +10,7 @@ import {
 } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { useNearDayName, useNow } from '../../data/clock';
+import { useIsFirstLook } from '../../data/first-look';
 import { useHistory, useJournal } from '../../data/journal';
 import { Button, Inline, Stack, Text } from '../../ui';
 import { SupportNote } from './SupportNote';
@@ -18,6 +19,7 @@ import { SupportNote } from './SupportNote';
 export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate }) {
   const navigation = useNavigation();
   const history = useHistory();
+  const firstLook = useIsFirstLook();
   const latest = latestRatedOn(history, date);
   const last = lastScoreBy(history, date);
   return (
@@ -28,7 +30,9 @@ export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate 
             ? 'Welcome back. Complete 3 check-ins for a fresh score.'
             : 'Complete 3 check-ins to see your first score.'}
         </Text>
-        <Text tone="soft">{`${latest?.checkIns ?? 0} of ${CHECK_INS_FOR_A_SCORE} so far`}</Text>
+        {!firstLook && (
+          <Text tone="soft">{`${latest?.checkIns ?? 0} of ${CHECK_INS_FOR_A_SCORE} so far`}</Text>
+        )}
         {!last && <ScoreNow begun={!!latest} />}
         {last ? (
           <Text variant="small" tone="soft" center>

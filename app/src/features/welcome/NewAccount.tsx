@@ -73,7 +73,7 @@ export function NewAccount({ email, password, onForgot, onCancel }: Props) {
     return (
       <Dialog
         title="Create an account?"
-        text="This address is new here. Check its spelling."
+        text="Check the spelling."
         action={create}
         cancelLabel="Go back"
         onCancel={onCancel}

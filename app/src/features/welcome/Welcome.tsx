@@ -16,7 +16,6 @@ export function Welcome() {
   const session = useSession();
   const { canSetServerAddress } = useAuth();
   const wide = useWide();
-  const ifWide = (text: string) => (wide ? text : undefined);
   const form = (
     <Section title="Sign in or create an account">
       <SignInForm offersAccount />
@@ -24,33 +23,38 @@ export function Welcome() {
       {!wide && <NotMedicalNotice />}
     </Section>
   );
+  const links = (
+    <>
+      <Row icon={ShieldCheck} title="Privacy" onPress={() => navigate('Privacy')} />
+      <Row
+        icon={HeartHandshake}
+        title="Support"
+        detail={wide ? 'Who to talk to, and crisis lines' : undefined}
+        onPress={() => navigate('Support')}
+      />
+    </>
+  );
   const about = (
     <View>
       <Section title="What you get" rows>
         <Row
           icon={Gauge}
           title="One honest score"
-          detail={ifWide('It follows your weeks, so one bad day is never a crisis.')}
+          detail="It follows your weeks, so one bad day is never a crisis."
         />
         <Row
           icon={Lightbulb}
           title="What drives it, and one thing to try"
-          detail={ifWide('From your own entries, with how sure the data is.')}
+          detail="From your own entries, with how sure the data is."
         />
         <Row
           icon={Lock}
           title="Yours alone"
           detail="No adverts or tracking. An employer sees team trends, never you."
         />
-        <Row icon={ShieldCheck} title="Privacy" onPress={() => navigate('Privacy')} />
-        <Row
-          icon={HeartHandshake}
-          title="Support"
-          detail={ifWide('Who to talk to, and crisis lines')}
-          onPress={() => navigate('Support')}
-        />
+        {links}
       </Section>
-      {wide && <NotMedicalNotice />}
+      <NotMedicalNotice />
     </View>
   );
   return (
@@ -66,7 +70,7 @@ export function Welcome() {
       {invitation.link() && (
         <Note text="You have been invited to join an organisation. Sign in or create an account, and you will be asked before anything is shared." />
       )}
-      <Columns left={form} right={about} />
+      <Columns left={form} right={wide ? about : <View>{links}</View>} />
     </Screen>
   );
 }
