@@ -1,4 +1,4 @@
-import { counted } from '@burnout/core/journal';
+import { counted, entryCount } from '@burnout/core/journal';
 import { useJournalLoad } from './journal';
 import { useSyncStatus } from './sync';
 
@@ -38,8 +38,7 @@ export function useSyncWords(): SyncWords {
   }
   if (damaged + unreadable > 0)
     return problem(`${counted(damaged + unreadable, 'stored record')} could not be read.`);
-  if (refused > 0)
-    return problem(`${counted(refused, 'entry', 'entries')} could not be saved to your account.`);
+  if (refused > 0) return problem(`${entryCount(refused)} could not be saved to your account.`);
   if (state === 'server' || state === 'storage' || state === 'outdated')
     return problem(unsent ? `${PROBLEMS[state]} ${waiting}.` : PROBLEMS[state]);
   if (state === 'offline') {

@@ -43,7 +43,7 @@ function Page() {
 function BySession({ wasSignedIn }: { wasSignedIn: RefObject<boolean> }) {
   const session = useSession();
   const { reload } = useAuth();
-  // The address in the browser may be where the person before was.
+  // The browser's address may still be the previous person's screen, so start at home.
   const [fromHome] = useState(wasSignedIn.current);
   useEffect(() => {
     if (session.status === 'signedIn') wasSignedIn.current = true;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `active`, Android's Back does this instead of what it otherwise would. */
+/** While `active`, Android's Back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(active: boolean, onBack: () => void): void {
   const handle = useEffectEvent(onBack);
   useEffect(() => {

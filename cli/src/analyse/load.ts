@@ -1,5 +1,5 @@
 import { steadySchedule, type ClockTime, type LocalDate } from '@burnout/core/calendar';
-import { counted, foldName, type Entries, type Rating } from '@burnout/core/journal';
+import { entryCount, foldName, type Entries, type Rating } from '@burnout/core/journal';
 import {
   chosenEntries,
   MAX_FILE_BYTES,
@@ -61,9 +61,7 @@ export function remarksOn(reading: Reading, { moods: placed = new Map(), scales 
   const moods = placeMoods(reading.moods, placed);
   const unplaced = moods.filter(({ rating }) => rating === null);
   if (unplaced.length > 0) {
-    const names = unplaced.map(
-      ({ name, count }) => `${quoted(name)} (${counted(count, 'entry', 'entries')})`,
-    );
+    const names = unplaced.map(({ name, count }) => `${quoted(name)} (${entryCount(count)})`);
     errors.push(
       `These moods have no rating: ${names.join(', ')}. Place each from 1 (worst) to 5 (best), as in --moods "solid=4,okay=3".`,
     );

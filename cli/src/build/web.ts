@@ -9,8 +9,8 @@ import { buildIfStale, filesIn } from './staleness';
 const SOURCES = ['app/src', 'app/web', 'app/vite.config.mjs', 'core/src', 'package-lock.json'];
 const COMPRESSIBLE = /\.(html|js|css|svg|json|webmanifest)$/;
 
-/** The server sends these twins as they are, so that it spends no time compressing. */
-async function writeCompressedTwins(file: string) {
+/** The server sends these compressed copies as they are, so that it spends no time compressing. */
+async function writeCompressedCopies(file: string) {
   const content = await readFile(file);
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
@@ -31,7 +31,7 @@ export async function ensureWebApp(): Promise<string> {
       const vite = start('npm', ['run', 'build:web'], { cwd: inProject('app'), env });
       await succeed(vite, 'The web app did not build.');
       const files = filesIn(folder).filter((file) => COMPRESSIBLE.test(file));
-      await Promise.all(files.map(writeCompressedTwins));
+      await Promise.all(files.map(writeCompressedCopies));
     },
   });
   return folder;

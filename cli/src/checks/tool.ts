@@ -20,7 +20,7 @@ interface Tool {
   command: [program: string, ...args: string[]];
   cwd?: string;
   env?: NodeJS.ProcessEnv;
-  /** For a step that has the terminal to itself. */
+  /** Shows the output as it comes. Only for a step that runs alone. */
   live?: boolean;
   /** Reads a test runner's counts: from `report` if it writes one, and otherwise from its output. */
   count?: (text: string) => Counts;

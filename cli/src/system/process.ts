@@ -55,7 +55,7 @@ function tether(child: ChildProcess, signal: string) {
     detached: true,
     stdio: ['pipe', 'ignore', 'ignore'],
   });
-  // A watcher that someone has killed needs no release.
+  // Writing to the watcher fails if it has been killed, which is harmless.
   watcher.stdin.on('error', () => {});
   child.on('exit', () => watcher.stdin.end('\n'));
 }

@@ -1,4 +1,4 @@
-import { counted } from '@burnout/core/journal';
+import { counted, entryCount } from '@burnout/core/journal';
 import { countOf, exportFiles, exportNameAt, zipOf } from '@burnout/core/transfer';
 import { randomUUID } from 'node:crypto';
 import { rename, rm, stat, writeFile } from 'node:fs/promises';
@@ -41,7 +41,7 @@ export function exportJournal(options: SignInOptions & { out?: string }): Promis
       now.toISOString(),
     );
     await writePrivately(path, await zipOf(files));
-    console.error(`Saved ${counted(countOf(entries), 'entry', 'entries')} in ${path}.`);
+    console.error(`Saved ${entryCount(countOf(entries))} in ${path}.`);
     if (damaged > 0) {
       throw new Problem(
         `The export lacks ${counted(damaged, 'record')} that did not open. Export from a device that has the whole journal.`,

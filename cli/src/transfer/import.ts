@@ -1,5 +1,5 @@
 import { slotAt, wallClockAt } from '@burnout/core/calendar';
-import { counted } from '@burnout/core/journal';
+import { counted, entryCount } from '@burnout/core/journal';
 import {
   applyImport,
   chosenEntries,
@@ -84,7 +84,7 @@ export async function importFile(path: string, options: Options): Promise<void> 
       const refusal = device.refusal();
       if (refusal) throw new Problem(`The server did not take all of the import: ${refusal}`);
     }
-    const count = counted(countOf(additions), 'entry', 'entries');
+    const count = entryCount(countOf(additions));
     console.log(
       [`${options.dryRun ? 'Would add' : 'Added'} ${count}.`, ...linesOf(plan, additions)].join('\n'),
     );

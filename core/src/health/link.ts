@@ -19,7 +19,7 @@ export function newLink(state: HealthLink['state'], kinds: HealthKind[] = []): H
   return { state, kinds, lastRead: null, failed: false, announced: false };
 }
 
-/** The link after the store has said what may be read. Any one kind is a link. */
+/** The link after the store has said what may be read. Access to any one kind of data counts as linked. */
 export function checkedLink(link: HealthLink, allowed: HealthKind[]): HealthLink {
   if (link.state === 'unlinked') return link;
   if (allowed.length === 0) return link.state === 'revoked' ? link : newLink('revoked');

@@ -24,6 +24,9 @@ export function counted(count: number, noun: string, plural = `${noun}s`): strin
   return `${figure(count)} ${count === 1 ? noun : plural}`;
 }
 
+/** `1 entry`, `7,306 entries` */
+export const entryCount = (count: number) => counted(count, 'entry', 'entries');
+
 /** `+8`, `−4` or `0`, with a true minus sign. */
 export function signed(points: number): string {
   if (points === 0) return '0';

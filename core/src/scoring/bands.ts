@@ -11,7 +11,7 @@ export const BAND_DETAILS: Record<Band, { from: number; to: number; name: string
 
 const reaches = (band: Band) => (value: number) => value >= BAND_DETAILS[band].from;
 
-/** Remembered, since every day of a history asks. */
+/** Cached, because it is called for every day of a history. */
 export const bandOf = memoize((value: number): Band =>
   match<number, Band>(value)
     .when(reaches('high'), () => 'high')

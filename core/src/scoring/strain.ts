@@ -2,7 +2,7 @@ import type { Factor, FactorKey, HealthDay, RatingKey } from '../journal';
 import { SCORED_KEYS, type Baseline, type DayRatings } from './baseline';
 import { atLeast, round } from './exact';
 
-/** Percentages. */
+/** Each rating's share of a day's strain, in percent. */
 export const WEIGHTS: Record<RatingKey, number> = { energy: 25, sleep: 20, recovery: 20, mood: 15, day: 20 };
 export const HEALTH_POINTS = { shortSleep: 8, lowHrv: 6, exercise: -4 } as const;
 export const SHORT_SLEEP_MINUTES = 360;

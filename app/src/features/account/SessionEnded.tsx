@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../data/session';
 import { Button, Note } from '../../ui';
 
-/** Stands above something that needs the server, and draws nothing while the session lasts. */
+/** A note that the session has ended, for screens that need the server. Otherwise it draws nothing. */
 export function SessionEnded() {
   const navigation = useNavigation();
   const session = useSession();

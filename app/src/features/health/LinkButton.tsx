@@ -13,7 +13,7 @@ export function openStore(store: HealthStore): void {
 interface Props {
   store: HealthStore;
   onLinked?: () => void;
-  /** Without this, a refusal is explained above the button. */
+  /** Called if the person refuses access. If it is not given, a note above the button explains instead. */
   onRefused?: () => void;
 }
 

@@ -4,7 +4,7 @@ import { Inline, Segmented, Stack, Text, useWide } from '../../ui';
 interface Props<T> {
   name: string;
   detail: string;
-  /** The detail says that a choice is still needed. */
+  /** Shows `detail` as an error, because the person has yet to choose. */
   needed?: boolean;
   options: readonly { value: T; label: string }[];
   value: T | null;

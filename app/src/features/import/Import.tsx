@@ -1,9 +1,9 @@
+import { entryCount } from '@burnout/core/journal';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { match } from 'ts-pattern';
 import { useHistory } from '../../data/journal';
 import { Button, Empty, Loading, Progress, Screen, Stack, Text, useAndroidBack } from '../../ui';
-import { entryCount } from './figures';
 import { PastImports } from './PastImports';
 import { Preview } from './Preview';
 import { Start } from './Start';

@@ -1,8 +1,7 @@
-import { RATINGS, type Rating } from '@burnout/core/journal';
+import { entryCount, RATINGS, type Rating } from '@burnout/core/journal';
 import type { Mood } from '@burnout/core/transfer';
 import { Section, Text } from '../../ui';
 import { Choice } from './Choice';
-import { entryCount } from './figures';
 
 const STOPS = RATINGS.map((value) => ({ value, label: String(value) }));
 

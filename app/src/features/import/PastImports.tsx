@@ -1,9 +1,9 @@
+import { entryCount } from '@burnout/core/journal';
 import { fullDate } from '@burnout/core/calendar';
 import { undoableImports, type UndoableImport } from '@burnout/core/transfer';
 import { useMemo, useState } from 'react';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Button, Dialog, Row, Section } from '../../ui';
-import { entryCount } from './figures';
 import { Shortlist } from './Shortlist';
 
 function detailOf({ count, unfinished, listed }: UndoableImport): string {

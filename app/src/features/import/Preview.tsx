@@ -1,5 +1,5 @@
 import { figure, fullDate } from '@burnout/core/calendar';
-import { counted, type Settings } from '@burnout/core/journal';
+import { counted, entryCount, type Settings } from '@burnout/core/journal';
 import {
   chosenEntries,
   countOf,
@@ -17,7 +17,6 @@ import type { Choices, ImportPlan, Mood } from '@burnout/core/transfer';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useJournalStore } from '../../data/journal';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
-import { entryCount } from './figures';
 import { MoodPlacing } from './MoodPlacing';
 import { Remarks } from './Remarks';
 import { ScaleChoices } from './ScaleChoices';

@@ -1,8 +1,7 @@
-import { RATING_KEYS, RATING_NAMES } from '@burnout/core/journal';
+import { entryCount, RATING_KEYS, RATING_NAMES } from '@burnout/core/journal';
 import type { Scale, ScaleUse, ScaleUses } from '@burnout/core/transfer';
 import { View } from 'react-native';
 import { CheckRow, Chip, Inline, Section, Stack, Text } from '../../ui';
-import { entryCount } from './figures';
 
 /** Scales on which a high number is most likely bad. */
 const USUALLY_BAD = /stress|anxi|pain|tired|fatigue|exhaust|burn/i;

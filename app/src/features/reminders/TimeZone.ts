@@ -7,7 +7,7 @@ import { useSettingsStore } from '../../data/settings';
 const ZONE = v.string();
 
 /**
- * Keeps the account's `timezone` current. A device speaks only when its own zone has changed,
+ * Keeps the account's `timezone` current. A device writes it only when its own zone has changed,
  * so two devices in different zones do not take turns to overwrite each other.
  */
 export function TimeZone() {

@@ -8,7 +8,7 @@ const FEW = 4;
 
 interface Props {
   kind: TagKind;
-  /** The person already has some, so the offer keeps small. */
+  /** Shows a shorter offer, for someone who already has tags. */
   few: boolean;
   onAdded: (id: string) => void;
 }

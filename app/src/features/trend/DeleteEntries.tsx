@@ -1,4 +1,4 @@
-import { counted } from '@burnout/core/journal';
+import { entryCount } from '@burnout/core/journal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -29,7 +29,7 @@ function Question({ date, entries, onClose }: Props & { onClose: () => void }) {
   const [keys, setKeys] = useState<string[]>([]);
   const [problem, setProblem] = useState<string | null>(null);
   const chosen = entries.filter(({ key }) => keys.includes(key));
-  const count = counted(chosen.length, 'entry', 'entries');
+  const count = entryCount(chosen.length);
 
   const remove = async () => {
     if (chosen.length === 0) return setProblem('Tick what you want to delete.');

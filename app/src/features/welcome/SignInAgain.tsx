@@ -6,7 +6,7 @@ import { SignInForm } from './SignInForm';
 export function SignInAgain() {
   const navigation = useNavigation();
   const session = useSession();
-  // Someone else's sign-in has replaced these screens by the time that it is done.
+  // If a different person signed in, this navigator is already gone, and there is nothing to go back to.
   const back = () => navigation.canGoBack() && navigation.goBack();
   return (
     <Screen title="Sign in again">

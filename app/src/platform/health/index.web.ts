@@ -2,5 +2,5 @@ import type { HealthStore } from './types';
 
 export type * from './types';
 
-/** A browser has none. */
+/** A browser has no health store. */
 export const healthStore: HealthStore | null = null;

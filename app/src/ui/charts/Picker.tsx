@@ -5,11 +5,11 @@ interface Props {
   label: string;
   count: number;
   picked: number;
-  /** What a screen reader says of the picked one. */
+  /** What a screen reader says of the picked day. */
   spoken: string;
   /** How far each key moves, besides the left and right arrows, Home and End. */
   keySteps: Record<string, number>;
-  /** Which one lies at a place on the picture. */
+  /** The index of the day at a position on the picture. */
   indexAt: (x: number, y: number) => number;
   onPick: (index: number) => void;
 }

@@ -10,7 +10,7 @@ interface Props {
   retry: () => void;
 }
 
-/** Stands in for an answer of the server that this device has never had. */
+/** The loading or error state, shown until the server has answered for the first time. */
 export function Awaited({ name, problem, fetching, retry }: Props) {
   if (!problem) return <Loading text={`Fetching ${name}…`} />;
   return (
