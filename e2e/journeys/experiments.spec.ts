@@ -67,7 +67,7 @@ test('a card gets advice that fits, and leads to an experiment that runs to a ve
   await expectAccessible(page);
   await button(page, 'Keep the habit').click();
   await button(page, 'Back').click();
-  await expect(heading(page, 'A habit you kept')).toBeVisible();
+  await expect(button(page, /A habit you kept$/)).toBeVisible();
 });
 
 test("an experiment in the person's own words can be stopped and deleted, and is never about treatment", async ({

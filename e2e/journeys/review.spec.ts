@@ -34,12 +34,12 @@ test('a first week ends in a review, whose focus Today carries for a week on eve
   const other = await newDevice();
   await setClock(other, '2026-03-13T08:00:00Z');
   await signIn(other, account);
-  await expect(button(other, 'Home by six')).toBeVisible();
+  await expect(button(other, 'Home by six Your focus')).toBeVisible();
   await checkIn(other, 'Morning check-in', { energy: 4 });
   await setClock(other, '2026-03-16T08:00:00Z');
   await other.reload();
   await expect(button(other, /^Morning check-in/)).toBeVisible();
-  await expect(button(other, 'Home by six')).toBeHidden();
+  await expect(button(other, 'Home by six Your focus')).toBeHidden();
 
   await button(other, 'Trend').click();
   await button(other, /^Weekly reviews/).click();

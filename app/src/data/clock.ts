@@ -1,4 +1,6 @@
 import {
+  daysAgo,
+  isPlainDay,
   isSameSlot,
   nearDayName,
   slotAt,
@@ -43,10 +45,22 @@ export function useNow(): Slot {
   });
 }
 
-/** Names the days around today. It follows the clock past midnight, where `useNow` does not change. */
-export function useNearDayName(): (date: LocalDate) => string {
+/** It follows the clock past midnight, where `useNow` does not change. */
+function useTodays() {
   const today = useNow().localDate;
   const dayStart = startOf(useSchedule(), today);
   const calendarDate = useSyncExternalStore(watchClock, () => wallClockAt(new Date()).date);
+  return { today, calendarDate, dayStart };
+}
+
+/** Names the days around today. */
+export function useNearDayName(): (date: LocalDate) => string {
+  const { today, calendarDate, dayStart } = useTodays();
   return (date) => nearDayName(date, today, calendarDate, dayStart);
+}
+
+/** Says how long ago a day was. */
+export function useDaysAgo(): (date: LocalDate) => string {
+  const { today, calendarDate, dayStart } = useTodays();
+  return (date) => daysAgo(date, today, isPlainDay(today, calendarDate, dayStart));
 }

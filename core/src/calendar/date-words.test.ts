@@ -1,4 +1,5 @@
 import {
+  daysAgo,
   figure,
   fullDate,
   longDate,
@@ -20,6 +21,16 @@ test.each([
   ['2026-03-03', 'Wednesday on nights', WEDNESDAY, '15:00', 'Tuesday'],
 ])('the name of %s, seen on %s', (date, _when, calendarDate, dayStart, name) => {
   expect(nearDayName(date, WEDNESDAY, calendarDate, dayStart)).toBe(name);
+});
+
+test('after midnight, a recent day is named and not counted back to', () => {
+  const [tuesday, longAgo] = ['2026-03-03', '2026-02-20'];
+  expect([WEDNESDAY, tuesday, longAgo].map((date) => daysAgo(date, WEDNESDAY, false))).toEqual([
+    'today',
+    'on Tuesday',
+    '12 days ago',
+  ]);
+  expect(daysAgo(tuesday, WEDNESDAY)).toBe('yesterday');
 });
 
 describe('local formats', () => {

@@ -64,15 +64,20 @@ export function nearDayName(
   dayStart: ClockTime,
 ): string {
   if (date === today) return 'Today';
-  const plain = calendarDate === today && dayStart === DEFAULT_DAY_START;
   const offset = daysBetween(today, date);
-  if (!plain || Math.abs(offset) > 1) return weekdayName(date);
+  if (!isPlainDay(today, calendarDate, dayStart) || Math.abs(offset) > 1) return weekdayName(date);
   return offset < 0 ? 'Yesterday' : 'Tomorrow';
 }
 
-/** `today`, `yesterday` or `12 days ago`. */
-export function daysAgo(date: LocalDate, today: LocalDate): string {
+/** Whether the journal and the calendar agree on what "yesterday" is. */
+export function isPlainDay(today: LocalDate, calendarDate: LocalDate, dayStart: ClockTime): boolean {
+  return calendarDate === today && dayStart === DEFAULT_DAY_START;
+}
+
+/** `today`, `yesterday` or `12 days ago`. Where today is not `plain`, the last few days read `on Tuesday`. */
+export function daysAgo(date: LocalDate, today: LocalDate, plain = true): string {
   const age = daysBetween(date, today);
   if (age <= 0) return 'today';
+  if (!plain && age < 6) return `on ${weekdayName(date)}`;
   return age === 1 ? 'yesterday' : `${age} days ago`;
 }

@@ -72,7 +72,7 @@ export function dayWords(experiment: Experiment, journal: Journal, today: LocalD
   const day = daysBetween(experiment.localDate, today) + 1;
   const { length } = experiment.plan;
   const wordsFor = (date: LocalDate) =>
-    ({ on: 'a “do it” day', off: 'an “as usual” day', none: 'a day off from it' })[
+    ({ on: 'a “do it” day', off: 'an “as usual” day', none: 'not a test day' })[
       assignmentOn(experiment, journal, date) ?? 'none'
     ];
   if (day < 1)

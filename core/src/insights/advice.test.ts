@@ -104,7 +104,7 @@ describe("a card's suggestion", () => {
 
 test.each(DAY_KINDS)('a %s day gets three suggestions and a gentle thing that suit it', (kind) => {
   for (const date of datesEnding(FIRST, 14)) {
-    const kinds = { ...NO_DAY_KINDS, daymarks: [{ localDate: date, kind }] };
+    const kinds = { ...NO_DAY_KINDS, experiments: [], daymarks: [{ localDate: date, kind }] };
     for (const band of BANDS) {
       const few = fewSuggestions(kinds, { band, date, lowest: 'day' });
       expect(few.filter((one) => suitsDay(one, kinds, date) && one.bands.includes(band))).toHaveLength(3);
@@ -120,4 +120,21 @@ test('before any pattern, the lowest rating of the week leads the suggestions', 
   const [first] = fewSuggestions(journal, { band: 'watch', date: today, lowest: 'sleep' });
   expect(suggestionsAbout('sleep', 'watch')).toContain(first);
   expect(lowestRatingLately(person(times(4, strain(25)))[0], today)).toBeNull();
+});
+
+test('in the low band, a slightly low rating prompts no talk with a manager', () => {
+  const [journal] = person([]);
+  for (const date of datesEnding(FIRST, 14))
+    expect(
+      fewSuggestions(journal, { band: 'low', date, lowest: 'day' }).filter(({ script }) => script),
+    ).toEqual([]);
+});
+
+test('no suggestion repeats what an experiment is testing', () => {
+  const situation = { band: 'watch', date: FIRST, lowest: 'sleep' };
+  const [{ action }] = fewSuggestions(person([])[0], situation);
+  const experiments = [{ localDate: FIRST, action, plan: '01'.repeat(14), stoppedOn: null }];
+  const few = fewSuggestions(person([], { experiments })[0], situation);
+  expect(few).toHaveLength(3);
+  expect(few.map((suggestion) => suggestion.action)).not.toContain(action);
 });

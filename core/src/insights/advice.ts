@@ -6,7 +6,7 @@ import { ratingOn } from '../scoring';
 import { themeOf } from '../tags';
 import { RATING_THEMES, SUGGESTIONS, type Suggestion } from './catalogue';
 import type { Finding } from './finding';
-import { suggestionsAbout, suggestionsIn, suitsDay } from './suggestions';
+import { notOnTrial, suggestionsAbout, suggestionsIn, suitsDay } from './suggestions';
 
 const FEW = 3;
 const LATELY_DAYS = 7;
@@ -51,6 +51,11 @@ export function lowestRatingLately(
   return lowest && lowest.mean < FINE ? lowest : null;
 }
 
+/** In a good spell, a rating that falls a little short is no reason for a talk with a manager. */
+export function suggestionsForRating(key: RatingKey, band: Band): Suggestion[] {
+  return suggestionsAbout(RATING_THEMES[key], band).filter(({ script }) => band !== 'low' || !script);
+}
+
 interface Situation {
   band: Band;
   /** The day that the advice is for. */
@@ -61,21 +66,20 @@ interface Situation {
 }
 
 /** Three that suit the day: one for the lowest rating, one that changes the job or fits a night, and the rest in turn. */
-export function fewSuggestions(kinds: DayKinds, { band, date, lowest, except }: Situation): Suggestion[] {
+export function fewSuggestions(journal: Journal, { band, date, lowest, except }: Situation): Suggestion[] {
   const usable = (list: Suggestion[]) =>
     inTurn(
-      list.filter((suggestion) => suggestion !== except && suitsDay(suggestion, kinds, date)),
+      notOnTrial(list, journal, date).filter(
+        (suggestion) => suggestion !== except && suitsDay(suggestion, journal, date),
+      ),
       date,
     );
   const general = suggestionsIn(band).filter(({ work, situational }) => !work && !situational);
   const forTheJob =
-    kindOf(kinds, date) === 'night'
+    kindOf(journal, date) === 'night'
       ? suggestionsAbout('nights', band)
       : general.filter(({ script }) => script);
-  const leading = [
-    lowest ? suggestionsAbout(RATING_THEMES[lowest], band) : [],
-    band === 'low' ? [] : forTheJob,
-  ];
+  const leading = [lowest ? suggestionsForRating(lowest, band) : [], band === 'low' ? [] : forTheJob];
   const rest = usable(general.filter(({ script }) => !script));
   return [...new Set([...leading.flatMap((list) => usable(list).slice(0, 1)), ...rest])].slice(0, FEW);
 }

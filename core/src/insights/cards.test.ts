@@ -18,7 +18,11 @@ function cards(topics, days, tags = []) {
 test('a run of low sleep lasts into a morning not yet rated, and goes when a night is corrected', () => {
   const poor = { ...strain(25), sleep: 2 };
   expect(cards(['lowSleep'], [poor, poor, poor, null])).toMatchObject([
-    { pattern: 'You rated your sleep poor or awful on 3 nights in a row, up to yesterday.' },
+    {
+      pattern: expect.stringMatching(
+        /^You rated your sleep poor or awful on 3 nights in a row, up to [A-Z]\w+day\.$/,
+      ),
+    },
   ]);
   expect(cards(['lowSleep'], [poor, poor, strain(25)])).toEqual([]);
   expect(cards(['lowSleep'], [poor, poor, poor, null, null])).toEqual([]);
@@ -132,7 +136,7 @@ describe('after any edit', () => {
       );
       if (kind === 'booster') expect(logs).toEqual([]);
     } else if (kind === 'lowSleep') {
-      const last = pattern.includes('yesterday') ? addDays(today, -1) : today;
+      const last = pattern.includes(', up to ') ? addDays(today, -1) : today;
       const [before, ...run] = datesEnding(last, Number(/(\d+) nights/.exec(pattern)[1]) + 1).map(
         (date) => onDate(journal.days, date)?.morning?.sleep ?? 5,
       );
@@ -183,4 +187,13 @@ describe('after any edit', () => {
     expect([...shown]).toEqual(expect.arrayContaining(kinds));
     expect([...gone]).toEqual(expect.arrayContaining(kinds));
   }, 120_000);
+});
+
+test('a card does not suggest what an experiment is testing', () => {
+  const days = times(5, { ...strain(25), sleep: 1 });
+  const insights = [newInsight(addDays(FIRST, 4), 'lowSleep', 'wind-down')];
+  const suggested = (experiments) => cardsOnShow(...person(days, { insights, experiments }))[0].suggestion;
+  const { id, action } = suggested([]);
+  expect(id).toBe('wind-down');
+  expect(suggested([{ localDate: FIRST, action, plan: '01'.repeat(14), stoppedOn: null }]).id).not.toBe(id);
 });

@@ -6,7 +6,7 @@ import type { Suggestion } from './catalogue';
 import type { Finding } from './finding';
 import { findingsOn } from './rules';
 import { awaitsAnswer, insightsOf } from './stored';
-import { adviceBand, daysFor, suitsDay } from './suggestions';
+import { adviceBand, daysFor, notOnTrial, suitsDay } from './suggestions';
 import { titleOf, topicOf } from './topics';
 
 /** An insight, worded from the journal as it is now. */
@@ -17,6 +17,8 @@ export interface Card extends Finding {
   suggestion: Suggestion;
   /** What the suggestion is for: `To ease “Worked late”`. */
   purpose: string;
+  /** The suggestion suits the day. Otherwise `purpose` says when it will. */
+  timely: boolean;
 }
 
 const LATER = {
@@ -48,7 +50,7 @@ export function cardsOnShow(
   return findingsOn(journal, history, today).flatMap((finding) => {
     const insight = waiting.find(({ topic }) => topic === topicOf(finding));
     if (!insight) return [];
-    const fitting = suggestionsFor(finding, adviceBand(history, today));
+    const fitting = notOnTrial(suggestionsFor(finding, adviceBand(history, today)), journal, today);
     const timely = fitting.filter((suggestion) => suitsDay(suggestion, journal, adviceDate));
     const choice = timely.length > 0 ? timely : fitting;
     const suggestion = choice.find(({ id }) => id === insight.suggestionId) ?? leastRecent(choice, insights);
@@ -57,6 +59,7 @@ export function cardsOnShow(
       insight: { ...insight, suggestionId: suggestion.id },
       title: titleOf(insight, journal.tags, finding.evidence),
       suggestion,
+      timely: timely.length > 0,
       purpose: purposeOf(finding) + (timely.length > 0 ? '' : LATER[daysFor(suggestion)]),
     };
   });

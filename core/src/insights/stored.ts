@@ -30,7 +30,8 @@ export function awaitsAnswer(insight: Insight, today: LocalDate): boolean {
 
 /** Whether an insight still keeps its pattern from being made again. */
 export function silencesTopic(insight: Insight, today: LocalDate): boolean {
-  if (insight.state === 'new') return awaitsAnswer(insight, today);
+  // On its last evening a card can be made again, so that a pattern that holds is not missing the next morning.
+  if (insight.state === 'new') return daysBetween(insight.localDate, today) < DAYS_ON_SHOW;
   const quietDays = insight.state === 'tried' ? DAYS_QUIET_WHEN_TRIED : DAYS_QUIET_AFTER_DISMISSAL;
   return daysBetween(answerDateOf(insight), today) <= quietDays;
 }

@@ -1,5 +1,6 @@
 import { isDayOff, kindOf, rotaOn, type DayKinds, type LocalDate } from '../calendar';
-import type { Band, TagTheme } from '../journal';
+import { runningExperiment } from '../experiments/progress';
+import { foldName, type Band, type Journal, type TagTheme } from '../journal';
 import { standingOn, type History } from '../scoring';
 import { SUGGESTIONS, THEME_SUGGESTIONS, type Suggestion } from './catalogue';
 
@@ -36,7 +37,8 @@ export function daysFor({ days, moment }: Suggestion): NonNullable<Suggestion['d
 export function suitsDay(suggestion: Suggestion, kinds: DayKinds, date: LocalDate): boolean {
   const kind = kindOf(kinds, date);
   if (kind === 'sick') return !!suggestion.gentle;
-  if (suggestion.work === 'desk' && rotaOn(kinds, date)?.cycle.includes('N')) return false;
+  const needsSteadyHours = suggestion.work === 'desk' || suggestion.steadyHours;
+  if (needsSteadyHours && rotaOn(kinds, date)?.cycle.includes('N')) return false;
   return {
     any: true,
     working: !isDayOff(kinds, date),
@@ -44,4 +46,11 @@ export function suitsDay(suggestion: Suggestion, kinds: DayKinds, date: LocalDat
     night: kind === 'night',
     notNight: kind !== 'night',
   }[daysFor(suggestion)];
+}
+
+/** Leaves out what an experiment is testing, which would spoil its "as usual" days. It never leaves nothing. */
+export function notOnTrial(suggestions: Suggestion[], journal: Journal, today: LocalDate): Suggestion[] {
+  const tested = foldName(runningExperiment(journal, today)?.action ?? '');
+  const others = suggestions.filter(({ action }) => foldName(action) !== tested);
+  return others.length > 0 ? others : suggestions;
 }

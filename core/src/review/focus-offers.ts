@@ -1,9 +1,9 @@
-import { addDays, datesEnding, dayNumber, type DayKinds } from '../calendar';
-import { RATING_THEMES, suggestionsAbout, suitsDay } from '../insights';
-import { counted, RATING_NAMES, type TagKind, type TagTheme } from '../journal';
+import { addDays, datesEnding, dayNumber, kindOf } from '../calendar';
+import { notOnTrial, suggestionsAbout, suggestionsForRating, suitsDay, type Suggestion } from '../insights';
+import { counted, RATING_NAMES, type Journal, type RatingKey, type Tag, type TagKind } from '../journal';
 import { bandOf, round } from '../scoring';
 import { themeOf } from '../tags';
-import type { NotableDay, WeekReview } from './week';
+import { isWeekOfLeave, wereNightsHardest, type NotableDay, type WeekReview } from './week';
 
 export interface FocusOffer {
   text: string;
@@ -21,37 +21,56 @@ const AFTER_A_FINE_WEEK: FocusOffer = {
   text: 'Keep doing what worked',
   reason: 'No rating fell short of fine.',
 };
+const BEFORE_LEAVE: FocusOffer = {
+  text: 'Leave work alone while you are away',
+  reason: 'You have leave this week.',
+};
+const AFTER_LEAVE: FocusOffer = {
+  text: 'Keep your first days back light',
+  reason: 'You are coming back from leave.',
+};
 
 /** Up to three things to keep in mind next week, each prompted by the week under review. */
-export function focusOffers(kinds: DayKinds, review: WeekReview): FocusOffer[] {
-  const { monday, sunday, meanStrain, weakest, extremes } = review;
+export function focusOffers(journal: Journal, review: WeekReview): FocusOffer[] {
+  const { monday, sunday, meanStrain, weakest, extremes, leave } = review;
   const band = bandOf(round(meanStrain ?? 0));
+  const nextMonday = addDays(sunday, 1);
   const nextWeek = datesEnding(addDays(sunday, 7), 7);
+  const taken = new Set<Suggestion>();
   // The two best fits take turns, so that a long struggle does not get the same advice every week.
-  const actionAbout = (theme: TagTheme | undefined, taken?: string) => {
-    const fitting = suggestionsAbout(theme, band)
-      .filter(
-        (suggestion) =>
-          suggestion.action !== taken && nextWeek.some((date) => suitsDay(suggestion, kinds, date)),
-      )
+  const offerFrom = (suggestions: Suggestion[], reason: string) => {
+    const fitting = notOnTrial(suggestions, journal, nextMonday)
+      .filter((each) => !taken.has(each) && nextWeek.some((date) => suitsDay(each, journal, date)))
       .slice(0, 2);
-    return fitting[Math.floor(dayNumber(monday) / 7) % fitting.length]?.action;
+    const chosen = fitting[Math.floor(dayNumber(monday) / 7) % fitting.length];
+    if (chosen) taken.add(chosen);
+    return chosen && { text: chosen.action, reason };
+  };
+  const forDrainer = ({ tag, reason }: { tag: Tag; reason: string }) => {
+    const themed = suggestionsAbout(themeOf(tag), band);
+    return themed.length > 0
+      ? offerFrom(themed, reason)
+      : { text: `Less “${tag.name}”, or more rest after it`, reason };
+  };
+  const forRating = (key: RatingKey) => {
+    const reason = `Your weakest rating was ${RATING_NAMES[key].toLowerCase()}.`;
+    return (
+      offerFrom(suggestionsForRating(key, band), reason) ?? {
+        text: 'Keep some time off free for rest',
+        reason,
+      }
+    );
   };
 
   const drainer = tellingTag(review, 'drainer', extremes?.hardest, 'hardest');
   const booster = tellingTag(review, 'booster', extremes?.best, 'best');
-  const forDrainer = drainer && {
-    text: actionAbout(themeOf(drainer.tag)) ?? `Less “${drainer.tag.name}”, or more rest after it`,
-    reason: drainer.reason,
-  };
-  const forRating = weakest && {
-    text: actionAbout(RATING_THEMES[weakest.key], forDrainer?.text) ?? 'Keep some time off free for rest',
-    reason: `Your weakest rating was ${RATING_NAMES[weakest.key].toLowerCase()}.`,
-  };
+  const moreNights = wereNightsHardest(review) && nextWeek.some((date) => kindOf(journal, date) === 'night');
   const offers = [
     band === 'high' && AFTER_A_VERY_HARD_WEEK,
-    forDrainer,
-    forRating ?? AFTER_A_FINE_WEEK,
+    isWeekOfLeave(journal, nextMonday) ? BEFORE_LEAVE : leave === 'during' && AFTER_LEAVE,
+    drainer && forDrainer(drainer),
+    moreNights && offerFrom(suggestionsAbout('nights', band), 'Nights were hardest, and more are coming.'),
+    weakest ? forRating(weakest.key) : leave !== 'during' && AFTER_A_FINE_WEEK,
     booster && { text: `Make room for “${booster.tag.name}” again`, reason: booster.reason },
   ];
   return offers.flatMap((offer) => offer || []).slice(0, OFFERS);

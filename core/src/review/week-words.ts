@@ -1,7 +1,13 @@
 import { counted, ratingWord, type Rating } from '../journal';
 import { atLeast, BAND_DETAILS, bandOf, round, TREND_POINTS } from '../scoring';
 import { meanInWords, meanOf } from './measures';
-import { DAYS_TO_COMPARE_WEEKS, type WeekReview } from './week';
+import {
+  DAYS_TO_COMPARE_WEEKS,
+  isUsualWeek,
+  strainOfKinds,
+  wereNightsHardest,
+  type WeekReview,
+} from './week';
 
 /** A week must be the hardest or easiest of this many for that to be news. */
 const WEEKS_FOR_A_RECORD = 6;
@@ -9,7 +15,7 @@ const WEEKS_FOR_A_RECORD = 6;
 const SHAPE_POINTS = 10;
 
 export function weekWords(review: WeekReview): { headline: string; detail: string } {
-  const { meanStrain, ratedDays, earlierMeans } = review;
+  const { meanStrain, ratedDays, earlierMeans, leave } = review;
   if (meanStrain === null) return { headline: 'No check-ins in this week', detail: '' };
   const strain = round(meanStrain);
   if (ratedDays < DAYS_TO_COMPARE_WEEKS) {
@@ -18,10 +24,11 @@ export function weekWords(review: WeekReview): { headline: string; detail: strin
       detail: `Strain ${ratedDays === 1 ? 'was' : 'averaged'} ${strain}. That is too little to call it a good week or a bad one.`,
     };
   }
-  const before = earlierMeans[0] === undefined ? '' : `, and ${round(earlierMeans[0])} the week before`;
+  const then = leave === 'before' ? 'on leave the week before' : 'the week before';
+  const before = earlierMeans[0] === undefined ? '' : `, and ${round(earlierMeans[0])} ${then}`;
   const average = `Strain averaged ${strain}${ratedDays < 7 ? ` over ${ratedDays} days` : ''}${before}.`;
   return {
-    headline: headlineOf(meanStrain, earlierMeans),
+    headline: headlineOf(meanStrain, review),
     detail: [shapeOf(review), average].filter(Boolean).join(' '),
   };
 }
@@ -34,9 +41,11 @@ const BY_BAND = {
 };
 
 /** What kind of week it was comes first: "easier than last week" alone would flatter a dreadful one. */
-function headlineOf(mean: number, earlier: number[]): string {
+function headlineOf(mean: number, { earlierMeans: earlier, leave }: WeekReview): string {
   const band = bandOf(round(mean));
   const kind = BY_BAND[band];
+  // Leave and work are not set against each other as if one had got better or worse.
+  if (leave) return `${kind}, ${leave === 'during' ? 'on leave' : 'back from leave'}`;
   if (earlier[0] === undefined) return kind;
   const way = Math.sign(mean - earlier[0]);
   const beaten = earlier.findIndex((other) => atLeast(way * (other - mean), 0));
@@ -55,8 +64,10 @@ function headlineOf(mean: number, earlier: number[]): string {
 }
 
 /** From Monday and Tuesday, Wednesday to Friday, and the weekend. Null where one of them is unknown. */
-function shapeOf({ strains, extremes }: WeekReview): string | null {
+function shapeOf(review: WeekReview): string | null {
+  const { strains, extremes } = review;
   if (!extremes) return 'The days were much alike.';
+  if (!isUsualWeek(strains)) return shapeByKind(review);
   const part = (from: number, to: number) =>
     meanOf(strains.slice(from, to).flatMap(({ strain }) => strain ?? []));
   const [start, middle, end] = [part(0, 2), part(2, 5), part(5, 7)];
@@ -69,6 +80,15 @@ function shapeOf({ strains, extremes }: WeekReview): string | null {
   if (above(start, end) || above(middle, end))
     return above(start, middle) ? 'It eased as it went on.' : 'It eased at the weekend.';
   return null;
+}
+
+/** For a week whose weekend was not its time off. */
+function shapeByKind(review: WeekReview): string | null {
+  if (wereNightsHardest(review)) return 'Nights were its hardest part.';
+  const [working, off] = [strainOfKinds(review, 'work', 'night'), strainOfKinds(review, 'off', 'leave')];
+  if (working === null || off === null) return null;
+  if (atLeast(working - off, SHAPE_POINTS)) return 'It eased on your days off.';
+  return off >= working ? 'Your days off were no easier.' : null;
 }
 
 export function weakestWords({ key, mean, before }: NonNullable<WeekReview['weakest']>): string {

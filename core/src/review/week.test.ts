@@ -1,4 +1,4 @@
-import { addDays, NO_DAY_KINDS } from '../calendar';
+import { addDays, datesEnding } from '../calendar';
 import { suggestionsAbout } from '../insights';
 import { journalOf } from '../journal';
 import { all, daysFrom, entriesFrom, run } from '../journal/testing/builders';
@@ -6,6 +6,7 @@ import { historyOf } from '../scoring';
 import { focusOffers, isReviewFresh, lastEndedWeek, weakestWords, weekReviewOf, weekWords } from '.';
 
 const MONDAY = '2026-03-02';
+const EMPTY = journalOf({});
 const weeks = (count, rating) => Array(7 * count).fill(rating);
 
 /** The review of the last seven of the days, which are ratings, whole test days or 0 for none. */
@@ -36,12 +37,12 @@ test('a first week has its hardest and best day, weakest rating and goals', () =
     goals: [{ localDate: '2026-03-08' }],
   });
   expect(weakestWords(review.weakest)).toBe('Nearest to “patchy”.');
-  expect(focusOffers(NO_DAY_KINDS, review).map(({ reason }) => reason)).toEqual([
+  expect(focusOffers(EMPTY, review).map(({ reason }) => reason)).toEqual([
     'You logged “Worked late” on your hardest day.',
     'Your weakest rating was sleep quality.',
   ]);
   expect(suggestionsAbout('hours', 'watch').map(({ action }) => action)).toContain(
-    focusOffers(NO_DAY_KINDS, review)[0].text,
+    focusOffers(EMPTY, review)[0].text,
   );
   expect(weekWords(review)).toEqual({
     headline: 'A fair week',
@@ -78,10 +79,8 @@ test.each([
 });
 
 test('every week has a focus to offer, and a very hard one begins with telling someone', () => {
-  expect(focusOffers(NO_DAY_KINDS, reviewOf(weeks(1, 5)))).toHaveLength(1);
-  expect(focusOffers(NO_DAY_KINDS, reviewOf(weeks(1, 1)))[0].text).toBe(
-    'Tell one person how things really are',
-  );
+  expect(focusOffers(EMPTY, reviewOf(weeks(1, 5)))).toHaveLength(1);
+  expect(focusOffers(EMPTY, reviewOf(weeks(1, 1)))[0].text).toBe('Tell one person how things really are');
 });
 
 test('a review is offered from Sunday’s evening check-in until Wednesday', () => {
@@ -95,4 +94,62 @@ test('a review is offered from Sunday’s evening check-in until Wednesday', () 
     false,
     false,
   ]);
+});
+
+const offersOf = (days, extra) => focusOffers(journalOf(extra), reviewOf(days, extra));
+const leaveUpTo = (last) => datesEnding(last, 7).map((localDate) => ({ localDate, kind: 'leave' }));
+const LATE = { id: 'late', name: 'Worked late', kind: 'drainer', archived: false };
+
+test('the hardest day names the drainers of the day before', () => {
+  const { extremes } = reviewOf([{ ...all(5), tagIds: ['late'] }, 2, 4], { tags: [LATE] });
+  expect(extremes.hardest).toMatchObject({ tags: [], dayBefore: [LATE] });
+});
+
+describe('on two days, two nights and four off', () => {
+  const rotas = [{ localDate: MONDAY, cycle: 'WWNNOOOO' }];
+
+  test.each([
+    [[3, 3, 2, 2, 3, 4, 4], 'Nights were its hardest part.'],
+    [[3, 3, 3, 3, 4, 4, 4], 'It eased on your days off.'],
+    [[4, 4, 4, 4, 3, 3, 4], 'Your days off were no easier.'],
+  ])('the shape of %j is: %s', (days, shape) => {
+    expect(weekWords(reviewOf(days, { rotas })).detail).toContain(shape);
+  });
+
+  test('hard nights get advice about nights, and poor sleep none about a steady bedtime', () => {
+    const days = [3, 3, 2, 2, 3, 4, 4].map((rating) => ({ ...all(rating), sleep: 2 }));
+    const [nights, sleep] = offersOf(days, { rotas });
+    expect(suggestionsAbout('nights', 'elevated').map(({ action }) => action)).toContain(nights.text);
+    expect(sleep.reason).toBe('Your weakest rating was sleep quality.');
+    expect(sleep.text).not.toMatch(/bedtime/);
+  });
+});
+
+test('leave is not compared with work, and the focus follows it', () => {
+  const onLeave = { daymarks: leaveUpTo(addDays(MONDAY, 6)) };
+  expect(weekWords(reviewOf([...weeks(1, 3), ...weeks(1, 5)], onLeave)).headline).toBe(
+    'A good week, on leave',
+  );
+  expect(offersOf(weeks(1, 5), onLeave)).toMatchObject([{ text: 'Keep your first days back light' }]);
+
+  const back = reviewOf([...weeks(1, 5), ...weeks(1, 3)], { daymarks: leaveUpTo(addDays(MONDAY, -1)) });
+  expect(weekWords(back)).toEqual({
+    headline: 'A hard week, back from leave',
+    detail: 'The days were much alike. Strain averaged 50, and 0 on leave the week before.',
+  });
+
+  const cover = { ...LATE, name: 'Short-staffed' };
+  const ahead = { tags: [cover], daymarks: leaveUpTo(addDays(MONDAY, 13)) };
+  const texts = offersOf(weeks(1, { ...all(3), tagIds: ['late'] }), ahead).map(({ text }) => text);
+  expect(texts[0]).toBe('Leave work alone while you are away');
+  expect(texts.join()).not.toMatch(/short/i);
+});
+
+test('no focus repeats what an experiment is testing', () => {
+  const days = weeks(1, { ...all(3), tagIds: ['late'] });
+  const [{ text: action }] = offersOf(days, { tags: [LATE] });
+  const experiments = [{ localDate: MONDAY, action, plan: '10'.repeat(14), stoppedOn: null }];
+  const offers = offersOf(days, { tags: [LATE], experiments });
+  expect(offers[0].reason).toMatch(/Worked late/);
+  expect(offers.map(({ text }) => text)).not.toContain(action);
 });

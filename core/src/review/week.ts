@@ -1,6 +1,15 @@
 import { maxBy, minBy } from 'es-toolkit/array';
-import { addDays, between, datesEnding, onDate, type LocalDate } from '../calendar';
-import { RATING_KEYS, type Goal, type Journal, type RatingKey, type Tag } from '../journal';
+import {
+  addDays,
+  between,
+  datesEnding,
+  kindOf,
+  onDate,
+  type DayKind,
+  type DayKinds,
+  type LocalDate,
+} from '../calendar';
+import { RATING_KEYS, type Goal, type Journal, type RatingKey, type Tag, type TagKind } from '../journal';
 import { atLeast, type History, type RatedDay } from '../scoring';
 import { meanOf, valuesOf } from './measures';
 
@@ -12,11 +21,14 @@ export const DAYS_TO_COMPARE_WEEKS = 3;
 const WEEKS_RANKED = 26;
 /** An ordinary, fine day. */
 const FINE = 4;
+const MOST_OF_A_WEEK = 4;
 
 export interface NotableDay {
   localDate: LocalDate;
   strain: number;
   tags: Tag[];
+  /** Drainers before the hardest day, or boosters before the best: a tag tells most on the day after. */
+  dayBefore: Tag[];
   reflection: string | null;
 }
 
@@ -25,7 +37,9 @@ export interface WeekReview {
   monday: LocalDate;
   sunday: LocalDate;
   /** Seven, with null for a day with no check-in. */
-  strains: { localDate: LocalDate; strain: number | null }[];
+  strains: { localDate: LocalDate; strain: number | null; kind: DayKind | null }[];
+  /** Most of this week was leave, or most of the one before and not of this. */
+  leave: 'during' | 'before' | null;
   ratedDays: number;
   meanStrain: number | null;
   /** Mean strains of the weeks before, newest first, up to the first that has too few days. */
@@ -53,7 +67,13 @@ export function weekReviewOf(journal: Journal, history: History, monday: LocalDa
     strains: datesEnding(sunday, 7).map((localDate) => ({
       localDate,
       strain: onDate(rated, localDate)?.strain ?? null,
+      kind: kindOf(journal, localDate),
     })),
+    leave: isWeekOfLeave(journal, monday)
+      ? 'during'
+      : isWeekOfLeave(journal, addDays(monday, -7))
+        ? 'before'
+        : null,
     ratedDays: rated.length,
     meanStrain: meanStrainOf(rated),
     earlierMeans: earlierMeansOf(history, monday),
@@ -65,6 +85,27 @@ export function weekReviewOf(journal: Journal, history: History, monday: LocalDa
       .sort((a, b) => b.days - a.days),
     goals: days.flatMap(({ goal }) => goal ?? []),
   };
+}
+
+export function isWeekOfLeave(kinds: DayKinds, monday: LocalDate): boolean {
+  const dates = datesEnding(addDays(monday, 6), 7);
+  return dates.filter((date) => kindOf(kinds, date) === 'leave').length >= MOST_OF_A_WEEK;
+}
+
+/** Work from Monday to Friday and the weekend off, as far as is known. */
+export function isUsualWeek(strains: WeekReview['strains']): boolean {
+  return strains.every(({ kind }, at) => !kind || kind === (at < 5 ? 'work' : 'off'));
+}
+
+/** The mean strain of the week's days of some kinds. */
+export function strainOfKinds({ strains }: WeekReview, ...kinds: DayKind[]): number | null {
+  return meanOf(strains.flatMap(({ kind, strain }) => (kind && kinds.includes(kind) ? (strain ?? []) : [])));
+}
+
+export function wereNightsHardest(review: WeekReview): boolean {
+  const [nights, ...others] = (['night', 'work', 'off'] as const).map((kind) => strainOfKinds(review, kind));
+  const known = others.flatMap((strain) => strain ?? []);
+  return typeof nights === 'number' && known.length > 0 && atLeast(nights - Math.max(...known), ALIKE_POINTS);
 }
 
 function earlierMeansOf({ rated }: History, monday: LocalDate): number[] {
@@ -80,16 +121,18 @@ function earlierMeansOf({ rated }: History, monday: LocalDate): number[] {
 function extremesOf({ days, tags }: Journal, rated: RatedDay[]): WeekReview['extremes'] {
   const [hardest, best] = [maxBy(rated, ({ strain }) => strain), minBy(rated, ({ strain }) => strain)];
   if (!hardest || !best || !atLeast(hardest.strain - best.strain, ALIKE_POINTS)) return null;
-  const notable = ({ localDate, strain }: RatedDay): NotableDay => {
+  const notable = ({ localDate, strain }: RatedDay, kind: TagKind): NotableDay => {
+    const before = onDate(days, addDays(localDate, -1))?.tagIds ?? [];
     const { tagIds, reflection } = onDate(days, localDate)!;
     return {
       localDate,
       strain,
       tags: tags.filter(({ id }) => tagIds.includes(id)),
+      dayBefore: tags.filter((tag) => tag.kind === kind && before.includes(tag.id)),
       reflection: reflection?.text || null,
     };
   };
-  return { hardest: notable(hardest), best: notable(best) };
+  return { hardest: notable(hardest, 'drainer'), best: notable(best, 'booster') };
 }
 
 function weakestOf({ days }: Journal, monday: LocalDate): WeekReview['weakest'] {

@@ -17,6 +17,7 @@ export {
   type RatedDay,
 } from './history';
 export * from './long-view';
+export * from './reading';
 export * from './standing';
 export {
   EXERCISE_MINUTES,

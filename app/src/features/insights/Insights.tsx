@@ -1,4 +1,4 @@
-import { figure, type LocalDate } from '@burnout/core/calendar';
+import type { LocalDate } from '@burnout/core/calendar';
 import { insightsOf, lowestRatingLately } from '@burnout/core/insights';
 import { RATING_NAMES } from '@burnout/core/journal';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -62,14 +62,19 @@ export function Insights() {
 /** Until a pattern stands out, the week's lowest rating is somewhere to start. */
 function NoCard({ first, today }: { first: boolean; today: LocalDate }) {
   const lowest = lowestRatingLately(useJournal(), today);
-  const waiting = 'A pattern appears here after an evening check-in. Most take a few weeks to show.';
   if (!lowest)
-    return <Note icon={Lightbulb} title={first ? 'No insights yet' : 'Nothing new'} text={waiting} />;
+    return (
+      <Note
+        icon={Lightbulb}
+        title={first ? 'No insights yet' : 'Nothing new'}
+        text="A pattern appears here after an evening check-in. Most take a few weeks to show."
+      />
+    );
   return (
     <Note
       icon={Lightbulb}
       title={`A place to start: ${RATING_NAMES[lowest.key].toLowerCase()}`}
-      text={`It was your lowest rating over the last 7 days, at ${figure(lowest.mean, 1)} out of 5. ${waiting}`}
+      text={`It was your lowest rating over the last 7 days. Patterns take a few weeks to show.`}
     />
   );
 }

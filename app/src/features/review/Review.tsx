@@ -107,12 +107,17 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
   );
 }
 
-function OneDay({ name, day: { localDate, strain, tags, reflection } }: { name: string; day: NotableDay }) {
+const namesOf = (tags: NotableDay['tags']) => tags.map((tag) => tag.name).join(', ');
+
+function OneDay({ name, day }: { name: string; day: NotableDay }) {
+  const { localDate, strain, tags, dayBefore, reflection } = day;
   const navigation = useNavigation();
   return (
     <Row
       title={`${name}: ${weekdayName(localDate)}`}
-      detail={tags.map((tag) => tag.name).join(', ')}
+      detail={[namesOf(tags), dayBefore.length > 0 && `The day before: ${namesOf(dayBefore)}`]
+        .filter(Boolean)
+        .join('\n')}
       value={String(round(strain))}
       onPress={() => navigation.navigate('Day', { localDate })}
     >

@@ -1,9 +1,8 @@
-import { formatDate, DAY_KIND_NAMES, kindOf, weekdayName, type LocalDate } from '@burnout/core/calendar';
-import type { WeekReview } from '@burnout/core/review';
+import { formatDate, DAY_KIND_NAMES, weekdayName, type LocalDate } from '@burnout/core/calendar';
+import { isUsualWeek, type WeekReview } from '@burnout/core/review';
 import { bandOf, round } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useSchedule } from '../../data/clock';
 import { space, Text, Touchable, useTheme } from '../../ui';
 import { valueWords } from '../../ui/charts';
 
@@ -13,13 +12,12 @@ const TALLEST = 96;
 export function WeekBars({ strains, today }: { strains: WeekReview['strains']; today: LocalDate }) {
   const navigation = useNavigation();
   const theme = useTheme();
-  const schedule = useSchedule();
-  const anyKind = strains.some(({ localDate }) => kindOf(schedule, localDate));
+  // Working Monday to Friday goes without saying.
+  const anyKind = !isUsualWeek(strains);
   return (
     <View role="group" aria-label="Strain by day" style={styles.week}>
-      {strains.map(({ localDate, strain }) => {
+      {strains.map(({ localDate, strain, kind }) => {
         const value = strain === null ? null : round(strain);
-        const kind = kindOf(schedule, localDate);
         const kindName = kind && DAY_KIND_NAMES[kind];
         const missing = localDate > today ? 'still to come' : 'no check-in';
         return (

@@ -1,7 +1,7 @@
-import { BACKFILL_DAYS, datesEnding, onDate, weekdayName } from '@burnout/core/calendar';
+import { BACKFILL_DAYS, datesEnding, onDate } from '@burnout/core/calendar';
 import { tagLogChange } from '@burnout/core/tags';
 import Plus from 'lucide-react-native/icons/plus';
-import { useNow } from '../../data/clock';
+import { useNearDayName, useNow } from '../../data/clock';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Chip, Inline, Section, trySaving } from '../../ui';
 
@@ -9,17 +9,18 @@ import { Chip, Inline, Section, trySaving } from '../../ui';
 export function RecentLogs({ tagId }: { tagId: string }) {
   const { days } = useJournal();
   const store = useJournalStore();
+  const nameOf = useNearDayName();
   const dates = datesEnding(useNow().localDate, BACKFILL_DAYS + 1).reverse();
   return (
     <Section title="Log it for">
       <Inline wrap>
-        {dates.map((date, age) => {
+        {dates.map((date) => {
           const logged = onDate(days, date)?.tagIds.includes(tagId) ?? false;
           return (
             <Chip
               key={date}
               icon={Plus}
-              label={['Today', 'Yesterday'][age] ?? weekdayName(date)}
+              label={nameOf(date)}
               checked={logged}
               onPress={() => trySaving(store.save([tagLogChange(tagId, date, !logged)]))}
             />

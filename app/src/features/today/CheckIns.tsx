@@ -104,6 +104,8 @@ function TextsToTidy({ today, onOpen }: { today: LocalDate; onOpen: (slot: Slot)
 const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {
   const navigation = useNavigation();
   const day = useFromJournal(({ days }) => onDate(days, localDate));
+  // A day with nothing missing asks for nothing. Trend corrects it.
+  if (day?.morning && day.evening) return null;
   return (
     <Inline spread wrap style={{ paddingTop: space.m }}>
       <Text style={{ minWidth: 88 }}>{name}</Text>

@@ -24,7 +24,7 @@ export function Direction({ standing, date }: { standing: Standing; date: LocalD
   return (
     <Section title="Trend" rows>
       {wide && <SmallLine date={date} />}
-      {month && <Row icon={CalendarRange} title={month.headline} detail={month.detail} onPress={open} />}
+      {month && <Row icon={CalendarRange} title={month.headline} onPress={open} />}
       <Row
         icon={standing.oneHardDay ? MoveRight : ARROWS[standing.trend]}
         title={week.headline}

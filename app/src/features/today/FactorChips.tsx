@@ -1,16 +1,17 @@
-import { daysAgo, type LocalDate } from '@burnout/core/calendar';
 import { explainedFactors, factorWords, leadingFactors, type RatedDay } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
+import { useDaysAgo } from '../../data/clock';
 import { useHistory } from '../../data/journal';
 import { Chip, Inline, Section } from '../../ui';
 
-export function FactorChips({ day, today }: { day: RatedDay; today: LocalDate }) {
+export function FactorChips({ day }: { day: RatedDay }) {
+  const daysAgo = useDaysAgo();
   const navigation = useNavigation();
   const factors = leadingFactors(explainedFactors(useHistory(), day));
   const compared = !factors.every(({ first }) => first);
   return (
     <Section
-      title={`${compared ? 'What moved it' : 'Your lowest ratings'} ${daysAgo(day.localDate, today)}`}
+      title={`${compared ? 'What moved it' : 'Your lowest ratings'} ${daysAgo(day.localDate)}`}
       aside={compared ? 'Points of strain' : undefined}
     >
       <Inline wrap>

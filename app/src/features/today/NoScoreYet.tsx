@@ -1,4 +1,4 @@
-import { dateInWords, daysAgo, daysBetween, onDate, openSlots, type LocalDate } from '@burnout/core/calendar';
+import { dateInWords, daysBetween, onDate, openSlots, type LocalDate } from '@burnout/core/calendar';
 import {
   bandOf,
   CHECK_INS_FOR_A_SCORE,
@@ -9,7 +9,7 @@ import {
   type RatedDay,
 } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
-import { useNearDayName, useNow } from '../../data/clock';
+import { useNearDayName, useNow, useDaysAgo } from '../../data/clock';
 import { useIsFirstLook } from '../../data/first-look';
 import { useHistory, useJournal } from '../../data/journal';
 import { Button, Inline, Stack, Text } from '../../ui';
@@ -44,9 +44,7 @@ export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate 
           </Inline>
         )}
       </Stack>
-      {latest && daysBetween(latest.localDate, today) < OLD_SCORE_DAYS && (
-        <OneDay day={latest} today={today} />
-      )}
+      {latest && daysBetween(latest.localDate, today) < OLD_SCORE_DAYS && <OneDay day={latest} />}
     </>
   );
 }
@@ -70,8 +68,8 @@ function ScoreNow({ begun }: { begun: boolean }) {
   );
 }
 
-function OneDay({ day, today }: { day: RatedDay; today: LocalDate }) {
-  const when = daysAgo(day.localDate, today);
+function OneDay({ day }: { day: RatedDay }) {
+  const when = useDaysAgo()(day.localDate);
   const strain = round(day.strain);
   return (
     <>

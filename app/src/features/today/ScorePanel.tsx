@@ -1,7 +1,8 @@
 import { addDays, between, daysAgo, type LocalDate } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
-import { BAND_DETAILS, standingOn, type Standing } from '@burnout/core/scoring';
+import { BAND_DETAILS, longChangeOn, readingCaveat, standingOn, type Standing } from '@burnout/core/scoring';
 import { StyleSheet } from 'react-native';
+import { useDaysAgo, useSchedule } from '../../data/clock';
 import { useHistory } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
 import { BandLabel, Dial, laterPart, Loading, Note, Stack, Text } from '../../ui';
@@ -35,7 +36,7 @@ export function ScorePanel({ today }: { today: LocalDate }) {
         <WelcomeBack since={daysAgo(standing.source.localDate, today)} />
       ) : (
         <>
-          <Reading standing={standing} today={today} />
+          <Reading standing={standing} date={date} />
           {standing.band === 'high' && (
             <>
               <SupportNote />
@@ -43,7 +44,7 @@ export function ScorePanel({ today }: { today: LocalDate }) {
             </>
           )}
           <Direction standing={standing} date={date} />
-          <FactorChips day={standing.source} today={today} />
+          <FactorChips day={standing.source} />
         </>
       )}
     </Stack>
@@ -63,16 +64,24 @@ function WelcomeBack({ since }: { since: string }) {
   );
 }
 
-function Reading({ standing: { band, age, source }, today }: { standing: Standing; today: LocalDate }) {
+function Reading({ standing, date }: { standing: Standing; date: LocalDate }) {
+  const { band, age, source } = standing;
+  const since = useDaysAgo()(source.localDate);
+  const caveat = readingCaveat(standing, longChangeOn(useSchedule(), useHistory(), date));
   return (
     <Stack gap="xs" style={styles.centred}>
       <BandLabel band={band} />
       <Text variant="heading" center>
         {BAND_DETAILS[band].reading}
       </Text>
+      {caveat && (
+        <Text tone="soft" center>
+          {caveat}
+        </Text>
+      )}
       {age > 0 && (
         <Text variant="small" tone="soft" center>
-          {`Carried over from your last check-in, ${daysAgo(source.localDate, today)}.`}
+          {`Carried over from your last check-in, ${since}.`}
         </Text>
       )}
     </Stack>

@@ -1,24 +1,55 @@
-import type { LocalDate } from '@burnout/core/calendar';
+import { addDays, between, type LocalDate } from '@burnout/core/calendar';
+import { awaitsAnswer, DAYS_ON_SHOW } from '@burnout/core/insights';
 import { focusAfter, isReviewFresh, lastEndedWeek } from '@burnout/core/review';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
 import { useJournal } from '../../data/journal';
-import { Row, Section } from '../../ui';
+import { laterPart, Row, Section } from '../../ui';
 
-/** The focus from the last review, or else that review while it is fresh. */
+const TopFinding = laterPart(async () => (await import('./TopFinding')).TopFinding);
+
+const titled = (rows: ReactNode) => (
+  <Section title="This week" rows>
+    {rows}
+  </Section>
+);
+
+/** The last review or its focus, a habit kept from the latest experiment, and the top finding, under one heading. */
 export function ThisWeek({ today }: { today: LocalDate }) {
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const journal = useJournal();
-  const week = lastEndedWeek(journal.days, today);
+  const { days, experiments } = journal;
+  const week = lastEndedWeek(days, today);
   const focus = focusAfter(journal, week);
-  if (!focus && !isReviewFresh(journal.days, today)) return null;
-  return (
-    <Section title={focus ? 'Your focus for the week' : 'Your week'} rows>
-      <Row
-        icon={CalendarCheck}
-        title={focus ?? 'Your weekly review is ready'}
-        onPress={() => navigation.navigate('Review', { week })}
-      />
-    </Section>
+  const reviewed = !!focus || isReviewFresh(days, today);
+  const latest = experiments.find((one) => experiments.every(({ localDate }) => localDate <= one.localDate));
+  const habit = latest?.answer === 'kept' && latest;
+  const waiting = between(days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1)).some(
+    ({ insight }) => insight && awaitsAnswer(insight, today),
+  );
+  // Only the finding's own code can tell whether its pattern still holds, and so whether a heading is needed.
+  if (!reviewed && !habit) return waiting && <TopFinding advise wrap={titled} />;
+  return titled(
+    <>
+      {reviewed && (
+        <Row
+          icon={CalendarCheck}
+          title={focus ?? 'Your weekly review is ready'}
+          detail={focus ? 'Your focus' : undefined}
+          onPress={() => navigate('Review', { week })}
+        />
+      )}
+      {habit && (
+        <Row
+          icon={Repeat}
+          title={habit.action}
+          detail="A habit you kept"
+          onPress={() => navigate('Experiment', { localDate: habit.localDate })}
+        />
+      )}
+      {waiting && <TopFinding advise={!focus} />}
+    </>,
   );
 }

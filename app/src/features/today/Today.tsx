@@ -12,11 +12,9 @@ import { DueCard, NothingDue } from './DueCard';
 import { ScorePanel } from './ScorePanel';
 import { ThisWeek } from './ThisWeek';
 import { TodaysTags } from './TodaysTags';
-import { WaitingInsights } from './WaitingInsights';
 
 const KindOfDay = laterPart(async () => (await import('./KindOfDay')).KindOfDay);
 const TodaysExperiment = laterPart(async () => (await import('./TodaysExperiment')).TodaysExperiment);
-const KeptHabit = laterPart(async () => (await import('./KeptHabit')).KeptHabit);
 
 export function Today() {
   const now = useNow();
@@ -45,8 +43,6 @@ export function Today() {
             {wide && due}
             {wide && experiment}
             <ThisWeek today={now.localDate} />
-            {hasExperiment && <KeptHabit />}
-            <WaitingInsights today={now.localDate} />
             <DailyGoal today={now.localDate} />
             {!firstLook && (
               <>

@@ -1,5 +1,12 @@
 import { daysBetween, type LocalDate } from '@burnout/core/calendar';
-import { daysOfExperiment, dayWords, experimentsOf, lastDayOf, statusOf } from '@burnout/core/experiments';
+import {
+  assignmentOn,
+  daysOfExperiment,
+  dayWords,
+  experimentsOf,
+  lastDayOf,
+  statusOf,
+} from '@burnout/core/experiments';
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useJournal } from '../../data/journal';
@@ -20,9 +27,15 @@ export function TodaysExperiment({ today }: { today: LocalDate }) {
 
   if (status === 'running') {
     const { headline, progress } = dayWords(experiment, journal, today);
+    const doIt = assignmentOn(experiment, journal, today) === 'on';
     return (
       <Section title="Your experiment" aside={progress} rows>
-        <Row icon={FlaskConical} title={headline} detail={action} onPress={open}>
+        <Row
+          icon={FlaskConical}
+          title={headline}
+          detail={doIt ? action : `Testing: ${action}`}
+          onPress={open}
+        >
           <ExperimentStrip days={daysOfExperiment(experiment, journal)} today={today} />
         </Row>
       </Section>

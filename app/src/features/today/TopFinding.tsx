@@ -1,20 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactNode } from 'react';
 import { useCards } from '../../data/cards';
-import { Row, Section } from '../../ui';
+import { Row } from '../../ui';
 
-export function TopFinding() {
+interface Props {
+  /** False once the person has chosen a focus: one thing to try is enough. */
+  advise: boolean;
+  wrap?: (row: ReactNode) => ReactNode;
+}
+
+export function TopFinding({ advise, wrap = (row) => row }: Props) {
   const navigation = useNavigation();
   const [card] = useCards();
   if (!card) return null;
-  return (
-    <Section title="From your entries" rows>
-      <Row
-        icon={Lightbulb}
-        title={card.title}
-        detail={`Try: ${card.suggestion.action}`}
-        onPress={() => navigation.navigate('Insights')}
-      />
-    </Section>
+  return wrap(
+    <Row
+      icon={Lightbulb}
+      title={card.title}
+      detail={advise && card.timely ? `Try: ${card.suggestion.action}` : undefined}
+      onPress={() => navigation.navigate('Insights')}
+    />,
   );
 }

@@ -29,7 +29,7 @@ export function ChartFrame({ point, carried, shaded, markName, list, children }:
     <Stack gap="xs">
       <Readout point={point} />
       {children}
-      <Inline spread wrap gap="xs">
+      <Inline spread wrap gap="l" style={{ rowGap: 0 }}>
         <Button
           kind="quiet"
           icon={List}

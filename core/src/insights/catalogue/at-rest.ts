@@ -31,6 +31,7 @@ export const AT_REST: readonly Suggestion[] = [
     moment: 'beforeSleep',
     bands: ANY_BAND,
     days: 'notNight',
+    steadyHours: true,
     answers: ['lowSleep'],
     guidance: 'cdc',
   },
@@ -126,7 +127,7 @@ export const AT_REST: readonly Suggestion[] = [
   },
   {
     id: 'book-booster',
-    action: 'Give something that lifts you a time this week',
+    action: 'Book a time for something you enjoy',
     how: 'Put it in the diary, and ask someone along if that helps.',
     minutes: 5,
     moment: 'dayOff',

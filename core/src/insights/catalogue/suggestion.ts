@@ -29,6 +29,8 @@ export interface Suggestion {
   work?: keyof typeof WORK_NAMES;
   /** The days that it suits, where its moment does not say. */
   days?: 'any' | 'working' | 'off' | 'night' | 'notNight';
+  /** It makes no sense on a rota with nights. */
+  steadyHours?: true;
   /** It can be done day after day, and nobody comes to harm without it, so it can be an experiment. */
   daily?: true;
   /** It asks so little that it suits the high band or a sick day. */

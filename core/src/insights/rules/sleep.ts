@@ -1,4 +1,4 @@
-import { addDays, isAway, onDate } from '../../calendar';
+import { addDays, isAway, onDate, weekdayName } from '../../calendar';
 import { ratingWord, type Day } from '../../journal';
 import { isShortSleep, ratingOn, SHORT_SLEEP_MINUTES } from '../../scoring';
 import type { Rule } from '../finding';
@@ -30,7 +30,7 @@ export const lowSleep: Rule = ({ journal, today }) => {
   const when =
     last === today
       ? `each of the last ${nights.length} nights`
-      : `${nights.length} nights in a row, up to yesterday`;
+      : `${nights.length} nights in a row, up to ${weekdayName(last)}`;
   const basis = 'This is a count of your own nights, so there is nothing to test.';
   return [{ kind: 'lowSleep', pattern: `You ${what} on ${when}.`, evidence: null, basis }];
 };
