@@ -74,7 +74,7 @@ function NoCard({ first, today }: { first: boolean; today: LocalDate }) {
     <Note
       icon={Lightbulb}
       title={`A place to start: ${RATING_NAMES[lowest.key].toLowerCase()}`}
-      text={`It was your lowest rating over the last 7 days. Patterns take a few weeks to show.`}
+      text={`It was your lowest rating over the last 7 days. A pattern appears here when one stands out.`}
     />
   );
 }
