@@ -56,7 +56,7 @@ async function madeUpExport() {
   };
   const app = await signedIn(new ModelServer());
   await app.save(Object.entries(rows).flatMap(([table, puts]) => puts.map((put) => ({ table, put }))));
-  return Buffer.from(await zipOf(await exportFiles(await app.rows(), PROFILE, `${SUNDAY}T08:00:00.000Z`)));
+  return Buffer.from(zipOf(exportFiles(await app.rows(), PROFILE, `${SUNDAY}T08:00:00.000Z`)));
 }
 
 /** As text, in a URL, as a list of bytes, in hex, and at each of the three places that it can have in base64. */

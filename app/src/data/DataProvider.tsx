@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { locks } from '../platform/locks';
+import { crossTab } from '../platform/cross-tab';
 import { network } from '../platform/network';
 import { AccountsContext, useAccounts, useObservable, UserDataContext, type Accounts } from './context';
 import { startSync } from './keys/start-sync';
@@ -39,7 +39,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     const load = () => void accounts.store.load().then(() => accounts.tokens.tidyUp());
     load();
-    const stops = [locks.listen(SESSION_TOPIC, load), onWaking(load), informQueries()];
+    const stops = [crossTab.listen(SESSION_TOPIC, load), onWaking(load), informQueries()];
     return () => stops.forEach((stop) => stop());
   }, [accounts]);
 

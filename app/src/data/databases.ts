@@ -1,4 +1,4 @@
-import { locks } from '../platform/locks';
+import { crossTab } from '../platform/cross-tab';
 import { storage } from '../platform/storage';
 
 /** The name of the drafts among a journal's values. Unlike the others, they are something that was entered. */
@@ -10,7 +10,7 @@ export const appDatabase = () => storage.open('burnout');
 /** Each account has a database of its own, so one's rows can never be read or sent as another's. */
 export function journalDatabase(userId: string) {
   const name = `burnout-${userId}`;
-  return { name, storage: storage.open(name), lock: locks.named(name) };
+  return { name, storage: storage.open(name), lock: crossTab.lock(name) };
 }
 
 /** The ids of the accounts that have a database here, as far as the device can list them. */

@@ -1,7 +1,7 @@
 import type { RecordCipher } from '@burnout/core/keys';
 import { Replica } from '@burnout/core/store';
 import { SyncLoop } from '@burnout/core/sync';
-import { locks } from '../platform/locks';
+import { crossTab } from '../platform/cross-tab';
 import { newId } from '../platform/random';
 import { storage } from '../platform/storage';
 import { answerOf, type Api } from './api/client';
@@ -19,16 +19,16 @@ export function createUserData(userId: string, api: Api) {
     ...database,
     now: () => Date.now(),
     newId,
-    announce: () => locks.announce(name),
+    announce: () => crossTab.announce(name),
   });
-  const values = new DeviceValues(replica, () => locks.announce(valuesTopic));
+  const values = new DeviceValues(replica, () => crossTab.announce(valuesTopic));
   const loop: SyncLoop = new SyncLoop(replica, {
     server: {
       sync: syncRequestTo(api, replica, () => loop.wake()),
       readableRows: (after) => answerOf(api.GET('/account/readable-rows', { params: { query: { after } } })),
       eraseReadableRows: () => api.DELETE('/account/readable-rows'),
     },
-    lock: locks.named(`${name}/sync`),
+    lock: crossTab.lock(`${name}/sync`),
     after(ms, task) {
       const timer = setTimeout(task, ms);
       return () => clearTimeout(timer);
@@ -55,8 +55,8 @@ export function createUserData(userId: string, api: Api) {
       load();
       storage.keep();
       const stops = [
-        locks.listen(name, refresh),
-        locks.listen(valuesTopic, () => values.reload()),
+        crossTab.listen(name, refresh),
+        crossTab.listen(valuesTopic, () => values.reload()),
         onWaking(refresh),
         onWaking(loop.wake),
       ];

@@ -4,6 +4,7 @@ import { InsightMaker } from '../features/insights/InsightMaker';
 import { HealthReader } from '../features/health/HealthReader';
 import { ReminderSchedule } from '../features/reminders/background';
 import { TimeZone } from '../features/reminders/TimeZone';
+import { PreloadedScreens } from './deferred';
 import { WeeklyFigures } from './OrganisationWork';
 
 /** Work that goes on while someone is signed in. Nothing here draws. */
@@ -18,6 +19,7 @@ export function Background() {
       <TimeZone />
       <WeeklyFigures />
       <CountryHandover />
+      <PreloadedScreens />
     </>
   );
 }

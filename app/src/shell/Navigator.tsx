@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IsDestination, useTheme } from '../ui';
@@ -8,8 +7,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { navigation } from './navigation';
 import { PATHS, type RouteName, type Routes } from './routes';
 import type { Screens } from './screens';
-
-const Stack = createNativeStackNavigator();
+import { Stack } from './stack';
 
 interface Props {
   screens: Screens;
@@ -43,8 +41,6 @@ export const Navigator = memo(function Navigator({ screens, home, fromHome, Fram
         }
         screenOptions={({ route }) => ({
           headerShown: false,
-          // Under a card, a browser drops a screen's layout. web/page.css hides it in a way that keeps that.
-          presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
           animation: isDestination(route.name) ? 'none' : 'default',
         })}
         screenLayout={({ route, children }) => (

@@ -6,7 +6,7 @@ import { ReminderTaps } from '../features/reminders/background';
 import { SupportPage } from '../features/support/Support';
 import { Loading } from '../ui';
 import { Background } from './Background';
-import { deferred, usePreloadedScreens } from './deferred';
+import { deferred } from './deferred';
 import { Failure } from './ErrorBoundary';
 import { Frame } from './Frame';
 import { navigation } from './navigation';
@@ -43,7 +43,6 @@ export function SignedIn({ fromHome }: { fromHome: boolean }) {
 function ByStage({ fromHome }: { fromHome: boolean }) {
   const stage = useOnboardingStage();
   const session = useSession();
-  usePreloadedScreens(stage !== 'unknown');
   if (stage === 'unknown') return <Loading text="Opening your journal…" />;
   if (session.status === 'signedIn' && session.offerRecoveryKey) return <RecoveryKeyStep />;
   if (stage === 'due') return <Navigator screens={ONBOARDING_SCREENS} home="Onboarding" />;

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useState, type ComponentType } from 'react';
+import { useSyncStatus } from '../data/sync';
 import { Button, Empty, Loading, Screen } from '../ui';
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -41,20 +42,19 @@ export function deferred<Props extends object>(
   };
 }
 
-const SETTLE_MS = 1000;
-
-/** Once the first screen is up, fetches the others one by one, so that each opens at once. */
-export function usePreloadedScreens(firstIsUp: boolean): void {
+/** Once the journal is in, fetches the other screens one by one, so that each opens at once. It draws nothing. */
+export function PreloadedScreens() {
+  const nothingElseToDo = useSyncStatus().state !== 'syncing';
   useEffect(() => {
-    if (!firstIsUp) return;
-    let wanted = true;
-    const timer = setTimeout(async () => {
+    let wanted = nothingElseToDo;
+    const loadAll = async () => {
       // A screen that fails here is fetched again when it is opened.
       for (const load of loaders) if (wanted) await load().catch(() => undefined);
-    }, SETTLE_MS);
+    };
+    void loadAll();
     return () => {
       wanted = false;
-      clearTimeout(timer);
     };
-  }, [firstIsUp]);
+  }, [nothingElseToDo]);
+  return null;
 }

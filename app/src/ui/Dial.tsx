@@ -2,7 +2,7 @@ import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS, bandOf } from '@burnout/core/scoring';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path, Svg } from './svg';
 import { serif, useTheme } from './theme';
 
 const WIDTH = 240;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { Inline } from './layout';
+import { Path, Rect, Svg } from './svg';
 import { Text } from './Text';
 import { serif, useTheme } from './theme';
 

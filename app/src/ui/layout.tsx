@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 import { space, themedStyles, useWide, type Space } from './theme';
@@ -20,17 +20,18 @@ export function Inline({
   );
 }
 
-/** Two columns on a wide window, one on a phone. */
+/** Two columns on a wide window. On a phone the right one is below the fold, so it follows the first paint. */
 export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) {
   const wide = useWide();
   const column = wide && styles.column;
+  const hasPainted = useDeferredValue(true, wide);
   return (
     <View style={wide ? styles.columns : gaps.xl}>
       <Stack gap="xl" style={column}>
         {left}
       </Stack>
       <Stack gap="xl" style={column}>
-        {right}
+        {hasPainted && right}
       </Stack>
     </View>
   );

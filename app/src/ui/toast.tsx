@@ -1,15 +1,14 @@
+import { startTransition, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { Text } from './Text';
-import { RADIUS, space, useTheme } from './theme';
+import { laterPart } from './later-part';
+import { ToastLine, type ToastProps } from './ToastLine';
 
-/** What a toast reports is drawn first. */
-const BEAT_MS = 200;
+let show: ((message: ToastProps['message']) => void) | undefined;
 
 export function toast(text: string): void {
-  const visibilityTime = Math.max(2500, text.length * 70);
-  setTimeout(() => Toast.show({ type: 'line', text1: text, visibilityTime }), BEAT_MS);
+  // As a transition, so that what the toast reports is drawn first.
+  startTransition(() => show?.({ text, ms: Math.max(2500, text.length * 70) }));
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -24,38 +23,35 @@ export async function trySaving(saving: Promise<unknown>): Promise<boolean> {
   }
 }
 
-const config: ToastConfig = { line: ({ text1, isVisible }) => <Line text1={text1} isVisible={isVisible} /> };
-
-/** Rendered once, above everything. Toasts sit clear of the tab bar and take no taps. */
-export function Toasts() {
+/** For a browser that went offline before it had the code that slides a toast in. */
+function StillToast({ message, bottom }: ToastProps) {
+  const [past, setPast] = useState<ToastProps['message']>();
+  useEffect(() => {
+    const timer = setTimeout(() => setPast(message), message.ms);
+    return () => clearTimeout(timer);
+  }, [message]);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <Toast
-        config={config}
-        type="line"
-        position="bottom"
-        bottomOffset={useSafeAreaInsets().bottom + 84}
-        swipeable={false}
-      />
-    </View>
+    <View style={[styles.still, { bottom }]}>{message !== past && <ToastLine text={message.text} />}</View>
   );
 }
 
-function Line({ text1, isVisible }: { text1?: string; isVisible: boolean }) {
-  const theme = useTheme();
+const Toast = laterPart(async () => (await import('./SlidingToast')).SlidingToast, StillToast);
+
+/** Rendered once, above everything. Toasts sit clear of the tab bar and take no taps. */
+export function Toasts() {
+  const [message, setMessage] = useState<ToastProps['message']>();
+  const bottom = useSafeAreaInsets().bottom + 84;
+  useEffect(() => {
+    show = setMessage;
+  }, []);
   return (
-    <View role="status" style={styles.region}>
-      {isVisible && (
-        <Text variant="small" style={[styles.line, { backgroundColor: theme.ink, color: theme.paper }]}>
-          {text1}
-        </Text>
-      )}
+    <View role="status" style={[StyleSheet.absoluteFill, styles.untouchable]}>
+      {message && <Toast message={message} bottom={bottom} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none', overflow: 'hidden' },
-  region: { maxWidth: 480, paddingHorizontal: space.l },
-  line: { paddingHorizontal: space.l, paddingVertical: space.m, borderRadius: RADIUS, overflow: 'hidden' },
+  still: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });

@@ -44,7 +44,7 @@ test('the worked example scores as documented, from a spreadsheet and from an ex
   expect(result.scores[0].factors.map(({ key, points }) => `${key} ${points}`).join()).toBe(
     'energy 21,shortSleep 8,sleep 8,mood 6,steps 0',
   );
-  const zip = await zipOf(await exportFiles(await entriesIn(EXAMPLE), PROFILE, '2026-03-06T08:00:00.000Z'));
+  const zip = zipOf(exportFiles(await entriesIn(EXAMPLE), PROFILE, '2026-03-06T08:00:00.000Z'));
   expect(await json(file(zip, 'export.zip'))).toEqual(result);
 });
 

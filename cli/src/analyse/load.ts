@@ -92,7 +92,7 @@ export async function load(path: string, options: LoadOptions): Promise<Loaded> 
     const { dateOrder } = options;
     const schedule = steadySchedule(options.dayStart);
     const upTo = async (today?: LocalDate) =>
-      loadedFrom(await readFile(bytes, { pause: async () => {}, dateOrder, schedule, today }), options);
+      loadedFrom(await readFile(bytes, { dateOrder, schedule, today }), options);
     const loaded = await upTo();
     if ('errors' in loaded || options.today) return loaded;
     const { latest, note } = doubtAboutLastDate(loaded.entries);

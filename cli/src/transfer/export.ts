@@ -35,12 +35,8 @@ export function exportJournal(options: SignInOptions & { out?: string }): Promis
     const entries = await device.replica.rows();
     const now = new Date();
     const path = options.out ?? exportNameAt(now);
-    const files = await exportFiles(
-      entries,
-      { ...account, organisation: org?.name ?? null },
-      now.toISOString(),
-    );
-    await writePrivately(path, await zipOf(files));
+    const files = exportFiles(entries, { ...account, organisation: org?.name ?? null }, now.toISOString());
+    await writePrivately(path, zipOf(files));
     console.error(`Saved ${entryCount(countOf(entries))} in ${path}.`);
     if (damaged > 0) {
       throw new Problem(

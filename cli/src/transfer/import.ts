@@ -22,8 +22,6 @@ import { asDevice, type SignInOptions } from './sign-in';
 
 type Options = SignInOptions & Pick<LoadOptions, 'moods' | 'scales' | 'dateOrder'> & { dryRun?: boolean };
 
-const pause = async () => {};
-
 function linesOf({ alreadyThere, deleted, settings }: ImportPlan, additions: Additions): string[] {
   const tables = RESTORED_TABLES.flatMap((table) => {
     const counts = {
@@ -53,9 +51,7 @@ export async function importFile(path: string, options: Options): Promise<void> 
     const schedule = await replica.whenComplete();
     const now = new Date();
     const today = slotAt(wallClockAt(now), schedule).localDate;
-    const reading = await readFile(bytes, { pause, schedule, today, dateOrder: options.dateOrder }).catch(
-      refuse,
-    );
+    const reading = await readFile(bytes, { schedule, today, dateOrder: options.dateOrder }).catch(refuse);
     const existing = await replica.rows();
     const earlier = earlierChoices(reading, existing);
     const given = {
@@ -78,7 +74,6 @@ export async function importFile(path: string, options: Options): Promise<void> 
         choices,
         now,
         today,
-        pause,
       });
       await device.sync();
       const refusal = device.refusal();

@@ -13,9 +13,6 @@ export const MOST_KEYS_AT_ONCE = 500;
 /** Runs tasks one at a time, in order, across everything that shares the storage. */
 export type Lock = <T>(task: () => Promise<T>) => Promise<T>;
 
-/** Lets the screen draw and take input before long work goes on. */
-export type Pause = () => Promise<void>;
-
 export interface ReplicaHost {
   storage: KeyValueStore;
   lock: Lock;
@@ -34,14 +31,4 @@ export function createLock(): Lock {
     last = result.catch(() => undefined);
     return result;
   };
-}
-
-const SLICE = 250;
-
-export async function forEachPausing<T>(items: Iterable<T>, pause: Pause, visit: (item: T) => void) {
-  let count = 0;
-  for (const item of items) {
-    if (++count % SLICE === 0) await pause();
-    visit(item);
-  }
 }

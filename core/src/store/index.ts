@@ -1,12 +1,5 @@
 export { FIRST_RELEASE } from './first-release';
-export {
-  createLock,
-  forEachPausing,
-  type KeyValueStore,
-  type Lock,
-  type Pause,
-  type ReplicaHost,
-} from './host';
+export { createLock, type KeyValueStore, type Lock, type ReplicaHost } from './host';
 export { MemoryStorage } from './memory-storage';
 export { Observable } from './observable';
 export { Replica, type LoadState, type Unsent } from './replica';

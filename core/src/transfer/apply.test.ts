@@ -110,9 +110,11 @@ describe('undo', () => {
 
   test('takes both halves of an import that stopped and was finished', async () => {
     const sheet = longSpreadsheet(400, TODAY);
-    const pause = jest.fn().mockResolvedValueOnce(undefined).mockRejectedValue(new Error('full'));
+    const onProgress = (share) => {
+      if (share > 0) throw new Error('full');
+    };
     const whole = countOf((await planFor(app, sheet)).additions);
-    await expect(importInto(app, sheet, { pause })).rejects.toThrow('full');
+    await expect(importInto(app, sheet, { onProgress })).rejects.toThrow('full');
     expect(importsOf(app)).toMatchObject([{ unfinished: true }]);
     expect(await importInto(app, sheet)).toBe(whole - 2000);
     expect(importsOf(app)).toMatchObject([{ count: whole, unfinished: false }]);
@@ -132,7 +134,7 @@ describe('undo', () => {
     const settings = { dayStart: '02:00', morningReminder: '06:00' };
     const entries = { ...noEntries(), settings: [{ ...DEFAULT_SETTINGS, ...settings }] };
     await app.set({ dayStart: '05:00' });
-    await importInto(app, await zipOf(await exportFiles(entries, PROFILE, `${TODAY}T10:00:00Z`)), {
+    await importInto(app, zipOf(exportFiles(entries, PROFILE, `${TODAY}T10:00:00Z`)), {
       settings,
     });
     expect(app.journal.get().settings).toMatchObject(settings);

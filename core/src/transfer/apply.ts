@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { cleanText, LIMITS, shorten, type Entry, type Settings } from '../journal';
-import type { Pause, Replica } from '../store';
+import type { Replica } from '../store';
 import { chosenEntries, type Choices } from './choices';
 import { changesOf, countOf, planImport, withTagChoices } from './plan';
 import { FILE_LIMITS } from './read/limits';
@@ -20,11 +20,10 @@ export interface ImportJob {
   choices: Choices;
   now: Date;
   today: LocalDate;
-  pause: Pause;
   onProgress?(share: number): void;
 }
 
-/** Small enough that the screen stays live between saves, large enough that they cost little. */
+/** The screen gets a turn while each save is stored. Small enough for progress to show, large enough that they cost little. */
 const BATCH = 2000;
 
 /** Adds what the journal lacks, under an entry in its list of imports. Resolves with how many entries that was. */
@@ -73,7 +72,6 @@ export async function applyImport(store: ImportStore, job: ImportJob): Promise<n
   try {
     for (const [index, batch] of chunk(changesOf(additions), BATCH).entries()) {
       job.onProgress?.((index * BATCH) / added);
-      await job.pause();
       // Redrawing, scoring and syncing wait: after each batch, they would go over all the earlier ones again.
       await store.save(batch, { importId: id, quiet: true });
     }

@@ -10,7 +10,7 @@ import { longSpreadsheet, noEntries, PROFILE, read } from './testing/files';
 const NOW = '2026-06-01T10:00:00.000Z';
 const filesOf = async (entries) =>
   Object.fromEntries(
-    (await exportFiles({ ...noEntries(), ...entries }, PROFILE, NOW)).map(({ name, text }) => [name, text]),
+    exportFiles({ ...noEntries(), ...entries }, PROFILE, NOW).map(({ name, text }) => [name, text]),
   );
 
 test('every table comes as JSON and CSV, also when empty, with a description and the version', async () => {
@@ -95,8 +95,8 @@ test(
           ...rows,
           settings: [{ ...DEFAULT_SETTINGS, ...settings, healthLinked: true }],
         };
-        const files = await exportFiles(entries, PROFILE, NOW);
-        const reading = await read(await zipOf(files));
+        const files = exportFiles(entries, PROFILE, NOW);
+        const reading = await read(zipOf(files));
         const plan = planImport(reading.entries, noEntries());
 
         expect([...reading.problems, ...reading.notes]).toEqual([]);
@@ -118,6 +118,6 @@ test.each([0, 256 * 1024, 700_000])(
   async (length) => {
     const text = longSpreadsheet(700, '2026-03-04').slice(0, length);
     expect(text).toHaveLength(length);
-    expect(strFromU8(unzipSync(await zipOf([{ name: 'a', text }])).a)).toBe(text);
+    expect(strFromU8(unzipSync(zipOf([{ name: 'a', text }])).a)).toBe(text);
   },
 );

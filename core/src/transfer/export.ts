@@ -5,7 +5,6 @@ import { insightWords } from '../insights';
 import { DEFAULT_SETTINGS, definitionOf, journalOf, signed } from '../journal';
 import type { Entries, Table } from '../journal';
 import { historyOf, scoresOf } from '../scoring';
-import type { Pause } from '../store';
 import { wallClockAt } from '../calendar';
 import {
   checksumOf,
@@ -74,12 +73,7 @@ function fieldsOf(table: Table | 'scores'): string[] {
 const oldestFirst = (rows: readonly object[]) =>
   sortBy(rows, [(row) => ('localDate' in row ? row.localDate : '')]);
 
-export async function exportFiles(
-  entries: Entries,
-  profile: Profile,
-  exportedAt: string,
-  pause: Pause = async () => {},
-): Promise<ExportFile[]> {
+export function exportFiles(entries: Entries, profile: Profile, exportedAt: string): ExportFile[] {
   const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
   const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
   const scores = scoresOf(historyOf(journalOf(entries).days));
@@ -103,11 +97,9 @@ export async function exportFiles(
     const fields = fieldsOf(table);
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
-    await pause();
     const text = jsonOf(fields, oldestFirst(tables[table]));
     files.push({ name: `${table}.json`, text });
     crc32[`${table}.json`] = checksumOf(text);
-    await pause();
     files.push({
       name: `${table}.csv`,
       text: csvOf(columns, oldestFirst(inSpreadsheet[table] ?? tables[table])),

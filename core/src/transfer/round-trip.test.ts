@@ -86,7 +86,7 @@ test.each(TABLES.filter((table) => table !== 'imports'))('the samples fill every
 test('export, import into a new account and export again gives the same journal', async () => {
   const [first, second] = [await sampleAccount(), await newAccount()];
   const before = await exported(first);
-  const zip = await zipOf(before);
+  const zip = zipOf(before);
   expect(await read(zip, { today: TODAY })).toMatchObject({ problems: [], notes: [] });
   await importInto(second, zip);
 
@@ -132,7 +132,7 @@ test('a later version’s ZIP opens, and what this version does not know is poin
     name,
     text: later[name]?.(text) ?? text,
   }));
-  const { entries, notes } = await read(await zipOf([...files, { name: 'naps.json', text: '[]' }]));
+  const { entries, notes } = await read(zipOf([...files, { name: 'naps.json', text: '[]' }]));
   expect(entries.goals).toMatchObject(SAMPLES.goals);
   expect(sumUp(notes).join()).toMatch(
     /goals.json.*fields are from a later version.*“naps.json” is from a later/,

@@ -1,5 +1,5 @@
 import { Observable, wipeReplica, wipeSent } from '@burnout/core/store';
-import { locks } from '../../platform/locks';
+import { crossTab } from '../../platform/cross-tab';
 import { network } from '../../platform/network';
 import { newId } from '../../platform/random';
 import { secrets } from '../../platform/secrets';
@@ -28,7 +28,7 @@ export type Session =
 export class SessionStore {
   readonly session = new Observable<Session>({ status: 'loading' });
   readonly server = new Observable({ address: network.builtInAddress });
-  private readonly lock = locks.named('burnout-session');
+  private readonly lock = crossTab.lock('burnout-session');
   private held: HeldKey | null = null;
 
   async load(): Promise<void> {
@@ -58,7 +58,7 @@ export class SessionStore {
     let record = event ? nextRecord(before, event) : before;
     if (JSON.stringify(record) !== JSON.stringify(before)) {
       await writeSessionRecord(record);
-      locks.announce(SESSION_TOPIC);
+      crossTab.announce(SESSION_TOPIC);
       record = await this.wipeIfDue(record);
     }
     const session = await this.sessionOf(record);

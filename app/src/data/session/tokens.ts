@@ -1,4 +1,4 @@
-import { locks } from '../../platform/locks';
+import { crossTab } from '../../platform/cross-tab';
 import { newId } from '../../platform/random';
 import { secrets } from '../../platform/secrets';
 import { ApiError, hasCode } from '../api/api-error';
@@ -38,7 +38,7 @@ const accountReplaced = () =>
 /** Holds the access token in memory, and the refresh token in the keychain or a cookie. */
 export class Tokens {
   /** Refresh tokens rotate, so only one tab at a time may use or replace one. */
-  private readonly lock = locks.named('burnout-tokens');
+  private readonly lock = crossTab.lock('burnout-tokens');
   private access?: Issued;
   private refreshing?: { userId: string; token: Promise<string> };
 

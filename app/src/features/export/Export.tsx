@@ -9,7 +9,7 @@ import { useHistory, useJournal, useJournalLoad, useJournalStore } from '../../d
 import { useAccount, useSession } from '../../data/session';
 import { useSyncStatus } from '../../data/sync';
 import { files } from '../../platform/files';
-import { locks } from '../../platform/locks';
+import { afterPaint } from '../../ui/after-paint';
 import { Button, Note, Row, Screen, Section, Text } from '../../ui';
 
 function contentsOf(journal: Journal, scores: number): [name: string, count: number][] {
@@ -46,7 +46,8 @@ export function Export() {
       organisation: account?.org?.name ?? null,
     };
     try {
-      const contents = await exportFiles(await store.rows(), profile, now.toISOString(), locks.pause);
+      await afterPaint();
+      const contents = exportFiles(await store.rows(), profile, now.toISOString());
       setOutcome((await files.saveZip(name, contents)) ? { state: 'done', name } : { state: 'idle' });
     } catch {
       setOutcome({ state: 'failed' });

@@ -6,11 +6,12 @@ import { useNow } from '../../data/clock';
 import { newId, useJournalStore } from '../../data/journal';
 import { files } from '../../platform/files';
 import type { PickedFile } from '../../platform/files/types';
-import { locks } from '../../platform/locks';
+import { crossTab } from '../../platform/cross-tab';
 import { toast } from '../../ui';
+import { afterPaint } from '../../ui/after-paint';
 
 /** An import goes on after its screen has closed, so an undo must wait its turn. */
-const oneAtATime = locks.named('import');
+const oneAtATime = crossTab.lock('import');
 
 export interface OpenFile {
   name: string;
@@ -49,8 +50,9 @@ export function useImport() {
   async function read(file: PickedFile, dateOrder?: DateOrder) {
     setStep({ at: 'reading' });
     try {
+      await afterPaint();
       const schedule = await store.whenComplete();
-      const reading = await readFile(file.bytes, { pause: locks.pause, today, schedule, dateOrder });
+      const reading = await readFile(file.bytes, { today, schedule, dateOrder });
       setStep({ at: 'preview', file: { name: file.name, reading, existing: await store.rows() } });
     } catch (error) {
       const doubtful = error instanceof UnreadableFile && error.code === 'ambiguousDates';
@@ -68,16 +70,8 @@ export function useImport() {
     const onProgress = (share: number) => setStep({ at: 'saving', share });
     onProgress(0);
     try {
-      const job = {
-        id: newId(),
-        fileName,
-        reading,
-        choices,
-        now: new Date(),
-        today,
-        pause: locks.pause,
-        onProgress,
-      };
+      await afterPaint();
+      const job = { id: newId(), fileName, reading, choices, now: new Date(), today, onProgress };
       setStep({ at: 'done', added: await oneAtATime(() => applyImport(store, job)) });
     } catch {
       fail(

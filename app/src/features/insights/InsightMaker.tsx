@@ -1,16 +1,14 @@
 import { isInsightDue } from '@burnout/core/insights';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal, useJournalStore } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
 
-/** Long enough for a saved check-in to be back on Today first. */
-const SETTLE_MS = 700;
-
 /** Makes the day's insight once an evening check-in is in. It draws nothing. */
 export function InsightMaker() {
-  const journal = useJournal();
-  const history = useHistory();
+  // Deferred, so that a saved check-in is back on Today before the rules run.
+  const journal = useDeferredValue(useJournal());
+  const history = useDeferredValue(useHistory());
   const store = useJournalStore();
   const today = useNow().localDate;
   // Before the first pull has ended, the journal lacks both days and the insights that the limits count.
@@ -22,14 +20,13 @@ export function InsightMaker() {
     const make = async () => {
       const { nextInsight } = await import('./next-insight');
       const insight = current && nextInsight(journal, history, today);
-      // Weak, so that it never replaces a card that was already answered on another device.
+      // Generated, so that it never replaces a card that was already answered on another device.
       if (insight) await store.save([{ table: 'insights', put: insight }], { generated: true });
     };
     // Nothing of the person's is lost if this fails, and the next change to the journal tries again.
-    const timer = setTimeout(() => make().catch(() => undefined), SETTLE_MS);
+    make().catch(() => undefined);
     return () => {
       current = false;
-      clearTimeout(timer);
     };
   }, [journal, history, today, pulledOnce, store]);
   return null;

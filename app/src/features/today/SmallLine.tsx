@@ -2,9 +2,9 @@ import { addDays, between, dayNumber, shortDate, type LocalDate } from '@burnout
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { useHistory } from '../../data/journal';
 import { Inline, space, Text, useTheme } from '../../ui';
+import { Path, Rect, Svg } from '../../ui/svg';
 
 const DAYS = 28;
 const FEWEST_SCORES = 3;

@@ -12,7 +12,7 @@ interface Props {
 
 export function TopFinding({ advise, wrap = (row) => row }: Props) {
   const navigation = useNavigation();
-  const [card] = useCards();
+  const [card] = useCards({ later: true });
   if (!card) return null;
   return wrap(
     <Row

@@ -1,5 +1,4 @@
 import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
-import { locks } from '../locks';
 import { download } from './download.web';
 import type { Files } from './types';
 
@@ -26,7 +25,7 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  saveZip: async (name, contents) => download(name, await zipOf(contents, locks.pause), 'application/zip'),
+  saveZip: async (name, contents) => download(name, zipOf(contents), 'application/zip'),
 
   saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),
 

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@burnout/core/store';
 import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
-import { hasLostLocks } from '../locks/frozen-page';
+import { hasLostLocks } from '../cross-tab/frozen-page';
 
 const STORE = 'entries';
 type Schema = { [STORE]: { key: string; value: string } };

@@ -8,7 +8,7 @@ import { verdictRates } from './simulation';
 // Prints the experiment figures of docs/scoring.md, for the files named on the command line: one person each.
 const people = [];
 for (const path of process.argv.slice(2)) {
-  const { entries } = await readFile(readFileSync(path), { newId: randomUUID, pause: async () => {} });
+  const { entries } = await readFile(readFileSync(path), { newId: randomUUID });
   const journal = journalOf(entries);
   people.push({ journal, history: historyOf(journal.days) });
 }

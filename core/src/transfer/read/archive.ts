@@ -10,7 +10,6 @@ import {
   type Entry,
   type Table,
 } from '../../journal';
-import { forEachPausing } from '../../store';
 import { checksumOf, EXPORT_FORMAT, EXPORT_VERSION, MANIFEST_FILE, PROFILE_FILE } from '../export-format';
 import { isDaily, keyOf, RESTORED_TABLES } from '../tables';
 import { outOfRange } from './dates';
@@ -80,11 +79,7 @@ const reasonOf = ([issue]: readonly v.BaseIssue<unknown>[]) =>
 const isStorable = (value: unknown) => typeof value !== 'string' || cleanText(value) === value.trim();
 
 /** Scores are not read: they follow from the entries. */
-export async function readArchive(
-  bytes: Uint8Array,
-  paths: string[],
-  options: ReadOptions,
-): Promise<Reading> {
+export function readArchive(bytes: Uint8Array, paths: string[], options: ReadOptions): Reading {
   const { open, has, checksums, isOlder } = openArchive(bytes, paths);
   const reading = emptyReading('export');
   // The export may come from a time zone where it is already tomorrow, and hold a goal for the day after.
@@ -111,7 +106,6 @@ export async function readArchive(
   };
 
   for (const table of RESTORED_TABLES) {
-    await options.pause();
     const file = `${table}.json`;
     if (!has(file)) continue;
     const { text, json: rows } = open(file);
@@ -119,7 +113,7 @@ export async function readArchive(
     if (table === 'tags') refuseOver(rows.length, FILE_LIMITS.exportTags, 'different tags');
     refuseOver(reading.taken + reading.problems.length + rows.length, FILE_LIMITS.entries, 'entries');
     // An export has one entry a line, under the opening bracket.
-    await forEachPausing(rows.entries(), options.pause, ([index, row]) => take(table, row, file, index + 2));
+    rows.forEach((row, index) => take(table, row, file, index + 2));
     const known = [...Object.keys(definitionOf(table).fields), ...DERIVED_FIELDS];
     if (!isOlder && isPlainObject(rows[0]) && Object.keys(rows[0]).some((field) => !known.includes(field))) {
       reading.notes.push({ file, line: 1, reason: `some of its fields are ${FROM_LATER_VERSION}` });

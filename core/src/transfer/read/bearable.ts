@@ -50,7 +50,7 @@ function minutesIn(text: string, column: number): number | null {
 }
 
 /** One row for each observation, oldest first. */
-export async function readBearable(table: Table, options: ReadOptions): Promise<Reading> {
+export function readBearable(table: Table, options: ReadOptions): Reading {
   const at = columnsOf(table, COLUMNS);
   refuseIfCutOff(table);
   const diary = new Diary('bearable', options);
@@ -59,7 +59,7 @@ export async function readBearable(table: Table, options: ReadOptions): Promise<
   const dates = table.rows.map((row) => ({ line: row.line, text: textIn(row, columns.date) }));
   const dateIn = dateReader(dates, columns.date, options);
 
-  await takeRows(table, diary.reading, options.pause, (row) => {
+  takeRows(table, diary.reading, (row) => {
     refuseIfSlipped(table, row);
     const category = foldName(textIn(row, at.category).slice(0, 100)).replace(/\s+/g, ' ');
     const rated = RATED.get(category);

@@ -57,7 +57,7 @@ function dateTextOf(cell: (column: keyof Columns) => string): string {
   return hasYear || !cell('date') ? cell('date') : `${cell('date')} ${cell('year')}`.trim();
 }
 
-export async function readDaylio(table: Table, options: ReadOptions): Promise<Reading> {
+export function readDaylio(table: Table, options: ReadOptions): Reading {
   const at = columnsOf(table, COLUMNS);
   refuseIfCutOff(table, 1);
   const diary = new Diary('daylio', options, KNOWN_MOODS);
@@ -71,7 +71,7 @@ export async function readDaylio(table: Table, options: ReadOptions): Promise<Re
   const dateIn = dateReader(dates, columns.date, options);
   const scales = new ScaleCollector();
 
-  await takeRows(table, diary.reading, options.pause, (row) => {
+  takeRows(table, diary.reading, (row) => {
     const cell = cellsOf(row);
     const moment = diary.momentAt(dateIn(dateTextOf(cell)), cell('time'), columns);
     const text = [cell('note_title'), cell('note')].map(plainText).filter(Boolean).join('\n');

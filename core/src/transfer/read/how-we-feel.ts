@@ -53,7 +53,7 @@ function textsIn(cell: string): string[] {
 }
 
 /** Several rows a day, newest first. */
-export async function readHowWeFeel(table: Table, options: ReadOptions): Promise<Reading> {
+export function readHowWeFeel(table: Table, options: ReadOptions): Reading {
   const at = columnsOf(table, COLUMNS);
   refuseIfCutOff(table);
   refuseIfHours(table, at.Sleep);
@@ -65,7 +65,7 @@ export async function readHowWeFeel(table: Table, options: ReadOptions): Promise
   const dates = table.rows.map((row) => ({ line: row.line, text: textIn(row, at.Date) }));
   const dateIn = dateReader(dates, at.Date, options);
 
-  await takeRows(table, diary.reading, options.pause, (row) => {
+  takeRows(table, diary.reading, (row) => {
     refuseIfSlipped(table, row);
     const cell = (column: (typeof COLUMNS)[number]) => textIn(row, at[column]);
     if (isSummary(cell('Date'))) return false;

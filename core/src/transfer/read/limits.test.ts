@@ -37,7 +37,7 @@ test.each([
   ['Pixy items', () => `{"items":[${'0,'.repeat(200_000)}0]}`, '200,000 entries'],
   [
     'unpacked bytes',
-    async () => claiming(await zipOf(await exported()), 'goals.json', MAX_FILE_BYTES + 1),
+    async () => claiming(zipOf(await exported()), 'goals.json', MAX_FILE_BYTES + 1),
     '250 MB',
   ],
   [
@@ -73,7 +73,7 @@ test('formatting in a far corner of a workbook costs nothing', async () => {
 });
 
 test('the files of an export that are never read do not count against its limit', async () => {
-  const zip = await zipOf(await exported(await entriesIn(sheet('2026-03-04,3,'))));
+  const zip = zipOf(await exported(await entriesIn(sheet('2026-03-04,3,'))));
   expect((await entriesIn(claiming(zip, 'reflections.csv', MAX_FILE_BYTES + 1))).checkins).toHaveLength(1);
 });
 

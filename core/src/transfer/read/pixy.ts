@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { clockTimeOf, isLocalDate, wallClockAt, type LocalDate } from '../../calendar';
 import { cleanText } from '../../journal';
-import { forEachPausing } from '../../store';
 import { plainName, type Note } from './collect';
 import { Diary, type Moment } from './diary';
 import { refuseIfTooManyValues } from './json';
@@ -78,7 +77,7 @@ function momentOf(diary: Diary, date: LocalDate, dateTime: string | null | undef
     : diary.momentAt(date, clockTimeOf(clock.minutes));
 }
 
-export async function readPixy(bytes: Uint8Array, text: string, options: ReadOptions): Promise<Reading> {
+export function readPixy(bytes: Uint8Array, text: string, options: ReadOptions): Reading {
   refuseIfTooManyValues(bytes);
   const file = fileIn(text);
   // Older files key their items by date, and keep their tags among the settings.
@@ -113,7 +112,7 @@ export async function readPixy(bytes: Uint8Array, text: string, options: ReadOpt
     diary.write(moment, cleanText(message), line, note);
   }
 
-  await forEachPausing(items.entries(), options.pause, ([index, item]) => {
+  items.forEach((item, index) => {
     const place = { line: index + 1, isEntry: true };
     try {
       take(item, place.line, (list, reason) => reading[list].push({ ...place, reason }));

@@ -26,7 +26,6 @@ export async function readFile(bytes: Uint8Array, options: ReadOptions): Promise
   refuseIfTooLarge(bytes.length, FILE_LIMITS.bytes);
   const text = textOf(bytes);
   if (!/\S/.test(text)) throw new UnreadableFile('empty', 'This file is empty.');
-  await options.pause();
   if (/^\s*\{/.test(text)) return (await import('./pixy')).readPixy(bytes, text, options);
   return (await import('./csv')).readCsv(text, options);
 }

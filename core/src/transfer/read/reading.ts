@@ -1,6 +1,5 @@
 import type { Schedule, LocalDate, Slot } from '../../calendar';
 import { noEntries, shorten, type Entries, type Rating, type RatingKey } from '../../journal';
-import type { Pause } from '../../store';
 
 export const DATE_ORDERS = ['day-first', 'month-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -11,7 +10,6 @@ export interface ReadOptions {
   /** When given, rows after this date are left out. */
   today?: LocalDate;
   dateOrder?: DateOrder;
-  pause: Pause;
 }
 
 /** Something to tell the person about one place in the file. Lines and columns count from 1. */

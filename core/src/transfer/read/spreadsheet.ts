@@ -136,7 +136,7 @@ const experimentDays = (assigned: Map<LocalDate, Assignment>) =>
   });
 
 /** One row a day. A row with a wrong cell is left out whole, so that it can be imported once mended. */
-export async function readSpreadsheet(table: Table, options: ReadOptions): Promise<Reading> {
+export function readSpreadsheet(table: Table, options: ReadOptions): Reading {
   const at = columnsOf(table, COLUMNS);
   refuseIfCutOff(table);
   if (holdsWeekdays(table, at.day)) at.day = -1;
@@ -153,7 +153,7 @@ export async function readSpreadsheet(table: Table, options: ReadOptions): Promi
   const parts = [...PARTS, experimentDays(assigned)];
   const seen = new Map<string, { line: number; value: unknown }>();
 
-  await takeRows(table, reading, options.pause, (row) => {
+  takeRows(table, reading, (row) => {
     const cell: CellOf = (column) => [textIn(row, at[column]), at[column]];
     const noteOn = (column: Column) => note(row.line, at[column]);
     refuseIfSlipped(table, row);

@@ -1,5 +1,4 @@
 import { cleanText } from '../../journal';
-import { forEachPausing, type Pause } from '../../store';
 import type { Note } from './collect';
 import { FILE_LIMITS, refuseOver } from './limits';
 import { BadCell, NOTHING_TO_IMPORT, quoted, UnreadableFile, type Reading, type Remark } from './reading';
@@ -93,15 +92,14 @@ export function noteUnreadColumns(table: Table, reading: Reading, used: readonly
 }
 
 /** Accounts for every row: `take` throws a BadCell, says why it is not read, or says whether it took anything. */
-export async function takeRows(
+export function takeRows(
   table: Table,
   reading: Reading,
-  pause: Pause,
   take: (row: Row) => boolean | { unread: string },
-): Promise<void> {
+): void {
   const named = [...table.keys.entries()].filter(([, key]) => key);
   const isHeader = ({ cells }: Row) => named.every(([index, key]) => key === keyOf(cells[index] ?? ''));
-  await forEachPausing(table.rows, pause, (row) => {
+  for (const row of table.rows) {
     try {
       if (row.damage) throw new BadCell(undefined, row.damage);
       const outcome = !isHeader(row) && take(row);
@@ -111,5 +109,5 @@ export async function takeRows(
       if (!(error instanceof BadCell)) throw error;
       reading.problems.push(remarkAt(table, row.line, error.index, error.reason));
     }
-  });
+  }
 }

@@ -18,7 +18,6 @@ export async function readWorkbook(bytes: Uint8Array, options: ReadOptions): Pro
   let firstRow: Row | undefined;
   let reading: Reading | undefined;
   for (const { name, rows } of sheetsOf(bytes)) {
-    await options.pause();
     firstRow ??= rows[0];
     const at = rows.slice(0, HEADER_SEARCH_ROWS).findIndex(({ cells }) => isHeader(cells.map(keyOf)));
     const header = rows[at];

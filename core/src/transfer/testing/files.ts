@@ -5,7 +5,6 @@ export { noEntries } from '../../journal';
 
 export const read = (content, options = {}) =>
   readFile(typeof content === 'string' ? Buffer.from(content) : content, {
-    pause: async () => {},
     ...options,
   });
 

@@ -13,7 +13,7 @@ export async function planFor(app, content) {
 }
 
 /** Imports as the preview would, with its first choices unless others are given. */
-export async function importInto(app, content, { today = TODAY, pause = async () => {}, ...chosen } = {}) {
+export async function importInto(app, content, { today = TODAY, onProgress = undefined, ...chosen } = {}) {
   const { reading, choices, settings } = await planFor(app, content);
   return applyImport(app, {
     id: randomUUID(),
@@ -22,7 +22,7 @@ export async function importInto(app, content, { today = TODAY, pause = async ()
     choices: { ...choices, settings: takenSettings(settings), ...chosen },
     now: new Date(Date.parse(today) + ++imported),
     today,
-    pause,
+    onProgress,
   });
 }
 
