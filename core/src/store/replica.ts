@@ -10,7 +10,7 @@ import { Observable } from './observable';
 import { unsentRows } from './record';
 import { recordNames, RecordStore } from './record-store';
 import { isDeleted } from './row';
-import type { StampedEntries } from './stamped-entries';
+import { stampedEntries, type StampedEntries } from './stamped-entries';
 import type { Transaction } from './transaction';
 import { importedCounts, undoImport } from './undo-import';
 
@@ -130,8 +130,6 @@ export class Replica {
 
   /** Every live entry, in key order. */
   rows = async (): Promise<StampedEntries> => {
-    // Only an export or an import needs it, so it is not part of the first download.
-    const { stampedEntries } = await import('./stamped-entries');
     await this.whenComplete();
     return stampedEntries(this.store.records);
   };
