@@ -29,6 +29,7 @@ pub enum ErrorCode {
     AlreadyInOrg,
     AlreadyContributed,
     LastAdmin,
+    KeysChanged,
     UpgradeNeeded,
     TooLarge,
     RateLimited,
@@ -139,7 +140,7 @@ impl ResponseError for ApiError {
             }
             Forbidden | InvitationNeeded | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
-            EmailTaken | AlreadyInOrg | AlreadyContributed | LastAdmin => StatusCode::CONFLICT,
+            EmailTaken | AlreadyInOrg | AlreadyContributed | LastAdmin | KeysChanged => StatusCode::CONFLICT,
 
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,

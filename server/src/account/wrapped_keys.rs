@@ -38,11 +38,16 @@ impl WrappedKeys {
 pub async fn are_stored(pool: &PgPool, user_id: Uuid, keys: Option<&WrappedKeys>) -> sqlx::Result<bool> {
     let Some(keys) = keys else { return Ok(false) };
     let mut transaction = begin_as(pool, user_id).await?;
+    let found = is_stored(&mut transaction, user_id, keys).await?;
+    transaction.commit().await?;
+    Ok(found)
+}
+
+async fn is_stored(transaction: &mut Transaction, user_id: Uuid, keys: &WrappedKeys) -> sqlx::Result<bool> {
     let found =
         sqlx::query!("SELECT id FROM wrapped_keys WHERE user_id = $1 AND id = $2", user_id, keys.id())
-            .fetch_optional(&mut *transaction)
+            .fetch_optional(&mut **transaction)
             .await?;
-    transaction.commit().await?;
     Ok(found.is_some())
 }
 
@@ -53,12 +58,21 @@ pub async fn change(
     add: Option<&WrappedKeys>,
     erase: &[Uuid],
 ) -> ApiResult<()> {
+    let mut erased = 0;
     if !erase.is_empty() {
-        sqlx::query!("DELETE FROM wrapped_keys WHERE user_id = $1 AND id = ANY ($2)", user_id, erase)
-            .execute(&mut **transaction)
-            .await?;
+        erased =
+            sqlx::query!("DELETE FROM wrapped_keys WHERE user_id = $1 AND id = ANY ($2)", user_id, erase)
+                .execute(&mut **transaction)
+                .await?
+                .rows_affected();
     }
     let Some(keys) = add else { return Ok(()) };
+    // A new item carries over parts of those that it replaces. If another device has replaced one of
+    // them first, storing it would bring back a password or recovery key that was just erased.
+    if erased < erase.len() as u64 && !is_stored(transaction, user_id, keys).await? {
+        let message = "Your keys were just changed on another device. Try again.";
+        return Err(ApiError::new(ErrorCode::KeysChanged, message));
+    }
     let others = sqlx::query_scalar!(
         r#"WITH added AS (INSERT INTO wrapped_keys (user_id, id, keys) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING)
            SELECT count(*) AS "count!" FROM wrapped_keys WHERE user_id = $1 AND id <> $2"#,

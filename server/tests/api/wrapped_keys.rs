@@ -30,6 +30,18 @@ fn keys_are_added_once_kept_in_order_and_erased_by_id() {
 }
 
 #[test]
+fn only_one_of_two_changes_can_replace_the_same_keys() {
+    let server = TestServer::start();
+    let person = server.register();
+    person.post("/account/keys", json!({ "keys": "old" })).ok();
+    let erase = stored(&person, "id");
+    let replace = |keys| person.post("/account/keys", json!({ "keys": keys, "eraseKeys": erase }));
+    assert_eq!([replace("first").status, replace("first").status], [204, 204]);
+    assert_eq!(replace("second").failure(), (409, "keys_changed"));
+    assert_eq!(stored(&person, "keys"), ["first"]);
+}
+
+#[test]
 fn keys_past_a_limit_change_nothing() {
     let server = TestServer::start();
     let person = server.register();

@@ -12,12 +12,6 @@ export function useSession(): Session {
   return useObservable(useAccounts().store.session);
 }
 
-/** Null until an account from 0.1.0 is upgraded, and while the keychain cannot be read. */
-export function useJournalKey(): Uint8Array | null {
-  const session = useSession();
-  return session.status === 'signedIn' ? session.journalKey : null;
-}
-
 export function useAuth(): Auth & {
   serverAddress: string;
   canSetServerAddress: boolean;
