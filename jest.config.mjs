@@ -29,7 +29,7 @@ export default {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data'],
+      roots: ['<rootDir>/core', '<rootDir>/cli', '<rootDir>/app/src/data', '<rootDir>/app/src/platform'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(ts|m?js)$': ['babel-jest', { presets }] },
       // These ship only as ES modules.

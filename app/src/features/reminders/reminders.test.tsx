@@ -1,6 +1,6 @@
 import { addDays } from '@burnout/core/calendar';
 import { act, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import {
   entriesFrom,
   eventually,
@@ -60,6 +60,18 @@ test('the last reminder before a long silence says so', async () => {
   setClock('2026-04-30T09:00Z');
   const saysSo = centre.ring().filter((id) => /last reminder/.test(centre.displayed.get(id).body));
   expect(saysSo).toEqual(['2026-03-27/evening']);
+});
+
+test('the icon’s shortcut opens the due check-in, once', async () => {
+  await renderApp();
+  await act(async () =>
+    Platform.OS === 'ios'
+      ? DeviceEventEmitter.emit('settingsUpdated', { shortcutUsedAt: 1772614800 })
+      : Linking.addEventListener.mock.lastCall[1]({ url: 'burnouttracker://check-in' }),
+  );
+  await seeHeading('Morning check-in');
+  await relaunch();
+  await seeHeading('Today');
 });
 
 test('a time outside its window is explained and refused', async () => {

@@ -1,4 +1,4 @@
-import { dateInWords, daysBetween, onDate, openSlots, type LocalDate } from '@burnout/core/calendar';
+import { dateInWords, daysBetween, type LocalDate } from '@burnout/core/calendar';
 import {
   bandOf,
   CHECK_INS_FOR_A_SCORE,
@@ -11,9 +11,11 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useNearDayName, useNow, useDaysAgo } from '../../data/clock';
 import { useIsFirstLook } from '../../data/first-look';
-import { useHistory, useJournal } from '../../data/journal';
-import { Button, Inline, Stack, Text } from '../../ui';
+import { useHistory } from '../../data/journal';
+import { Button, Inline, laterPart, Stack, Text } from '../../ui';
 import { SupportNote } from './SupportNote';
+
+const ScoreNow = laterPart(async () => (await import('./ScoreNow')).ScoreNow);
 
 /** For a new person, and for one whose score is starting afresh. `date` is that of the newest check-in, or today. */
 export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate }) {
@@ -45,25 +47,6 @@ export function NoScoreYet({ date, today }: { date: LocalDate; today: LocalDate 
         )}
       </Stack>
       {latest && daysBetween(latest.localDate, today) < OLD_SCORE_DAYS && <OneDay day={latest} />}
-    </>
-  );
-}
-
-/** Three check-ins need not take two days: those just past can be filled in from memory. */
-function ScoreNow({ begun }: { begun: boolean }) {
-  const navigation = useNavigation();
-  const { days } = useJournal();
-  const nameOf = useNearDayName();
-  const [, ...earlier] = openSlots(useNow());
-  const slot = earlier.find(({ localDate, kind }) => !onDate(days, localDate)?.[kind]);
-  if (!slot) return null;
-  const day = nameOf(slot.localDate).replace(/^(Today|Yesterday)$/, (word) => word.toLowerCase());
-  return (
-    <>
-      <Text center>Fill in yesterday to see it now.</Text>
-      {begun && (
-        <Button label={`Add ${day}’s ${slot.kind}`} onPress={() => navigation.navigate('CheckIn', slot)} />
-      )}
     </>
   );
 }
