@@ -12,6 +12,8 @@ import {
 } from '../support';
 import { NEW_PASSWORD } from '../support/keys';
 
+test.use({ withPassword: true });
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
