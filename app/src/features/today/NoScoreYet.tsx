@@ -9,7 +9,7 @@ import {
   type RatedDay,
 } from '@burnout/core/scoring';
 import { useNavigation } from '@react-navigation/native';
-import { useNearDayName, useNow, useDaysAgo } from '../../data/clock';
+import { useDaysAgo } from '../../data/clock';
 import { useIsFirstLook } from '../../data/first-look';
 import { useHistory } from '../../data/journal';
 import { Button, Inline, laterPart, Stack, Text } from '../../ui';
