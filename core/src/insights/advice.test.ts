@@ -138,3 +138,7 @@ test('no suggestion repeats what an experiment is testing', () => {
   expect(few).toHaveLength(3);
   expect(few.map((suggestion) => suggestion.action)).not.toContain(action);
 });
+
+test('a slow climb is first met with a change to the job', () => {
+  expect(suggestionsFor({ kind: 'climbing' }, 'elevated')[0].script).toBeDefined();
+});

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, partition } from 'es-toolkit/array';
 import { mean } from 'es-toolkit/math';
 import { addDays, between, dayNumber, kindOf, type DayKinds, type LocalDate } from '../calendar';
 import { RATING_KEYS, type Band, type Insight, type Journal, type RatingKey } from '../journal';
@@ -19,7 +19,10 @@ export function suggestionsFor({ kind, tag }: Pick<Finding, 'kind' | 'tag'>, ban
   const themed = tag ? suggestionsAbout(themeOf(tag), band) : [];
   // A lapsed booster wants picking up again, which is no reason for a talk with a manager.
   const fitting = themed.filter(({ script }) => kind === 'drainer' || !script);
-  return fitting.length > 0 ? fitting : suggestionsIn(band).filter(({ answers }) => answers.includes(kind));
+  if (fitting.length > 0) return fitting;
+  const general = suggestionsIn(band).filter(({ answers }) => answers.includes(kind));
+  // A climb over months seldom yields to a five-minute habit, so what changes the job comes first.
+  return kind === 'climbing' ? partition(general, ({ script }) => !!script).flat() : general;
 }
 
 /** The one that was offered longest ago, and of equals the first. `earlier` is newest first. */

@@ -197,3 +197,9 @@ test('a card does not suggest what an experiment is testing', () => {
   expect(id).toBe('wind-down');
   expect(suggested([{ localDate: FIRST, action, plan: '01'.repeat(14), stoppedOn: null }]).id).not.toBe(id);
 });
+
+test('a fortnight of low sleep is worth mentioning to a doctor', () => {
+  const patternAfter = (nights) => cards(['lowSleep'], times(nights, { ...strain(25), sleep: 1 }))[0].pattern;
+  expect(patternAfter(13)).not.toContain('doctor');
+  expect(patternAfter(14)).toContain('doctor');
+});

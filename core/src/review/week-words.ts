@@ -84,6 +84,8 @@ function shapeOf(review: WeekReview): string | null {
 
 /** For a week whose weekend was not its time off. */
 function shapeByKind(review: WeekReview): string | null {
+  const sick = review.strains.filter(({ kind }) => kind === 'sick').length;
+  if (sick > 0) return `You were sick on ${counted(sick, 'day')}.`;
   if (wereNightsHardest(review)) return 'Nights were its hardest part.';
   const [working, off] = [strainOfKinds(review, 'work', 'night'), strainOfKinds(review, 'off', 'leave')];
   if (working === null || off === null) return null;

@@ -153,3 +153,10 @@ test('no focus repeats what an experiment is testing', () => {
   expect(offers[0].reason).toMatch(/Worked late/);
   expect(offers.map(({ text }) => text)).not.toContain(action);
 });
+
+test('a sick day explains itself, and no drainer is set beside it', () => {
+  const daymarks = [{ localDate: addDays(MONDAY, 5), kind: 'sick' }];
+  const review = reviewOf([{ ...all(4), tagIds: ['late'] }, 1, 4], { tags: [LATE], daymarks });
+  expect(review.extremes.hardest.dayBefore).toEqual([]);
+  expect(weekWords(review).detail).toMatch(/^You were sick on 1 day\./);
+});

@@ -3,6 +3,7 @@ import {
   addDays,
   between,
   datesEnding,
+  isAway,
   kindOf,
   onDate,
   type DayKind,
@@ -118,11 +119,12 @@ function earlierMeansOf({ rated }: History, monday: LocalDate): number[] {
   return means;
 }
 
-function extremesOf({ days, tags }: Journal, rated: RatedDay[]): WeekReview['extremes'] {
+function extremesOf(journal: Journal, rated: RatedDay[]): WeekReview['extremes'] {
+  const { days, tags } = journal;
   const [hardest, best] = [maxBy(rated, ({ strain }) => strain), minBy(rated, ({ strain }) => strain)];
   if (!hardest || !best || !atLeast(hardest.strain - best.strain, ALIKE_POINTS)) return null;
   const notable = ({ localDate, strain }: RatedDay, kind: TagKind): NotableDay => {
-    const before = onDate(days, addDays(localDate, -1))?.tagIds ?? [];
+    const before = isAway(journal, localDate) ? [] : (onDate(days, addDays(localDate, -1))?.tagIds ?? []);
     const { tagIds, reflection } = onDate(days, localDate)!;
     return {
       localDate,

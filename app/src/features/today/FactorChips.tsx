@@ -9,11 +9,13 @@ export function FactorChips({ day }: { day: RatedDay }) {
   const navigation = useNavigation();
   const factors = leadingFactors(explainedFactors(useHistory(), day));
   const compared = !factors.every(({ first }) => first);
+  const title = !compared
+    ? 'Your lowest ratings'
+    : factors.some(({ points }) => points)
+      ? 'What moved it'
+      : 'Nothing stood out';
   return (
-    <Section
-      title={`${compared ? 'What moved it' : 'Your lowest ratings'} ${daysAgo(day.localDate)}`}
-      aside={compared ? 'Points of strain' : undefined}
-    >
+    <Section title={`${title} ${daysAgo(day.localDate)}`} aside={compared ? 'Points of strain' : undefined}>
       <Inline wrap>
         {factors.map(factorWords).map(({ label, direction }) => (
           <Chip

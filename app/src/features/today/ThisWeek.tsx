@@ -17,13 +17,14 @@ const titled = (rows: ReactNode) => (
 );
 
 /** The last review or its focus, a habit kept from the latest experiment, and the top finding, under one heading. */
-export function ThisWeek({ today }: { today: LocalDate }) {
+export function ThisWeek({ today, tested }: { today: LocalDate; tested: string | undefined }) {
   const { navigate } = useNavigation();
   const journal = useJournal();
   const { days, experiments } = journal;
   const week = lastEndedWeek(days, today);
   const focus = focusAfter(journal, week);
-  const reviewed = !!focus || isReviewFresh(days, today);
+  // Once the focus is under test, only the experiment says on which days to do it.
+  const reviewed = focus ? focus !== tested : isReviewFresh(days, today);
   const latest = experiments.find((one) => experiments.every(({ localDate }) => localDate <= one.localDate));
   const habit = latest?.answer === 'kept' && latest;
   const waiting = between(days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1)).some(

@@ -1,5 +1,6 @@
-import { dayName, onDate } from '@burnout/core/calendar';
+import { dayName, daysBetween, onDate } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useNow } from '../../data/clock';
 import { useIsFirstLook } from '../../data/first-look';
 import { useJournal } from '../../data/journal';
@@ -16,16 +17,23 @@ import { TodaysTags } from './TodaysTags';
 const KindOfDay = laterPart(async () => (await import('./KindOfDay')).KindOfDay);
 const TodaysExperiment = laterPart(async () => (await import('./TodaysExperiment')).TodaysExperiment);
 
+const EXPERIMENT_HEIGHT = 120;
+
 export function Today() {
   const now = useNow();
   const wide = useWide();
   const journal = useJournal();
-  const hasExperiment = journal.experiments.length > 0;
+  const { experiments } = journal;
   const firstLook = useIsFirstLook();
   const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
   const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
-  const experiment = hasExperiment && <TodaysExperiment today={now.localDate} />;
+  const running = experiments.find(
+    ({ localDate, plan, stoppedOn }) => !stoppedOn && daysBetween(localDate, now.localDate) < plan.length,
+  );
+  const part = experiments.length > 0 && <TodaysExperiment today={now.localDate} />;
+  // Its code comes later, and what lies under it must not jump when it does.
+  const experiment = running ? <View style={{ minHeight: EXPERIMENT_HEIGHT }}>{part}</View> : part;
   return (
     <Screen
       full
@@ -42,7 +50,7 @@ export function Today() {
           <>
             {wide && due}
             {wide && experiment}
-            <ThisWeek today={now.localDate} />
+            <ThisWeek today={now.localDate} tested={running?.action} />
             <DailyGoal today={now.localDate} />
             {!firstLook && (
               <>

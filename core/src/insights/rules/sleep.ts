@@ -4,6 +4,9 @@ import { isShortSleep, ratingOn, SHORT_SLEEP_MINUTES } from '../../scoring';
 import type { Rule } from '../finding';
 import { LOW_SLEEP_NIGHTS, LOW_SLEEP_RATING } from '../limits';
 
+/** A run this long is past what a tip can be expected to mend. */
+const NIGHTS_FOR_A_DOCTOR = 14;
+
 const ratedLow = (day: Day) => (ratingOn(day, 'sleep') ?? Infinity) <= LOW_SLEEP_RATING;
 const measuredShort = (day: Day) => isShortSleep(day.health);
 
@@ -32,5 +35,6 @@ export const lowSleep: Rule = ({ journal, today }) => {
       ? `each of the last ${nights.length} nights`
       : `${nights.length} nights in a row, up to ${weekdayName(last)}`;
   const basis = 'This is a count of your own nights, so there is nothing to test.';
-  return [{ kind: 'lowSleep', pattern: `You ${what} on ${when}.`, evidence: null, basis }];
+  const doctor = nights.length >= NIGHTS_FOR_A_DOCTOR ? ' That is worth mentioning to a doctor.' : '';
+  return [{ kind: 'lowSleep', pattern: `You ${what} on ${when}.${doctor}`, evidence: null, basis }];
 };

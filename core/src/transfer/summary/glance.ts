@@ -29,7 +29,7 @@ const highDays: Wording = ({ period: { scores }, highSince, standing }, on) => {
       : first === last
         ? `That was ${on(first)}.`
         : `First on ${on(first)}, last on ${on(last)}.`;
-  return `${high.length} of ${days}${elevated ? `, and ${elevated} more elevated` : ''}. ${when}`;
+  return `${high.length} of ${days}. ${when}${elevated ? ` ${counted(elevated, 'other day')} elevated.` : ''}`;
 };
 
 const latestScore: Wording = ({ standing }, on) => {

@@ -40,11 +40,11 @@ test.each([
   [[...times(10, 4), ...times(40, 1)], '30 of 30 scored days. Without a break since 23 January.'],
   [
     [...times(30, 4), ...times(4, 1), ...times(6, 4), ...times(4, 1)],
-    '4 of 30 scored days, and 5 more elevated. First on 18 February, and without a break since 28 February.',
+    '4 of 30 scored days. First on 18 February, and without a break since 28 February. 5 other days elevated.',
   ],
   [
     [...times(30, 4), ...times(4, 1), ...times(6, 4)],
-    '2 of 30 scored days, and 3 more elevated. First on 22 February, last on 23 February.',
+    '2 of 30 scored days. First on 22 February, last on 23 February. 3 other days elevated.',
   ],
 ])('it opens with how many days were high, and since when (%#)', (ratings, text) => {
   const journal = journalOf(entriesFrom(run(addDays('2026-03-01', 1 - ratings.length), ratings.map(all))));
