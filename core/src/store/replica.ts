@@ -15,10 +15,14 @@ import type { Transaction } from './transaction';
 import { importedCounts, undoImport } from './undo-import';
 
 /** Enough for every window that looks back from today, and for the average to forget its start. */
-const FIRST_DAYS = 200;
+export const FIRST_DAYS = 200;
 const FIRST_RATED_DAYS = 130;
 /** Records read at a time. The screen gets a turn while storage fetches the next. */
 const READ_SLICE = 100;
+
+/** Whether the newest days of a history are enough to give today's score. */
+export const hasFirstDays = ({ days, rated }: History) =>
+  days.length >= FIRST_DAYS && rated.length >= FIRST_RATED_DAYS;
 
 export interface LoadState {
   status: 'loading' | 'ready' | 'failed';
@@ -139,10 +143,10 @@ export class Replica {
     return this.locked(async () => undefined);
   }
 
-  /** A write that may touch any record. */
-  async transact(task: (transaction: Transaction) => void): Promise<void> {
+  /** A write that may touch any record. `quiet` is as for a save. */
+  async transact(task: (transaction: Transaction) => void, quiet = false): Promise<void> {
     await this.open();
-    await this.locked(() => this.store.write(task));
+    await this.locked(() => this.store.write(task), quiet);
   }
 
   /** Values stay on this device, and are wiped with the journal. */

@@ -85,3 +85,15 @@ test('after a restore, devices send back only what the server lacks, deletions i
   expect(server.requests.flatMap(({ keys }) => keys)).toEqual(['day/2026-03-09', 'day/2026-03-08']);
   expect((await other.rows()).reflections.map(({ text }) => text)).toEqual(['Unchanged', 'Written since']);
 });
+
+test("a first pull gives today's score with its first page, and the older years in one redraw", async () => {
+  await app.save(datesEnding(TODAY, 1300).map((date, day) => morning(date, 1 + ((day * day) % 5))));
+  await app.sync();
+  const other = await new Device(server).launch();
+  const shown = [];
+  other.journal.subscribe(() => shown.push(other.history().rated));
+  await other.sync();
+  expect(shown.map((rated) => rated.length)).toEqual([expect.any(Number), 1300]);
+  expect(shown[0].length).toBeLessThanOrEqual(400);
+  expect(shown[0].at(-1).value).toBe(shown[1].at(-1).value);
+});

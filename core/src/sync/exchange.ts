@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import type { RecordCipher } from '../keys/record-cipher';
-import type { Replica } from '../store/replica';
+import { hasFirstDays, type Replica } from '../store/replica';
 import { nextEpoch } from '../store/replica-state';
 import { Outbox, type Outgoing } from './outbox';
 import { areSealed, markSealed, takeReadableRows } from './readable-rows';
-import { takeAnswer } from './take-answer';
+import { openAnswer, takeAnswer, type Opened, type Pushed } from './take-answer';
 import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 
 /** A smaller change in the clock's error is not worth a write. */
@@ -13,8 +13,9 @@ const CLOCK_TOLERANCE_MS = 2000;
 interface Page {
   /** Where the device stood when it asked. */
   from: { epoch: number; cursor: string | null };
-  pushed: Outgoing[];
+  pushed: Pushed;
   answer: SyncAnswer;
+  opened?: Opened;
   clockOffset: number;
 }
 
@@ -22,6 +23,9 @@ interface Page {
 function clockOffsetOf(serverTime: number, sentAt: number, answeredAt: number): number {
   return Math.max(serverTime - answeredAt, Math.min(0, serverTime - sentAt));
 }
+
+const recordsOf = (page: Page, cipher: RecordCipher) =>
+  (page.opened ??= openAnswer(page.answer, page.pushed, cipher));
 
 /** Pushes unsent records, and pulls until none are left. Only one may run on a storage at a time. */
 export class Exchange {
@@ -61,9 +65,14 @@ export class Exchange {
 
   private async pushAndPull(cipher: RecordCipher): Promise<void> {
     let wasStored: boolean;
+    let next: Promise<Page> | undefined;
     do {
       await this.startOverIfDue(cipher);
-      this.unstored ??= await this.fetch(cipher);
+      if (!this.unstored) {
+        this.unstored = await (next ??
+          this.fetch(cipher, this.replica.store.state, this.outbox.nextPage(cipher)));
+        next = this.fetchAhead(this.unstored, cipher);
+      }
       wasStored = await this.store(this.unstored, cipher);
     } while (!wasStored || !this.replica.store.state.caughtUp || this.outbox.waiting().length > 0);
   }
@@ -80,11 +89,22 @@ export class Exchange {
     });
   }
 
-  private async fetch(cipher: RecordCipher): Promise<Page> {
+  /** In a long pull with nothing to push, the next page is fetched and opened while storage takes this one. */
+  private fetchAhead({ from, answer }: Page, cipher: RecordCipher): Promise<Page> | undefined {
+    if (!answer.more || answer.reset || this.outbox.waiting().length > 0) return undefined;
+    const next = this.fetch(cipher, { epoch: from.epoch, cursor: answer.cursor }, []);
+    // A failure is met again when the page's turn comes.
+    next.then((page) => recordsOf(page, cipher)).catch(() => undefined);
+    return next;
+  }
+
+  private async fetch(
+    cipher: RecordCipher,
+    { epoch, cursor }: Page['from'],
+    pushed: Outgoing[],
+  ): Promise<Page> {
     const { outbox } = this;
     const { now } = this.replica.host;
-    const { epoch, cursor } = this.replica.store.state;
-    const pushed = outbox.nextPage(cipher);
     const records = pushed.map(({ key, base, sealed }) => ({ key, base, sealed }));
     const request = { journal: cipher.journalId, cursor, limit: outbox.pageRecords, records };
     const sentAt = now();
@@ -95,23 +115,27 @@ export class Exchange {
     outbox.delivered(pushed, answer.rejected);
     return {
       from: { epoch, cursor },
-      pushed,
+      pushed: new Map(pushed.map((record) => [record.key, record])),
       answer,
       clockOffset: clockOffsetOf(answer.serverTime, sentAt, now()),
     };
   }
 
   /** False if another tab has moved on since the page was asked for, which makes the page out of date. */
-  private async store({ from, pushed, answer, clockOffset }: Page, cipher: RecordCipher): Promise<boolean> {
+  private async store(page: Page, cipher: RecordCipher): Promise<boolean> {
+    const { from, pushed, answer, clockOffset } = page;
+    const { replica } = this;
+    // Once Today has the days that it needs, the older pages of a first pull cost one redraw, with the last.
+    const quiet = answer.more && !replica.store.state.pulledOnce && hasFirstDays(replica.history());
     let isCurrent = false;
-    await this.replica.transact((transaction) => {
+    await replica.transact((transaction) => {
       const { state } = transaction;
       isCurrent = state.epoch === from.epoch && state.cursor === from.cursor;
       if (!isCurrent) return;
-      takeAnswer(transaction, answer, new Map(pushed.map((record) => [record.key, record])), cipher);
+      takeAnswer(transaction, answer, pushed, recordsOf(page, cipher));
       if (Math.abs(clockOffset - state.clockOffset) > CLOCK_TOLERANCE_MS) transaction.update({ clockOffset });
-      if (answer.records.length > 0) transaction.update({ lastSavedAt: this.replica.host.now() });
-    });
+      if (answer.records.length > 0) transaction.update({ lastSavedAt: replica.host.now() });
+    }, quiet);
     this.unstored = undefined;
     if (isCurrent) this.onPage?.(answer);
     return isCurrent;

@@ -28,13 +28,21 @@ function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
   return { rows, unsent: rowsBeyond(rows, theirs) };
 }
 
+/** The rows in each of a page's records, by key. Null for a damaged one. */
+export type Opened = ReadonlyMap<string, Rows | null>;
+
+export function openAnswer({ records }: SyncAnswer, pushed: Pushed, cipher: RecordCipher): Opened {
+  const opened = new Map<string, Rows | null>();
+  for (const { key, sealed } of records) {
+    const echo = pushed.get(key);
+    if (isRecordName(key))
+      opened.set(key, echo?.sealed === sealed ? echo.rows : openRows(cipher, key, sealed));
+  }
+  return opened;
+}
+
 /** Merges a page into the device's records. Whatever the server's copy then lacks is marked to be sent. */
-export function takeAnswer(
-  transaction: Transaction,
-  answer: SyncAnswer,
-  pushed: Pushed,
-  cipher: RecordCipher,
-) {
+export function takeAnswer(transaction: Transaction, answer: SyncAnswer, pushed: Pushed, opened: Opened) {
   if (answer.reset) transaction.update(nextEpoch(transaction.state));
   const { epoch } = transaction.state;
   // A conflict's present version follows in `records`. If none does, the server has none.
@@ -44,9 +52,8 @@ export function takeAnswer(
       transaction.setRecord(key, { ...record, merged: undefined });
   }
   for (const { key, version, sealed } of answer.records) {
-    if (!isRecordName(key)) continue;
-    const echo = pushed.get(key);
-    const theirs = echo?.sealed === sealed ? echo.rows : openRows(cipher, key, sealed);
+    const theirs = opened.get(key);
+    if (theirs === undefined) continue;
     const record = transaction.record(key);
     const next = theirs ? afterMerge(record, theirs) : afterDamage(record, sealed);
     transaction.setRecord(key, { ...next, merged: { epoch, version } });

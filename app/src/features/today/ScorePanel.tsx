@@ -1,6 +1,7 @@
 import { addDays, between, daysAgo, type LocalDate } from '@burnout/core/calendar';
 import { counted } from '@burnout/core/journal';
 import { BAND_DETAILS, longChangeOn, readingCaveat, standingOn, type Standing } from '@burnout/core/scoring';
+import { FIRST_DAYS, hasFirstDays } from '@burnout/core/store';
 import { StyleSheet } from 'react-native';
 import { useDaysAgo, useSchedule } from '../../data/clock';
 import { useHistory } from '../../data/journal';
@@ -16,8 +17,9 @@ const GentleThing = laterPart(async () => (await import('./GentleThing')).Gentle
 export function ScorePanel({ today }: { today: LocalDate }) {
   const history = useHistory();
   const { pulledOnce, received, state } = useSyncStatus();
-  // A score from half a history would be a wrong one.
-  if (!pulledOnce && state === 'syncing') {
+  const fetching = !pulledOnce && state === 'syncing';
+  // The newest days arrive first. A score from too few of them would be a wrong one.
+  if (fetching && !(received >= FIRST_DAYS && hasFirstDays(history))) {
     return <Loading text={`Fetching your history… ${counted(received, 'day')} so far`} />;
   }
 
@@ -26,7 +28,7 @@ export function ScorePanel({ today }: { today: LocalDate }) {
   const standing = standingOn(history, date);
   return (
     <Stack gap="l">
-      {!pulledOnce && (
+      {!pulledOnce && !fetching && (
         <Note text="Your history and settings may not all have arrived on this device yet, so what you see here can change." />
       )}
       <Dial value={standing?.value ?? null} old={standing?.old} />
