@@ -95,7 +95,7 @@ export function Screen({ title, subtitle, masthead, actions, footer, full, onBac
               {subtitle ? <Text tone="soft">{subtitle}</Text> : null}
             </View>
             {actions && (
-              <Inline wrap gap="xs" style={styles.actions}>
+              <Inline wrap style={styles.actions}>
                 {actions}
               </Inline>
             )}

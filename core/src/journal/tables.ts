@@ -134,7 +134,7 @@ export const TABLE_DEFINITIONS = {
     fields: { id, localDate, text: text(LIMITS.storedText) },
   },
   taglogs: {
-    names: ['Booster or drainer', 'Times you logged them'],
+    names: ['Booster or drainer', 'Booster and drainer logs'],
     key: ['localDate', 'tagId'],
     storedIn: 'day',
     fields: { id, tagId: uuid, localDate },

@@ -94,6 +94,6 @@ function shapeByKind(review: WeekReview): string | null {
 }
 
 export function weakestWords({ key, mean, before }: NonNullable<WeekReview['weakest']>): string {
-  const earlier = before === null ? '' : ` The week before, it was ${meanInWords(key, before)}.`;
+  const earlier = before === null ? '' : `\nIt was ${meanInWords(key, before)} the week before.`;
   return `Nearest to “${ratingWord(key, round(mean) as Rating).toLowerCase()}”.${earlier}`;
 }

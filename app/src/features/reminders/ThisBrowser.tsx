@@ -53,6 +53,11 @@ export function ThisBrowser() {
         />
       )}
       <Problem text={(change.error ?? test.error)?.message} />
+      {obstacle && !hasTimes && (
+        <Text variant="small" tone="soft">
+          Turn on a reminder below, and you can add it to your calendar.
+        </Text>
+      )}
       {(on || offersCalendar || install) && (
         <Inline wrap>
           {on && <Button icon={BellRing} label="Send a test" busy={test.busy} onPress={() => test.run()} />}

@@ -60,7 +60,9 @@ export function WeeklyMedians({ weeks, actions, period }: Props) {
           <Text tone="soft">{detail}</Text>
         </Stack>
         {mayHaveMore && (
-          <Segmented label="Period" options={PERIODS} value={period.all} onChange={period.setAll} />
+          <Stack style={{ minWidth: 200 }}>
+            <Segmented label="Period" options={PERIODS} value={period.all} onChange={period.setAll} />
+          </Stack>
         )}
       </Inline>
       {latest >= 0 && (
