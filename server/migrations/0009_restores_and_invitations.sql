@@ -81,6 +81,10 @@ BEGIN
   WHERE admin_grant = revoked AND org_id <> ALL (stranded);
   UPDATE members SET paused = true FROM unnest(p_revoked) revoked WHERE counted_grant = revoked AND NOT paused;
   UPDATE members SET paused = true FROM unnest(p_revoked) revoked WHERE member_grant = revoked AND NOT paused;
+  -- Nothing can find a leaver's figure, so a week that holds one starts again. The other members'
+  -- devices see that they are no longer counted, and send theirs afresh.
+  DELETE FROM open_weeks w
+  WHERE EXISTS (SELECT FROM uncounted_notes n WHERE (n.org_id, n.week_start) = (w.org_id, w.week_start));
   RETURN ARRAY(SELECT name FROM orgs WHERE id = ANY (stranded));
 END
 $$;

@@ -66,7 +66,12 @@ fn whoever_has_left_paused_or_stopped_being_an_admin_does_so_again() {
     assert_eq!(account(&people[1])["membership"]["paused"], true);
     assert_eq!(account(&demoted)["role"], "member");
     team.admin = team.server.sign_in(&team.admin);
-    assert_eq!((&team.dashboard()["memberCount"], team.seen(WEEK).0), (&json!(5), 2));
+    assert_eq!((&team.dashboard()["memberCount"], team.seen(WEEK).0), (&json!(5), 0));
+
+    // No figure from the backup is left, and whoever stayed can send theirs again.
+    super::contribute(&team.server.sign_in(&people[3]), WEEK, 41);
+    let figures = team.server.database.query("SELECT unnest(figures) AS figure FROM figure_lists");
+    assert_eq!((figures, team.seen(WEEK).0), (vec![json!({ "figure": 41 })], 1));
 }
 
 #[test]
