@@ -20,18 +20,22 @@ export function Inline({
   );
 }
 
-/** Two columns on a wide window. On a phone the right one is below the fold, so it follows the first paint. */
+/** What a phone has to scroll to is drawn after the first paint, so that the top of the screen shows sooner. */
+export function BelowTheFold({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, useWide()) && children;
+}
+
+/** Two columns on a wide window, one on a phone. */
 export function Columns({ left, right }: { left: ReactNode; right: ReactNode }) {
   const wide = useWide();
   const column = wide && styles.column;
-  const hasPainted = useDeferredValue(true, wide);
   return (
     <View style={wide ? styles.columns : gaps.xl}>
       <Stack gap="xl" style={column}>
         {left}
       </Stack>
       <Stack gap="xl" style={column}>
-        {hasPainted && right}
+        <BelowTheFold>{right}</BelowTheFold>
       </Stack>
     </View>
   );

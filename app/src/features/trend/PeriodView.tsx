@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSchedule } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
-import { BandLabel, Inline, Stack, Text, textWidth } from '../../ui';
+import { BandLabel, BelowTheFold, Inline, Stack, Text, textWidth } from '../../ui';
 import type { PageProps } from './chart-points';
 import { LensPicker, type Lens } from './Lens';
 import { MeasureLine } from './MeasureLine';
@@ -56,7 +56,7 @@ export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'
       </Stack>
       <LensPicker lens={lens} today={today} onChange={setLens} />
       {measure ? <MeasureLine {...page} measure={measure} /> : <ScorePicture {...page} scores={scores} />}
-      {!measure && tally.scoredDays > 0 && <BandDays days={tally.bandDays} />}
+      <BelowTheFold>{!measure && tally.scoredDays > 0 && <BandDays days={tally.bandDays} />}</BelowTheFold>
     </>
   );
 }

@@ -16,6 +16,21 @@ function connect(name: string) {
   return connection;
 }
 
+/** More than this are nearly always a run of days, and two requests for their range cost far less than one each. */
+const FEW_KEYS = 50;
+
+async function readEach(store: Store<'readonly'>, keys: string[]) {
+  const texts = await Promise.all(keys.map((key) => store.get(key)));
+  return new Map(keys.map((key, index) => [key, texts[index]]));
+}
+
+async function readRange(store: Store<'readonly'>, keys: string[]) {
+  const sorted = [...keys].sort();
+  const range = IDBKeyRange.bound(sorted[0], sorted.at(-1));
+  const [found, texts] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+  return new Map<string, string | undefined>(found.map((key, index) => [key, texts[index]]));
+}
+
 /**
  * A database laid out as async-storage's own for the web. That one keeps its connection for good, and Safari cuts
  * the connections of a background tab, so here a failure gets one more try on a new connection.
@@ -50,8 +65,9 @@ export function indexedDbStorage(name: string): KeyValueStore {
   return {
     getAllKeys: () => transact('readonly', (store) => store.getAllKeys()),
     async getMany(keys) {
-      const texts = await transact('readonly', (store) => Promise.all(keys.map((key) => store.get(key))));
-      return Object.fromEntries(keys.map((key, index) => [key, texts[index] ?? null]));
+      const read = keys.length > FEW_KEYS ? readRange : readEach;
+      const texts = await transact('readonly', (store) => read(store, keys));
+      return Object.fromEntries(keys.map((key) => [key, texts.get(key) ?? null]));
     },
     setMany: (entries) =>
       write((store) => Promise.all(Object.entries(entries).map(([key, text]) => store.put(text, key)))),

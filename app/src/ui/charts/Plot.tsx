@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme, useWide } from '../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space, useTheme, useWide } from '../theme';
 import { geometryOf, indexAt, MARGIN, xOf, yOf } from './geometry';
 import { Line } from './Line';
 import { Picker } from './Picker';
@@ -22,8 +22,10 @@ const RING = 16;
 /** The picture, as wide as its container. */
 export function Plot({ label, points, levels, picked, onPick }: Props) {
   const theme = useTheme();
-  const height = useWide() ? 280 : 200;
-  const [width, measured] = useWidth();
+  const wide = useWide();
+  const height = wide ? 280 : 200;
+  const acrossPhone = useWindowDimensions().width - 2 * space.l - GUTTER;
+  const [width, measured] = useWidth(wide ? 0 : acrossPhone);
   const geometry = useMemo(() => geometryOf(width, height, points.length), [width, height, points.length]);
   const point = points[picked]!;
   const x = xOf(geometry, picked);
