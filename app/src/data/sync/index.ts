@@ -6,6 +6,8 @@ import { useSession } from '../session';
 
 export interface SyncStatus extends Omit<LoopStatus, 'state'> {
   state: LoopStatus['state'] | 'expired' | 'upgradeDue';
+  /** The first pull to this device is under way. */
+  fetching: boolean;
   syncNow(): void;
 }
 
@@ -16,7 +18,12 @@ export function useSyncStatus(): SyncStatus {
   const here = session.status === 'signedIn' ? session : null;
   const halted = here?.access === 'upgradeDue' ? here.access : here?.expired ? 'expired' : null;
   return useMemo(
-    () => ({ ...status, state: halted ?? status.state, syncNow: loop.syncNow }),
+    () => ({
+      ...status,
+      state: halted ?? status.state,
+      fetching: !halted && !status.pulledOnce && status.state === 'syncing',
+      syncNow: loop.syncNow,
+    }),
     [status, halted, loop],
   );
 }

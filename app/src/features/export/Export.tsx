@@ -28,7 +28,7 @@ export function Export() {
   const store = useJournalStore();
   const session = useSession();
   const account = useAccount().data;
-  const { pulledOnce } = useSyncStatus();
+  const { pulledOnce, fetching } = useSyncStatus();
   const { damaged } = useJournalLoad();
   const [outcome, setOutcome] = useState<Outcome>({ state: 'idle' });
   const shares = files.hands === 'share';
@@ -79,6 +79,7 @@ export function Export() {
             icon={shares ? Share : Download}
             label={shares ? 'Share ZIP' : 'Download ZIP'}
             busy={outcome.state === 'working'}
+            disabled={fetching}
             onPress={exportAll}
           />
         </>

@@ -35,13 +35,13 @@ export function Search() {
 const Results = memo(function Results({ query }: { query: string }) {
   const today = useNow().localDate;
   const { days, complete } = useJournal();
-  const { pulledOnce, state } = useSyncStatus();
+  const { pulledOnce, fetching } = useSyncStatus();
   const words = useMemo(() => searchWords(query), [query]);
   const found = useMemo(() => searchReflections(days, words), [days, words]);
   const [more, setMore] = useState({ query, count: PAGE });
   const shown = more.query === query ? more.count : PAGE;
 
-  const arriving = !complete || (!pulledOnce && state === 'syncing');
+  const arriving = !complete || fetching;
   const reach = arriving
     ? ' so far'
     : pulledOnce

@@ -16,8 +16,7 @@ const GentleThing = laterPart(async () => (await import('./GentleThing')).Gentle
 
 export function ScorePanel({ today }: { today: LocalDate }) {
   const history = useHistory();
-  const { pulledOnce, received, state } = useSyncStatus();
-  const fetching = !pulledOnce && state === 'syncing';
+  const { pulledOnce, received, fetching } = useSyncStatus();
   // The newest days arrive first. A score from too few of them would be a wrong one.
   if (fetching && !(received >= FIRST_DAYS && hasFirstDays(history))) {
     return <Loading text={`Fetching your history… ${counted(received, 'day')} so far`} />;

@@ -13,8 +13,7 @@ export function Trend() {
   const navigation = useNavigation();
   const now = useNow();
   const { days } = useJournal();
-  const { pulledOnce, received, state } = useSyncStatus();
-  const fetching = !pulledOnce && state === 'syncing';
+  const { pulledOnce, received, fetching } = useSyncStatus();
   const unfetched = !pulledOnce && !fetching;
 
   return (

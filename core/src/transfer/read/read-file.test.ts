@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { parseEntry } from '../../journal';
 import { entriesOf, exportFiles, UnreadableFile, zipOf } from '..';
-import { entriesIn, longDiary, longSpreadsheet, PROFILE, read } from '../testing/files';
+import { entriesIn, longDiary, PROFILE, read } from '../testing/files';
 import { BEARABLE, DAYLIO, HOW_WE_FEEL, PIXY } from '../testing/diaries';
 import { workbookParts, zipOfParts } from '../testing/workbooks';
 
