@@ -83,7 +83,7 @@ export function weekReviewOf(journal: Journal, history: History, monday: LocalDa
     logged: journal.tags
       .map((tag) => ({ tag, days: days.filter((day) => day.tagIds.includes(tag.id)).length }))
       .filter((log) => log.days > 0)
-      .sort((a, b) => b.days - a.days),
+      .sort((a, b) => b.days - a.days || a.tag.name.localeCompare(b.tag.name)),
     goals: days.flatMap(({ goal }) => goal ?? []),
   };
 }

@@ -16,7 +16,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useState } from 'react';
-import { useNow } from '../../data/clock';
+import { useNearDayName, useNow } from '../../data/clock';
 import { randomBytes, useHistory, useJournal, useJournalStore } from '../../data/journal';
 import {
   Button,
@@ -88,6 +88,7 @@ function Form({ ideas, first }: { ideas: Idea[]; first: Idea | undefined }) {
   const navigation = useNavigation();
   const store = useJournalStore();
   const now = useNow();
+  const nameOf = useNearDayName();
   const [idea, setIdea] = useState<Idea>({
     action: first?.action ?? '',
     workdaysOnly: !!first?.workdaysOnly,
@@ -121,7 +122,7 @@ function Form({ ideas, first }: { ideas: Idea[]; first: Idea | undefined }) {
       footer={
         <Button
           kind="main"
-          label={localDate === now.localDate ? 'Start today' : 'Start tomorrow'}
+          label={`Start ${nameOf(localDate).replace(/^(Today|Tomorrow)$/, (word) => word.toLowerCase())}`}
           onPress={start}
         />
       }
