@@ -1,10 +1,9 @@
 import { omitBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import * as v from 'valibot';
-import { defaultsOf, definitionOf, parseEntry, type Change, type Fields, type Table } from '../journal';
+import { definitionOf, parseEntry, type Change, type Fields, type Table } from '../journal';
 import { addressOf, type Address } from './address';
 import { isDeleted, isEntered, isLive, reduced, rowOf, type Edit, type Row } from './row';
-import { entryOf, fieldsOf, TEXT_SEPARATOR } from './row-entry';
+import { changedFields, entryOf, fieldsOf, TEXT_SEPARATOR } from './row-entry';
 import type { Transaction } from './transaction';
 
 /** Who makes a save's edits, and when. */
@@ -21,17 +20,6 @@ function checked(table: Table, put: object): Fields {
   const parsed = parseEntry(table, put);
   if (parsed.success) return parsed.output;
   throw new Error(`Not saved: ${v.getDotPath(parsed.issues[0]) ?? 'an entry'} in ${table} is not valid.`);
-}
-
-/** Only what differs is an edit: a field that was left alone must not undo one made on another device. */
-export function changedFields(table: Table, entry: Fields, before: Fields): Fields {
-  const { key, mergesWhole } = definitionOf(table);
-  const defaults = defaultsOf(table);
-  const values = omitBy(entry, (value, field) => value === undefined || key.includes(field)) as Fields;
-  const changed = omitBy(values, (value, field) =>
-    isEqual(value, field in before ? before[field] : defaults[field]),
-  );
-  return mergesWhole && Object.keys(changed).length > 0 ? values : changed;
 }
 
 /** Whether a text is one of those that a form showed when it was opened. */

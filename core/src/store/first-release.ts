@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { definitionOf, isTable, type Fields, type Table } from '../journal';
 import { addressOf, type Address } from './address';
-import { changedFields } from './apply-change';
 import { reduced, rowOf, type Edit, type Row } from './row';
+import { changedFields } from './row-entry';
 
 // Reads the rows of 0.1.0, from device storage or from the server. Every device turns a row into the same
 // edit, so it does not matter which of them does it, or how often.

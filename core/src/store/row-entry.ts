@@ -1,5 +1,7 @@
 import { uniq } from 'es-toolkit/array';
-import { definitionOf, readEntry, type Fields, type Table } from '../journal';
+import { omitBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { defaultsOf, definitionOf, readEntry, type Fields, type Table } from '../journal';
 import { isEntered, isLive, type Edit, type Row } from './row';
 
 /** Stands between two texts that did not see each other. */
@@ -31,6 +33,17 @@ export function entryOf(table: Table, key: object, row: Row): Fields | undefined
   if (!entry || !keepsBoth || row.length === 1) return entry;
   const texts = textsOf([...row].sort(byStrength), keepsBoth);
   return texts.length > 1 ? { ...entry, [keepsBoth]: texts.join(TEXT_SEPARATOR), conflicted: true } : entry;
+}
+
+/** Only what differs is an edit: a field that was left alone must not undo one made on another device. */
+export function changedFields(table: Table, entry: Fields, before: Fields): Fields {
+  const { key, mergesWhole } = definitionOf(table);
+  const defaults = defaultsOf(table);
+  const values = omitBy(entry, (value, field) => value === undefined || key.includes(field)) as Fields;
+  const changed = omitBy(values, (value, field) =>
+    isEqual(value, field in before ? before[field] : defaults[field]),
+  );
+  return mergesWhole && Object.keys(changed).length > 0 ? values : changed;
 }
 
 export const firstEditAt = (row: Row) => Math.min(...row.map((edit) => edit.at));
