@@ -94,7 +94,7 @@ test('split, doubled and missing records become true summaries, and an unworn wa
     { localDate: '2026-03-04', sleepMinutes: null, steps: 900, hrvMs: null },
   ]);
   await press('Back');
-  await seeHeading(/^(What moved it|Your lowest ratings) today$/);
+  await seeHeading('Nothing stood out today');
   expect(screen.queryByText(/Short sleep/)).toBeNull();
 });
 
