@@ -62,17 +62,20 @@ export async function applyImport(store: ImportStore, job: ImportJob): Promise<n
     moods: [...choices.moods].map(([name, rating]) => ({ name, rating })),
     scales: [...choices.scales].map(([name, use]) => ({ name, ...use })),
   };
-  // Listed first, so that an import that is interrupted can be undone too.
-  await store.save([
-    { table: 'imports', put: listed },
-    ...(restored.length > 0
-      ? [{ table: 'settings' as const, put: { ...settings, ...choices.settings } }]
-      : []),
-  ]);
+  // Listed first, so that an import that is interrupted can be undone too. Every save is quiet: redrawing,
+  // scoring and syncing wait for the end, since after each batch they would go over all the earlier ones again.
+  await store.save(
+    [
+      { table: 'imports', put: listed },
+      ...(restored.length > 0
+        ? [{ table: 'settings' as const, put: { ...settings, ...choices.settings } }]
+        : []),
+    ],
+    { quiet: true },
+  );
   try {
     for (const [index, batch] of chunk(changesOf(additions), BATCH).entries()) {
       job.onProgress?.((index * BATCH) / added);
-      // Redrawing, scoring and syncing wait: after each batch, they would go over all the earlier ones again.
       await store.save(batch, { importId: id, quiet: true });
     }
     job.onProgress?.(1);
