@@ -101,7 +101,7 @@ test('after every feature is used, no request, log or dump holds an entry, a pas
     await button(page, 'Create account').click();
     recoveryKeys.push(await keepRecoveryKey(page));
     await page.getByLabel('Evening time').fill('21:37');
-    await button(page, 'Save reminders').click();
+    await button(page, 'Add to my calendar').click();
     await expect(heading(page, 'Join your organisation')).toBeVisible();
     await button(page, 'Skip').click();
   });
