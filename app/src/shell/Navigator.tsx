@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { IsDestination, useTheme } from '../ui';
@@ -7,7 +8,8 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { navigation } from './navigation';
 import { PATHS, type RouteName, type Routes } from './routes';
 import type { Screens } from './screens';
-import { Stack } from './stack';
+
+const Stack = createNativeStackNavigator();
 
 interface Props {
   screens: Screens;
@@ -41,6 +43,8 @@ export const Navigator = memo(function Navigator({ screens, home, fromHome, Fram
         }
         screenOptions={({ route }) => ({
           headerShown: false,
+          // Under a card, a browser drops a screen's layout. web/page.css hides it in a way that keeps that.
+          presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
           animation: isDestination(route.name) ? 'none' : 'default',
         })}
         screenLayout={({ route, children }) => (
