@@ -5,12 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useMayExperiment } from '../../data/experiments';
 import { useHistory, useJournal } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
 import { Folded, Row, Section } from '../../ui';
 
 export function Experiments({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const journal = useJournal();
   const history = useHistory();
+  const { fetching } = useSyncStatus();
   const mayStart = useMayExperiment();
   const experiments = experimentsOf(journal);
   if (!mayStart && experiments.length === 0) return null;
@@ -19,7 +21,9 @@ export function Experiments({ today }: { today: LocalDate }) {
     const status = statusOf(experiment, journal, today);
     if (status === 'running') return dayWords(experiment, journal, today).progress;
     if (status === 'stopped') return 'Stopped';
-    return journal.complete ? VERDICT_NAMES[resultOf(experiment, journal, history).verdict] : 'Finished';
+    return journal.complete && !fetching
+      ? VERDICT_NAMES[resultOf(experiment, journal, history).verdict]
+      : 'Finished';
   };
   return (
     <Section title="Experiments" rows>

@@ -15,6 +15,7 @@ import { useMemo, useState } from 'react';
 import * as v from 'valibot';
 import { useNow } from '../../data/clock';
 import { useDeviceValue, useHistory, useJournal } from '../../data/journal';
+import { useSyncStatus } from '../../data/sync';
 import { files } from '../../platform/files';
 import {
   Button,
@@ -39,6 +40,7 @@ const OWN_LINES_SCHEMA = v.object({ name: v.string(), help: v.string() });
 export function Summary() {
   const journal = useJournal();
   const history = useHistory();
+  const { fetching } = useSyncStatus();
   const today = useNow().localDate;
   const [length, setLength] = useState<SummaryLength>(30);
   const [ticked, setTicked] = useState<ReadonlySet<LocalDate>>(new Set());
@@ -83,7 +85,7 @@ export function Summary() {
               icon={shares ? Share : Printer}
               label={shares ? 'Share as PDF' : 'Print or save as PDF'}
               busy={state === 'working'}
-              disabled={tooLong}
+              disabled={tooLong || fetching}
               onPress={print}
             />
           </>
