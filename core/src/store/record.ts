@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import * as v from 'valibot';
 import { definitionOf } from '../journal';
 import { keyIn } from './address';
-import { EDIT, mergeRows, type Row } from './row';
+import { EDIT, mergeRows, type MergeRules, type Row } from './row';
 
 /** By name. This is what is sealed and sent. */
 export type Rows = Readonly<Record<string, Row>>;
@@ -22,12 +22,16 @@ export interface JournalRecord {
 
 export const NO_RECORD: JournalRecord = { rows: {}, unsent: [] };
 
+/** A table that this release does not know merges by the usual rules. */
+export function mergeRulesOf(rowName: string): MergeRules {
+  const table = keyIn(rowName)?.table;
+  return table ? definitionOf(table) : {};
+}
+
 export function mergeAllRows(mine: Rows, theirs: Rows): Rows {
   const rows = { ...theirs };
-  for (const [name, row] of Object.entries(mine)) {
-    const table = keyIn(name)?.table;
-    rows[name] = theirs[name] ? mergeRows(row, theirs[name], table ? definitionOf(table) : {}) : row;
-  }
+  for (const [name, row] of Object.entries(mine))
+    rows[name] = theirs[name] ? mergeRows(row, theirs[name], mergeRulesOf(name)) : row;
   return rows;
 }
 

@@ -1,6 +1,4 @@
-import { definitionOf } from '../journal';
-import { keyIn } from './address';
-import type { JournalRecord } from './record';
+import { mergeRulesOf, type JournalRecord } from './record';
 import { isDeleted, reduced, rowOf, type Edit } from './row';
 import type { Transaction } from './transaction';
 
@@ -27,9 +25,8 @@ export function undoImport(transaction: Transaction, importId: string): void {
   for (const [record, { rows }] of transaction.records) {
     for (const [name, row] of Object.entries(rows)) {
       if (!row.some(isUntouched)) continue;
-      const table = keyIn(name)?.table;
       const edits = row.map((edit) => (isUntouched(edit) ? reduced(edit, undefined, undefined) : edit));
-      transaction.setRow({ record, row: name }, rowOf(edits, table ? definitionOf(table) : {}));
+      transaction.setRow({ record, row: name }, rowOf(edits, mergeRulesOf(name)));
     }
   }
 }
