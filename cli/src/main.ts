@@ -4,7 +4,7 @@ import { openDemoStore } from './demo';
 import { VERSION } from './project';
 import { operatorCommands, serveCommand } from './serve/commands';
 import { openStore, type Store } from './serve/data-folder';
-import { endQuietlyWithReader, reportProblem } from './system/problem';
+import { exitQuietlyOnClosedPipe, reportProblem } from './system/problem';
 import { transferCommands } from './transfer';
 
 const EXAMPLES = `
@@ -35,5 +35,5 @@ for (const command of [
   program.addCommand(command.copyInheritedSettings(program), { isDefault });
 }
 
-endQuietlyWithReader();
+exitQuietlyOnClosedPipe();
 await program.parseAsync().catch(reportProblem);

@@ -1,5 +1,5 @@
 import { useAccount } from '../data/session';
-import { invitation } from '../platform/invitation';
+import { openedJoinLink } from '../platform/join-link';
 import { laterPart } from '../ui';
 import { navigation } from './navigation';
 
@@ -16,6 +16,6 @@ export function WeeklyFigures() {
 export function OrganisationNotices() {
   const account = useAccount().data;
   const due =
-    account?.orgEnded || account?.membershipLapsed || account?.membership?.rejoinBy || invitation.link();
+    account?.orgEnded || account?.membershipLapsed || account?.membership?.rejoinBy || openedJoinLink.read();
   return account && due ? <Notices account={account} open={open} /> : null;
 }

@@ -10,7 +10,7 @@ interface Props<T> {
   first: number;
   /** What they are, for a screen reader: `boosters`. */
   name: string;
-  children: (item: T) => ReactNode;
+  children: (item: T, index: number) => ReactNode;
 }
 
 /** The start of a list, with a button for more. A long list then costs no more to open than a short one. */
@@ -19,7 +19,7 @@ export function Folded<T>({ items, first, name, children }: Props<T>) {
   const label = `Show ${Math.min(PAGE, items.length - count)}${count > 0 ? ' more' : ''}`;
   return (
     <>
-      {items.slice(0, count).map((item) => children(item))}
+      {items.slice(0, count).map(children)}
       {items.length > count && (
         <Button
           kind="quiet"

@@ -3,7 +3,7 @@ import { finishedExperiments, type ExperimentResult } from '@burnout/core/experi
 import { journalOf, type Entries, type Journal } from '@burnout/core/journal';
 import { historyOf, longViewOn, scoreOf, standingOn, type History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';
-import { livedDates } from './last-date';
+import { datesWithEntries } from './last-date';
 
 export interface Analysis {
   today: LocalDate;
@@ -19,7 +19,7 @@ export function analysisOf(entries: Entries, date?: LocalDate): Analysis | null 
   const whole = journalOf(entries);
   const [first, last] = [whole.days[0], whole.days.at(-1)];
   if (!first || !last) return null;
-  const today = date ?? livedDates(entries).at(-1) ?? last.localDate;
+  const today = date ?? datesWithEntries(entries).at(-1) ?? last.localDate;
   const journal = { ...whole, days: between(whole.days, first.localDate, today) };
   const history = historyOf(journal.days);
   // The app waits for the day after an experiment's last. Once a file has ended, there is nothing to wait for.

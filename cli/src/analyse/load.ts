@@ -17,7 +17,7 @@ import { createReadStream } from 'node:fs';
 import { readFile as readWhole, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { getSystemErrorMap } from 'node:util';
-import { doubtAboutLastDate } from './last-date';
+import { checkLastDate } from './last-date';
 
 export interface LoadOptions {
   moods?: ReadonlyMap<string, Rating>;
@@ -95,7 +95,7 @@ export async function load(path: string, options: LoadOptions): Promise<Loaded> 
       loadedFrom(await readFile(bytes, { dateOrder, schedule, today }), options);
     const loaded = await upTo();
     if ('errors' in loaded || options.today) return loaded;
-    const { latest, note } = doubtAboutLastDate(loaded.entries);
+    const { latest, note } = checkLastDate(loaded.entries);
     // Read again with the limit, which names each line past it.
     if (latest) return await upTo(latest);
     return note ? { ...loaded, notes: [...loaded.notes, note] } : loaded;

@@ -1,8 +1,8 @@
 // What `npm run analyse` runs: this one command, so that none of the others has to load.
 import { analyseCommand } from '.';
-import { endQuietlyWithReader, reportProblem } from '../system/problem';
+import { exitQuietlyOnClosedPipe, reportProblem } from '../system/problem';
 
-endQuietlyWithReader();
+exitQuietlyOnClosedPipe();
 await analyseCommand()
   .showHelpAfterError('Add --help to see how it is used.')
   .parseAsync()

@@ -15,7 +15,7 @@ const wrappedKeys = v.object({
 });
 
 /** The server's own refusal. */
-export class Refusal extends Problem {
+class Refusal extends Problem {
   constructor(
     readonly code: string,
     message: string,
@@ -53,14 +53,14 @@ export class Connection {
   };
 
   /** Makes a request that issues tokens, and uses them from then on. */
-  async enter(path: '/auth/register' | '/auth/login', body: object): Promise<void> {
+  async authenticate(path: '/auth/register' | '/auth/login', body: object): Promise<void> {
     this.tokens = v.parse(tokens, await this.send('POST', path, body));
   }
 
   /** Signs in as the app does: the password itself is never sent. */
   async signIn(email: string, password: string): Promise<Device> {
     const { signInSecret, passwordKey } = await passwordKeysOf(email, password, wasmArgon2id);
-    await this.enter('/auth/login', { email, password: signInSecret });
+    await this.authenticate('/auth/login', { email, password: signInSecret });
     const { keys, journals } = v.parse(wrappedKeys, await this.send('GET', '/account/keys'));
     const journalKey = new Keyring(keys, randomBytes).inUse(passwordKey, journals);
     if (!journalKey)

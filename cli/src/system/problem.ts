@@ -9,7 +9,7 @@ export function reportProblem(error: unknown): never {
 }
 
 /** A reader that has had enough, as `head` has, is no failure. */
-export function endQuietlyWithReader(): void {
+export function exitQuietlyOnClosedPipe(): void {
   process.stdout.on('error', (error: NodeJS.ErrnoException) =>
     error.code === 'EPIPE' ? process.exit() : reportProblem(error),
   );

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { onDate, slotAt, wallClockAt, type LocalDate, type Schedule } from '../calendar';
 import { LIMITS, type Change, type Day, type HealthDay } from '../journal';
 import { sleepsOf, wakingDate } from './nights';
@@ -40,7 +41,7 @@ export function summarise(readings: Readings, dates: readonly LocalDate[], sched
         : minutes(slept.reduce((sum, sleep) => sum + sleep.asleepMs, 0)),
       steps: measured(Math.round(readings.steps?.find(onThisDate)?.count ?? 0), LIMITS.steps),
       exerciseMinutes: minutes(lengthOf(workouts.filter(onThisDate))),
-      hrvMs: hrv.length > 0 ? Math.round((hrv.reduce((sum, ms) => sum + ms) / hrv.length) * 10) / 10 : null,
+      hrvMs: hrv.length > 0 ? Math.round(mean(hrv) * 10) / 10 : null,
       hrvMethod: readings.hrv?.method ?? 'rmssd',
     };
   });

@@ -1,18 +1,16 @@
 import { minBy, partition } from 'es-toolkit/array';
 import { mean } from 'es-toolkit/math';
 import { addDays, between, dayNumber, kindOf, type DayKinds, type LocalDate } from '../calendar';
-import { RATING_KEYS, type Band, type Insight, type Journal, type RatingKey } from '../journal';
+import { FINE_RATING, RATING_KEYS, type Band, type Insight, type Journal, type RatingKey } from '../journal';
 import { ratingOn } from '../scoring';
 import { themeOf } from '../tags';
 import { RATING_THEMES, SUGGESTIONS, type Suggestion } from './catalogue';
 import type { Finding } from './finding';
-import { notOnTrial, suggestionsAbout, suggestionsIn, suitsDay } from './suggestions';
+import { notBeingTested, suggestionsAbout, suggestionsIn, suitsDay } from './suggestions';
 
 const FEW = 3;
 const LATELY_DAYS = 7;
 const MIN_RATINGS = 3;
-/** An ordinary, fine day. */
-const FINE = 4;
 
 /** What answers a pattern in a band: by its tag's theme, or else by its kind. There is always something. */
 export function suggestionsFor({ kind, tag }: Pick<Finding, 'kind' | 'tag'>, band: Band): Suggestion[] {
@@ -35,7 +33,7 @@ export function leastRecent(suggestions: readonly Suggestion[], earlier: readonl
 }
 
 /** Different ones lead each day. */
-export function inTurn(suggestions: readonly Suggestion[], date: LocalDate): Suggestion[] {
+export function rotatedForDay(suggestions: readonly Suggestion[], date: LocalDate): Suggestion[] {
   const turn = dayNumber(date) % suggestions.length;
   return [...suggestions.slice(turn), ...suggestions.slice(0, turn)];
 }
@@ -51,7 +49,7 @@ export function lowestRatingLately(
     return ratings.length >= MIN_RATINGS ? [{ key, mean: mean(ratings) }] : [];
   });
   const lowest = minBy(means, (rating) => rating.mean);
-  return lowest && lowest.mean < FINE ? lowest : null;
+  return lowest && lowest.mean < FINE_RATING ? lowest : null;
 }
 
 /** In a good spell, a rating that falls a little short is no reason for a talk with a manager. */
@@ -71,8 +69,8 @@ interface Situation {
 /** Three that suit the day: one for the lowest rating, one that changes the job or fits a night, and the rest in turn. */
 export function fewSuggestions(journal: Journal, { band, date, lowest, except }: Situation): Suggestion[] {
   const usable = (list: Suggestion[]) =>
-    inTurn(
-      notOnTrial(list, journal, date).filter(
+    rotatedForDay(
+      notBeingTested(list, journal, date).filter(
         (suggestion) => suggestion !== except && suitsDay(suggestion, journal, date),
       ),
       date,
@@ -89,7 +87,7 @@ export function fewSuggestions(journal: Journal, { band, date, lowest, except }:
 
 /** For the high band: one thing that asks for next to nothing. */
 export function gentleThingOn(kinds: DayKinds, date: LocalDate): Suggestion {
-  return inTurn(
+  return rotatedForDay(
     SUGGESTIONS.filter((suggestion) => suggestion.gentle && suitsDay(suggestion, kinds, date)),
     date,
   )[0]!;

@@ -1,12 +1,12 @@
 import type { LocalDate } from '../calendar';
-import type { Insight, Journal } from '../journal';
+import type { Insight, Journal, Tag } from '../journal';
 import type { History } from '../scoring';
 import { leastRecent, suggestionsFor } from './advice';
 import type { Suggestion } from './catalogue';
 import type { Finding } from './finding';
 import { findingsOn } from './rules';
 import { awaitsAnswer, insightsOf } from './stored';
-import { adviceBand, daysFor, notOnTrial, suitsDay } from './suggestions';
+import { adviceBand, daysFor, notBeingTested, suggestionById, suitsDay } from './suggestions';
 import { titleOf, topicOf } from './topics';
 
 /** An insight, worded from the journal as it is now. */
@@ -50,7 +50,7 @@ export function cardsOnShow(
   return findingsOn(journal, history, today).flatMap((finding) => {
     const insight = waiting.find(({ topic }) => topic === topicOf(finding));
     if (!insight) return [];
-    const fitting = notOnTrial(suggestionsFor(finding, adviceBand(history, today)), journal, today);
+    const fitting = notBeingTested(suggestionsFor(finding, adviceBand(history, today)), journal, today);
     const timely = fitting.filter((suggestion) => suitsDay(suggestion, journal, adviceDate));
     const choice = timely.length > 0 ? timely : fitting;
     const suggestion = choice.find(({ id }) => id === insight.suggestionId) ?? leastRecent(choice, insights);
@@ -63,4 +63,16 @@ export function cardsOnShow(
       purpose: purposeOf(finding) + (timely.length > 0 ? '' : LATER[daysFor(suggestion)]),
     };
   });
+}
+
+/** What an insight of any age was about and what it suggested. It has no figures, which would be today's. */
+export function insightWords(
+  insight: Insight,
+  tags: readonly Tag[],
+): { pattern: string; suggestion: string } {
+  const suggestion = suggestionById(insight.suggestionId);
+  return {
+    pattern: titleOf(insight, tags),
+    suggestion: suggestion ? `${suggestion.action}. ${suggestion.how}` : '',
+  };
 }

@@ -8,4 +8,3 @@ export * from './rules';
 export * from './stored';
 export * from './suggestions';
 export * from './topics';
-export * from './words';

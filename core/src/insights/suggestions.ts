@@ -49,7 +49,7 @@ export function suitsDay(suggestion: Suggestion, kinds: DayKinds, date: LocalDat
 }
 
 /** Leaves out what an experiment is testing, which would spoil its "as usual" days. It never leaves nothing. */
-export function notOnTrial(suggestions: Suggestion[], journal: Journal, today: LocalDate): Suggestion[] {
+export function notBeingTested(suggestions: Suggestion[], journal: Journal, today: LocalDate): Suggestion[] {
   const tested = foldName(runningExperiment(journal, today)?.action ?? '');
   const others = suggestions.filter(({ action }) => foldName(action) !== tested);
   return others.length > 0 ? others : suggestions;

@@ -22,13 +22,13 @@ export function topicOf({ kind, subject }: { kind: PatternKind; subject?: string
 }
 
 /** Null for an insight that came with no topic, or with one that this version does not know. */
-export function kindOf({ topic }: Insight): PatternKind | null {
+function patternKindOf({ topic }: Insight): PatternKind | null {
   const kind = topic?.split(':')[0] ?? '';
   return Object.hasOwn(PATTERN_TITLES, kind) ? (kind as PatternKind) : null;
 }
 
 export function tagIdOf(insight: Insight): string | null {
-  const kind = kindOf(insight);
+  const kind = patternKindOf(insight);
   return kind === 'drainer' || kind === 'booster' ? (insight.topic?.split(':')[1] ?? null) : null;
 }
 
@@ -36,7 +36,7 @@ export function tagIdOf(insight: Insight): string | null {
 export function titleOf(insight: Insight, tags: readonly Tag[], evidence: Evidence | null = null): string {
   const tagId = tagIdOf(insight);
   if (insight.topic === 'weekends:daysOff') return 'Days off have been harder';
-  return match({ kind: kindOf(insight), evidence, name: tags.find(({ id }) => id === tagId)?.name })
+  return match({ kind: patternKindOf(insight), evidence, name: tags.find(({ id }) => id === tagId)?.name })
     .with({ kind: 'rising', evidence: P.not('confirmed') }, () => 'Strain may be rising')
     .with(
       { kind: P.string, name: P.string },

@@ -22,6 +22,9 @@ export const RATING_NAMES: Record<RatingKey, string> = {
   recovery: 'Recovery',
 };
 
+/** An ordinary, fine day. */
+export const FINE_RATING = 4;
+
 // All 3s already read as elevated, so the words make an ordinary, fine day a 4.
 const STOP_WORDS: Record<RatingKey, readonly [string, string, string, string, string]> = {
   energy: ['Empty', 'Drained', 'Tired', 'Fine', 'Lively'],

@@ -1,4 +1,4 @@
-export { derive, journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
+export { journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
 export { Keyring, newJournal, type KeysChange, type KeysItem } from './keyring';
 export {
   normaliseEmail,

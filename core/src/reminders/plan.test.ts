@@ -9,7 +9,7 @@ import {
   reminderTimeProblem,
   slotOfReminder,
   slotToOpen,
-  standingReminders,
+  remindersStillOpen,
   suggestedReminderTime,
 } from '.';
 
@@ -96,7 +96,7 @@ describe('a reminder that has rung', () => {
 
   test('stays only while its check-in is open and not done', () => {
     const entered = journal(BOTH, { '2026-03-02': { energy: 4, day: 4 }, '2026-03-03': { mood: 3 } });
-    expect(standingReminders(entered, clock('2026-03-04', '09:00'))).toEqual([
+    expect(remindersStillOpen(entered, clock('2026-03-04', '09:00'))).toEqual([
       '2026-03-04/morning',
       '2026-03-03/evening',
     ]);

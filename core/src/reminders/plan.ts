@@ -1,7 +1,6 @@
 import {
   addDays,
   CHECK_IN_KINDS,
-  isAway,
   isLocalDate,
   isSameSlot,
   onDate,
@@ -11,7 +10,7 @@ import {
   type WallClock,
 } from '../calendar';
 import type { Journal } from '../journal';
-import { canRing, reminderClock } from './times';
+import { canRing, reminderClock, remindersRestOn } from './times';
 
 /** Android holds 50 pending notifications and iOS 64. */
 export const MAX_PENDING_REMINDERS = 48;
@@ -51,7 +50,7 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
   const plan: Reminder[] = [];
   let { localDate } = slotAt(now, journal);
   for (; plan.length < MAX_PENDING_REMINDERS; localDate = addDays(localDate, 1)) {
-    if (isAway(journal, localDate) && !journal.settings.remindWhenAway) continue;
+    if (remindersRestOn(journal, localDate)) continue;
     for (const kind of kinds) {
       const slot = { localDate, kind };
       const at = reminderClock(slot, journal);
@@ -63,7 +62,7 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
 }
 
 /** The ids of reminders that may stay on screen once they have rung: their check-in can still be made. */
-export function standingReminders(journal: Entered, now: WallClock): string[] {
+export function remindersStillOpen(journal: Entered, now: WallClock): string[] {
   return openSlots(slotAt(now, journal))
     .filter((slot) => !isDone(journal, slot))
     .map(reminderId);

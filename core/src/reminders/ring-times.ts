@@ -14,7 +14,7 @@ const serverNow = ({ host, store }: Replica) => host.now() + store.state.clockOf
  * Keeps the server's ring times equal to the plan, while some browser of the account has reminders on.
  * Every device does this, so a check-in on a phone silences a browser. The times ride on sync requests.
  */
-export class RingTimesCourier {
+export class RingTimesSender {
   /** Undefined while no browser is subscribed. */
   private onServer?: number[];
   private lastSent?: number[];
@@ -39,7 +39,7 @@ export class RingTimesCourier {
     return isKnown ? undefined : wanted;
   }
 
-  heard(sent: number[] | undefined, answer: { ringTimes?: number[]; records: unknown[] }): void {
+  onAnswer(sent: number[] | undefined, answer: { ringTimes?: number[]; records: unknown[] }): void {
     this.onServer = answer.ringTimes;
     this.lastSent = this.onServer && (sent ?? this.lastSent);
     // Records may change the plan, and storing them leads here anyway.

@@ -1,14 +1,13 @@
 import {
   addDays,
   CHECK_IN_KINDS,
-  isAway,
   slotAt,
   steadySchedule,
   type CheckInKind,
   type WallClock,
 } from '../calendar';
 import type { Journal } from '../journal';
-import { canRing, reminderClock } from './times';
+import { canRing, reminderClock, remindersRestOn } from './times';
 
 const DAYS_FOLLOWED = 365;
 
@@ -38,7 +37,7 @@ export function reminderSeries(
       const slot = { localDate: addDays(today, ahead), kind };
       const usual = { date: addDays(first.date, ahead), minutes: first.minutes };
       const at = reminderClock(slot, journal);
-      const rests = isAway(journal, slot.localDate) && !settings.remindWhenAway;
+      const rests = remindersRestOn(journal, slot.localDate);
       if (!rests && at.date === usual.date && at.minutes === usual.minutes) continue;
       series.skipped.push(usual);
       if (!rests) series.added.push(at);

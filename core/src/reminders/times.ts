@@ -2,6 +2,7 @@ import {
   addDays,
   clockAfter,
   clockTimeOf,
+  isAway,
   lateStartOf,
   MINUTES_A_DAY,
   minutesOf,
@@ -13,6 +14,7 @@ import {
   type CheckInKind,
   type ClockTime,
   type DayKinds,
+  type LocalDate,
   type Slot,
   type WallClock,
 } from '../calendar';
@@ -73,4 +75,9 @@ export function reminderClock(slot: Slot, schedule: DayKinds & { settings: Setti
   const wait = minutesOf(clockTimeOf(minutesOf(time) - from));
   // The day after a last night is short, and its windows may miss the time.
   return clockAfter(localDate, from + wait < until ? from + wait : kind === 'evening' ? from : until - 1);
+}
+
+/** Reminders rest on leave and sick days, unless the person has asked for them. */
+export function remindersRestOn(journal: DayKinds & { settings: Settings }, date: LocalDate): boolean {
+  return isAway(journal, date) && !journal.settings.remindWhenAway;
 }

@@ -1,5 +1,11 @@
 import { addDays, datesEnding, dayNumber, kindOf } from '../calendar';
-import { notOnTrial, suggestionsAbout, suggestionsForRating, suitsDay, type Suggestion } from '../insights';
+import {
+  notBeingTested,
+  suggestionsAbout,
+  suggestionsForRating,
+  suitsDay,
+  type Suggestion,
+} from '../insights';
 import { counted, RATING_NAMES, type Journal, type RatingKey, type Tag, type TagKind } from '../journal';
 import { bandOf, round } from '../scoring';
 import { themeOf } from '../tags';
@@ -39,7 +45,7 @@ export function focusOffers(journal: Journal, review: WeekReview): FocusOffer[] 
   const taken = new Set<Suggestion>();
   // The two best fits take turns, so that a long struggle does not get the same advice every week.
   const offerFrom = (suggestions: Suggestion[], reason: string) => {
-    const fitting = notOnTrial(suggestions, journal, nextMonday)
+    const fitting = notBeingTested(suggestions, journal, nextMonday)
       .filter((each) => !taken.has(each) && nextWeek.some((date) => suitsDay(each, journal, date)))
       .slice(0, 2);
     const chosen = fitting[Math.floor(dayNumber(monday) / 7) % fitting.length];
@@ -62,8 +68,8 @@ export function focusOffers(journal: Journal, review: WeekReview): FocusOffer[] 
     );
   };
 
-  const drainer = tellingTag(review, 'drainer', extremes?.hardest, 'hardest');
-  const booster = tellingTag(review, 'booster', extremes?.best, 'best');
+  const drainer = mostLoggedTag(review, 'drainer', extremes?.hardest, 'hardest');
+  const booster = mostLoggedTag(review, 'booster', extremes?.best, 'best');
   const moreNights = wereNightsHardest(review) && nextWeek.some((date) => kindOf(journal, date) === 'night');
   const offers = [
     band === 'high' && AFTER_A_VERY_HARD_WEEK,
@@ -77,7 +83,7 @@ export function focusOffers(journal: Journal, review: WeekReview): FocusOffer[] 
 }
 
 /** The most logged tag of a kind on the notable day, or failing that in the week. */
-function tellingTag({ logged }: WeekReview, kind: TagKind, day: NotableDay | undefined, dayName: string) {
+function mostLoggedTag({ logged }: WeekReview, kind: TagKind, day: NotableDay | undefined, dayName: string) {
   const ofKind = logged.filter(({ tag }) => tag.kind === kind && !tag.archived);
   const onDay = ofKind.find(({ tag }) => day?.tags.includes(tag));
   const found = onDay ?? ofKind[0];

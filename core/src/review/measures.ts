@@ -53,7 +53,7 @@ export function measureWords(days: readonly Day[], period: Period, measure: Meas
   const name = MEASURE_NAMES[measure];
   if (values.length === 0) return { headline: `${name}: nothing in these days`, detail: '' };
 
-  const earlier = valuesIn(periodBefore(period, today > period.last ? today : period.last));
+  const earlier = valuesIn(periodBefore(period, today));
   const isRating = measure !== 'sleepMinutes';
   const sentences = [
     `From ${counted(values.length, isRating ? 'day' : 'night')}.`,

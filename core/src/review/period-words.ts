@@ -85,7 +85,7 @@ function sentencesOf(history: History, period: Period, today: LocalDate): [strin
   const when = on(peak.carriedFrom ?? peak.localDate);
   const range = `Its lowest was ${trough.value} and its highest ${peak.value}, ${peak.carriedFrom ? 'carried over from' : 'on'} ${when}.`;
   if (scoredDays >= TREND_MIN_SCORED_DAYS) {
-    const earlier = tallyOf(history, periodBefore(period, today > period.last ? today : period.last));
+    const earlier = tallyOf(history, periodBefore(period, today));
     const comparison =
       earlier.scoredDays >= TREND_MIN_SCORED_DAYS ? [compared(mean, earlier.mean!, period.span)] : [];
     const counting = carried ? [`The average leaves out ${counted(carried, 'day')} with no check-in.`] : [];

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { addDays } from '../calendar';
-import { fitted, lengthOf, monthsOf, periodAfter, periodAround, periodBefore, periodName } from './period';
+import {
+  trimmedToHistory,
+  lengthOf,
+  monthsOf,
+  periodAfter,
+  periodAround,
+  periodBefore,
+  periodName,
+} from './period';
 
 const TODAY = '2026-03-04';
 
@@ -20,9 +28,9 @@ test('a year is twelve months that end with today, leap day included', () => {
   expect(months.map(lengthOf)).toEqual([30, 31, 30, 31, 31, 30, 31, 30, 31, 31, 29, 4]);
 });
 
-test('a page is fitted to the history, down to a week', () => {
+test('a page is trimmedToHistory to the history, down to a week', () => {
   const lengths = [200, 19, 1].map((age) =>
-    lengthOf(fitted(periodAround(90, TODAY, TODAY), addDays(TODAY, -age))),
+    lengthOf(trimmedToHistory(periodAround(90, TODAY, TODAY), addDays(TODAY, -age))),
   );
   expect(lengths).toEqual([90, 20, 7]);
 });

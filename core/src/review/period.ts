@@ -30,8 +30,9 @@ export function periodAround(span: Span, date: LocalDate, today: LocalDate): Per
   return { span, first: firstOfMonth(next - months), last: back ? addDays(firstOfMonth(next), -1) : today };
 }
 
-export function periodBefore({ span, first }: Period, today: LocalDate): Period {
-  return periodAround(span, addDays(first, -1), today);
+/** The newest page can end after today, when a flight west has left a check-in dated tomorrow. */
+export function periodBefore({ span, first, last }: Period, today: LocalDate): Period {
+  return periodAround(span, addDays(first, -1), last > today ? last : today);
 }
 
 export function periodAfter({ span, last }: Period, today: LocalDate): Period | null {
@@ -66,7 +67,7 @@ export function nameOfPeriodBefore(span: Span): string {
 const FEWEST_DAYS_DRAWN = 7;
 
 /** The period without the days before a history began, so that a short one fills its chart. */
-export function fitted(period: Period, historyBegins: LocalDate): Period {
+export function trimmedToHistory(period: Period, historyBegins: LocalDate): Period {
   const latestStart = addDays(period.last, 1 - FEWEST_DAYS_DRAWN);
   const first = historyBegins < latestStart ? historyBegins : latestStart;
   return first > period.first ? { ...period, first } : period;

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { between, datesEnding, dayNumber, indexOfDate, type LocalDate } from '../calendar';
 import type { Band } from '../journal';
 import { bandOf, round, stillCounting, type History } from '../scoring';
@@ -35,6 +36,5 @@ export function tallyOf({ rated }: History, { first, last }: Period): Tally {
   const values = between(rated, first, last).flatMap(({ value }) => value ?? []);
   const bandDays = { low: 0, watch: 0, elevated: 0, high: 0 };
   for (const value of values) bandDays[bandOf(value)]++;
-  const sum = values.reduce((total, value) => total + value, 0);
-  return { scoredDays: values.length, mean: values.length ? round(sum / values.length) : null, bandDays };
+  return { scoredDays: values.length, mean: values.length ? round(mean(values)) : null, bandDays };
 }

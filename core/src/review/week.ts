@@ -10,7 +10,15 @@ import {
   type DayKinds,
   type LocalDate,
 } from '../calendar';
-import { RATING_KEYS, type Goal, type Journal, type RatingKey, type Tag, type TagKind } from '../journal';
+import {
+  FINE_RATING,
+  RATING_KEYS,
+  type Goal,
+  type Journal,
+  type RatingKey,
+  type Tag,
+  type TagKind,
+} from '../journal';
 import { atLeast, type History, type RatedDay } from '../scoring';
 import { meanOf, valuesOf } from './measures';
 
@@ -20,8 +28,6 @@ const ALIKE_POINTS = 10;
 export const DAYS_TO_COMPARE_WEEKS = 3;
 /** How far back a week is ranked. */
 const WEEKS_RANKED = 26;
-/** An ordinary, fine day. */
-const FINE = 4;
 const MOST_OF_A_WEEK = 4;
 
 export interface NotableDay {
@@ -141,5 +147,7 @@ function weakestOf({ days }: Journal, monday: LocalDate): WeekReview['weakest'] 
   const meanIn = (week: LocalDate, key: RatingKey) => meanOf(valuesOf(weekOf(days, week), key));
   const means = RATING_KEYS.map((key) => ({ key, mean: meanIn(monday, key) ?? Infinity }));
   const lowest = minBy(means, ({ mean }) => mean);
-  return lowest && lowest.mean < FINE ? { ...lowest, before: meanIn(addDays(monday, -7), lowest.key) } : null;
+  return lowest && lowest.mean < FINE_RATING
+    ? { ...lowest, before: meanIn(addDays(monday, -7), lowest.key) }
+    : null;
 }

@@ -12,7 +12,7 @@ import { counted } from '../journal';
 import type { History } from '../scoring';
 
 /** A shorter break hardly moves a running average. */
-export const SHORTEST_LEAVE_DAYS = 3;
+const SHORTEST_LEAVE_DAYS = 3;
 /** How long after leave the score is watched. */
 export const DAYS_WATCHED = 28;
 /** A score stands for the start or the end of leave when it is from within this many days of it. */

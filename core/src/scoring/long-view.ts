@@ -6,7 +6,7 @@ import { TREND_WEEK } from './trend';
 import type { TrendWords } from './trend-words';
 
 export const LONG_VIEW_DAYS = 28;
-export const LONG_VIEW_MIN_DAYS = 14;
+const LONG_VIEW_MIN_DAYS = 14;
 export const LONG_VIEW_POINTS = 10;
 const DAYS_FOR_A_TURN = 3;
 

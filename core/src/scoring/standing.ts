@@ -8,7 +8,7 @@ import { TREND_WEEK, trendOf, weekMeans, type WeekMeans } from './trend';
 /** A value carried for this many days says nothing about the present. */
 export const OLD_SCORE_DAYS = 7;
 /** How far one hard day stands above every other day of its fortnight. */
-export const HARD_DAY_POINTS = 20;
+const HARD_DAY_POINTS = 20;
 
 /** The score as it stands on any date, with or without a check-in. */
 export interface Standing {

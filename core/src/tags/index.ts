@@ -1,4 +1,3 @@
-export * from './changes';
 export * from './counted-days';
 export { kindsOfPair } from './day-groups';
 export * from './effect-words';

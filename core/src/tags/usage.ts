@@ -1,5 +1,5 @@
 import { addDays, between, type LocalDate } from '../calendar';
-import { foldName, type Day, type Journal, type Tag } from '../journal';
+import { foldName, type Change, type Day, type Journal, type Tag } from '../journal';
 import { EFFECT_WINDOW_DAYS } from './limits';
 
 /** How many of the days each tag was logged on, by tag id. */
@@ -24,4 +24,9 @@ export function byUse(journal: Journal, today: LocalDate): Tag[] {
     .map((tag) => ({ tag, count: counts.get(tag.id) ?? 0, name: foldName(tag.name) }))
     .sort((a, b) => b.count - a.count || (a.name < b.name ? -1 : 1))
     .map(({ tag }) => tag);
+}
+
+export function tagLogChange(tagId: string, localDate: LocalDate, logged: boolean): Change {
+  const log = { tagId, localDate };
+  return logged ? { table: 'taglogs', put: log } : { table: 'taglogs', remove: log };
 }

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { addDays, between, indexOfDate, mondayOf, type LocalDate } from '../calendar';
 import { round, type History } from '../scoring';
 
@@ -17,7 +18,7 @@ export interface WeeklyFigure {
 /** The mean of the week's scored days, rounded. */
 export function weeklyFigure({ rated }: History, weekStart: LocalDate): number | null {
   const values = between(rated, weekStart, addDays(weekStart, 6)).flatMap(({ value }) => value ?? []);
-  return values.length > 0 ? round(values.reduce((sum, value) => sum + value) / values.length) : null;
+  return values.length > 0 ? round(mean(values)) : null;
 }
 
 /** The open weeks in which the server lacks the journal's figure, oldest first. `sent` is what this device last sent. */

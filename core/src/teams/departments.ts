@@ -4,7 +4,7 @@ import type { GroupWeek, Team, TeamFigures, TeamWeek } from './figures';
 
 /** Stands for the pool where a team's id is wanted. Teams count from 1. */
 export const POOL = 0;
-export const POOL_NAME = 'Pooled teams';
+const POOL_NAME = 'Pooled teams';
 
 export interface Department {
   id: number;

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { shortDate } from '../calendar';
 import type { Trend } from '../journal';
 import { round, TREND_POINTS } from '../scoring';
@@ -16,8 +17,7 @@ export interface Direction {
 
 /** Rounded, so that what is said follows from the figures on show. */
 export function meanMedian(weeks: readonly GroupWeek[]): number {
-  const medians = mediansOf(weeks);
-  return round(medians.reduce((sum, median) => sum + median, 0) / medians.length);
+  return round(mean(mediansOf(weeks)));
 }
 
 /** The last few weeks against as many before them. Null with too few medians on either side. */

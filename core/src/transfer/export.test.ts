@@ -20,6 +20,7 @@ test('every table comes as JSON and CSV, also when empty, with a description and
     [...names.flatMap((name) => [`${name}.csv`, `${name}.json`]), 'README.txt', 'manifest.json'].sort(),
   );
   expect(files['README.txt']).toContain('format version 2');
+  for (const name of names) expect(files['README.txt']).toContain(`\n${name} `);
   expect(files['goals.csv']).toBe('\ufeffid,localDate,text,done,updatedAt\r\n');
   expect(JSON.parse(files['profile.json'])).toEqual({ ...PROFILE, ...DEFAULT_SETTINGS });
 });

@@ -34,9 +34,9 @@ const EXPORTED_TABLES = [...RESTORED_TABLES, 'imports'] as const;
 
 const DESCRIPTION = `Your Burnout Score Tracker data (format version ${EXPORT_VERSION})
 
-${EXPORTED_TABLES.map((table) => table.padEnd(13) + tableName(table)).join('\n')}
-scores       The score of each day from 0 to 100, where higher is more strain, and its factors
-profile      Your account and settings
+${EXPORTED_TABLES.map((table) => table.padEnd(16) + tableName(table)).join('\n')}
+scores          The score of each day from 0 to 100, where higher is more strain, and its factors
+profile         Your account and settings
 
 Ratings go from 1 (worst) to 5 (best).
 

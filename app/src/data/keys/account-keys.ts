@@ -12,7 +12,15 @@ import { randomBytes } from '../../platform/random';
 import { ApiError, unreachable } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
 import type { OpenJournal } from '../session/tokens';
-import type { Unlock, WayIn } from './way-in';
+
+/** What a person offers for a locked journal. */
+export interface Unlock {
+  by: 'recoveryKey' | 'earlierPassword';
+  typed: string;
+}
+
+/** What to do when the password opens no journal. */
+export type WayIn = Unlock | { by: 'emptyJournal' };
 
 export function keysOf(email: string, password: string) {
   return passwordKeysOf(email, password, argon2id).catch((error: unknown) => {

@@ -5,7 +5,7 @@ import { useSession } from '../session';
 import { action, downloaded } from '../session/action';
 import type { KeyActions } from './key-actions';
 
-export type { Unlock, WayIn } from './way-in';
+export type { Unlock, WayIn } from './account-keys';
 
 const STATUS = ['keys'];
 const HOUR_MS = 3_600_000;

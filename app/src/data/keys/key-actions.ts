@@ -3,8 +3,7 @@ import { randomBytes } from '../../platform/random';
 import { ApiError } from '../api/api-error';
 import { signedInTo, type SessionStore } from '../session/session-store';
 import type { UserData } from '../user-data';
-import { fetchKeys, unlockedBy } from './account-keys';
-import type { Unlock } from './way-in';
+import { fetchKeys, unlockedBy, type Unlock } from './account-keys';
 
 /** What a signed-in device does with the account's keys. */
 export function createKeyActions(store: SessionStore, data: UserData) {

@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 import { useObservable } from '../context';
 
 /** Rises with each return to the foreground, for effects that must then run again. */
-export function useReturns(): number {
-  const [returns, setReturns] = useState(0);
+export function useForegroundCount(): number {
+  const [foregroundCount, setForegroundCount] = useState(0);
   useEffect(() => {
     const changes = AppState.addEventListener('change', (state) => {
-      if (state === 'active') setReturns((count) => count + 1);
+      if (state === 'active') setForegroundCount((count) => count + 1);
     });
     return () => changes.remove();
   }, []);
-  return returns;
+  return foregroundCount;
 }
 
 /**
@@ -25,8 +25,8 @@ export function systemAnswer<T>(ask: () => Promise<T>, otherwise: T) {
 
   /** Undefined until the system has answered. */
   function useAnswer(): T | undefined {
-    const returns = useReturns();
-    useEffect(() => void askAgain(), [returns]);
+    const foregroundCount = useForegroundCount();
+    useEffect(() => void askAgain(), [foregroundCount]);
     return useObservable(latest).answer;
   }
   return { useAnswer, askAgain, current: () => latest.get().answer };

@@ -23,7 +23,7 @@ export async function allowReminders(): Promise<boolean> {
 }
 
 /** Whether a new day start has left a reminder's time outside its window, where it does not ring. */
-export function useHasStrandedReminder(): boolean {
+export function useHasReminderOutsideWindow(): boolean {
   const { settings } = useJournal();
   return CHECK_IN_KINDS.some((kind) => {
     const time = settings[REMINDER_SETTING[kind]];
@@ -35,12 +35,12 @@ export function useHasStrandedReminder(): boolean {
 export function useReminderSummary(): string {
   const { settings } = useJournal();
   const allowed = useNotificationPermission();
-  const stranded = useHasStrandedReminder();
+  const outsideWindow = useHasReminderOutsideWindow();
   const wantedHere = useRingingWanted().value;
   const times = CHECK_IN_KINDS.flatMap((kind) => settings[REMINDER_SETTING[kind]] ?? []);
   if (times.length === 0) return 'Off';
   if (allowed && allowed.status !== 'granted') return 'Not allowed yet';
-  if (stranded) return 'Needs a new time';
+  if (outsideWindow) return 'Needs a new time';
   if (webPush && !(wantedHere && webPush.access() === 'granted')) return 'Off in this browser';
   return times.map(timeInWords).join(', ');
 }

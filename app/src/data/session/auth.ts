@@ -1,7 +1,7 @@
 import { network } from '../../platform/network';
 import { ApiError, hasCode } from '../api/api-error';
 import type { components } from '../api/schema';
-import type { WayIn } from '../keys/way-in';
+import type { WayIn } from '../keys/account-keys';
 import { action, downloaded } from './action';
 import { linkedInvitation } from './invitation';
 import { serverAddressFrom } from './server-address';

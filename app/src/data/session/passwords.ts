@@ -3,8 +3,7 @@ import { randomBytes } from '../../platform/random';
 import { ApiError, hasCode } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
 import { checkNewPassword } from '../credentials';
-import { fetchKeys, keysOf, openJournal } from '../keys/account-keys';
-import type { WayIn } from '../keys/way-in';
+import { fetchKeys, keysOf, openJournal, type WayIn } from '../keys/account-keys';
 import { signedInTo, type SessionStore } from './session-store';
 import type { SignInRequest, Tokens } from './tokens';
 

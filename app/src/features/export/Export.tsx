@@ -31,7 +31,7 @@ export function Export() {
   const { pulledOnce, fetching } = useSyncStatus();
   const { damaged } = useJournalLoad();
   const [outcome, setOutcome] = useState<Outcome>({ state: 'idle' });
-  const shares = files.hands === 'share';
+  const shares = files.usesShareSheet;
 
   async function exportAll() {
     if (session.status !== 'signedIn') return;

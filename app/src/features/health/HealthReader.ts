@@ -11,7 +11,7 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '../../data/clock';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { useReturns } from '../../data/phone/foreground';
+import { useForegroundCount } from '../../data/phone/foreground';
 import { useHealthLink } from '../../data/phone/health';
 import { useSettingsStore } from '../../data/settings';
 import { useSyncStatus } from '../../data/sync';
@@ -24,7 +24,7 @@ export function HealthReader() {
   const journal = useJournal();
   const store = useJournalStore();
   const today = useNow().localDate;
-  const returns = useReturns();
+  const foregroundCount = useForegroundCount();
   const { pulledOnce } = useSyncStatus();
   const state = link.value?.state;
   useAccountLink();
@@ -67,7 +67,7 @@ export function HealthReader() {
     return () => {
       wanted = false;
     };
-  }, [state, pulledOnce, today, returns]);
+  }, [state, pulledOnce, today, foregroundCount]);
   return null;
 }
 

@@ -3,8 +3,7 @@ import { fullDate } from '@burnout/core/calendar';
 import { undoableImports, type UndoableImport } from '@burnout/core/transfer';
 import { useMemo, useState } from 'react';
 import { useJournal, useJournalStore } from '../../data/journal';
-import { Button, Dialog, Row, Section } from '../../ui';
-import { Shortlist } from './Shortlist';
+import { Button, Dialog, Folded, Row, Section } from '../../ui';
 
 function detailOf({ count, unfinished, listed }: UndoableImport): string {
   if (!listed) return entryCount(count);
@@ -20,7 +19,7 @@ export function PastImports({ onUndo }: { onUndo: (id: string) => void }) {
   if (imports.length === 0) return null;
   return (
     <Section title="Your imports" rows>
-      <Shortlist items={imports} first={3} noun="imports">
+      <Folded items={imports} first={3} name="imports">
         {(past) => (
           <Row
             key={past.id}
@@ -35,7 +34,7 @@ export function PastImports({ onUndo }: { onUndo: (id: string) => void }) {
             }
           />
         )}
-      </Shortlist>
+      </Folded>
       {asking && (
         <Dialog
           title="Undo this import?"

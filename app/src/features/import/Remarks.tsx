@@ -1,8 +1,7 @@
 import { figure } from '@burnout/core/calendar';
 import { sumUp, type Remark } from '@burnout/core/transfer';
 import { useMemo } from 'react';
-import { Section, Text } from '../../ui';
-import { Shortlist } from './Shortlist';
+import { Folded, Section, Text } from '../../ui';
 
 export function Remarks({
   title,
@@ -22,13 +21,13 @@ export function Remarks({
           {advice}
         </Text>
       ) : null}
-      <Shortlist items={lines} first={5} noun={title}>
+      <Folded items={lines} first={5} name={title}>
         {(line, index) => (
           <Text key={index} variant="small">
             {`${line.replace(/^line/, 'Line').replace(/^entry/, 'Entry')}.`}
           </Text>
         )}
-      </Shortlist>
+      </Folded>
     </Section>
   );
 }

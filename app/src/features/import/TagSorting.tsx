@@ -2,9 +2,8 @@ import { counted, foldName } from '@burnout/core/journal';
 import { MIN_DAYS_EACH_SIDE } from '@burnout/core/tags';
 import type { ImportPlan, TagChoices } from '@burnout/core/transfer';
 import { useState } from 'react';
-import { CheckRow, Field, Section, Text } from '../../ui';
+import { CheckRow, Field, Folded, Section, Text } from '../../ui';
 import { Choice } from './Choice';
-import { Shortlist } from './Shortlist';
 
 const KINDS = [
   { value: 'booster', label: 'Booster' },
@@ -66,7 +65,7 @@ export function TagSorting({ newTags, suggested, choices, onChange }: Props) {
         />
       )}
       {found.length === 0 && <Text tone="soft">None has that in its name.</Text>}
-      <Shortlist items={found} first={FIRST} noun="boosters and drainers">
+      <Folded items={found} first={FIRST} name="boosters and drainers">
         {({ tag, logCount }) => (
           <Choice
             key={tag.id}
@@ -77,7 +76,7 @@ export function TagSorting({ newTags, suggested, choices, onChange }: Props) {
             onChange={(kind) => onChange(new Map(choices).set(tag.id, kind))}
           />
         )}
-      </Shortlist>
+      </Folded>
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import type { TagTheme } from '@burnout/core/journal';
 import { themeOf } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { useJournalStore } from '../../data/journal';
 import { Button, Inline, RADIUS, space, Stack, TagThemeDialog, Text, trySaving, useTheme } from '../../ui';
 import { GoalChip } from './GoalChip';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@burnout/core/calendar';
-import { inTurn, MOMENT_NAMES, suggestionsIn } from '@burnout/core/insights';
+import { rotatedForDay, MOMENT_NAMES, suggestionsIn } from '@burnout/core/insights';
 import { BANDS, type Band } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { useState } from 'react';
@@ -19,7 +19,7 @@ export function Catalogue({ own, date, goal }: { own: Band; date: LocalDate; goa
       {Object.entries(MOMENT_NAMES).map(([moment, name]) => (
         <Section key={moment} title={name} rows>
           <Folded
-            items={inTurn(
+            items={rotatedForDay(
               suggestionsIn(band).filter((suggestion) => suggestion.moment === moment),
               date,
             )}

@@ -3,7 +3,7 @@ import { dayWords, experimentsOf, resultOf, statusOf, VERDICT_NAMES } from '@bur
 import type { Experiment } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { useHistory, useJournal } from '../../data/journal';
 import { useSyncStatus } from '../../data/sync';
 import { Folded, Row, Section } from '../../ui';

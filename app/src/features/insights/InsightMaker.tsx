@@ -18,7 +18,7 @@ export function InsightMaker() {
     if (!pulledOnce || !isInsightDue(journal, today)) return;
     let current = true;
     const make = async () => {
-      const { nextInsight } = await import('./next-insight');
+      const { nextInsight } = await import('../../data/findings');
       const insight = current && nextInsight(journal, history, today);
       // Generated, so that it never replaces a card that was already answered on another device.
       if (insight) await store.save([{ table: 'insights', put: insight }], { generated: true });

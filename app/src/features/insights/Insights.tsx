@@ -3,7 +3,7 @@ import { insightsOf, lowestRatingLately } from '@burnout/core/insights';
 import { RATING_NAMES } from '@burnout/core/journal';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useMemo } from 'react';
-import { useCards } from '../../data/cards';
+import { useCards } from '../../data/findings';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
 import { Columns, Folded, Note, Screen, Section, useWide } from '../../ui';

@@ -11,7 +11,7 @@ import type { Insight } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Button, Inline, Note, trySaving } from '../../ui';
 

@@ -2,7 +2,7 @@ import { dateInWords, type LocalDate } from '@burnout/core/calendar';
 import { answerChange, awaitsAnswer, suggestionById, titleOf } from '@burnout/core/insights';
 import type { Insight } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { useJournal, useJournalStore } from '../../data/journal';
 import { Button, Folded, Row, Section, trySaving } from '../../ui';
 

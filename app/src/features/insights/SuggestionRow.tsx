@@ -1,7 +1,7 @@
 import { WORK_NAMES, type Suggestion } from '@burnout/core/insights';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { Dialog, Row, Stack, Text } from '../../ui';
 import { GoalChip } from './GoalChip';
 import type { GoalChoice } from './use-goal-choice';

@@ -4,7 +4,7 @@ import { ApiError, hasCode } from '../../data/api';
 import { useServerAction } from '../../data/server-action';
 import { useAccount } from '../../data/session';
 import { useOrgActions, type Invitation } from '../../data/team';
-import { invitation } from '../../platform/invitation';
+import { openedJoinLink } from '../../platform/join-link';
 import { Button, Field, Note, Problem, Stack, Text, toast } from '../../ui';
 import { TeamChoice } from '../../ui/team';
 import { Contribution } from './Contribution';
@@ -27,16 +27,16 @@ interface CodeFormProps {
 
 export function CodeForm({ forAdmin, brief, onFound }: CodeFormProps) {
   const { lookUp } = useOrgActions();
-  const [link] = useState(invitation.link);
+  const [link] = useState(openedJoinLink.read);
   const [typed, setTyped] = useState(link ? readInvitation(link).code : '');
   const lookup = useServerAction(async (text: string) => {
     const { code, teamId } = readInvitation(text);
     if (!code.trim()) throw new ApiError('invalid_request', 'Enter the code that you were given.');
     const found = await lookUp(code).catch((error: unknown) => {
-      if (hasCode(error, 'not_found')) invitation.forget();
+      if (hasCode(error, 'not_found')) openedJoinLink.forget();
       throw error;
     });
-    invitation.forget();
+    openedJoinLink.forget();
     if (forAdmin && found.role !== 'admin')
       throw new ApiError('invalid_request', 'That is an invite code. An admin code is longer.');
     onFound({ ...found, code, teamId });

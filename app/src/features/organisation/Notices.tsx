@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { useDeviceValue } from '../../data/journal';
 import { useOrgActions, type Account } from '../../data/team';
-import { invitation } from '../../platform/invitation';
+import { openedJoinLink } from '../../platform/join-link';
 import { Dialog } from '../../ui';
 
 const DEADLINE = v.string();
@@ -16,7 +16,7 @@ interface Props {
 
 /** What a person must hear of their organisation, whichever screen they are on. */
 export function Notices({ account, open }: Props) {
-  const [invited] = useState(() => invitation.link() !== null);
+  const [invited] = useState(() => openedJoinLink.read() !== null);
   useEffect(() => {
     if (invited) open();
   }, [invited, open]);

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useAccount } from '../../data/session';
-import { invitation } from '../../platform/invitation';
+import { openedJoinLink } from '../../platform/join-link';
 import { Button, Note, Row, Screen, Section, Stack, Text } from '../../ui';
 import { Awaited } from '../../ui/team';
 import { Contribution } from './Contribution';
@@ -71,7 +71,7 @@ function Current({
   const { navigate } = useNavigation();
   const [hasCode, setHasCode] = useState(false);
   const rejoinBy = useAccount().data?.membership?.rejoinBy;
-  const [invited] = useState(() => invitation.link() !== null);
+  const [invited] = useState(() => openedJoinLink.read() !== null);
   return (
     <Screen title={TITLE}>
       <Stack gap="s">

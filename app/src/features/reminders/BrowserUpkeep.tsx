@@ -1,5 +1,5 @@
 import { slotAt, wallClockAt } from '@burnout/core/calendar';
-import { reminderId, standingReminders } from '@burnout/core/reminders';
+import { reminderId, remindersStillOpen } from '@burnout/core/reminders';
 import { useEffect, useEffectEvent } from 'react';
 import { useBrowserRinging, useRingingWanted } from '../../data/browser-ringing';
 import { useJournal } from '../../data/journal';
@@ -23,7 +23,7 @@ function Upkeep() {
 
   const journal = useJournal();
   useEffect(() => {
-    const standing = standingReminders(journal, wallClockAt(new Date()));
+    const standing = remindersStillOpen(journal, wallClockAt(new Date()));
     const stands = (at: number) => standing.includes(reminderId(slotAt(wallClockAt(new Date(at)), journal)));
     webPush?.clearShown(stands).catch(() => undefined);
   }, [journal]);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import * as v from 'valibot';
 import { useDeviceValue } from '../../data/journal';
-import { useReturns } from '../../data/phone/foreground';
+import { useForegroundCount } from '../../data/phone/foreground';
 import { useSettingsStore } from '../../data/settings';
 
 const ZONE = v.string();
@@ -13,7 +13,7 @@ const ZONE = v.string();
 export function TimeZone() {
   const settings = useSettingsStore();
   const reported = useDeviceValue('reported-zone', ZONE);
-  const returns = useReturns();
+  const foregroundCount = useForegroundCount();
 
   const report = useEffectEvent(async () => {
     const timezone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -24,6 +24,6 @@ export function TimeZone() {
   useEffect(() => {
     // Nothing depends on the zone, so after a failure the next return to the app is soon enough.
     if (reported.loaded) report().catch(() => undefined);
-  }, [reported.loaded, returns]);
+  }, [reported.loaded, foregroundCount]);
   return null;
 }

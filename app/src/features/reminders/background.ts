@@ -1,9 +1,9 @@
 import { onDate, slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
-import { planReminders, slotToOpen, standingReminders } from '@burnout/core/reminders';
+import { planReminders, slotToOpen, remindersStillOpen } from '@burnout/core/reminders';
 import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { useReturns } from '../../data/phone/foreground';
+import { useForegroundCount } from '../../data/phone/foreground';
 import { useNotificationPermission } from '../../data/phone/reminders';
 import { notifications } from '../../platform/notifications';
 import { onShortcut } from '../../platform/shortcut';
@@ -13,14 +13,14 @@ import { toast } from '../../ui';
 export function ReminderSchedule() {
   const journal = useJournal();
   const permission = useNotificationPermission();
-  const returns = useReturns();
+  const foregroundCount = useForegroundCount();
   useNow();
 
   const wanted = () => {
     const now = wallClockAt(new Date());
     return [
       permission?.status === 'granted' ? planReminders(journal, now) : [],
-      standingReminders(journal, now),
+      remindersStillOpen(journal, now),
     ] as const;
   };
   const schedule = useEffectEvent(() => {
@@ -32,7 +32,7 @@ export function ReminderSchedule() {
   const plan = permission ? JSON.stringify(wanted()) : null;
   useEffect(() => {
     if (plan) schedule();
-  }, [plan, permission?.onTime, returns]);
+  }, [plan, permission?.onTime, foregroundCount]);
   return null;
 }
 

@@ -11,7 +11,7 @@ import {
 import type { Settings } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import { useJournal } from '../../data/journal';
-import { useHasStrandedReminder } from '../../data/phone/reminders';
+import { useHasReminderOutsideWindow } from '../../data/phone/reminders';
 import {
   Button,
   CHECK_IN_GLYPHS,
@@ -37,7 +37,7 @@ const PRESETS = [
 
 export function DayStart() {
   const { navigate } = useNavigation();
-  const stranded = useHasStrandedReminder();
+  const outsideWindow = useHasReminderOutsideWindow();
   const journal = useJournal();
   const { settings } = journal;
   const { save, offer } = useScheduleSave();
@@ -67,7 +67,7 @@ export function DayStart() {
         <TimeField label="My day starts at" value={settings.dayStart} onChange={choose} />
         <Button kind="quiet" label="My shifts change: set a rota" onPress={() => navigate('WorkAndLeave')} />
       </Stack>
-      {stranded && (
+      {outsideWindow && (
         <Note
           problem
           text="A reminder is now outside its check-in’s window, and won’t ring until you move it."

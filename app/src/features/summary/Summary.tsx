@@ -59,7 +59,7 @@ export function Summary() {
   const tooLong = overLimit(own.name, OWN_LINE_LIMITS.name) || overLimit(own.help, OWN_LINE_LIMITS.help);
   const tagNames = summary.tags.map(({ tag }) => tag.name).join(', ');
   const hasEntries = summary.period.checkInDays > 0;
-  const shares = files.hands === 'share';
+  const shares = files.usesShareSheet;
 
   async function print() {
     setState('working');

@@ -13,7 +13,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import TagGlyph from 'lucide-react-native/icons/tag';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal } from '../../data/journal';
-import { useTagEffects } from '../../data/tag-effects';
+import { useTagEffects } from '../../data/findings';
 import { Button, Columns, Empty, Progress, Screen, Section, Stack, Text } from '../../ui';
 import { DayDots } from './DayDots';
 import { DayList } from './DayList';

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { useTagEffects } from '../../data/tag-effects';
+import { useTagEffects } from '../../data/findings';
 import { Button, Columns, Field, Folded, Inline, Screen, Section, space, Stack, Text } from '../../ui';
 import { KIND_WORDS } from './kinds';
 import { Starters } from './Starters';

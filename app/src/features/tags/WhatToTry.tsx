@@ -1,9 +1,9 @@
 import type { LocalDate } from '@burnout/core/calendar';
-import { adviceBand, notOnTrial, suggestionsFor } from '@burnout/core/insights';
+import { adviceBand, notBeingTested, suggestionsFor } from '@burnout/core/insights';
 import type { Tag } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { useMayExperiment } from '../../data/experiments';
+import { useMayExperiment } from '../../data/findings';
 import { useHistory, useJournal } from '../../data/journal';
 import { Row, Section } from '../../ui';
 
@@ -14,7 +14,7 @@ export function WhatToTry({ tag, withAdvice, today }: { tag: Tag; withAdvice: bo
   const navigation = useNavigation();
   const mayExperiment = useMayExperiment();
   const band = adviceBand(useHistory(), today);
-  const fitting = notOnTrial(suggestionsFor({ kind: tag.kind, tag }, band), useJournal(), today);
+  const fitting = notBeingTested(suggestionsFor({ kind: tag.kind, tag }, band), useJournal(), today);
   const advice = withAdvice ? fitting.slice(0, SHOWN) : [];
   if (advice.length === 0 && !mayExperiment) return null;
   return (

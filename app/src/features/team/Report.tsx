@@ -6,7 +6,6 @@ import { useServerAction } from '../../data/server-action';
 import { useTeamFigures } from '../../data/team';
 import { Chip, Dialog, Folded, Problem, Stack } from '../../ui';
 import { Freshness } from '../../ui/team';
-import { loadOutput } from './output';
 
 /** A quarter that has only just begun is less likely to be wanted than the one before. */
 const WEEKS_WORTH_A_REPORT = 4;
@@ -19,7 +18,7 @@ export function Report({ name, onClose }: { name: string; onClose: () => void })
   const quarter =
     picked ?? (quarters.find(({ weeks }) => weeks >= WEEKS_WORTH_A_REPORT) ?? quarters[0])?.name;
   const printing = useServerAction(async () => {
-    const { teamReport, files } = await loadOutput();
+    const { teamReport, files } = await loadReportCode();
     await files.printPage(
       `strain-report-${quarter!.toLowerCase().replaceAll(' ', '-')}`,
       teamReport(name, figures!, quarter!),
@@ -51,4 +50,13 @@ export function Report({ name, onClose }: { name: string; onClose: () => void })
       <Problem text={printing.error && 'The page could not be made. Please try again.'} />
     </Dialog>
   );
+}
+
+/** What writes the CSV and the report. It is large, and most visits to the dashboard need neither. */
+export async function loadReportCode() {
+  const [{ teamReport, teamWeeksCsv }, { files }] = await Promise.all([
+    import('@burnout/core/transfer'),
+    import('../../platform/files'),
+  ]);
+  return { teamReport, teamWeeksCsv, files };
 }

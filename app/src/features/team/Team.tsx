@@ -12,8 +12,7 @@ import { Explanation, Figures, Freshness, Thresholds } from '../../ui/team';
 import { ActionLog } from './ActionLog';
 import { ForAdmins } from './ForAdmins';
 import { InviteCode } from './InviteCode';
-import { loadOutput } from './output';
-import { Report } from './Report';
+import { loadReportCode, Report } from './Report';
 
 export function Team() {
   return <ForAdmins title="Team">{(name, org) => <Dashboard name={name} org={org} />}</ForAdmins>;
@@ -21,7 +20,7 @@ export function Team() {
 
 async function download(name: string, figures: TeamFigures) {
   try {
-    const { teamWeeksCsv, files } = await loadOutput();
+    const { teamWeeksCsv, files } = await loadReportCode();
     const latest = figures.weeks[figures.weeks.length - 1]?.weekStart;
     await files.saveCsv({ name: `team-weeks-${latest}.csv`, text: teamWeeksCsv(name, figures) });
   } catch {

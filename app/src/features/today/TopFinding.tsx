@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
-import { useCards } from '../../data/cards';
+import { useCards } from '../../data/findings';
 import { Row } from '../../ui';
 
 interface Props {

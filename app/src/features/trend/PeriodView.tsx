@@ -1,6 +1,6 @@
 import { between } from '@burnout/core/calendar';
 import { BANDS, counted, type Band } from '@burnout/core/journal';
-import { dayScores, fitted, measureWords, periodWords, tallyOf } from '@burnout/core/review';
+import { dayScores, trimmedToHistory, measureWords, periodWords, tallyOf } from '@burnout/core/review';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSchedule } from '../../data/clock';
@@ -22,7 +22,7 @@ export function PeriodView({ period, today, ...pick }: Omit<PageProps, 'marking'
 
   const { drawn, scores, words, tally } = useMemo(() => {
     const isGrid = period.span === 'year' && !measure;
-    const drawn = complete && !isGrid ? fitted(period, days[0]!.localDate) : period;
+    const drawn = complete && !isGrid ? trimmedToHistory(period, days[0]!.localDate) : period;
     return {
       drawn,
       scores: dayScores(history, drawn),

@@ -6,7 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 import { useAuth, useSession } from '../../data/session';
-import { invitation } from '../../platform/invitation';
+import { openedJoinLink } from '../../platform/join-link';
 import { Columns, Note, NotMedicalNotice, Row, Screen, Section, useWide, Wordmark } from '../../ui';
 import { ServerAddress } from './ServerAddress';
 import { SignInForm } from './SignInForm';
@@ -67,7 +67,7 @@ export function Welcome() {
       {session.status === 'signedOut' && session.reason === 'deleted' && (
         <Note text="Your account and everything in it have been deleted." />
       )}
-      {invitation.link() && (
+      {openedJoinLink.read() && (
         <Note text="You have been invited to join an organisation. Sign in or create an account, and you will be asked before anything is shared." />
       )}
       <Columns left={form} right={wide ? about : <View>{links}</View>} />

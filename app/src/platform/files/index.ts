@@ -21,7 +21,7 @@ async function choose() {
 }
 
 export const files: Files = {
-  hands: 'share',
+  usesShareSheet: true,
 
   async pick() {
     const chosen = await choose();

@@ -16,7 +16,7 @@ function chooseFile(): Promise<File | undefined> {
 }
 
 export const files: Files = {
-  hands: 'browser',
+  usesShareSheet: false,
 
   async pick() {
     const file = await chooseFile();

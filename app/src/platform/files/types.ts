@@ -7,7 +7,7 @@ export interface PickedFile {
 
 export interface Files {
   /** How files leave: through the share sheet, or as a download and the browser's print dialog. */
-  hands: 'share' | 'browser';
+  usesShareSheet: boolean;
   /** Null if the person backs out. A file over the import's limit is refused before it is read. */
   pick(): Promise<PickedFile | null>;
   /** Resolves to false if the person backs out. The app keeps no copy. */

@@ -1,5 +1,6 @@
 import { instantOf } from '@burnout/core/calendar';
 import type { Reminder } from '@burnout/core/reminders';
+import { createLock } from '@burnout/core/store';
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
@@ -56,15 +57,13 @@ async function schedule(plan: readonly Reminder[], standing: readonly string[]) 
   for (const reminder of plan) await scheduleOne(reminder, reminder === plan.at(-1));
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const oneAtATime = createLock();
 let newest: unknown;
 
 /** Each job sets the whole state, so they run one at a time and one that is already outdated is skipped. */
-function inTurn(job: () => Promise<void>): Promise<void> {
+function unlessOvertaken(job: () => Promise<void>): Promise<void> {
   newest = job;
-  const run = queue.then(() => (job === newest ? job() : undefined));
-  queue = run.catch(() => {});
-  return run;
+  return oneAtATime(async () => (job === newest ? job() : undefined));
 }
 
 export const notifications: Notifications | null = {
@@ -82,8 +81,8 @@ export const notifications: Notifications | null = {
   // The library's own call does nothing on iOS.
   openSettings: () => (Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings()),
   openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-  schedule: (plan, standing) => inTurn(() => schedule(plan, standing)),
-  cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+  schedule: (plan, standing) => unlessOvertaken(() => schedule(plan, standing)),
+  cancelAll: () => unlessOvertaken(() => notifee.cancelAllNotifications()),
   listenForTaps,
   onTap,
 };

@@ -9,7 +9,7 @@ import { quoted, type Reading } from './reading';
 export type Note = (list: 'notes' | 'shortened', reason: string) => void;
 
 /** Cuts text to its limit, and says so. */
-export function fitted(text: string, limit: number, what: string, note: Note): string {
+export function cutToLimit(text: string, limit: number, what: string, note: Note): string {
   // Two units for each character are enough, and a cell can be megabytes long.
   const short = shorten(text.slice(0, 2 * limit), limit);
   if (short === text) return text;
@@ -41,7 +41,9 @@ export class TagCollector {
       this.said.add(reason);
     };
     const name =
-      written.length > LIMITS.tagName ? fitted(written, LIMITS.tagName, quoted(written), noteOnce) : written;
+      written.length > LIMITS.tagName
+        ? cutToLimit(written, LIMITS.tagName, quoted(written), noteOnce)
+        : written;
     // A full stop after a name, wide letters or curly marks are slips of typing and make no second tag.
     const key = foldName(name.normalize('NFKC'))
       .replace(/[.,;]+$/, '')

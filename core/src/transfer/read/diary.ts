@@ -2,7 +2,7 @@ import { minutesOf, parseClockTime, slotAt, steadySchedule } from '../../calenda
 import type { CheckInKind, LocalDate, Slot } from '../../calendar';
 import { foldName, LIMITS, shorten, RATINGS } from '../../journal';
 import type { HealthDay, Rating, RatingKey } from '../../journal';
-import { fitted, plainName, TagCollector, type Note } from './collect';
+import { cutToLimit, plainName, TagCollector, type Note } from './collect';
 import { outOfRange } from './dates';
 import { FILE_LIMITS, refuseOver } from './limits';
 import { BadCell, emptyReading, quoted, type Mood, type Reading, type ReadOptions } from './reading';
@@ -114,7 +114,7 @@ export class Diary {
     for (const [localDate, texts] of this.texts) {
       texts.sort((a, b) => (a.when === b.when ? a.order - b.order : a.when < b.when ? -1 : 1));
       const whole = [...new Set(texts.map(({ text }) => text))].join('\n\n');
-      const text = fitted(whole, FILE_LIMITS.text, `the reflection for ${localDate}`, texts[0]!.note);
+      const text = cutToLimit(whole, FILE_LIMITS.text, `the reflection for ${localDate}`, texts[0]!.note);
       reading.entries.reflections.push({ localDate, text });
     }
     reading.entries.healthdays = [...this.health.values()];

@@ -2,7 +2,7 @@ import { CHECK_IN_KINDS, daysBetween, type CheckInKind, type LocalDate } from '.
 import { experimentFrom, type Assignment } from '../../experiments';
 import { LIMITS, NO_RATINGS, RATING_KEYS, RATINGS_OF, TAG_KINDS } from '../../journal';
 import type { CheckIn, Entries, HealthDay } from '../../journal';
-import { fitted, TagCollector, type Note } from './collect';
+import { cutToLimit, TagCollector, type Note } from './collect';
 import { dateReader, outOfRange } from './dates';
 import { dayKindIn } from './day-kind';
 import { FILE_LIMITS } from './limits';
@@ -91,7 +91,7 @@ const PARTS = [
     add: ({ localDate, text }, { reflections }, noteOn) =>
       reflections.push({
         localDate,
-        text: fitted(text, FILE_LIMITS.text, 'the reflection', noteOn('reflection')),
+        text: cutToLimit(text, FILE_LIMITS.text, 'the reflection', noteOn('reflection')),
       }),
   }),
   part({
@@ -100,7 +100,7 @@ const PARTS = [
     add: ({ localDate, text }, { goals }, noteOn) =>
       goals.push({
         localDate,
-        text: fitted(text, FILE_LIMITS.text, 'the goal', noteOn('goal')),
+        text: cutToLimit(text, FILE_LIMITS.text, 'the goal', noteOn('goal')),
         done: false,
       }),
   }),

@@ -1,5 +1,5 @@
 /** The join link that opened the app, kept through sign-up until it has been looked at. */
-export interface Invitation {
-  link(): string | null;
+export interface OpenedJoinLink {
+  read(): string | null;
   forget(): void;
 }

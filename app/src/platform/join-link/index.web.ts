@@ -1,4 +1,4 @@
-import type { Invitation } from './types';
+import type { OpenedJoinLink } from './types';
 
 const KEY = 'join-link';
 
@@ -14,7 +14,7 @@ function kept<T>(work: (storage: Storage) => T): T | null {
 // Before the navigator reads the address, and replaces it with that of Welcome or Today.
 if (location.pathname === '/app/join') kept((storage) => storage.setItem(KEY, location.hash));
 
-export const invitation: Invitation = {
-  link: () => kept((storage) => storage.getItem(KEY)) || null,
+export const openedJoinLink: OpenedJoinLink = {
+  read: () => kept((storage) => storage.getItem(KEY)) || null,
   forget: () => void kept((storage) => storage.removeItem(KEY)),
 };
