@@ -19,7 +19,7 @@ function createAccounts(): Accounts {
   return { store, tokens, auth: createAuth(store, tokens) };
 }
 
-/** React Query knows neither of these by itself on a phone. */
+/** Tells React Query of focus and connection changes, which it cannot detect on a phone. */
 function informQueries(): () => void {
   const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   const stopNetwork = network.onChange((connected) => onlineManager.setOnline(connected));
@@ -64,7 +64,8 @@ function SignedIn({ session, children }: { session: Session & { status: 'signedI
   useEffect(() => data.open(), [data]);
   useEffect(() => {
     if (expired) {
-      // A session that a restored server or a locked keychain had seemed to end may work again.
+      // The session may only have seemed to end, through a restored server or a locked keychain, so it is tried
+      // again.
       const ask = () => void data.api.GET('/account').catch(() => undefined);
       ask();
       return onWaking(ask);

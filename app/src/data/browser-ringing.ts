@@ -45,7 +45,7 @@ export function useBrowserRinging() {
     const address = await webPush.subscribe(publicKey).catch(() => Promise.reject(noPushService()));
     await api.PUT('/account/push', { body: { address, ringTimes: ringTimesOf(replica) } });
     await wanted.set(true);
-    // Its answer tells this device to keep the times current.
+    // The next sync answer shows that a browser rings, which makes this device keep the times current.
     loop.wake();
     return true;
   }

@@ -45,7 +45,7 @@ export function useNow(): Slot {
   });
 }
 
-/** It follows the clock past midnight, where `useNow` does not change. */
+/** Today in the journal and on the calendar. The second changes at midnight, when `useNow` does not. */
 function useTodays() {
   const today = useNow().localDate;
   const dayStart = startOf(useSchedule(), today);

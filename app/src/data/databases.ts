@@ -1,7 +1,7 @@
 import { crossTab } from '../platform/cross-tab';
 import { storage } from '../platform/storage';
 
-/** The name of the drafts among a journal's values. Unlike the others, they are something that was entered. */
+/** The name of the device value that holds drafts. Unlike the other values, it holds what the person entered. */
 export const DRAFTS = 'drafts';
 
 /** Holds the session record, and nothing that anyone entered. */

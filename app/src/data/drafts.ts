@@ -58,7 +58,8 @@ export function useDrafts() {
   const { value, loaded, current, set } = useDeviceValue(DRAFTS, draftsSchema);
   const { days, complete } = useJournal();
   const writes = useMemo(() => {
-    // Not this render's: a form discards its draft after a save, and another tab may have kept one meanwhile.
+    // Reads the drafts afresh: a form discards its draft after a save, and another tab may have stored one
+    // meanwhile.
     const update = async (change: (drafts: Draft[]) => Draft[]) => {
       const before = current() ?? [];
       const after = change(before);
@@ -78,7 +79,8 @@ export function useDrafts() {
 
   const unsaved = (drafts: Draft[]) =>
     drafts.flatMap((draft) => unsavedPart(draft, onDate(days, draft.localDate)) ?? []);
-  // Hiding a leftover is not enough: it would differ from the journal again once its entry was deleted elsewhere.
+  // A draft that changes nothing is removed, not just hidden. It would differ from the journal again if its entry
+  // were deleted elsewhere.
   const dropLeftovers = useEffectEvent(() => update(unsaved).catch(() => undefined));
   useEffect(() => {
     if (loaded && complete) void dropLeftovers();

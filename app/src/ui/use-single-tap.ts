@@ -10,7 +10,10 @@ interface Touch {
   at: number;
 }
 
-/** The last press that counted, on any control: a double tap's second half lands on whatever the first brought up. */
+/**
+ * The last press that counted, on any control, since the second half of a double tap lands on whatever the first
+ * one opened.
+ */
 let last: { control: unknown; touch: Touch | null } | null = null;
 
 function isDoubleTap(first: Touch, second: Touch): boolean {

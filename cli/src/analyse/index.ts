@@ -53,7 +53,7 @@ export function withReadingOptions(command: Command): Command {
     );
 }
 
-/** Whether the file could be scored. */
+/** Prints one file's result or errors, and returns whether it could be scored. */
 async function analyse(file: string, options: Options): Promise<boolean> {
   const loaded = await load(file, options);
   const analysis = 'entries' in loaded ? analysisOf(loaded.entries, options.today) : null;

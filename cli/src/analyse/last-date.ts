@@ -3,7 +3,7 @@ import { addDays, daysBetween, fullDate, utcDateAt, type LocalDate } from '@burn
 import { daysOf, type Entries } from '@burnout/core/journal';
 import { FRESH_START_DAYS } from '@burnout/core/scoring';
 
-/** Too few days to be a diary that was taken up again. */
+/** At most this many days after a long gap look like a mistyped date, and not a diary that was taken up again. */
 const FEW_DAYS = 2;
 
 export interface LastDateCheck {
@@ -12,7 +12,7 @@ export interface LastDateCheck {
   note?: string;
 }
 
-/** Oldest first, without those that have only a goal, which can be set for tomorrow. */
+/** Oldest first. A date with only a goal is left out, since a goal can be set for tomorrow. */
 export function datesWithEntries(entries: Entries): LocalDate[] {
   return daysOf({ ...entries, goals: [] }).map(({ localDate }) => localDate);
 }

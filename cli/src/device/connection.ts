@@ -24,7 +24,7 @@ class Refusal extends Problem {
   }
 }
 
-/** Requests to one server, as whoever last entered. */
+/** Requests to one server, as whoever last authenticated. */
 export class Connection {
   private tokens?: v.InferOutput<typeof tokens>;
 

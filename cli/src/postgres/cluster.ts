@@ -68,7 +68,7 @@ export class Cluster {
       await this.clearLeftovers();
       const postmaster = startAsOwner(join(programs, 'postgres'), settings, this.folder);
       this.postmaster = postmaster;
-      // Recovery after a crash takes as long as it takes.
+      // No time limit, since recovery after a crash can be long.
       await waitUntil(() => postmaster.hasExited() || this.status() === 'ready', Infinity);
       if (!postmaster.hasExited()) return postmaster;
       // The connections of a killed Postgres take a moment to notice and end.

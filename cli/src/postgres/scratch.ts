@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Cluster } from './cluster';
 
-/** Lends `work` a new, empty cluster and a folder, and removes both afterwards. */
+/** Runs `work` with a new, empty cluster and a folder, and removes both afterwards. */
 export async function withScratchCluster<T>(
   work: (cluster: Cluster, folder: string) => Promise<T>,
 ): Promise<T> {

@@ -32,7 +32,7 @@ async function isFree({ host, port }: Address): Promise<boolean> {
   }
 }
 
-/** Asked before the builds, so that nobody waits minutes to hear it. */
+/** Checked before the builds, so that nobody waits minutes to hear that the port is taken. */
 export async function requireFree(address: Address): Promise<void> {
   if (await waitUntil(() => isFree(address), RELEASE_LIMIT_MS)) return;
   throw new Problem(

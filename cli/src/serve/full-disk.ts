@@ -4,7 +4,7 @@ import { Problem } from '../system/problem';
 /** Postgres cannot go on without room for another 16 MB file of its log. */
 const NEEDED_BYTES = 32e6;
 
-/** On a full disk things fail in many ways, and starting again mends none of them. */
+/** Adds what to do if the disk is full, since that fails in many ways and a restart mends none of them. */
 export function blameFullDisk(error: unknown, dataDir: string): unknown {
   const said = error instanceof Error ? error.message : '';
   const { bavail, bsize } = statfsSync(dataDir);

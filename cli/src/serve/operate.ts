@@ -17,8 +17,8 @@ export interface OpenDatabase {
 }
 
 /**
- * Lends `work` the database that `serve` uses, whether or not that is running. To be replaced, it must not be, and
- * it need not exist yet.
+ * Runs `work` on the database that `serve` uses, whether or not the server is running. To `replace` it, the server
+ * must be stopped, and the database need not exist yet.
  */
 export async function withDatabase(
   { dataDir, databaseUrl }: Store,

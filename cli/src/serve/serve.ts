@@ -55,7 +55,8 @@ export async function serve(store: Store): Promise<void> {
       BURNOUT_WEB_DIR: webDir,
       ...store.env,
     };
-    // Until it listens, what the server says is either routine or part of the failure's message.
+    // Nothing is shown until the server listens: earlier lines are routine, or go into the message of a failed
+    // start.
     server = await startServer(program, env, (line) => server && showLog(line));
     address = urlOf({ host, port: server.port });
     const reachedAt = process.env.BURNOUT_PUBLIC_URL || urlForOthers({ host, port: server.port });

@@ -79,7 +79,7 @@ export async function findOrInstall<T>(name: SystemPackage, find: () => T | unde
   if (isRoot() || hasSudo()) {
     console.error(`Installing ${name}: ${line}`);
     const env = { ...process.env, DEBIAN_FRONTEND: 'noninteractive' };
-    // Left on our terminal, to which sudo ties a password that was typed earlier.
+    // Not detached, since sudo remembers an earlier password only for this terminal.
     await once(spawn('/bin/sh', ['-c', line], { ...SHOW_PROGRESS, env }), 'exit');
     const installed = find();
     if (installed) return installed;

@@ -8,7 +8,7 @@ export function reportProblem(error: unknown): never {
   process.exit(1);
 }
 
-/** A reader that has had enough, as `head` has, is no failure. */
+/** Exits quietly when the program that reads our output closes the pipe, as `head` does. */
 export function exitQuietlyOnClosedPipe(): void {
   process.stdout.on('error', (error: NodeJS.ErrnoException) =>
     error.code === 'EPIPE' ? process.exit() : reportProblem(error),

@@ -49,7 +49,10 @@ export function start(program: string, args: string[], options: StartOptions = {
   return { child, exited, hasExited: () => hasExited, output: () => output.trim(), stop };
 }
 
-/** No handler of ours runs on kill -9, but the kernel closes our pipes, and this shell waits on one. */
+/**
+ * Kills the child's process group if we die. No handler runs on kill -9, but the kernel closes our pipes, and this
+ * shell waits on one.
+ */
 function tether(child: ChildProcess, signal: string) {
   const watcher = spawn('/bin/sh', ['-c', `read released || kill -s ${signal} -- -${child.pid}`], {
     detached: true,

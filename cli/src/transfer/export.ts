@@ -17,7 +17,7 @@ const ACCOUNT = v.object({
 /** Only its owner can read it, and an earlier export of that name is replaced only by a whole one. */
 async function writePrivately(path: string, content: Uint8Array): Promise<void> {
   const earlier = await stat(path).catch(() => undefined);
-  // Such as a pipe, which is written to and not replaced.
+  // A pipe or a device is written to directly, as it cannot be replaced.
   if (earlier && !earlier.isFile()) return writeFile(path, content);
   const partial = `${path}.${randomUUID().slice(0, 8)}.partial`;
   try {

@@ -24,7 +24,7 @@ export function dateInWords(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
 }
 
-/** `Wednesday 4 March 2026`. Intl's own comma comes and goes with the engine's version. */
+/** `Wednesday 4 March 2026`. Joined here, since engines differ on the comma after the weekday. */
 export function withWeekday(date: LocalDate, words: string = fullDate(date)): string {
   return `${weekdayName(date)}${isMonthFirst() ? ',' : ''} ${words}`;
 }
@@ -45,7 +45,7 @@ export function windowInWords({ opens, closes }: Window): string {
   return `${timeInWords(opens)} to ${timeInWords(closes)}`;
 }
 
-/** As `longDate`, with `, night shift` or `, from 15:00` for a shift worker, whose clock may by now show Thursday. */
+/** As `longDate`, adding `, night shift` or `, from 15:00` where a shift worker's day and the calendar's differ. */
 export function dayName(date: LocalDate, today: LocalDate, schedule: Schedule): string {
   const start = startOf(schedule, date);
   const name = longDate(date, today);

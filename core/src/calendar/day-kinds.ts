@@ -31,7 +31,7 @@ export interface DayMark {
   kind: DayKind;
 }
 
-/** Where kinds come from, in any order. A Journal is one. */
+/** The rotas and marks that give each date its kind, in any order. A Journal fits this. */
 export interface DayKinds {
   rotas: readonly Rota[];
   daymarks: readonly DayMark[];

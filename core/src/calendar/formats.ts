@@ -2,7 +2,8 @@ import { memoize, once } from 'es-toolkit/function';
 import type { LocalDate } from './local-date';
 import { minutesOf, type ClockTime } from './wall-clock';
 
-// Only what Hermes has is used: no Intl.Locale, and no zone but UTC, since a formatter keeps its first zone.
+// Hermes has no Intl.Locale, so none is used. Dates are formatted in UTC, because a formatter would keep the zone
+// that the device had when it was made.
 
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
@@ -20,7 +21,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 const MONTH_FIRST_ENGLISH = 'en-US';
 const DAY_FIRST_ENGLISH = 'en-001';
-/** Day before month, the 24-hour clock, and weeks from Monday. */
+/** The locale until `setLocale` is called: day before month, the 24-hour clock, and weeks from Monday. */
 const WITHOUT_A_DEVICE = 'en-001-u-hc-h23';
 
 /** A locale decides the order, the clock and the separators. Words stay English, and the calendar Gregorian. */
@@ -74,7 +75,7 @@ export function timeInWords(time: ClockTime): string {
   return formats.time().format(minutesOf(time) * 60_000);
 }
 
-/** `12,345` or `12.345`, and `3.5` or `3,5`. With `decimals`, a whole number shows them too. */
+/** A number as the locale writes it: `12,345` or `12.345`. With `decimals`, a whole number shows them too. */
 export function figure(value: number, decimals = 0): string {
   return formats.number(decimals).format(value);
 }

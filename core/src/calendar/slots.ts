@@ -6,7 +6,7 @@ import { clockTimeOf, MINUTES_A_DAY, minutesOf, type ClockTime, type WallClock }
 export const CHECK_IN_KINDS = ['morning', 'evening'] as const;
 export type CheckInKind = (typeof CHECK_IN_KINDS)[number];
 
-/** The place of one check-in. */
+/** Identifies one check-in: a date's morning or its evening. */
 export type Slot = {
   localDate: LocalDate;
   kind: CheckInKind;
@@ -16,10 +16,13 @@ export const DEFAULT_DAY_START: ClockTime = '04:00';
 export const BACKFILL_DAYS = 2;
 export const DEFAULT_START_AFTER_NIGHT: ClockTime = '13:00';
 const EVENING_MINUTES = MINUTES_A_DAY / 2;
-/** So that the day after a last night, which ends at the usual time, still lasts six hours. */
+/**
+ * The most that a night shift delays the next day's start. That day may end at the usual time, and still lasts six
+ * hours.
+ */
 const LONGEST_DELAY_MINUTES = 18 * 60;
 
-/** All that decides when a person's days start. A Journal is one. */
+/** All that decides when a person's days start. A Journal fits this. */
 export interface Schedule extends DayKinds {
   settings: { dayStart: ClockTime; startAfterNight: ClockTime };
 }
@@ -70,7 +73,7 @@ export function windowOn(slot: Slot, schedule: Schedule): Window {
   return { opens: clockTimeOf(from), closes: clockTimeOf(until - 1) };
 }
 
-/** The same on any date that neither is a night nor follows one. */
+/** A check-in's window on an ordinary date: one that is not a night shift and does not follow one. */
 export function windowOf(kind: CheckInKind, dayStart: ClockTime): Window {
   return windowOn({ localDate: fromDayNumber(0), kind }, steadySchedule(dayStart));
 }

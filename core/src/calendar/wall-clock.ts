@@ -51,7 +51,10 @@ export function wallClockAt(instant: Date): WallClock {
   return wasShownBefore ? wallClockAt(new Date(instant.getTime() - MINUTE_MS)) : clock;
 }
 
-/** When the device's clock first shows this. Minutes past 1,440 run into the next date. */
+/**
+ * The first instant at which the device's clock shows this date and time. Minutes past 1,440 run into the next
+ * date.
+ */
 export function instantOf({ date, minutes }: WallClock): Date {
   return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)), 0, minutes);
 }

@@ -30,7 +30,8 @@ export function experimentFrom(assigned: ReadonlyMap<LocalDate, Assignment>): Ex
   const localDate = dates[0];
   if (!localDate) return null;
   const span = daysBetween(localDate, dates[dates.length - 1]!) + 1;
-  // One that has not reached its fourth week is still under way. One that has may end early on days off.
+  // A span of up to three weeks is taken for a 28-day experiment that is still running. A longer one is taken as
+  // complete, since its last days may have been days off.
   const length = span > 21 ? span : EXPERIMENT_LENGTHS[0];
   const plan = Array.from({ length }, (_, day) => {
     const assignment = assigned.get(addDays(localDate, day));

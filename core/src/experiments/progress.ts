@@ -17,7 +17,7 @@ function stopDateOf(experiment: Experiment, { experiments }: Journal): LocalDate
   return experiment.stoppedOn ?? successors.sort()[0];
 }
 
-/** It runs until the day after its last is complete, since that day's strain is the last day's outcome. */
+/** An experiment runs until the day after its last has ended, because that day's strain is the last day's outcome. */
 export function statusOf(experiment: Experiment, journal: Journal, today: LocalDate): ExperimentStatus {
   if (stopDateOf(experiment, journal)) return 'stopped';
   const dayAfter = addDays(lastDayOf(experiment), 1);
@@ -25,7 +25,7 @@ export function statusOf(experiment: Experiment, journal: Journal, today: LocalD
   return complete ? 'finished' : 'running';
 }
 
-/** One runs at a time. It may not start until tomorrow. */
+/** Only one runs at a time. One that starts tomorrow counts as running. */
 export function runningExperiment(journal: Journal, today: LocalDate): Experiment | undefined {
   return experimentsOf(journal).find((experiment) => statusOf(experiment, journal, today) === 'running');
 }

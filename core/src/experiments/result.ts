@@ -6,7 +6,10 @@ import { estimateEffect, kindsOfPair, orMissing } from '../tags';
 import { daysOfExperiment, experimentsOf, statusOf, type ExperimentDay } from './progress';
 import type { Assignment } from './plan';
 
-/** One-sided, each way. The range is then a 90% interval, which leaves out 0 just when there is a verdict. */
+/**
+ * The significance level of each one-sided test. The range is a 90% interval, so it excludes 0 exactly when there
+ * is a verdict.
+ */
 const MAX_CHANCE = 0.05;
 
 export type Verdict = 'helped' | 'harmed' | 'unclear';

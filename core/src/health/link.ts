@@ -23,14 +23,14 @@ export function newLink(state: HealthLink['state'], kinds: HealthKind[] = []): H
 export function checkedLink(link: HealthLink, allowed: HealthKind[]): HealthLink {
   if (link.state === 'unlinked') return link;
   if (allowed.length === 0) return link.state === 'revoked' ? link : newLink('revoked');
-  // A kind that is newly allowed needs its history, as at linking.
+  // A fresh link makes the next read go back in full, which a newly allowed kind needs.
   if (allowed.some((kind) => !link.kinds.includes(kind))) return newLink('linked', allowed);
   return { ...link, kinds: allowed };
 }
 
 /**
- * What the account's `healthLinked` should be. A phone clears it only once, when its own link ends,
- * so one that is not linked never undoes one that is.
+ * What the account's `healthLinked` should be. A phone clears it only once, when its own link ends, so an unlinked
+ * phone never switches it off for a linked one.
  */
 export function accountHealthLinked(link: HealthLink | null, current: boolean): boolean {
   if (link?.state === 'linked') return true;

@@ -6,7 +6,10 @@ import { HOUR_MS, lengthOf, subtract, union, type Span } from './spans';
 const LONGEST_BREAK_MS = 3 * HOUR_MS;
 /** Waking this long before the day starts begins that day: from midnight, when the day starts at 04:00. */
 const EARLY_WAKING_MINUTES = 4 * 60;
-/** A nap is short, and lies between 08:00 and midnight when the day starts at 04:00. */
+/**
+ * A nap is under three hours, and starts at least four hours into the day: after 08:00 when the day starts at
+ * 04:00.
+ */
 const NAP = { underMs: 3 * HOUR_MS, fromMinute: 4 * 60 };
 
 /** One night or nap, from first falling asleep to last waking. */
@@ -22,7 +25,7 @@ function dateAt(instant: number, schedule: Schedule, offset: number): LocalDate 
   return slotAt(clockAfter(date, minutes - offset), schedule).localDate;
 }
 
-/** The day that someone who wakes at this instant wakes to. */
+/** The date that begins for someone who wakes at this instant. */
 export function wakingDate(instant: number, schedule: Schedule): LocalDate {
   return dateAt(instant, schedule, -EARLY_WAKING_MINUTES);
 }

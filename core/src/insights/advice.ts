@@ -12,18 +12,18 @@ const FEW = 3;
 const LATELY_DAYS = 7;
 const MIN_RATINGS = 3;
 
-/** What answers a pattern in a band: by its tag's theme, or else by its kind. There is always something. */
+/** The suggestions for a pattern in a band: by its tag's theme, or else by the pattern's kind. Never empty. */
 export function suggestionsFor({ kind, tag }: Pick<Finding, 'kind' | 'tag'>, band: Band): Suggestion[] {
   const themed = tag ? suggestionsAbout(themeOf(tag), band) : [];
-  // A lapsed booster wants picking up again, which is no reason for a talk with a manager.
+  // Suggestions with a script are talks with a manager, which suit only a drainer.
   const fitting = themed.filter(({ script }) => kind === 'drainer' || !script);
   if (fitting.length > 0) return fitting;
   const general = suggestionsIn(band).filter(({ answers }) => answers.includes(kind));
-  // A climb over months seldom yields to a five-minute habit, so what changes the job comes first.
+  // A small habit seldom ends a climb over months, so suggestions that change the job come first.
   return kind === 'climbing' ? partition(general, ({ script }) => !!script).flat() : general;
 }
 
-/** The one that was offered longest ago, and of equals the first. `earlier` is newest first. */
+/** The suggestion that was offered longest ago. A tie goes to the first. `earlier` is newest first. */
 export function leastRecent(suggestions: readonly Suggestion[], earlier: readonly Insight[]): Suggestion {
   const age = ({ id }: Suggestion) => {
     const at = earlier.findIndex((insight) => insight.suggestionId === id);
@@ -32,7 +32,7 @@ export function leastRecent(suggestions: readonly Suggestion[], earlier: readonl
   return suggestions.reduce((best, other) => (age(other) > age(best) ? other : best));
 }
 
-/** Different ones lead each day. */
+/** Rotates the list by the date, so that a different suggestion comes first each day. */
 export function rotatedForDay(suggestions: readonly Suggestion[], date: LocalDate): Suggestion[] {
   const turn = dayNumber(date) % suggestions.length;
   return [...suggestions.slice(turn), ...suggestions.slice(0, turn)];
@@ -52,7 +52,7 @@ export function lowestRatingLately(
   return lowest && lowest.mean < FINE_RATING ? lowest : null;
 }
 
-/** In a good spell, a rating that falls a little short is no reason for a talk with a manager. */
+/** Suggestions for a weak rating. In the low band, those that are a talk with a manager are left out. */
 export function suggestionsForRating(key: RatingKey, band: Band): Suggestion[] {
   return suggestionsAbout(RATING_THEMES[key], band).filter(({ script }) => band !== 'low' || !script);
 }
@@ -66,7 +66,10 @@ interface Situation {
   except: Suggestion | undefined;
 }
 
-/** Three that suit the day: one for the lowest rating, one that changes the job or fits a night, and the rest in turn. */
+/**
+ * Three suggestions for the day: one for the lowest rating, one about the job or night shifts, and then general
+ * ones.
+ */
 export function fewSuggestions(journal: Journal, { band, date, lowest, except }: Situation): Suggestion[] {
   const usable = (list: Suggestion[]) =>
     rotatedForDay(

@@ -17,7 +17,7 @@ export interface Card extends Finding {
   suggestion: Suggestion;
   /** What the suggestion is for: `To ease “Worked late”`. */
   purpose: string;
-  /** The suggestion suits the day. Otherwise `purpose` says when it will. */
+  /** Whether the suggestion suits the day. If not, `purpose` says when it will. */
   timely: boolean;
 }
 

@@ -2,7 +2,10 @@ import { addDays, BACKFILL_DAYS, between, onDate, slotAt, wallClockAt, type Loca
 import type { Journal } from '../journal';
 import { INSIGHTS_A_WEEK } from './limits';
 
-/** A missed evening that was filled in today counts, or a person who always catches up would get no insight. */
+/**
+ * Whether an evening check-in was entered today. A backfill counts, or a person who always catches up would get no
+ * insight.
+ */
 function enteredAnEvening(journal: Journal, today: LocalDate): boolean {
   const dayOf = (instant: string) => slotAt(wallClockAt(new Date(instant)), journal).localDate;
   return between(journal.days, addDays(today, -BACKFILL_DAYS), today).some(

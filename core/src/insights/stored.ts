@@ -28,7 +28,7 @@ export function awaitsAnswer(insight: Insight, today: LocalDate): boolean {
   return insight.state === 'new' && daysBetween(insight.localDate, today) <= DAYS_ON_SHOW;
 }
 
-/** Whether an insight still keeps its pattern from being made again. */
+/** Whether an insight still blocks a new one on the same topic. */
 export function silencesTopic(insight: Insight, today: LocalDate): boolean {
   // On its last evening a card can be made again, so that a pattern that holds is not missing the next morning.
   if (insight.state === 'new') return daysBetween(insight.localDate, today) < DAYS_ON_SHOW;

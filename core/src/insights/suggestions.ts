@@ -48,7 +48,10 @@ export function suitsDay(suggestion: Suggestion, kinds: DayKinds, date: LocalDat
   }[daysFor(suggestion)];
 }
 
-/** Leaves out what an experiment is testing, which would spoil its "as usual" days. It never leaves nothing. */
+/**
+ * Leaves out the action of a running experiment, which would spoil its "as usual" days, unless nothing else is
+ * left.
+ */
 export function notBeingTested(suggestions: Suggestion[], journal: Journal, today: LocalDate): Suggestion[] {
   const tested = foldName(runningExperiment(journal, today)?.action ?? '');
   const others = suggestions.filter(({ action }) => foldName(action) !== tested);

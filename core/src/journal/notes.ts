@@ -47,7 +47,10 @@ export function reflectionChanges(
   ];
 }
 
-/** How long a form lets a text be. One that came in longer, by import or from two devices, may grow by the limit. */
+/**
+ * The longest text that a form accepts. A text that is already over the limit, from an import or two devices, may
+ * grow by the limit.
+ */
 export function roomFor(startedFrom: string, limit: number): number {
   const count = characterCount(startedFrom);
   return count > limit ? count + limit : limit;

@@ -10,9 +10,9 @@ import {
 import { clockTime, flag, listOf, localDate, orNull, text, timestamp, upTo, uuid, wholeUpTo } from './fields';
 import { RATING_KEYS, RATINGS, RATINGS_OF } from './ratings';
 
-/** Text is in code points. */
+/** Lengths of text are in code points. */
 export const LIMITS = {
-  /** `goal` and `reflection` bind what is typed. Imported text, or two devices' together, can be longer. */
+  /** `goal` and `reflection` limit typing. Imported text, or two devices' texts together, can reach `storedText`. */
   goal: 120,
   reflection: 1000,
   storedText: 100_000,
@@ -65,7 +65,7 @@ export interface TableDefinition {
   check?: { holds(entry: Fields): boolean; message: string };
   /** Each turns an earlier shape into the next as it is read, and leaves a later shape as it is. */
   migrations?: readonly ((fields: Fields) => Fields)[];
-  /** The field of which two edits that did not see each other are both kept. */
+  /** A text field in which two concurrent edits are both kept. */
   keepsBoth?: string;
   /** Its fields make sense only together, so an edit sets them all. */
   mergesWhole?: true;
@@ -74,7 +74,7 @@ export interface TableDefinition {
 }
 
 const rating = orNull(v.picklist(RATINGS));
-// An entry that comes with these keeps them. An export works them out for the rest.
+// Imported entries may have these. For all others, an export derives them.
 const id = v.optional(uuid);
 const createdAt = v.optional(timestamp);
 

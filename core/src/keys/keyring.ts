@@ -64,7 +64,10 @@ export class Keyring<Id = string> {
     return uniqBy(opened, journalIdOf);
   }
 
-  /** The journal that a sign-in takes. One that was cut short can leave a second, which is empty. */
+  /**
+   * The key of the journal to use. An interrupted sign-in can leave a second, empty journal, so one with records is
+   * preferred.
+   */
   inUse(passwordKey: Uint8Array, journals: { id: string; records: number }[]): Uint8Array | undefined {
     const opened = this.open(byPassword(passwordKey));
     const used = journals.filter(({ records }) => records > 0).map(({ id }) => id);

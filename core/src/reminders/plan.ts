@@ -61,7 +61,7 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
   return plan.slice(0, MAX_PENDING_REMINDERS);
 }
 
-/** The ids of reminders that may stay on screen once they have rung: their check-in can still be made. */
+/** The ids of the reminders whose check-in can still be made. Once they have rung, only these stay on screen. */
 export function remindersStillOpen(journal: Entered, now: WallClock): string[] {
   return openSlots(slotAt(now, journal))
     .filter((slot) => !isDone(journal, slot))

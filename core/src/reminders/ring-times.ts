@@ -2,7 +2,7 @@ import { instantOf, wallClockAt } from '../calendar';
 import type { Replica } from '../store';
 import { planReminders } from './plan';
 
-/** The plan as bare instants, which is all that the server is told: no date, kind of check-in or zone. */
+/** The reminder plan as instants. The server is told nothing else: no date, kind of check-in or zone. */
 export function ringTimesOf(replica: Replica): number[] {
   const plan = planReminders(replica.journal.get(), wallClockAt(new Date(serverNow(replica))));
   return [...new Set(plan.map(({ at }) => instantOf(at).getTime()))].sort((a, b) => a - b);
@@ -11,8 +11,8 @@ export function ringTimesOf(replica: Replica): number[] {
 const serverNow = ({ host, store }: Replica) => host.now() + store.state.clockOffset;
 
 /**
- * Keeps the server's ring times equal to the plan, while some browser of the account has reminders on.
- * Every device does this, so a check-in on a phone silences a browser. The times ride on sync requests.
+ * Keeps the server's ring times equal to the plan, while some browser of the account has reminders on. Every device
+ * does this, so a check-in on a phone silences a browser. The times are sent with sync requests.
  */
 export class RingTimesSender {
   /** Undefined while no browser is subscribed. */
@@ -29,12 +29,12 @@ export class RingTimesSender {
   /** What the next request should carry, if anything. */
   toSend(): number[] | undefined {
     const { pulledOnce, caughtUp } = this.replica.store.state;
-    // Half a journal gives a wrong plan.
+    // A journal that is only partly pulled would give a wrong plan.
     if (!this.onServer || !pulledOnce || !caughtUp) return undefined;
     const wanted = ringTimesOf(this.replica);
     const now = serverNow(this.replica);
     const ahead = (times: number[]) => times.filter((time) => time > now).join();
-    // A plan is sent once, or two devices in different zones would take turns for ever.
+    // Each plan is sent only once, or two devices in different zones would overwrite each other for ever.
     const isKnown = [this.onServer, this.lastSent].some((times) => times && ahead(times) === ahead(wanted));
     return isKnown ? undefined : wanted;
   }
@@ -42,11 +42,11 @@ export class RingTimesSender {
   onAnswer(sent: number[] | undefined, answer: { ringTimes?: number[]; records: unknown[] }): void {
     this.onServer = answer.ringTimes;
     this.lastSent = this.onServer && (sent ?? this.lastSent);
-    // Records may change the plan, and storing them leads here anyway.
+    // New records may change the plan, and storing them runs this check anyway.
     if (answer.records.length === 0) this.syncIfBehind();
   }
 
-  /** A save has a request of its own to ride on. */
+  /** Starts a sync if the server's times are out of date, unless unsent changes are about to start one. */
   private syncIfBehind(): void {
     if (this.onServer && this.replica.unsentChanges().length === 0 && this.toSend()) this.syncSoon();
   }

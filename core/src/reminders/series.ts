@@ -11,11 +11,11 @@ import { canRing, reminderClock, remindersRestOn } from './times';
 
 const DAYS_FOLLOWED = 365;
 
-/** One check-in's reminder as a calendar holds it: a daily repeat, and where the rota departs from that. */
+/** One check-in's reminder for a calendar: a daily repeat, with the exceptions that the rota makes. */
 export interface ReminderSeries {
   kind: CheckInKind;
   first: WallClock;
-  /** Where a rota's departures would go on past those listed, the repeat ends after so many days. */
+  /** If set, the repeat ends after this many days, because the rota's exceptions are listed no further. */
   days?: number;
   /** Repeats that do not ring. */
   skipped: WallClock[];

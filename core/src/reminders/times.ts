@@ -67,13 +67,14 @@ export function nightReminderTime(kind: CheckInKind, settings: Settings): ClockT
 export function reminderClock(slot: Slot, schedule: DayKinds & { settings: Settings }): WallClock {
   const { localDate, kind } = slot;
   const { settings } = schedule;
-  // A morning is measured from its day's start, and an evening from its end.
+  // A night shift moves the morning if this day starts late, and the evening if the next day does.
   const edgeDate = kind === 'morning' ? localDate : addDays(localDate, 1);
   const isLate = startOf(schedule, edgeDate) !== settings.dayStart;
   const time = isLate ? nightReminderTime(kind, settings) : settings[REMINDER_SETTING[kind]]!;
   const { from, until } = windowMinutes(slot, schedule);
   const wait = minutesOf(clockTimeOf(minutesOf(time) - from));
-  // The day after a last night is short, and its windows may miss the time.
+  // The day after a last night shift is short, so the time may fall outside the window. It then moves to the
+  // window's edge.
   return clockAfter(localDate, from + wait < until ? from + wait : kind === 'evening' ? from : until - 1);
 }
 

@@ -29,14 +29,17 @@ export function meanInWords(measure: Measure, value: number): string {
   return measure === 'sleepMinutes' ? hoursAndMinutes(round(value)) : figure(round(value * 10) / 10, 1);
 }
 
-/** The days behind one point of a line. */
+/** The days that one point of a chart stands for. */
 export interface Stretch {
   first: LocalDate;
   last: LocalDate;
   days: Day[];
 }
 
-/** A period day by day, or for a year in sevens counted back from its end, since 365 ratings would be a scribble. */
+/**
+ * Splits a period into days. A year is split into weeks, counted back from its end, since 365 points are too many
+ * to read.
+ */
 export function stretchesOf(days: readonly Day[], period: Period): Stretch[] {
   const newestFirst = datesEnding(period.last, lengthOf(period)).reverse();
   return chunk(newestFirst, period.span === 'year' ? 7 : 1)

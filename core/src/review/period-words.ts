@@ -24,7 +24,7 @@ export interface PeriodWords {
   trend: string | null;
 }
 
-/** What the line shows. Every figure in it can be read off the chart or its list. */
+/** A period's chart in words. Every figure in them can be read off the chart or its list. */
 export function periodWords(
   kinds: DayKinds,
   history: History,
@@ -33,7 +33,7 @@ export function periodWords(
 ): PeriodWords {
   const [headline, ...rest] = sentencesOf(history, period, today);
   const plain = { headline, detail: rest.join(' ') };
-  // Earlier pages get no verdict: what looked like one hard day at the time may have been the start of more.
+  // Earlier pages get no trend: what looked like one hard day at the time may have been the start of more.
   const standing = period.last >= today ? standingOn(history, period.last) : null;
   if (!standing) return { ...plain, trend: null };
   const week = trendWords(standing);

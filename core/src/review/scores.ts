@@ -4,7 +4,7 @@ import type { Band } from '../journal';
 import { bandOf, round, stillCounting, type History } from '../scoring';
 import { lengthOf, type Period } from './period';
 
-/** A calendar day on the line. */
+/** One day of the score chart. */
 export interface DayScore {
   localDate: LocalDate;
   /** Null where there is no score to show or carry. */

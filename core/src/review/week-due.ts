@@ -1,7 +1,7 @@
 import { addDays, between, daysBetween, mondayOf, onDate, type LocalDate } from '../calendar';
 import { cleanText, hasCheckIn, type Change, type Day, type Journal } from '../journal';
 
-/** Today offers a review up to this many days after its Monday: the Wednesday after. */
+/** Today offers a week's review until this many days after its Monday, which is the Wednesday of the next week. */
 const OFFERED_UNTIL = 9;
 const DAYS_FOR_A_REVIEW = 2;
 
@@ -15,7 +15,7 @@ export function hasReview(days: readonly Day[], monday: LocalDate): boolean {
   return between(days, monday, addDays(monday, 6)).filter(hasCheckIn).length >= DAYS_FOR_A_REVIEW;
 }
 
-/** Whether the week that last ended is still news. */
+/** Whether Today should offer the review of the week that last ended. */
 export function isReviewFresh(days: readonly Day[], today: LocalDate): boolean {
   const monday = lastEndedWeek(days, today);
   return daysBetween(monday, today) <= OFFERED_UNTIL && hasReview(days, monday);

@@ -9,7 +9,7 @@ import {
   type WeekReview,
 } from './week';
 
-/** A week must be the hardest or easiest of this many for that to be news. */
+/** A headline calls a week the hardest or easiest only if that holds over at least this many weeks. */
 const WEEKS_FOR_A_RECORD = 6;
 /** How far one part of a week must lie from another to give it a shape. */
 const SHAPE_POINTS = 10;
@@ -63,7 +63,10 @@ function headlineOf(mean: number, { earlierMeans: earlier, leave }: WeekReview):
   return `${kind}, ${link} ${degree}${way > 0 ? 'harder' : 'easier'} than the one before`;
 }
 
-/** From Monday and Tuesday, Wednesday to Friday, and the weekend. Null where one of them is unknown. */
+/**
+ * How the week went, from the means of Monday and Tuesday, Wednesday to Friday, and the weekend. Null if one is
+ * unknown.
+ */
 function shapeOf(review: WeekReview): string | null {
   const { strains, extremes } = review;
   if (!extremes) return 'The days were much alike.';
@@ -82,7 +85,7 @@ function shapeOf(review: WeekReview): string | null {
   return null;
 }
 
-/** For a week whose weekend was not its time off. */
+/** As `shapeOf`, for a week that is not work from Monday to Friday with the weekend off. */
 function shapeByKind(review: WeekReview): string | null {
   const sick = review.strains.filter(({ kind }) => kind === 'sick').length;
   if (sick > 0) return `You were sick on ${counted(sick, 'day')}.`;

@@ -34,7 +34,7 @@ export interface NotableDay {
   localDate: LocalDate;
   strain: number;
   tags: Tag[];
-  /** Drainers before the hardest day, or boosters before the best: a tag tells most on the day after. */
+  /** The drainers logged the day before the hardest day, or the boosters logged the day before the best. */
   dayBefore: Tag[];
   reflection: string | null;
 }

@@ -11,7 +11,7 @@ import {
 import { counted } from '../journal';
 import type { History } from '../scoring';
 
-/** A shorter break hardly moves a running average. */
+/** Shorter leave is not reported, as it hardly moves a running average. */
 const SHORTEST_LEAVE_DAYS = 3;
 /** How long after leave the score is watched. */
 export const DAYS_WATCHED = 28;
@@ -64,7 +64,7 @@ function effectOf(kinds: DayKinds, history: History, spell: Spell, today: LocalD
     );
 
   const before = scores(addDays(spell.first, -NEAR_DAYS), addDays(spell.first, -1)).pop();
-  // Reminders rest on leave, so for many the first news of it is the first check-in back.
+  // Many people do not check in on leave, so the first check-in afterwards stands in.
   const after =
     scores(addDays(end, 1 - NEAR_DAYS), end).pop() ?? scores(addDays(end, 1), addDays(end, NEAR_DAYS))[0];
   if (!before || !after) return null;

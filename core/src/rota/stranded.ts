@@ -1,18 +1,21 @@
 import { addDays, nextSlot, onDate, type Slot } from '../calendar';
 import type { Change, Day } from '../journal';
 
-/** A check-in whose window a new schedule has put in the future, and the place that it would now have had. */
+/**
+ * A check-in whose window is now in the future, because the schedule changed, and the slot a day earlier that it
+ * can move to.
+ */
 export interface Stranded {
   from: Slot;
   to: Slot;
-  /** That place already has a check-in. */
+  /** Whether `to` already has a check-in. */
   replaces: boolean;
 }
 
 const isBefore = (a: Slot, b: Slot) =>
   a.localDate < b.localDate || (a.localDate === b.localDate && a.kind === 'morning' && b.kind === 'evening');
 
-/** What is hidden until its window opens again, when a new schedule turns the due check-in back from `was` to `now`. */
+/** The check-ins that become stranded when a new schedule moves the due slot back from `was` to `now`. */
 export function strandedBetween(days: readonly Day[], now: Slot, was: Slot): Stranded[] {
   const stranded: Stranded[] = [];
   for (let from = nextSlot(now); !isBefore(was, from); from = nextSlot(from)) {

@@ -26,7 +26,7 @@ export const FACTOR_NAMES: Record<FactorKey, string> = {
 };
 
 const LEADING = 3;
-/** Less than one stop of any rating is worth. */
+/** A factor up to this size is worded as slight. One stop of any rating is worth more. */
 const SLIGHT_POINTS = 2;
 
 export interface ExplainedFactor extends Factor {

@@ -34,7 +34,7 @@ export interface History {
   rated: readonly RatedDay[];
 }
 
-/** The rated day, unless so long a break lies between it and a later day number that it no longer counts. */
+/** `earlier`, unless the gap up to day `number` is long enough for scoring to start afresh. */
 export function stillCounting(earlier: RatedDay | undefined, number: number): RatedDay | undefined {
   return earlier && number - earlier.dayNumber <= FRESH_START_DAYS ? earlier : undefined;
 }
@@ -83,7 +83,7 @@ export function lastScoreBy({ rated }: History, date: LocalDate): Score | null {
   return at < 0 ? null : scoreOf(rated[at]!);
 }
 
-/** The days that lead straight up to this one and have no score of their own, oldest first. */
+/** The rated days just before this one that came too early to have a score, oldest first. */
 export function unscoredBefore(history: History, day: RatedDay): RatedDay[] {
   const before = stillCounting(history.rated[indexOfDate(history.rated, day.localDate) - 1], day.dayNumber);
   return before?.value === null ? [...unscoredBefore(history, before), before] : [];

@@ -62,7 +62,7 @@ export function longViewWords({ direction, recent, previous, turned, withoutAway
   };
 }
 
-/** The long view, where it is worth saying. */
+/** The long view if it is climbing or easing, and otherwise null. */
 export function longChangeOn(kinds: DayKinds, history: History, date: LocalDate): LongView | null {
   const view = longViewOn(kinds, history, date);
   return view?.direction === 'level' ? null : view;

@@ -2,8 +2,8 @@ import type { LongView } from './long-view';
 import type { Standing } from './standing';
 
 /**
- * A band's reading speaks of a level, in words that sound like a direction: "Some strain is building". Where the
- * score is heading the other way, this follows it.
+ * A sentence to follow the band's reading when the score is heading the other way. A reading such as "Some strain
+ * is building" describes a level, but sounds like a direction.
  */
 export function readingCaveat(standing: Standing, month: LongView | null): string | null {
   const { band, value, trend, means, oneHardDay, afterGap } = standing;

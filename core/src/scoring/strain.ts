@@ -31,7 +31,7 @@ function healthAdjustments(health: HealthDay | undefined, baseline: Baseline): F
   return factors;
 }
 
-/** Keeps the largest points first, and equals in the order in which they came. */
+/** Inserts a factor so that the largest points come first, and ties stay in the order of insertion. */
 function insert(factors: Factor[], key: FactorKey, points: number): void {
   const size = Math.abs(points);
   let at = factors.length;

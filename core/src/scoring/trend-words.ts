@@ -40,7 +40,10 @@ export function trendWords({ value, trend, means, afterGap, oneHardDay, source, 
   };
 }
 
-/** Two weekly means can hide where the score is now. `lead` is how far that lies above the earlier week. */
+/**
+ * A headline for when today's score contradicts the weekly means. `lead` is today's score minus the earlier week's
+ * mean.
+ */
 function turnOf(trend: Trend, lead: number): string | null {
   if (trend === 'rising') return atLeast(0, lead) ? 'A worse week, but your score is back down' : null;
   if (trend === 'falling') return atLeast(lead, 0) ? 'A better week, but your score is back up' : null;

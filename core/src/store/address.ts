@@ -6,7 +6,7 @@ export const SETTINGS_RECORD = 'settings';
 export const VALUE_PREFIX = 'value/';
 export const STATE_RECORD = 'state';
 
-/** Whether a storage key is a record's, of any kind. No other may be written on a server's word. */
+/** Whether a storage key names a record, of any kind. Nothing that a server sends may be written under another key. */
 export const isRecordName = (key: string) =>
   /^[a-z][a-z0-9/-]*$/.test(key) && key !== STATE_RECORD && !key.startsWith(VALUE_PREFIX);
 

@@ -26,7 +26,7 @@ function checked(table: Table, put: object): Fields {
 const wasShown = (text: unknown, shown: string) =>
   (TEXT_SEPARATOR + shown + TEXT_SEPARATOR).includes(TEXT_SEPARATOR + String(text) + TEXT_SEPARATOR);
 
-/** Adds an edit that has seen all the others, apart from any text that arrived after its form was opened. */
+/** Adds an edit that replaces the earlier ones' values, except for any text that arrived after its form was opened. */
 function withEdit(table: Table, row: Row, edit: Edit, startedFrom?: string): Row {
   const definition = definitionOf(table);
   const isReplaced = (value: unknown, field: string) =>
@@ -38,7 +38,10 @@ function withEdit(table: Table, row: Row, edit: Edit, startedFrom?: string): Row
   return rowOf([...seen, edit], definition);
 }
 
-/** Logging an imported tag gives it another reason to stay, so that undoing its import cannot take the log. */
+/**
+ * Logging an imported tag adds an edit to the tag, so that undoing the import that brought it does not remove the
+ * log.
+ */
 function keepTag(transaction: Transaction, id: string, author: Author): void {
   const address = addressOf('tags', { id });
   const row = transaction.row(address);

@@ -38,9 +38,9 @@ function editsOf(
   const isEntered = !weak && stamp >= EARLIEST_ENTERED;
   const origin = table === 'insights' ? 'generated' : 'imported';
   const synced: Edit = { id: FIRST_RELEASE, at: stamp, ...(!isEntered && { origin }) };
-  // A merged tag stays, nameless, so that a log which still has its id finds the tag that took it over.
+  // A merged tag is kept without a name, so that a log with its id can find the tag that it was merged into.
   if (mergedInto) return [reduced(synced, 'present', { mergedInto })];
-  // A deletion that was not entered is an undone import.
+  // A deletion that the person did not enter came from undoing an import, and must not block a new one.
   const says = !deleted ? 'present' : isEntered ? 'deleted' : undefined;
   const edit = reduced(synced, says, deleted ? undefined : changedFields(table, entry, {}));
   // Stamp 0 marked a change that the person had given up.

@@ -41,7 +41,7 @@ export class JournalView {
     return (this.merged = { tags: reusing(this.merged.tags, tags), mergeTargets });
   }
 
-  /** Day records before `from` are held back until it is asked for them. */
+  /** The journal now. Changes to day records that sort before `from` are left for a later call. */
   current(from = ''): Journal {
     const next: Journal = { ...this.journal, tags: this.tags().tags };
     if (this.takeChanged([SETTINGS_RECORD])) {

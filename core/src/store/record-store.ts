@@ -57,7 +57,7 @@ export class RecordStore {
     await this.writePart(last, { ...transaction.state, revision, recent });
   }
 
-  /** Damaged keys for which the journal has not been asked for again. */
+  /** Damaged keys for which a full pull has not been started yet. */
   unrepaired(): string[] {
     return [...this.damagedKeys].filter((key) => !this.state.repaired.includes(key));
   }
@@ -89,7 +89,7 @@ export class RecordStore {
     this.state = value;
   }
 
-  /** In place of a damaged state, the epoch must be one that no record has. The time serves. */
+  /** A state that replaces a damaged one needs an epoch that no record has, so it takes the time. */
   private async create(replacesDamage: boolean): Promise<ReplicaState> {
     const state = newState(this.host.newId(), replacesDamage ? Math.round(this.host.now()) : 0);
     await this.host.storage.setMany({ [this.stateKey]: encode(state) });

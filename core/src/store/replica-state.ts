@@ -27,7 +27,7 @@ const schema = v.object({
   /** Added to the device's clock, gives the server's. */
   clockOffset: v.number(),
   lastSavedAt: v.nullable(v.number()),
-  /** Damaged keys for which the journal has been asked for again. */
+  /** Damaged keys for which a full pull has been started. */
   repaired: v.array(v.string()),
 });
 

@@ -14,7 +14,10 @@ import { stampedEntries, type StampedEntries } from './stamped-entries';
 import type { Transaction } from './transaction';
 import { importedCounts, undoImport } from './undo-import';
 
-/** Enough for every window that looks back from today, and for the average to forget its start. */
+/**
+ * How many of the newest days load first: enough for every look-back window, and for older days not to affect the
+ * score.
+ */
 export const FIRST_DAYS = 200;
 const FIRST_RATED_DAYS = 130;
 /** Records read at a time. The screen gets a turn while storage fetches the next. */
@@ -33,7 +36,7 @@ export interface LoadState {
 interface SaveOptions {
   /** The changes are this import's. They replace nothing, and bring back nothing that was deleted. */
   importId?: string;
-  /** The app made them, as with an insight. They give way just as an import's do. */
+  /** The app made the changes, as with an insight. Like an import's, they replace nothing. */
   generated?: boolean;
   /** The screen and the sync loop hear of it only at the next save or refresh, so a run of these costs one redraw. */
   quiet?: boolean;
@@ -53,14 +56,14 @@ export interface Unsent {
 export class Replica {
   readonly loadState = new Observable<LoadState>({ status: 'loading', damaged: 0 });
   readonly journal: Observable<Journal & { complete: boolean }>;
-  /** Changes with every write, from whichever tab, marks included. */
+  /** Changes with every write from any tab, even one that only marks a record as sent. */
   readonly revision = new Observable({ number: -1, complete: false });
   readonly store: RecordStore;
   private readonly view: JournalView;
   private readonly reported = new Set<string>();
   private loading?: Promise<void>;
   private derived?: History;
-  /** The record of the oldest of the first days. The screen hears of older ones once, when all are in. */
+  /** The oldest day record that loaded first. Older days are published together, once all have loaded. */
   private firstShown?: string;
 
   constructor(readonly host: ReplicaHost) {

@@ -4,10 +4,10 @@ import { isEqual } from 'es-toolkit/predicate';
 import { defaultsOf, definitionOf, readEntry, type Fields, type Table } from '../journal';
 import { isEntered, isLive, type Edit, type Row } from './row';
 
-/** Stands between two texts that did not see each other. */
+/** Joins two texts that were written concurrently. */
 export const TEXT_SEPARATOR = '\n\n';
 
-/** Weakest first: what was entered beats what was not, and then the later wins. */
+/** Sorts the winner last: an entered edit beats an imported or generated one, and then the later wins. */
 const byStrength = (a: Edit, b: Edit) =>
   Number(isEntered(a)) - Number(isEntered(b)) || a.at - b.at || (a.id < b.id ? -1 : 1);
 

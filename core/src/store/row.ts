@@ -8,16 +8,16 @@ export const EDIT = v.looseObject({
   at: v.number(),
   /** Absent if the person entered it. An imported edit has the id of its import. */
   origin: v.optional(v.string()),
-  /** What it says of the row: `present` or `deleted`. The next edit to see it takes this away. */
+  /** Whether it makes the row `present` or `deleted`. A later edit that has seen it clears this. */
   says: v.optional(v.string()),
-  /** The values that it set. An edit that sees one of them and sets it again takes it away. */
+  /** The values that it set. A later edit that has seen one and sets it again removes it from here. */
   fields: v.optional(v.record(v.string(), v.unknown())),
 });
 export type Edit = v.InferOutput<typeof EDIT>;
 
 /**
- * An entry as it is stored: its edits, in order of id, each with only what still stands of it. So two values
- * of one field are always from edits that did not see each other, and no clock is needed to tell.
+ * An entry as it is stored: its edits in order of id, each without what later edits have replaced. So two values of
+ * one field always come from concurrent edits, and no clock is needed to tell.
  */
 export type Row = readonly Edit[];
 
@@ -34,7 +34,7 @@ export function isLive(row: Row, { deletionIsFinal }: MergeRules): boolean {
   return !deletionIsFinal && row.some((edit) => edit.says === 'present' && isEntered(edit));
 }
 
-/** An edit with only the given claim and values left of it. */
+/** A copy of an edit with its `says` and `fields` replaced. */
 export function reduced(edit: Edit, says: string | undefined, fields: Fields | undefined): Edit {
   const { says: _says, fields: _fields, ...rest } = edit;
   return { ...rest, ...(says && { says }), ...(fields && Object.keys(fields).length > 0 && { fields }) };
@@ -50,7 +50,7 @@ function inBoth(a: Fields = {}, b: Fields = {}): Fields {
   return Object.fromEntries(Object.entries(a).filter(([field]) => field in b));
 }
 
-/** Keeps every edit of either side, less whatever either side has taken away from it. */
+/** Keeps every edit of either side, without the parts that either side has since replaced. */
 export function mergeRows(a: Row, b: Row, rules: MergeRules): Row {
   if (isEqual(a, b)) return a;
   const [aIsLive, bIsLive] = [isLive(a, rules), isLive(b, rules)];

@@ -37,7 +37,7 @@ export function wipeSent({ lock, storage }: Database, keptValues: string[], newI
     }
     if (kept.size === 0 && !keys.some((key) => untouched.has(key))) return storage.clear();
 
-    // The cursor goes before the rows do, or a crash would leave gaps that no pull fills.
+    // The cursor is reset before any row is removed, or a crash would leave gaps that no pull fills.
     await storage.setMany({ [state.key]: encode(newState(newId(), epoch)) });
     for (const key of [state.key, ...state.damagedKeys]) untouched.add(key);
     for (const part of chunk([...kept], MOST_KEYS_AT_ONCE)) await storage.setMany(Object.fromEntries(part));

@@ -11,7 +11,7 @@ import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 const CLOCK_TOLERANCE_MS = 2000;
 
 interface Page {
-  /** Where the device stood when it asked. */
+  /** The device's epoch and cursor when it made the request. */
   from: { epoch: number; cursor: string | null };
   pushed: Pushed;
   answer: SyncAnswer;

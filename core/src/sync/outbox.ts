@@ -6,9 +6,12 @@ import { sealRows } from './sealed-rows';
 /** Well inside the server's limits, and small enough to cross a poor line within the timeout. */
 const MAX_PAGE_RECORDS = 400;
 const MIN_PAGE_RECORDS = 4;
-/** A page is held to this many characters for each record that it may have: an ordinary day's, in base64. */
+/** A page's size limit is this many characters for each record that it may have. That is an ordinary day in base64. */
 const CHARACTERS_A_RECORD = 2200;
-/** While there is more to pull, only so few edits go first. More would mostly be conflicts. */
+/**
+ * While there is more to pull, a push goes ahead only if it has at most this many records. More would mostly
+ * conflict.
+ */
 const FEW_RECORDS = 20;
 
 export interface Outgoing {
@@ -19,7 +22,7 @@ export interface Outgoing {
   rows: Rows | null;
 }
 
-/** Chooses what to push next, and how much the line can take. */
+/** Chooses what to push next. Pages shrink after a failed request, and grow again after one that succeeds. */
 export class Outbox {
   /** The most records in a page, either way. */
   pageRecords = MAX_PAGE_RECORDS;

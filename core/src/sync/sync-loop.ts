@@ -41,7 +41,7 @@ export interface SyncStatus {
 /** Decides when to sync, and says how it is going. It never gives up until it is stopped. */
 export class SyncLoop {
   readonly status: Observable<SyncStatus>;
-  /** That of the journal being synced. Undefined while the loop is stopped. */
+  /** The cipher of the journal being synced. Undefined while the loop is stopped. */
   cipher?: RecordCipher;
   private readonly exchange: Exchange;
   private cancelTimer?: () => void;
@@ -115,7 +115,10 @@ export class SyncLoop {
     });
   }
 
-  /** Resolves once all that opens of another journal is stored in the present one, with how many records did not open. */
+  /**
+   * Merges another journal into the present one, and resolves once the server has the result. Returns how many
+   * records did not open.
+   */
   async mergeJournal(other: RecordCipher): Promise<number> {
     const damaged = await takeJournal(this.replica, this.host.server, other);
     await this.nextRun();

@@ -10,8 +10,8 @@ import type { SyncAnswer } from './wire';
 export type Pushed = ReadonlyMap<string, { sealed: string; rows: Rows | null }>;
 
 /**
- * A damaged record is never merged. A device that has the rows sends them in its place. One that has none sends
- * the damaged bytes back, once, which makes the other devices pull them and so notice.
+ * A damaged record is never merged. A device that has its rows sends those in its place. A device that has none
+ * sends the damaged bytes back once, so that the other devices pull them and repair the record.
  */
 function afterDamage(record: JournalRecord, sealed: string): JournalRecord {
   const unsent = Object.keys(record.rows);

@@ -4,7 +4,7 @@ import { hasCheckIn, type Journal } from '../journal';
 import type { History } from '../scoring';
 import { groupOf } from './day-groups';
 
-/** A day that says something about tags: the person entered something, and the next day has a strain. */
+/** A day that can be used to compare tags: the person entered something, and the next day has a strain. */
 export interface CountedDay {
   localDate: LocalDate;
   /** Its weekday or kind of day. */
@@ -17,7 +17,7 @@ export interface CountedDay {
   surroundingStrain: number | null;
 }
 
-/** From a day. The day itself and the next one are left out. */
+/** Offsets from a day. The day itself and the next one are left out. */
 const SURROUNDING_DAYS = [-3, -2, -1, 2, 3, 4];
 
 /** The counted days among the `windowDays` that end today, oldest first. Leave and sick days are left out. */

@@ -1,7 +1,7 @@
 import { groupBy, maxBy, sortBy } from 'es-toolkit/array';
 import { foldName, type Change, type Tag } from '../journal';
 
-/** A tag as one device made it. Two devices that have not met can each make one of the same name. */
+/** A tag as one device made it. Two devices that are offline can each make a tag of the same name. */
 export interface StoredTag {
   tag: Tag;
   createdAt: number;

@@ -13,7 +13,7 @@ import { chanceOf, estimateEffect, orMissing, type Estimate, type Observation } 
 
 export type Evidence = 'confirmed' | 'early' | 'unlikely';
 
-/** The longer look at a tag, over the days when the person was recording it. */
+/** The regression test of a tag, over the days when the person was recording it. */
 export interface TagTest {
   days: number;
   /** Null when the tag cannot be told apart from the weekday or from how the days already were. */
@@ -82,7 +82,7 @@ export function testTags(
   );
 }
 
-/** How far the test bears out a plain difference between the days after a tag and the others. */
+/** Grades the plain `difference` between the days after a tag and the others, by how well the test supports it. */
 export function evidenceFor(difference: number, test: TagTest | null): Evidence {
   if (!test?.estimate) return 'early';
   if (chanceOf(test.estimate, difference) > MAX_CHANCE_TO_SUPPORT) return 'unlikely';

@@ -1,7 +1,10 @@
 import { studentt } from 'jstat';
 import { MIN_NOISE_VARIANCE } from './limits';
 
-/** What the other terms must leave of the treatment: about four days with it against four without. */
+/**
+ * The least variation that the treatment needs once the other terms are taken out: about four days with it and four
+ * without.
+ */
 const MIN_INFORMATION = 2;
 const NEGLIGIBLE = 1e-6;
 
@@ -33,7 +36,7 @@ function dot(a: readonly number[], b: readonly number[]): number {
   return sum;
 }
 
-/** A function that takes each group's own mean out of a column. */
+/** Gives `centre`, which subtracts each group's mean from a column, and the number of groups. */
 function centring(days: readonly Observation[]) {
   const names = [...new Set(days.map((day) => day.group))];
   const groups = days.map((day) => names.indexOf(day.group));

@@ -6,7 +6,7 @@ import { mediansOf, type Action, type GroupWeek, type TeamFigures } from './figu
 
 const WEEKS_A_SIDE = 4;
 
-/** Those that bear on a team, or with null on the organisation, where every team's count too. */
+/** A team's actions and the whole organisation's. With a null `teamId`, all of them. */
 export function actionsFor(actions: readonly Action[], teamId: number | null): Action[] {
   return actions.filter((action) => teamId === null || action.teamId === null || action.teamId === teamId);
 }

@@ -44,7 +44,8 @@ const ALWAYS: Advice = {
 
 /** About the work itself: nothing here asks people to cope better. */
 export function adviceFor(weeks: readonly GroupWeek[]): Advice[] {
-  // A calm start to a week in progress does not undo how the last one closed.
+  // The higher of the newest median and the newest closed one, so that a calm start to a week does not hide how the
+  // last ended.
   const latest = Math.max(
     ...[weeks, weeks.filter((week) => week.closed)].map((some) => mediansOf(some).pop() ?? 0),
   );

@@ -5,7 +5,7 @@ import { round, type History } from '../scoring';
 /** What the server says of a member's open weeks. */
 export interface OpenWeeks {
   firstOpenWeek: LocalDate;
-  /** Those for which it holds a figure of theirs. */
+  /** The open weeks for which the server holds this member's figure. */
   countedWeeks: LocalDate[];
 }
 

@@ -52,7 +52,10 @@ function shapeOf(medians: number[], change: number | null): [Trend, string] {
   return ['steady', `Strain is steady at ${present}`];
 }
 
-/** Reads the last 12 or 13 closed weeks: the median of a week in progress stands on whoever checked in first. */
+/**
+ * Where a group's strain is heading, from its last 12 or 13 closed weeks. A week in progress is left out, as its
+ * median depends on who checked in first.
+ */
 export function directionOf(weeks: readonly GroupWeek[]): Direction {
   const closed = weeks.filter((week) => week.closed).slice(-RECENT_WEEKS - 1);
   const medians = mediansOf(closed);

@@ -9,7 +9,7 @@ export const RECENT_WEEKS = 12;
 
 export type Shares = Record<Band, number>;
 
-/** What is published of some people's week. */
+/** The published figures of one group in one week. */
 export interface Group {
   contributors: number;
   medianScore: number | null;
@@ -29,7 +29,7 @@ export interface GroupWeek extends Omit<Group, 'contributors'> {
 
 export interface TeamWeek extends GroupWeek {
   contributors: number;
-  /** Those that have figures of their own. */
+  /** The teams that are large enough to have figures of their own. */
   teams: (Group & { id: number })[];
   pool: Group | null;
 }

@@ -10,7 +10,7 @@ const NOISE_IN_PEOPLE = 2;
 const tooFew = (contributors: number, needed: number) =>
   `Withheld: ${counted(contributors, 'contributor')}, fewer than ${needed}`;
 
-/** What a week's median stands on, or why it has none. */
+/** How many people a week's median comes from, or why it has none. */
 export function medianNote({ contributors, medianScore, nextMedianAt, medianTakenAt }: GroupWeek): string {
   if (contributors === null) return POOLED;
   if (medianScore === null) return tooFew(contributors, CONTRIBUTORS_FOR_A_MEDIAN);

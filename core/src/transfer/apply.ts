@@ -23,7 +23,10 @@ export interface ImportJob {
   onProgress?(share: number): void;
 }
 
-/** The screen gets a turn while each save is stored. Small enough for progress to show, large enough that they cost little. */
+/**
+ * Changes in one save: few enough for the screen to show progress between saves, and enough for the saves to cost
+ * little.
+ */
 const BATCH = 2000;
 
 /** Adds what the journal lacks, under an entry in its list of imports. Resolves with how many entries that was. */
@@ -39,7 +42,7 @@ export async function applyImport(store: ImportStore, job: ImportJob): Promise<n
   if (added + restored.length === 0) return 0;
 
   const fileName = shorten(cleanText(job.fileName), LIMITS.fileName);
-  // The rest of an import that stopped joins it, so that one undo takes both.
+  // Importing the file of an unfinished import continues that one, so that one undo removes both parts.
   const stopped = existing.imports.find((earlier) => !earlier.finished && earlier.fileName === fileName);
   const id = stopped?.id ?? job.id;
   const listed: Entry<'imports'> = {

@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 
 export const EXPORT_FORMAT = 'burnout-tracker-export';
 export const EXPORT_VERSION = 2;
-/** The oldest version whose reader gets this one right. New tables and fields leave it as it is. */
+/** The oldest format version whose reader can read this export. New tables and fields do not raise it. */
 export const READABLE_FROM = 2;
 export const MANIFEST_FILE = 'manifest.json';
 export const PROFILE_FILE = 'profile.json';

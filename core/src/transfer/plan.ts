@@ -30,14 +30,14 @@ export interface ImportPlan {
 /** Oldest first, so that a later import's choices replace an earlier one's. */
 export const earlierImports = ({ imports }: Entries) => sortBy(imports, ['importedAt']);
 
-/** A tag is already there if its id is or was joined to one that is, as after a rename, or if its name is. */
+/** Matches a file's tag to the journal's by its id, by the id that an earlier import joined it to, or by its name. */
 function matchTags(incoming: readonly Tag[], existing: Entries, wasDeleted: WasDeleted) {
   const ids = new Set(existing.tags.map((tag) => tag.id));
   const idsByName = new Map(existing.tags.map((tag) => [foldName(tag.name), tag.id]));
   const joinedBefore = new Map(
     earlierImports(existing).flatMap(({ joinedTags }) => Object.entries(joinedTags)),
   );
-  /** A deleted tag has none. */
+  /** From a tag's id in the file to its id in the journal. A deleted tag has no entry. */
   const idInJournal = new Map<string, string>();
   const unmatched: Tag[] = [];
   for (const tag of incoming) {

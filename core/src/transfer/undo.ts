@@ -42,8 +42,8 @@ export function undoableImports({ imports }: Journal, counts: ReadonlyMap<string
 }
 
 /**
- * The insights that were made from the import: those made since, and while its entries were within reach of a
- * rule, that the remaining entries do not bear out. An answered one goes too.
+ * Removes the insights that depended on the import: those made since it, while its entries were within a rule's
+ * reach, whose pattern the remaining entries do not show. Answered ones go too.
  */
 function insightRemovals({ importedOn, lastDate }: Import, remaining: Journal): Change[] {
   const since = lastDate ? between(remaining.days, importedOn, addDays(lastDate, EVIDENCE_WINDOW_DAYS)) : [];

@@ -13,7 +13,7 @@ import { ApiError, unreachable } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
 import type { OpenJournal } from '../session/tokens';
 
-/** What a person offers for a locked journal. */
+/** What a person types to open a locked journal. */
 export interface Unlock {
   by: 'recoveryKey' | 'earlierPassword';
   typed: string;

@@ -40,7 +40,10 @@ export function useKeyStatus() {
   return { status: data, error, refresh: refetch };
 }
 
-/** Brings in what a sign-in or an unlock found. It tries until that is done, whichever screen is open. */
+/**
+ * Merges in the other journals that a sign-in or an unlock has opened. It retries until done, whichever screen is
+ * open.
+ */
 export function useMerging(): 'none' | 'running' | 'waiting' {
   const withKeys = useKeys();
   const { queryClient } = useUserData();
@@ -52,7 +55,7 @@ export function useMerging(): 'none' | 'running' | 'waiting' {
     enabled: due,
     retry: true,
     retryDelay: (failures) => Math.min(1000 * 2 ** failures, HOUR_MS),
-    // Another may fall due just as one ends.
+    // Another merge may fall due just as one ends.
     refetchInterval: 5000,
   });
   useEffect(() => {

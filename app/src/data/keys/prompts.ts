@@ -38,7 +38,10 @@ export function usePromptAnswers() {
   const { set } = usePutOff();
   const userId = () => signedInTo(store).userId;
   return {
-    /** Saved or not. If not, it is asked for again after another week of entries. */
+    /**
+     * Closes the recovery key's prompt. If the key is still unsaved, the prompt returns after another week of
+     * entries.
+     */
     async leaveRecoveryKey() {
       await set(replica.journal.get().days.filter(hasCheckIn).at(-1)?.localDate ?? '');
       await store.dispatch({ type: 'recoveryKeyOffered', userId: userId() });

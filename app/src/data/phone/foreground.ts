@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useObservable } from '../context';
 
-/** Rises with each return to the foreground, for effects that must then run again. */
+/** Counts the app's returns to the foreground, for effects that must run again after each. */
 export function useForegroundCount(): number {
   const [foregroundCount, setForegroundCount] = useState(0);
   useEffect(() => {
@@ -16,8 +16,8 @@ export function useForegroundCount(): number {
 }
 
 /**
- * Something that only the system knows, and that the person can change in its settings, so it is asked
- * again at each return to the app. Everything that uses the hook shares one answer.
+ * Makes a hook for a fact that only the system knows, such as a permission. The person can change it in the
+ * system's settings, so it is asked again at each return to the app. All users of the hook share one answer.
  */
 export function systemAnswer<T>(ask: () => Promise<T>, otherwise: T) {
   const latest = new Observable<{ answer?: T }>({});

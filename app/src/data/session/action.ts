@@ -1,6 +1,9 @@
 import { ApiError, unreachable } from '../api/api-error';
 
-/** Whatever else goes wrong in an action is the device's storage or keychain. */
+/**
+ * Wraps an action so that it rejects only with an `ApiError`. Any other error comes from the device's storage or
+ * keychain.
+ */
 export function action<Args extends unknown[], T>(run: (...args: Args) => Promise<T>) {
   return (...args: Args): Promise<T> =>
     run(...args).catch((error: unknown) => {
@@ -10,7 +13,7 @@ export function action<Args extends unknown[], T>(run: (...args: Args) => Promis
     });
 }
 
-/** For code that is not in the first download, and so may need a connection. */
+/** Reports a failed `import()` as being offline. */
 export function downloaded<T>(work: Promise<T>): Promise<T> {
   return work.catch(() => {
     throw unreachable();

@@ -105,7 +105,8 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
       await checkNewPassword(newPassword, email, 'newPassword', oldPassword);
       const session = store.session.get();
       const isDue = session.status === 'signedIn' && session.access === 'upgradeDue' && !session.expired;
-      // Someone who took a mistyped sign-in for a due upgrade would send the password that guards their journal.
+      // Someone who mistyped a sign-in may think that an upgrade is due. Going on would send the password that
+      // guards their journal.
       if (!isDue && (await signsIn(email, await keysOf(email, oldPassword)))) {
         const message = 'This password needs no replacing. Go back and sign in with it.';
         throw new ApiError('invalid_request', message, 'oldPassword');
@@ -138,7 +139,10 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
       return isCurrent(tokens.apiFor(userId), await keysOf(email, password));
     },
 
-    /** Sends no keys: the next sign-in finds that the password opens nothing, and sees to that. */
+    /**
+     * Sends no keys. The next sign-in finds that the password opens no journal, and wraps the key afresh or asks
+     * how to open it.
+     */
     async reset(email: string, token: string, password: string) {
       await checkNewPassword(password, email);
       const keys = await keysOf(email, password);

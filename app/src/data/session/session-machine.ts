@@ -15,7 +15,7 @@ export interface SignedIn {
   registered?: boolean;
 }
 
-/** Each names its person, so that one which arrives after someone else has signed in changes nothing. */
+/** Each is dispatched with a `userId`, so that one which arrives after someone else has signed in changes nothing. */
 export type UserEvent =
   | { type: 'signedOut' | 'expired' | 'resumed' | 'mergeDue' | 'merged' | 'recoveryKeyOffered' }
   | { type: 'passwordChanged' | 'passwordChecked'; at: number };

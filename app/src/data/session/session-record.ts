@@ -3,7 +3,7 @@ import { appDatabase, journalOwners } from '../databases';
 
 const KEY = 'session';
 const VERSION = 2;
-/** With the present person, that is as many as the server answers for at once. */
+/** `POST /auth/deleted` takes 50 ids: these and the present person's. */
 export const MAX_FORMER_USERS = 49;
 
 /** `server` is the record's `serverAddress` at the time of the sign-in. */

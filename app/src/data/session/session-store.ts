@@ -47,7 +47,7 @@ export class SessionStore {
     return this.lock(() => this.step(event));
   }
 
-  /** The key goes first, so that no record ever names a key which was not stored. */
+  /** Stores the key before the record, so that no record ever names a key which was not stored. */
   async begin(event: SignedIn, key: Uint8Array): Promise<void> {
     await this.lock(() => this.step(event, () => writeHeldKey({ ...event, key })));
   }

@@ -107,7 +107,7 @@ export class Tokens {
 
   private async admit(email: string, { userId, accessToken }: Issued, openJournal: OpenJournal) {
     const { user } = await this.store.read();
-    // On the server's word alone, one person would get the journal and the key that another has here.
+    // Otherwise a dishonest server could give one person the journal and key that another has on this device.
     if (user?.userId === userId && user.email.normalize() !== email)
       throw new ApiError('unavailable', 'The server answered for another account, so nothing was changed.');
     if (user?.email === email && user.userId !== userId) {
@@ -127,8 +127,8 @@ export class Tokens {
   }
 
   /**
-   * Asks after the accounts that have entries here, and no token that would hear of their deletion. Only an
-   * account's own server is asked, or believed.
+   * Asks the server whether any account was deleted that has entries here but no working token, and wipes those.
+   * Only an account's own server is asked.
    */
   private async wipeDeleted({ evenIfSignedIn = false } = {}): Promise<string[]> {
     const { user, formerUsers, serverAddress } = await this.store.read();

@@ -17,7 +17,10 @@ function belongingTo(joined: Pick<Invitation, 'id' | 'name' | 'role'> | null, ac
   return { account: { ...account, org, role, membership, orgEnded: false, membershipLapsed: false } };
 }
 
-/** What withdraws the person's figures from the weeks in progress. A device without the journal's key has none. */
+/**
+ * The secrets that withdraw the person's figures from the weeks in progress. A device without the journal's key has
+ * none.
+ */
 export function useWeekSecrets() {
   const { loop } = useUserData();
   const account = useAccount().data;
@@ -25,7 +28,8 @@ export function useWeekSecrets() {
     const { cipher } = loop;
     const orgId = account?.org?.id;
     if (!cipher || !orgId) return [];
-    // Counted from both, since the kept account may be old and the clock may be wrong.
+    // The weeks are counted from the cached account and from the clock, since the first may be old and the second
+    // wrong.
     const firstWeeks = [
       account.membership?.firstOpenWeek ?? [],
       addDays(mondayOf(utcDateAt(Date.now())), -7),
@@ -35,7 +39,7 @@ export function useWeekSecrets() {
   };
 }
 
-/** Each needs the server. */
+/** What a member, or someone about to be one, can do. Each action needs the server. */
 export function useOrgActions() {
   const { api } = useUserData();
   const change = useChange();

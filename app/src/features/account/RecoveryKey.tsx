@@ -17,7 +17,7 @@ export function RecoveryKey() {
   );
 }
 
-/** Stands alone as the one step that follows a new journal. The key is held in no cache. */
+/** Also shown on its own, as the step that follows a new journal. The key is held in no cache. */
 export function RecoveryKeyPage({ onDone, children }: { onDone?: () => void; children?: ReactNode }) {
   const session = useSession();
   const withKeys = useKeys();

@@ -24,7 +24,7 @@ function IfOpen({ slot }: { slot: Slot }) {
   const [reach] = useState(() => {
     const rated = day?.[slot.kind] || Object.keys(draft?.ratings ?? {}).length > 0;
     if (rated || openSlots(now).some((other) => isSameSlot(other, slot))) return 'all';
-    // What was written can be corrected at any age, but that is no way to rate a day long gone.
+    // A goal or reflection can be corrected at any age, but an old day cannot get new ratings.
     return draft || storedText(slot.kind, day) ? 'text' : 'none';
   });
   if (reach !== 'none') return <CheckInForm slot={slot} withRatings={reach === 'all'} />;

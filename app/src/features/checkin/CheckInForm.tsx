@@ -26,7 +26,7 @@ import { TagPicker } from './TagPicker';
 
 const ExperimentQuestion = laterPart(async () => (await import('./ExperimentQuestion')).ExperimentQuestion);
 
-/** Without its ratings, it corrects what was written on a day that can no longer be rated. */
+/** The check-in form. Without `withRatings` it edits only the text, for a day that can no longer be rated. */
 export function CheckInForm({ slot, withRatings }: { slot: Slot; withRatings: boolean }) {
   const navigation = useNavigation();
   const now = useNow();

@@ -24,7 +24,7 @@ import { SettingChoices } from './SettingChoices';
 import { TagSorting } from './TagSorting';
 import type { OpenFile } from './use-import';
 
-/** The moods that wait for a place lead, and the rest read as a scale from the best down. */
+/** Moods with no rating come first, and then the rest from best to worst. */
 const neededFirst = (moods: Mood[]) => [...moods].sort((a, b) => (b.rating ?? 6) - (a.rating ?? 6));
 
 function Span({ span }: Pick<ImportPlan, 'span'>) {
@@ -67,7 +67,7 @@ export function Preview({ file, onConfirm, onChoose, onCancel }: Props) {
     () => placeMoods(neededFirst(placeMoods(reading.moods, earlier.moods)), placed),
     [reading, earlier, placed],
   );
-  // A tap on a mood shows at once, and the years of entries that follow from it come after.
+  // Deferred, so that a tap on a mood shows at once, before years of entries are worked out again.
   const settled = useDeferredValue(placed);
   const settledUses = useDeferredValue(uses);
   const plan = useMemo(

@@ -7,7 +7,7 @@ export function AppLock() {
   const hasScreenLock = useHasScreenLock();
 
   const change = async (on: boolean) => {
-    // Passing once before the lock is on shows that the person will be able to get back in.
+    // Unlocking once before the lock is on proves that the person will be able to get back in.
     if (on && !(await deviceLock?.authenticate('Turn on app lock'))) return toast('App lock is still off');
     await trySaving(lock.set(on));
   };

@@ -9,7 +9,7 @@ export function useOnboardingStage(): 'unknown' | 'due' | 'past' {
   const begun = useFromJournal(({ settings, days }) => settings.onboarded || days.some(hasCheckIn));
   const { pulledOnce, state } = useSyncStatus();
   const merging = useMerging();
-  // Remembered, so that a line which comes and goes does not take an open form away each time.
+  // Remembered, so that a connection which comes and goes does not close an open form each time.
   const [cutOff, setCutOff] = useState(false);
   if (!cutOff && ((!pulledOnce && state !== 'syncing') || merging === 'waiting')) setCutOff(true);
   if (begun) return 'past';

@@ -30,7 +30,7 @@ export function rejoinWords(deadline: string): string {
   return `To stay, enter the new code from your employer by ${instantInWords(Date.parse(deadline))}. Otherwise you leave then, and keep all your own data.`;
 }
 
-/** Once on each device. The Organisation screen goes on saying it. */
+/** Shown once on each device. The Organisation screen goes on saying it. */
 function Rejoin({ name, deadline, open }: { name: string; deadline: string; open: () => void }) {
   const told = useDeviceValue('told-to-rejoin', DEADLINE);
   if (!told.loaded || told.value === deadline) return null;
@@ -53,7 +53,7 @@ function Rejoin({ name, deadline, open }: { name: string; deadline: string; open
   );
 }
 
-/** Once, on whichever device they open first. */
+/** Shown once, on whichever device the person opens first. */
 function Ended({ lapsed }: { lapsed: boolean }) {
   const { forgetEnded } = useOrgActions();
   const [read, setRead] = useState(false);

@@ -3,7 +3,7 @@ import { allowReminders, useNotificationPermission } from '../../data/phone/remi
 import { notifications } from '../../platform/notifications';
 import { Button, Note } from '../../ui';
 
-/** Whatever stands between the chosen times and a reminder that rings on time, on a phone. */
+/** Says which permission a phone still needs for reminders to ring on time, and offers it. */
 export function PermissionNote({ anySaved }: { anySaved: boolean }) {
   const permission = useNotificationPermission();
   if (!notifications) return null;

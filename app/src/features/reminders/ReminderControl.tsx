@@ -13,9 +13,9 @@ interface Props {
   kind: CheckInKind;
   /** Null is off. */
   time: ClockTime | null;
-  /** Hears only of times that can ring. */
+  /** Called only with a time that can ring, or with null for off. */
   onChange: (time: ClockTime | null) => void;
-  /** Hears that what was entered could not be taken. */
+  /** Called when the time that was entered cannot be read or cannot ring. */
   onRefuse?: () => void;
   /** Names its window only when a time falls outside it. */
   brief?: boolean;

@@ -54,7 +54,7 @@ function Times({ onDone }: { onDone: () => void }) {
     if ((await arranging) && (await trySaving(store.change(chosen)))) onDone();
   });
   const save = () => {
-    // A browser ends typing as the button is pressed, and the reason beside the field must not be left behind.
+    // In a browser, pressing the button also ends typing. If that refused a time, the step stays open to show why.
     if (webPush && (refused.morning || refused.evening)) return;
     // Started here, since a browser asks for permission only within a tap.
     saving.run(arrangeRinging());

@@ -23,7 +23,7 @@ export function Tags() {
   const effects = useTagEffects();
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
-  // A new tag has no use to rank it by, so it leads its list for this visit and is not lost in a long one.
+  // A new tag has no logs to rank it by, so it comes first for this visit and is not lost in a long list.
   const [added, setAdded] = useState<string[]>([]);
   const pin = (id: string) => setAdded((ids) => [...ids, id]);
 

@@ -18,7 +18,7 @@ export const KindOfDay = memo(function KindOfDay({ today }: { today: LocalDate }
   const toggle = async (kind: DayKind) => {
     const changes =
       kind === current ? unmarkChanges(schedule, today, kind) : markChanges(schedule, [today], kind);
-    // A day that is no longer a night can end at once, and take its tick out of sight.
+    // Unmarking a night can end the day at once, which hides the ticked chip, so a toast confirms it.
     if ((await trySaving(store.save(changes))) && current === 'night')
       toast(`${weekdayName(today)} marked as ${DAY_KIND_NAMES[kind].toLowerCase()}`);
   };

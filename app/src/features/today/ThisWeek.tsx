@@ -30,7 +30,7 @@ export function ThisWeek({ today, tested }: { today: LocalDate; tested: string |
   const waiting = between(days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1)).some(
     ({ insight }) => insight && awaitsAnswer(insight, today),
   );
-  // Only the finding's own code can tell whether its pattern still holds, and so whether a heading is needed.
+  // Only the lazily loaded TopFinding knows whether its pattern still holds, so it is given the heading to draw.
   if (!reviewed && !habit) return waiting && <TopFinding advise wrap={titled} />;
   return titled(
     <>

@@ -32,7 +32,7 @@ export function Today() {
     ({ localDate, plan, stoppedOn }) => !stoppedOn && daysBetween(localDate, now.localDate) < plan.length,
   );
   const part = experiments.length > 0 && <TodaysExperiment today={now.localDate} />;
-  // Its code comes later, and what lies under it must not jump when it does.
+  // The experiment's code loads lazily, so its height is reserved to keep the rest from jumping.
   const experiment = running ? <View style={{ minHeight: EXPERIMENT_HEIGHT }}>{part}</View> : part;
   return (
     <Screen

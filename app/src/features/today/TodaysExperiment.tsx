@@ -12,7 +12,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useJournal } from '../../data/journal';
 import { ExperimentStrip, Row, Section } from '../../ui';
 
-/** After this long, an unread result waits under Insights alone. */
+/** After this long, an unread result leaves Today and is shown only under Insights. */
 const DAYS_RESULT_IS_NEWS = 14;
 
 /** The latest experiment: what it asks today, or its result once that is ready. */

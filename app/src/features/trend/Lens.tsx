@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useJournal } from '../../data/journal';
 import { Chip, Dialog, Folded, Inline } from '../../ui';
 
-/** What the picture shows. With no measure, it is the score. */
+/** What the chart shows, and which tag's days it marks. With no measure, it shows the score. */
 export interface Lens {
   measure: Measure | null;
   tagId: string | null;

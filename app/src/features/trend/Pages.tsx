@@ -30,7 +30,7 @@ export function Pages({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const wide = useWindowDimensions().width >= BESIDE_FROM;
   const { days, complete } = useJournal();
-  // A first week would be a scribble in the corner of a month.
+  // A history under a week opens on 7 days, as it would be tiny in 30.
   const [span, setSpan] = useState<Span>(complete && daysBetween(days[0]!.localDate, today) < 7 ? 7 : 30);
   const [chosen, choose] = useState<LocalDate | null>(null);
 

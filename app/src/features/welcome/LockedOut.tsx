@@ -11,7 +11,10 @@ interface Props {
   onCancel: () => void;
 }
 
-/** After a reset, the new password opens the account and not the journal. These are the ways on. */
+/**
+ * After a reset, the new password opens the account and not the journal. This offers the ways to open it, or to
+ * start empty.
+ */
 export function LockedOut({ email, password, onSignedIn, onCancel }: Props) {
   const auth = useAuth();
   const [unlock, setUnlock] = useState<Unlock>({ by: 'recoveryKey', typed: '' });

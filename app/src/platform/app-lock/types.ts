@@ -1,4 +1,4 @@
-/** The phone's own screen lock, borrowed for the app. */
+/** Locks the app with the phone's own screen lock. */
 export interface DeviceLock {
   /** False when the phone has no biometrics or passcode that an app can ask for. */
   isAvailable(): Promise<boolean>;

@@ -6,7 +6,7 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** How files leave: through the share sheet, or as a download and the browser's print dialog. */
+  /** If false, files leave as a download or through the browser's print dialog. */
   usesShareSheet: boolean;
   /** Null if the person backs out. A file over the import's limit is refused before it is read. */
   pick(): Promise<PickedFile | null>;

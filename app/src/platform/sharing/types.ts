@@ -1,4 +1,4 @@
-/** Handing a few words to another app. */
+/** Passes a short text to another app. */
 export interface Sharing {
   /** Rejects if the system refuses. */
   copy(text: string): Promise<void>;

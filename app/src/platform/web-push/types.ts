@@ -17,7 +17,7 @@ export interface WebPush {
   /** Always makes a new address, so that nothing sent to an earlier one can arrive. */
   subscribe(publicKey: string): Promise<PushAddress>;
   unsubscribe(): Promise<void>;
-  /** Takes away the reminders on screen, but for those whose time of ringing `stands`. */
+  /** Closes the reminders on screen, except those for whose ring time `stands` is true. */
   clearShown(stands: (at: number) => boolean): Promise<void>;
   /** For a browser that cannot ring: downloads the reminders as a calendar file. */
   saveCalendar(series: ReminderSeries[]): Promise<void>;

@@ -8,7 +8,10 @@ import { brokenStretches, CARRIED_STROKE, markAt, SHADE_OPACITY, type ChartPoint
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
-/** It mounts two views for each point of its first line, to hold labels, so ours is its second. */
+/**
+ * gifted-charts mounts two label views for each point of its first line, so that one is empty and ours is the
+ * second.
+ */
 const NO_LINE: never[] = [];
 
 /** The line and its dots. A carried stretch is dashed and has no dots; a gap has nothing. */
@@ -21,7 +24,8 @@ export const Line = memo(function Line({
 }) {
   const theme = useTheme();
   const { width, height, inset, step } = geometry;
-  // It clips a line that sits on its lowest value, so its scale starts below ours. It is given lengths, not scores.
+  // gifted-charts clips a line at its lowest value, so its scale starts below ours. It is given lengths, not
+  // scores.
   const data = useMemo(
     () =>
       points.map(({ value }) => ({

@@ -13,7 +13,7 @@ interface Props {
   retry: () => void;
 }
 
-/** Says so when the figures are still on their way or could not be fetched, and dates a kept copy. */
+/** Says when the figures were fetched, or that they are loading or could not be fetched. */
 export function Freshness({ figures, problem, offline, fetchedAt, fetching, retry }: Props) {
   if (!figures) return <Awaited name="the team's figures" {...{ problem, fetching, retry }} />;
   const age = `These figures were fetched on ${instantInWords(fetchedAt)}.`;

@@ -27,7 +27,7 @@ export interface Suggestion {
   bands: readonly Band[];
   /** Absent when it suits any work. Others are offered only where a tag's theme or the rota points to them. */
   work?: keyof typeof WORK_NAMES;
-  /** The days that it suits, where its moment does not say. */
+  /** The days that it suits. If absent, they follow from `moment`. */
   days?: 'any' | 'working' | 'off' | 'night' | 'notNight';
   /** It makes no sense on a rota with nights. */
   steadyHours?: true;
@@ -55,7 +55,7 @@ export interface Suggestion {
     | 'tuc';
 }
 
-// Anything that takes effort is kept from people who have none to spare.
+// Suggestions that take effort are not offered in the higher bands.
 export const ANY_BAND = BANDS;
 export const CALMER: readonly Band[] = ['low', 'watch'];
 export const UP_TO_ELEVATED: readonly Band[] = ['low', 'watch', 'elevated'];

@@ -20,10 +20,16 @@ const MIN_DAYS_OF_A_WEEK = 4;
 const BEYOND_USUAL = 'That is beyond your usual ups and downs.';
 const USUAL_DAYS = 28;
 const MIN_USUAL_DAYS = 14;
-/** Strict, because the rules are asked again every evening. */
+/**
+ * Significance levels for a confirmed card and for an early one. They are strict because the rules run again every
+ * evening.
+ */
 const MAX_CHANCE = 0.001;
 const MAX_CHANCE_EARLY = 0.003;
-/** Looser, so that a card does not come and go from one day to the next. */
+/**
+ * The level at which a card that is on show stays. It is looser, so that a card does not come and go from day to
+ * day.
+ */
 const MAX_CHANCE_TO_STAY = 0.05;
 const IMPROVED = { days: 14, minDays: 10, points: 10 };
 
@@ -50,7 +56,10 @@ export const highWeek: Rule = (facts) => {
   return [{ kind: 'highWeek', pattern, evidence: null, basis }];
 };
 
-/** The long view, while it points this way. Noise alone moves it for half of people, so a new card asks more. */
+/**
+ * A finding from the long view, if that has this direction. Noise alone moves it for half of people, so a new card
+ * also needs a t-test.
+ */
 function longChange(facts: Facts, direction: LongView['direction']): Omit<Finding, 'kind'> | null {
   const view = longViewOn(facts.journal, facts.history, facts.today);
   if (view?.direction !== direction || view.turned) return null;

@@ -4,7 +4,7 @@ import { isShortSleep, ratingOn, SHORT_SLEEP_MINUTES } from '../../scoring';
 import type { Rule } from '../finding';
 import { LOW_SLEEP_NIGHTS, LOW_SLEEP_RATING } from '../limits';
 
-/** A run this long is past what a tip can be expected to mend. */
+/** From this many low-sleep nights in a row, the card suggests seeing a doctor. */
 const NIGHTS_FOR_A_DOCTOR = 14;
 
 const ratedLow = (day: Day) => (ratingOn(day, 'sleep') ?? Infinity) <= LOW_SLEEP_RATING;

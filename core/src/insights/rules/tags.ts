@@ -7,7 +7,7 @@ import type { Finding, Rule } from '../finding';
 const DRAINER_RECENT_DAYS = 28;
 const LAPSE = { days: 7, usualGaps: 2, daysCheckedIn: 4 };
 
-/** A weekly booster has not lapsed after a week, and none has while the person was on leave or away from the app. */
+/** A booster has lapsed after twice its usual gap, and at least a week, but only if the person went on checking in. */
 function hasLapsed(logs: readonly Day[], daysSince: number, window: readonly Day[]): boolean {
   const last = logs[logs.length - 1]!.localDate;
   const usualGap = daysBetween(logs[0]!.localDate, last) / (logs.length - 1);

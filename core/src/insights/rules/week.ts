@@ -16,7 +16,7 @@ import type { Facts, Rule } from '../finding';
 
 const WEEKS = 16;
 const MIN_WEEKS = 4;
-/** The chance is strict because seven weekdays are tried again every week. */
+/** `maxChance` is strict because seven weekdays are tested again every week. */
 const HARDER = { points: 8, shareOfWeeks: 0.75, maxChance: 0.001 };
 const RESTORING = { recentWeeks: 4, maxChance: 0.005 };
 
@@ -50,7 +50,10 @@ function weeksOf({ journal, history, today }: Facts): Week[] {
   return weeks;
 }
 
-/** The chosen days against the other working days, in each week that has one and two of them. */
+/**
+ * For each week, the mean strain of the chosen days and of the other working days. A week needs one of the first
+ * and two of the second.
+ */
 function pairsOf(weeks: readonly Week[], isChosen: (day: WeekDay) => boolean): Pair[] {
   return weeks.flatMap((week) => {
     const own = week.filter(isChosen).map(({ strain }) => strain);

@@ -10,7 +10,7 @@ export type Note = (list: 'notes' | 'shortened', reason: string) => void;
 
 /** Cuts text to its limit, and says so. */
 export function cutToLimit(text: string, limit: number, what: string, note: Note): string {
-  // Two units for each character are enough, and a cell can be megabytes long.
+  // A cell can be megabytes long, so it is cut roughly first. A character is at most two UTF-16 units.
   const short = shorten(text.slice(0, 2 * limit), limit);
   if (short === text) return text;
   note('shortened', `${what} will be shortened to ${figure(limit)} characters`);

@@ -7,7 +7,7 @@ import { isHeader, noHeader, readTable } from './table-formats';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_CHARACTERS = 20_000;
 
-/** Stops one past `most`. */
+/** Counts a sign in a text, and stops as soon as the count passes `most`. */
 function countIn(text: string, sign: string, most = Infinity): number {
   let count = 0;
   for (let at = text.indexOf(sign); at >= 0 && count <= most; at = text.indexOf(sign, at + 1)) count++;

@@ -10,7 +10,7 @@ import { BadCell, emptyReading, quoted, type Mood, type Reading, type ReadOption
 /** When an entry was made. `when` sorts a day's entries. */
 export type Moment = Slot & { when: string };
 
-/** The columns to blame for a wrong date or time. */
+/** The columns to name in a message about a wrong date or time. */
 interface Columns {
   date?: number;
   time?: number;
@@ -20,8 +20,9 @@ interface Columns {
 const USUAL_TIMES = { morning: '09:00', evening: '21:00' };
 
 /**
- * Gathers another app's entries, of which a day can have many. Each way of adding says whether there was anything
- * to add. None throws a BadCell, so a reader checks all of a row's cells first and a wrong row adds nothing.
+ * Gathers another app's entries, of which a day can have many. Each method that adds returns whether there was
+ * anything to add. None of those throws a BadCell, so a reader checks all of a row's cells first and a wrong row
+ * adds nothing.
  */
 export class Diary {
   readonly reading: Reading;

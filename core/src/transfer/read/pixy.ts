@@ -59,7 +59,10 @@ function ratingNamed(name: string): number {
   return rating;
 }
 
-/** A time with an offset is the person's own. For one in UTC the device's zone stands in, and `date` decides. */
+/**
+ * A time with an offset is read as the person's local time. One in UTC is read in the device's zone, and stays on
+ * `date`.
+ */
 function momentOf(diary: Diary, date: LocalDate, dateTime: string | null | undefined): Moment {
   if (!dateTime) return diary.momentIn(date, 'evening');
   const instant = new Date(

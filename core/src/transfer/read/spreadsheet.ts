@@ -40,7 +40,7 @@ type Column = (typeof COLUMNS)[number];
 /** A cell's text and its column's index, as the readers of numbers take them. */
 type CellOf = (column: Column) => [text: string, index: number];
 
-/** Something that a date has at most one of. */
+/** An entry of which a date has at most one, such as its goal. */
 interface Part<Value = unknown> {
   name: string;
   /** It can be planned, so its date may be in the future. */

@@ -91,7 +91,10 @@ export function noteUnreadColumns(table: Table, reading: Reading, used: readonly
   });
 }
 
-/** Accounts for every row: `take` throws a BadCell, says why it is not read, or says whether it took anything. */
+/**
+ * Runs `take` on each row, and files the row as taken, noted or wrong. `take` returns whether it added anything or
+ * why the row is not read, or throws a BadCell.
+ */
 export function takeRows(
   table: Table,
   reading: Reading,

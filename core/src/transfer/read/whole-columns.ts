@@ -1,4 +1,4 @@
-// What no single cell shows: that a column holds something other than its name says.
+// Checks of whole columns, which find one that holds something other than its name says.
 import { RATINGS } from '../../journal';
 import { isMissing, MOST_HOURS, numberIn } from './numbers';
 import { quoted, UnreadableFile } from './reading';
@@ -6,7 +6,10 @@ import { describeRemark } from './remarks';
 import { remarkAt, type Table } from './table';
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)/i;
-/** Fewer odd values than this are slips, and cost only their own rows. */
+/**
+ * A column is refused from this many odd values, and this share of its cells. Fewer are slips, which cost only
+ * their own rows.
+ */
 const PATTERN = { count: 3, share: 0.1 };
 
 function filledCells({ rows }: Table, index: number) {

@@ -23,7 +23,7 @@ const SECONDS_A_DAY = 86_400;
 const damaged = () =>
   new UnreadableFile('cutOff', 'This workbook is damaged. Open it and save it again, or save it as CSV.');
 
-/** Gathers the text of one cell or shared string, without its formula or its guide to pronunciation. */
+/** Gathers the text of one cell or shared string, without its formula or its phonetic guide. */
 class CellText {
   private raw = '';
   private inValue = false;
@@ -105,7 +105,7 @@ const columnOf = (address: string) =>
 export function* sheetsOf(bytes: Uint8Array): Generator<Sheet> {
   const unpacked = unpack(bytes, (path) => NEEDED_PART.test(path), FILE_LIMITS.bytes);
   const parts = new Map(Object.entries(unpacked).map(([path, content]) => [path.toLowerCase(), content]));
-  /** A part is given once, however often the workbook names it. */
+  /** Returns a part's text only once, so that a workbook which names one sheet many times cannot multiply the work. */
   const take = (path: string, fallback?: string) => {
     const key = `xl/${path.replace(/^\/xl\//, '')}`.toLowerCase();
     const content = parts.get(key);
