@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     reducedMotion: 'reduce',
+    // When a service worker takes a page over, its requests can slip past `route()`. web-app.spec.ts allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: await ensureChromium(), args: CHROMIUM_ARGS },

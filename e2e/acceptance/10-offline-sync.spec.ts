@@ -1,4 +1,4 @@
-import { checkIn, expect, expectAccessible, setClock, signIn, test } from '../support';
+import { checkIn, expect, expectAccessible, goOffline, setClock, signIn, test } from '../support';
 
 test('an evening saved in airplane mode reaches the server on reconnecting', async ({
   page,
@@ -9,7 +9,7 @@ test('an evening saved in airplane mode reaches the server on reconnecting', asy
   await signIn(page, account);
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
-  await context.setOffline(true);
+  await goOffline(context);
   await checkIn(page, 'Evening check-in', { day: 3, recovery: 2 });
   await expect(page.getByText(/^Offline: \d+ changes? saved on this device only/)).toBeVisible();
   await expectAccessible(page);

@@ -1,4 +1,15 @@
-import { all, entriesFrom, expect, expectAccessible, goTo, run, setClock, signIn, test } from '../support';
+import {
+  all,
+  entriesFrom,
+  expect,
+  expectAccessible,
+  goOffline,
+  goTo,
+  run,
+  setClock,
+  signIn,
+  test,
+} from '../support';
 import { downloadExport } from '../support/files';
 
 const TAG = { id: '0b6f6c52-8f0e-4d57-9a53-3c1f5a1d2e01', name: 'Café', kind: 'booster', archived: false };
@@ -50,7 +61,7 @@ test('an offline export has an unsent reflection whole, and no formula to run', 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await goTo(page, 'Settings', 'Export');
   await expect(page.getByRole('button', { name: 'Download ZIP' })).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(context);
   const { files } = await downloadExport(page);
 
   expect(JSON.parse(files['reflections.json'])).toMatchObject([{ localDate: '2026-03-04', text }]);

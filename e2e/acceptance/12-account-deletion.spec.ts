@@ -5,6 +5,7 @@ import {
   entriesFrom,
   expect,
   expectAccessible,
+  goOffline,
   goTo,
   heading,
   run,
@@ -64,7 +65,7 @@ test('with the server unreachable, deletion fails and removes nothing', async ({
   await expect(dial(page)).toHaveAccessibleName(/score 25 /);
   await goTo(page, 'Settings', 'Delete account');
   await expect(heading(page, 'Delete account')).toBeVisible();
-  await context.setOffline(true);
+  await goOffline(context);
   await confirmDeletion(page);
   await expect(page.getByRole('alert')).toContainText('Nothing has been removed from this device.');
 

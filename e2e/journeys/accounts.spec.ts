@@ -1,16 +1,17 @@
 import { readFileSync } from 'node:fs';
 import {
   all,
-  entriesFrom,
-  run,
   button,
   checkIn,
+  entriesFrom,
   expect,
   expectAccessible,
+  goOffline,
   goTo,
   heading,
   newEmail,
   PASSWORD,
+  run,
   setClock,
   signIn,
   submitWelcome,
@@ -102,7 +103,7 @@ test('a wrong password is refused, and no connection says so', async ({ page, co
   await expect(page.getByRole('alert')).toContainText(/password/i);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await context.setOffline(true);
+  await goOffline(context);
   await submitWelcome(page, account);
   await expect(page.getByText("Can't sign in right now")).toBeVisible();
 });
@@ -120,7 +121,6 @@ test('signing out warns of unsent entries, and leaves nothing for the next perso
 }) => {
   await setClock(page, '2026-03-04T21:00:00Z');
   await signIn(page, account);
-  await page.evaluate(() => navigator.serviceWorker.ready);
   await context.route('**/sync', (route) => route.abort());
   await checkIn(page, 'Evening check-in', { day: 1 });
   await goTo(page, 'Settings', 'Password and sign-out', 'Sign out Clears');

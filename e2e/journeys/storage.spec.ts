@@ -193,10 +193,9 @@ test('a page that was frozen while it held a lock starts afresh when Back restor
   account,
 }) => {
   await signIn(page, account);
+  await expect(saved(page)).toBeVisible();
   const syncing = new Promise((resolve) => void context.route('**/sync', resolve));
-  await button(page, /^Evening check-in/).click();
-  await rate(page, { day: 5 });
-  await button(page, 'Save').click();
+  await checkIn(page, 'Evening check-in', { day: 5 });
   await syncing;
   const reloaded = page.waitForEvent('load');
   await page.evaluate(() => {

@@ -1,4 +1,14 @@
-import { button, expect, expectAccessible, goTo, heading, signIn, submitWelcome, test } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  goOffline,
+  goTo,
+  heading,
+  signIn,
+  submitWelcome,
+  test,
+} from '../support';
 
 test.use({ withPassword: true });
 
@@ -12,7 +22,7 @@ test.describe('in Toronto, with a device that speaks US English', () => {
     await signIn(page, account);
     await goTo(page, 'Settings');
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
-    await page.context().setOffline(true);
+    await goOffline(page.context());
     await page.getByRole('button', { name: /^Support/ }).click();
     await expect(page.getByText('Canada')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Call 988' })).toBeVisible();

@@ -1,7 +1,17 @@
 import { addDays } from '@burnout/core/calendar';
 import { teamReport } from '@burnout/core/transfer';
 import { readFile } from 'node:fs/promises';
-import { button, expect, expectAccessible, goTo, heading, press, setClock, signIn } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  goOffline,
+  goTo,
+  heading,
+  press,
+  setClock,
+  signIn,
+} from '../support';
 import { storedValues } from '../support/device-storage';
 import { contribute, figure, NOW, test } from '../support/team';
 
@@ -137,7 +147,7 @@ test('the last figures stay, marked Offline, after a failed refetch and after a 
   await expect(median).toHaveText(/^30/);
   await expect(label).toBeHidden();
 
-  await context.setOffline(true);
+  await goOffline(context);
   await expect(label).toBeVisible();
   await button(page, 'Try again').click();
   await expect(page.getByText(/fetched on 4 March 2026 at 20:0\d. Can't reach the server/)).toBeVisible();

@@ -2,16 +2,17 @@ import { addDays } from '@burnout/core/calendar';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import {
+  type Account,
   all,
   button,
   expect,
   expectAccessible,
+  goOffline,
   goTo,
   heading,
   setClock,
   signIn,
   test,
-  type Account,
 } from '../support';
 import { daysUpTo, times } from '../support/history';
 
@@ -165,7 +166,7 @@ test('a day shows all that was entered, and can be edited and deleted from, offl
   await button(page, 'Day after').click();
   await expect(heading(page, 'Monday 2 March')).toBeVisible();
 
-  await context.setOffline(true);
+  await goOffline(context);
   await button(page, 'Delete an entry').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('alert')).toHaveText('Tick what you want to delete.');

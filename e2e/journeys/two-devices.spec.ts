@@ -2,6 +2,7 @@ import {
   button,
   expect,
   expectAccessible,
+  goOffline,
   goTo,
   rate,
   saveCheckIn,
@@ -35,7 +36,7 @@ test('an evening saved on two devices keeps both ratings and both texts, which c
   context,
   account,
 }) => {
-  await context.setOffline(true);
+  await goOffline(context);
   await writeEvening(page, { day: 1 }, 'A very long day.');
   await saveCheckIn(page);
   await writeEvening(laptop, { recovery: 4 }, 'ok');

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { button, checkIn, expect, goTo, heading, setClock, signIn, test } from '../support';
 
+test.use({ serviceWorkers: 'allow' });
+
 const installed = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
@@ -52,11 +54,7 @@ test('the browser finds a manifest that it can install', async ({ page, context 
   }
 });
 
-test('a new release arrives without costing a draft or an unsent entry', async ({
-  page,
-  context,
-  startStack,
-}) => {
+test('a new release arrives without costing a draft or an unsent entry', async ({ page, startStack }) => {
   const folder = mkdtempSync(join(tmpdir(), 'burnout-release-'));
   cpSync(process.env.E2E_WEB_DIR, folder, { recursive: true });
   for (const twin of readdirSync(folder).filter((name) => /\.(br|gz)$/.test(name)))
@@ -67,9 +65,16 @@ test('a new release arrives without costing a draft or an unsent entry', async (
     const stack = await startStack({ BURNOUT_WEB_DIR: folder });
     const account = await stack.api.registerWithoutPassword({ onboarded: true });
     await setClock(page, '2026-03-04T21:00:00Z');
+    await page.addInitScript(() => {
+      const send = window.fetch;
+      window.fetch = (url, options) =>
+        sessionStorage.noSync && String(url.url ?? url).endsWith('/sync')
+          ? Promise.reject(new TypeError('Failed to fetch'))
+          : send(url, options);
+    });
     await signIn(page, account);
     await installed(page);
-    await context.route('**/sync', (route) => route.abort());
+    await page.evaluate(() => sessionStorage.setItem('noSync', 'on'));
     await checkIn(page, 'Morning check-in', { mood: 2 });
     await button(page, /^Evening check-in/).click();
     await page.getByLabel('Reflection').fill('Half a thought');
@@ -84,7 +89,8 @@ test('a new release arrives without costing a draft or an unsent entry', async (
     await page.reload();
     await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
     await expect(page.getByLabel('Reflection')).toHaveValue('Half a thought');
-    await context.unroute('**/sync');
+    expect(await account.api.rows('checkins')).toEqual([]);
+    await page.evaluate(() => sessionStorage.clear());
     await page.reload();
     await expect.poll(() => account.api.rows('checkins')).toMatchObject([{ mood: 2 }]);
   } finally {

@@ -3,6 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
 
+test.use({ ownPostgres: true });
+
 /** A device that saves one new record after another, and never sends one twice. */
 class Writer {
   readonly acknowledged: string[] = [];

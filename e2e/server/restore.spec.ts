@@ -3,6 +3,8 @@ import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { all, entriesFrom, expect, run, test, type Api, type Stack } from '../support';
 
+test.use({ ownPostgres: true });
+
 const days = (from: string, count: number) => entriesFrom(run(from, Array(count).fill(all(4))));
 const pull = (api: Api, cursor: string | null) =>
   api.post('/sync', { journal: api.newDevice().cipher.journalId, cursor });

@@ -1,5 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type CDPSession, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type CDPSession, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { join } from 'node:path';
 import type { Account } from './api';
 import { giveSession } from './session';
 
@@ -43,19 +44,33 @@ export async function setZone(page: Page, timezoneId: string) {
   await session.send('Emulation.setTimezoneOverride', { timezoneId });
 }
 
-/** Runs all of axe's WCAG 2.2 AA and best-practice rules on what the page shows now, in dark and in light. */
+/** Cuts the connection. The app's own files still load, as they do from a phone or the service worker. */
+export async function goOffline(context: BrowserContext) {
+  await context.route('**/assets/*', (route) =>
+    route.fulfill({ path: join(process.env.E2E_WEB_DIR!, new URL(route.request().url()).pathname) }),
+  );
+  await context.setOffline(true);
+}
+
+const AXE_RULES = {
+  dark: ['color-contrast', 'link-in-text-block'],
+  light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'],
+};
+
+/** Runs axe's WCAG 2.2 AA and best-practice rules on what the page shows now, and its colour rules in dark too. */
 export async function expectAccessible(page: Page) {
-  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     // Retried, because a change of colours or a fade that is still under way has no settled contrast.
     await expect(async () => {
-      await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
-      // The other mode opens a second page for frames, of which the app has none.
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(tags).analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-      );
+      const found = await page.evaluate(async (runOnly) => {
+        await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
+        const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+        return violations.flatMap(({ id, nodes }) =>
+          nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+        );
+      }, AXE_RULES[colorScheme]);
       expect(found, `axe in ${colorScheme} mode`).toEqual([]);
     }).toPass({ timeout: 20_000 });
   }

@@ -1,4 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Cluster } from '../../cli/src/postgres/cluster';
+import { withScratchCluster } from '../../cli/src/postgres/scratch';
 import { Api, ownAddress, type Account } from './api';
 import { watchForFaults } from './faults';
 import { Mailbox } from './mail';
@@ -18,8 +20,10 @@ interface Fixtures {
   sql: Sql;
   /** Opens another browser, with storage of its own. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Starts a server and Postgres for this test alone, to kill, restore or configure. */
+  /** Starts a server on an empty database for this test alone, to kill, restore or configure. Call it once. */
   startStack: typeof Stack.start;
+  /** Whether that stack gets a Postgres of its own. Only a test that stops Postgres needs one. */
+  ownPostgres: boolean;
   /** A real SMTP server. `startStack(mailbox.env)` sends its mail there. */
   mailbox: Mailbox;
   /** A stand-in push service. `startStack(pushService.env)` sends its reminders there. */
@@ -29,9 +33,10 @@ interface Fixtures {
 }
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { workersPostgres: Cluster }>({
   onboarded: [true, { option: true }],
   withPassword: [false, { option: true }],
+  ownPostgres: [false, { option: true }],
   baseURL: ({}, use) => use(process.env.E2E_URL),
   extraHTTPHeaders: ({}, use) => use(ownAddress()),
   api: ({ baseURL }, use) => use(new Api(baseURL!)),
@@ -74,10 +79,16 @@ export const test = base.extend<Fixtures>({
     await service.close();
   },
 
-  startStack: async ({}, use) => {
+  workersPostgres: [({}, use) => withScratchCluster(use), { scope: 'worker' }],
+
+  startStack: async ({ ownPostgres, workersPostgres }, use) => {
     const stacks: Stack[] = [];
     await use(async (env, prepare) => {
-      const stack = await Stack.start({ BURNOUT_WEB_DIR: process.env.E2E_WEB_DIR!, ...env }, prepare);
+      const stack = await Stack.start(
+        { BURNOUT_WEB_DIR: process.env.E2E_WEB_DIR!, ...env },
+        prepare,
+        ownPostgres ? undefined : workersPostgres,
+      );
       stacks.push(stack);
       return stack;
     });

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 export { entriesFrom, all, run } from '../../core/src/journal/testing/builders';
 export { Api, newEmail, PASSWORD, type Account, type Rows } from './api';
-export { expectAccessible, setClock, setZone, signIn, submitWelcome } from './browser';
+export { expectAccessible, goOffline, setClock, setZone, signIn, submitWelcome } from './browser';
 export { test } from './fixtures';
 export { expectKeyboardReach, press } from './keyboard';
 export { Server, Stack } from './stack';

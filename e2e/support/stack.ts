@@ -6,10 +6,11 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { ensureServer } from '../../cli/src/build/server';
 import { Cluster } from '../../cli/src/postgres/cluster';
+import { APP_NAME } from '../../cli/src/postgres/create';
 import { ensurePostgres } from '../../cli/src/postgres/programs';
 import { serverEnvironment, startServer } from '../../cli/src/serve/server';
 import { Api } from './api';
-import { sqlOn } from './sql';
+import { sqlOn, type Sql } from './sql';
 
 const run = promisify(execFile);
 type Environment = Record<string, string>;
@@ -49,22 +50,35 @@ export class Server {
   }
 }
 
-/** A Postgres and its servers in a temporary folder, run by the same code as `npm start`. */
+/** A database and its servers, run by the same code as `npm start`. */
 export class Stack {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'burnout-test-'));
   /** `start()`, `stop()`, `stop('SIGKILL')`, and the addresses `url` and `adminUrl`. */
-  readonly postgres = new Cluster(this.dataDir);
+  readonly postgres: Cluster;
   /** As the superuser, so that row-level security hides nothing. */
-  readonly sql = sqlOn(this.postgres.adminUrl);
+  readonly sql: Sql;
   private readonly servers: Server[] = [];
 
-  private constructor(private readonly env: Environment) {}
+  private constructor(
+    private readonly env: Environment,
+    private readonly borrowed?: Cluster,
+  ) {
+    this.postgres = borrowed ?? new Cluster(this.dataDir);
+    this.sql = sqlOn(this.postgres.adminUrl);
+  }
 
-  /** `env` is added to the environment of each of its servers. `prepare` runs before the first one starts. */
-  static async start(env: Environment = {}, prepare?: (stack: Stack) => Promise<void>): Promise<Stack> {
-    const stack = new Stack(env);
+  /**
+   * `env` is added to the environment of each of its servers. `prepare` runs before the first one starts.
+   * Given a running Postgres, it empties that one's database, which is far quicker than making its own.
+   */
+  static async start(
+    env: Environment = {},
+    prepare?: (stack: Stack) => Promise<void>,
+    borrowed?: Cluster,
+  ): Promise<Stack> {
+    const stack = new Stack(env, borrowed);
     try {
-      await stack.postgres.start();
+      await (borrowed ? stack.emptyDatabase() : stack.postgres.start());
       await prepare?.(stack);
       await stack.addServer();
       return stack;
@@ -109,16 +123,24 @@ export class Stack {
   /** Stops the servers, replaces the database with the backup, and starts them again. */
   async restore(file: string) {
     await Promise.all(this.servers.map((server) => server.stop()));
-    const maintenance = new URL(this.postgres.adminUrl);
-    maintenance.pathname = 'postgres';
-    const options = ['--clean', '--create', '--exit-on-error', `--dbname=${maintenance}`];
+    const options = ['--clean', '--create', '--exit-on-error', `--dbname=${this.maintenanceUrl}`];
     await this.postgresTool('pg_restore', ...options, file);
     for (const server of this.servers) await server.start();
   }
 
   async close() {
     await Promise.all(this.servers.map((server) => server.kill()));
-    await this.postgres.close();
+    if (!this.borrowed) await this.postgres.close();
     rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  private get maintenanceUrl() {
+    return Object.assign(new URL(this.postgres.adminUrl), { pathname: 'postgres' }).href;
+  }
+
+  private async emptyDatabase() {
+    const sql = sqlOn(this.maintenanceUrl);
+    await sql(`DROP DATABASE ${APP_NAME} WITH (FORCE)`);
+    await sql(`CREATE DATABASE ${APP_NAME} OWNER ${APP_NAME}`);
   }
 }
