@@ -84,6 +84,9 @@ test('a kill at each step of the upgrade loses nothing', async ({ page, context,
     'POST /auth/login',
     'GET /account/keys',
     'GET /account/readable-rows',
+    'POST /account/keys',
+    // The journal is made by now, so this is its first sync.
+    'GET /account/readable-rows',
   ])
     await killAfter(page, request, upgrade);
   for (const request of ['POST /sync', 'DELETE /account/readable-rows'])
@@ -131,4 +134,24 @@ test('someone who forgot their password before upgrading gets everything back fr
   await expect(heading(page, 'Today')).toBeVisible();
   await expectSealed(stack, RELEASED.server);
   await signIn(await newDevice(), { ...renewed, api: stack.api });
+});
+
+test('after a reset that was cut short, another device asks once and brings everything back', async ({
+  page,
+  newDevice,
+  startReleased,
+}) => {
+  const stack = await startReleased();
+  const link = await resetLink(stack, person.email);
+  await killAfter(page, 'POST /auth/reset', (tab) => submitReset(tab, link));
+  const other = await newDevice();
+  await setClock(other, RELEASED.now);
+  await other.goto(stack.url);
+  await submitWelcome(other, renewed);
+  await expect(button(other, 'Encrypt them')).toBeVisible();
+  await expectAccessible(other);
+  await button(other, 'Encrypt them').click();
+  await keepRecoveryKey(other);
+  await expect(heading(other, 'Today')).toBeVisible();
+  await expectSealed(stack, RELEASED.server);
 });

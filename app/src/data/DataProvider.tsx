@@ -57,7 +57,7 @@ export function DataProvider({ children }: { children: ReactNode }) {
 }
 
 function SignedIn({ session, children }: { session: Session & { status: 'signedIn' }; children: ReactNode }) {
-  const { userId, expired, journalKey, registered } = session;
+  const { userId, expired, journalKey, rowsMac } = session;
   const { tokens } = useAccounts();
   const [data] = useState(() => createUserData(userId, tokens.apiFor(userId)));
 
@@ -72,8 +72,8 @@ function SignedIn({ session, children }: { session: Session & { status: 'signedI
     }
     // After signing in again, what failed meanwhile is fetched.
     void data.queryClient.refetchQueries({ predicate: (query) => query.state.status === 'error' });
-    return journalKey ? startSync(data, journalKey, registered) : undefined;
-  }, [data, expired, journalKey, registered]);
+    return journalKey ? startSync(data, journalKey, rowsMac) : undefined;
+  }, [data, expired, journalKey, rowsMac]);
 
   return (
     <UserDataContext value={data}>

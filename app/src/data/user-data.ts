@@ -4,11 +4,11 @@ import { SyncLoop } from '@burnout/core/sync';
 import { crossTab } from '../platform/cross-tab';
 import { newId } from '../platform/random';
 import { storage } from '../platform/storage';
-import { answerOf, type Api } from './api/client';
+import type { Api } from './api/client';
 import { journalDatabase } from './databases';
 import { DeviceValues } from './journal/device-values';
 import { createQueryClient, persistenceIn } from './query-cache';
-import { syncRequestTo } from './sync/sync-request';
+import { readableRowsFrom, syncRequestTo } from './sync/sync-request';
 import { inForeground, onWaking } from './wakings';
 
 /** All that belongs to the signed-in person. Making it starts nothing. */
@@ -25,7 +25,7 @@ export function createUserData(userId: string, api: Api) {
   const loop: SyncLoop = new SyncLoop(replica, {
     server: {
       sync: syncRequestTo(api, replica, () => loop.wake()),
-      readableRows: (after) => answerOf(api.GET('/account/readable-rows', { params: { query: { after } } })),
+      readableRows: readableRowsFrom(api),
       eraseReadableRows: () => api.DELETE('/account/readable-rows'),
     },
     lock: crossTab.lock(`${name}/sync`),

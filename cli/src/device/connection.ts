@@ -62,12 +62,13 @@ export class Connection {
     const { signInSecret, passwordKey } = await passwordKeysOf(email, password, wasmArgon2id);
     await this.authenticate('/auth/login', { email, password: signInSecret });
     const { keys, journals } = v.parse(wrappedKeys, await this.send('GET', '/account/keys'));
-    const journalKey = new Keyring(keys, randomBytes).inUse(passwordKey, journals);
+    const ring = new Keyring(keys, randomBytes);
+    const journalKey = ring.inUse(passwordKey, journals);
     if (!journalKey)
       throw new Problem(
         'This password does not open the journal yet. Sign in once in the app, to unlock it.',
       );
-    return new Device(this.send, journalKey);
+    return new Device(this.send, journalKey, ring.rowsMacOf(journalKey));
   }
 
   async signOut(): Promise<void> {

@@ -1,6 +1,13 @@
-import { recordCipher, type RecordCipher } from '@burnout/core/keys';
+import { recordCipher, rowsCheck, type RecordCipher } from '@burnout/core/keys';
 import { createLock, MemoryStorage, Replica } from '@burnout/core/store';
-import { Exchange, SyncError, takeJournal, type SyncServer } from '@burnout/core/sync';
+import {
+  Exchange,
+  SyncError,
+  takeJournal,
+  takeReadableRows,
+  type RowsCheck,
+  type SyncServer,
+} from '@burnout/core/sync';
 import { randomBytes, randomUUID } from 'node:crypto';
 
 /** A signed-in request. It resolves with the answer's body, and rejects with what a person should be told. */
@@ -20,10 +27,12 @@ export class Device {
     announce: () => undefined,
   });
   readonly cipher: RecordCipher;
+  private readonly check?: RowsCheck;
   private readonly server: SyncServer;
   private readonly exchange: Exchange;
 
-  constructor(send: Send, journalKey: Uint8Array) {
+  constructor(send: Send, journalKey: Uint8Array, rowsMac?: string) {
+    this.check = rowsCheck(journalKey, rowsMac);
     this.cipher = recordCipher(journalKey, randomBytes);
     this.server = {
       sync: (request) => send('POST', '/sync', request),
@@ -35,12 +44,14 @@ export class Device {
   }
 
   sync(): Promise<void> {
-    return this.exchange.run(this.cipher).catch(rethrowCause);
+    return this.exchange.run(this.cipher, this.check).catch(rethrowCause);
   }
 
   /** Fetches the journal and changes nothing on the server. Resolves with how many records did not open. */
-  read(): Promise<number> {
-    return takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
+  async read(): Promise<number> {
+    const damaged = await takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
+    if (this.check) await takeReadableRows(this.replica, this.server, this.check).catch(rethrowCause);
+    return damaged;
   }
 
   /** The server's reason, if it refused anything in the last sync. */

@@ -1,5 +1,5 @@
 export { journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
-export { Keyring, newJournal, type KeysChange, type KeysItem } from './keyring';
+export { Keyring, newJournal, NO_KEYS, type KeysChange, type KeysItem } from './keyring';
 export {
   normaliseEmail,
   passwordKeysOf,
@@ -9,4 +9,5 @@ export {
 } from './password';
 export { recordCipher, type RecordCipher } from './record-cipher';
 export { formatRecoveryKey, newRecoveryKey, parseRecoveryKey } from './recovery-key';
+export { rowsCheck, rowsMacOf } from './rows-mac';
 export { byJournal, byPassword, byRecoveryKey, type Opener, type Recovery } from './wrappings';

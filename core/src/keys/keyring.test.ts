@@ -1,5 +1,5 @@
 import { randomBytes as nodeRandomBytes } from 'node:crypto';
-import { byJournal, byPassword, byRecoveryKey, journalIdOf, Keyring, newJournal } from '.';
+import { byJournal, byPassword, byRecoveryKey, journalIdOf, Keyring, newJournal, rowsCheck } from '.';
 
 const randomBytes = (length) => new Uint8Array(nodeRandomBytes(length));
 
@@ -99,4 +99,18 @@ test('damaged, relabelled and newer items open nothing, and a newer one is never
     server.stored.push({ id: server.stored.length, keys });
   expect(server.ring().open(byPassword(password))).toEqual([]);
   expect(server.ring().setPassword(key, password).eraseKeys).toEqual([3]);
+});
+
+test('a journal is bound to the readable rows that it began with, through every change of its keys', () => {
+  const server = account();
+  const plain = server.start();
+  const rows = [{ text: 'One' }, { text: 'Two' }];
+  const { journalKey: key, keys } = newJournal(randomBytes(32), randomBytes, { readableRows: rows });
+  server.apply({ keys });
+  server.apply(server.ring().setPassword(key, randomBytes(32)));
+  server.apply(server.ring().setRecovery(key, { key: randomBytes(16), saved: true }));
+  const mac = server.ring().rowsMacOf(key);
+  const offered = [rows, [...rows].reverse(), rows.slice(1), [...rows, { text: 'Forged' }]];
+  expect(offered.map(rowsCheck(key, mac))).toEqual([true, true, false, false]);
+  expect([server.ring().rowsMacOf(plain.key), rowsCheck(plain.key, mac)(rows)]).toEqual([undefined, false]);
 });

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
 import { newRecoveryKey } from './recovery-key';
+import { rowsMacOf } from './rows-mac';
 import {
   byJournal,
   byPassword,
@@ -28,15 +29,22 @@ export interface KeysChange<Id> {
   eraseKeys: Id[];
 }
 
-/** A new journal key, with the `keys` that let the password and a new recovery key open it. */
+/** For a request that must have `keys`, when the journal is still to be made. */
+export const NO_KEYS: KeysItem = { version: VERSION, wrappings: [] };
+
+/**
+ * A new journal key, with the `keys` that let the password and a new recovery key open it. `readableRows` are the
+ * only rows from 0.1.0 that the journal will ever take.
+ */
 export function newJournal(
   passwordKey: Uint8Array,
   randomBytes: RandomBytes,
-  { recoverySaved = false } = {},
+  { recoverySaved = false, readableRows = [] as readonly unknown[] } = {},
 ): { journalKey: Uint8Array; keys: KeysItem } {
   const journalKey = randomBytes(KEY_BYTES);
+  const rowsMac = readableRows.length > 0 ? rowsMacOf(journalKey, readableRows) : undefined;
   const wrappings = [
-    wrap(journalKey, byPassword(passwordKey), randomBytes),
+    { ...wrap(journalKey, byPassword(passwordKey), randomBytes), rowsMac },
     wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: recoverySaved }, randomBytes),
   ];
   return { journalKey, keys: { version: VERSION, wrappings } };
@@ -80,6 +88,12 @@ export class Keyring<Id = string> {
     return recoveries.filter((recovery) => recovery !== null);
   }
 
+  /** The MAC of the readable rows that the journal began with, if it had any. */
+  rowsMacOf(journalKey: Uint8Array): string | undefined {
+    const id = journalIdOf(journalKey);
+    return this.wrappings.find(({ journal, rowsMac }) => journal === id && rowsMac)?.rowsMac;
+  }
+
   /** The keys of the journals that are still to be merged into this one. */
   toMerge(journalKey: Uint8Array): Uint8Array[] {
     return this.open(byJournal(journalKey)).filter((other) => !this.isDamaged(journalIdOf(other)));
@@ -95,7 +109,8 @@ export class Keyring<Id = string> {
    * marked to merge into this one, or the next device to sign in would take that one in its place.
    */
   setPassword(journalKey: Uint8Array, passwordKey: Uint8Array): KeysChange<Id> {
-    const wrapping = wrap(journalKey, byPassword(passwordKey), this.randomBytes);
+    const rowsMac = this.rowsMacOf(journalKey);
+    const wrapping = { ...wrap(journalKey, byPassword(passwordKey), this.randomBytes), rowsMac };
     const { isOutdated, added } = this.linking(journalKey, this.open(byPassword(passwordKey)));
     return this.replace((old) => alike(wrapping)(old) || isOutdated(old), [wrapping, ...added]);
   }

@@ -13,6 +13,8 @@ export const wrappingSchema = v.looseObject({
   sealed: v.string(),
   /** Beside a recovery wrapping: the recovery key and whether it was saved, sealed under the journal key. */
   copy: v.optional(v.string()),
+  /** Beside a password wrapping: the MAC of the readable rows from 0.1.0 that the journal began with. */
+  rowsMac: v.optional(v.string()),
   /** The journal has been merged, apart from records that did not open. */
   damaged: v.optional(v.boolean()),
 });

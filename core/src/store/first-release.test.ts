@@ -1,3 +1,4 @@
+import { rowsCheck, rowsMacOf } from '../keys';
 import { ModelServer } from '../sync/testing/model-server';
 import { Device, reflect, signedIn, syncAll, tagId, unreflect } from './testing/device';
 
@@ -9,12 +10,19 @@ const onServer = (table, entry, stamp) => ({
   row: { ...entry, updatedAt: new Date(stamp).toISOString() },
 });
 
-let server;
+let server, check;
 beforeEach(() => (server = new ModelServer(2)));
+
+/** The journal begins with these rows, as at an upgrade. */
+function beginWith(rows) {
+  const key = new Uint8Array(32);
+  server.readable = rows;
+  check = rowsCheck(key, rowsMacOf(key, rows));
+}
 
 /** A device as 0.1.0 left it. */
 function deviceWith(records) {
-  const device = new Device(server);
+  const device = Object.assign(new Device(server), { check });
   const state = { instance: 'old', revision: 3, recent: [], cursor: 'old', pulledOnce: true, clockOffset: 0 };
   device.storage.values.set(
     'state',
@@ -78,26 +86,26 @@ test.each([
   ],
   ['an unsent import loses', stored('Imported', 1, { unsent: true, weak: true }), 'Server'],
 ])('%s', async (_name, row, expected) => {
-  server.readable = [onServer('reflections', text('Server'), at(9))];
+  beginWith([onServer('reflections', text('Server'), at(9))]);
   const app = await holding(row);
   await app.sync();
   expect([app.day(DAY)?.reflection.text, server.readable]).toEqual([expected, []]);
-  expect((await signedIn(server)).day(DAY)).toEqual(app.day(DAY));
+  expect((await signedIn(server, check)).day(DAY)).toEqual(app.day(DAY));
 });
 
 test('a device that upgrades months later brings back nothing that was replaced or deleted', async () => {
-  server.readable = [onServer('reflections', text('Server'), at(9))];
-  const [first, late] = [await signedIn(server), await holding(stored('Old', at(8)))];
+  beginWith([onServer('reflections', text('Server'), at(9))]);
+  const [first, late] = [await signedIn(server, check), await holding(stored('Old', at(8)))];
   await first.save([unreflect(DAY)]);
   await syncAll(first, late);
   expect([first.day(DAY), late.day(DAY)]).toEqual([undefined, undefined]);
 });
 
 test('a log of a tag that 0.1.0 merged away counts for the tag that took it over', async () => {
-  server.readable = [
+  beginWith([
     onServer('tags', { id: tagId(1), name: 'Walk', kind: 'booster', archived: false }, at(1)),
     onServer('tags', { id: tagId(2), deleted: true, mergedInto: tagId(1) }, at(2)),
-  ];
+  ]);
   const app = await holding({
     table: 'taglogs',
     entry: { localDate: DAY, tagId: tagId(2) },
@@ -113,26 +121,46 @@ test('readable rows stay until every one is sealed, whichever request fails', as
     onServer('goals', { localDate: `2026-03-0${day}`, text: 'Rest' }, at(9)),
   );
   for (let failing = 0; failing < 8; failing++) {
-    server = Object.assign(new ModelServer(2), { readable: rows });
-    const device = new Device(server);
+    server = new ModelServer(2);
+    beginWith(rows);
+    const device = Object.assign(new Device(server), { check });
     let requests = 0;
     device.line = (request) =>
       requests++ === failing ? Promise.reject(new Error('Killed')) : server.sync(request);
     await (await device.launch()).sync().catch(() => undefined);
-    expect([(await signedIn(server)).journal.get().days.length, server.readable]).toEqual([5, []]);
+    expect([(await signedIn(server, check)).journal.get().days.length, server.readable]).toEqual([5, []]);
   }
   server = Object.assign(new ModelServer(), {
     readable: rows,
     refuse: (key) => key.endsWith('3') && 'Full.',
   });
-  await signedIn(server);
+  await signedIn(server, check);
   expect(server.readable).toBe(rows);
 });
 
-test('once they are sealed, the server cannot slip entries in as readable rows', async () => {
-  const app = await signedIn(server);
-  await app.save([reflect(DAY, 'Mine')]);
+test('a server that withholds every record still cannot slip entries in as readable rows', async () => {
+  const real = onServer('reflections', text('Mine'), at(9));
+  const forged = onServer('goals', text('Forged'), at(9));
+  beginWith([real]);
+  for (const rows of [[forged], [real, forged], []]) {
+    server = Object.assign(new ModelServer(), { readable: rows });
+    const app = await signedIn(server, check);
+    expect([app.day(DAY), app.store.state.pulledOnce]).toEqual([undefined, true]);
+    expect(server.readable).toBe(rows);
+  }
+});
+
+test('a journal that began with no readable rows makes no request about them', async () => {
+  Object.assign(server, { readableRows: jest.fn(), eraseReadableRows: jest.fn() });
+  expect((await signedIn(server)).store.state.pulledOnce).toBe(true);
+  expect([server.readableRows.mock.calls, server.eraseReadableRows.mock.calls]).toEqual([[], []]);
+});
+
+test('rows that a restore brings back are erased again', async () => {
+  beginWith([onServer('reflections', text('Mine'), at(9))]);
+  const restore = server.backUp();
+  const app = await signedIn(server, check);
+  restore();
   await app.sync();
-  server.readable = [onServer('reflections', text('Forged'), at(9))];
-  expect((await signedIn(server)).day(DAY).reflection.text).toBe('Mine');
+  expect([(await signedIn(server)).day(DAY).reflection.text, server.readable]).toEqual(['Mine', []]);
 });

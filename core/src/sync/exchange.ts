@@ -3,7 +3,7 @@ import type { RecordCipher } from '../keys/record-cipher';
 import { hasFirstDays, type Replica } from '../store/replica';
 import { nextEpoch } from '../store/replica-state';
 import { Outbox, type Outgoing } from './outbox';
-import { areSealed, markSealed, takeReadableRows } from './readable-rows';
+import { areSealed, markSealed, takeReadableRows, type RowsCheck } from './readable-rows';
 import { openAnswer, takeAnswer, type Opened, type Pushed } from './take-answer';
 import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 
@@ -42,17 +42,23 @@ export class Exchange {
     this.outbox = new Outbox(replica.store);
   }
 
-  /** Resolves when everything is pushed and pulled. Whenever it rejects, it can simply be run again. */
-  async run(cipher: RecordCipher): Promise<void> {
+  /**
+   * Resolves when everything is pushed and pulled. Whenever it rejects, it can simply be run again.
+   * `check` is for a journal that began with readable rows. No other takes any.
+   */
+  async run(cipher: RecordCipher, check?: RowsCheck): Promise<void> {
     const { replica } = this;
     await replica.open();
     await this.pushAndPull(cipher);
     if (replica.store.state.readableRowsErased) return;
 
-    const wereSealed = areSealed(replica);
-    if (!wereSealed) await takeReadableRows(replica, this.server);
-    await replica.transact((transaction) => transaction.update({ pulledOnce: true }));
-    if (!wereSealed) {
+    const isTaken = check && (await takeReadableRows(replica, this.server, check));
+    // Another device may have sealed and erased them just now.
+    if (check && !isTaken) await this.pushAndPull(cipher);
+    if (!replica.store.state.pulledOnce)
+      await replica.transact((transaction) => transaction.update({ pulledOnce: true }));
+    if (!areSealed(replica)) {
+      if (!isTaken) return;
       if (this.outbox.waiting().length > 0) await this.pushAndPull(cipher);
       if (this.outbox.hasRefusals()) return;
       await replica.transact(markSealed);

@@ -2,6 +2,7 @@ import type { RecordCipher } from '../keys/record-cipher';
 import { Observable, type Lock, type Replica } from '../store';
 import { DAY_PREFIX } from '../store/address';
 import { Exchange } from './exchange';
+import type { RowsCheck } from './readable-rows';
 import { takeJournal } from './take-journal';
 import { SyncError, type SyncServer } from './wire';
 
@@ -43,6 +44,7 @@ export class SyncLoop {
   readonly status: Observable<SyncStatus>;
   /** The cipher of the journal being synced. Undefined while the loop is stopped. */
   cipher?: RecordCipher;
+  private check?: RowsCheck;
   private readonly exchange: Exchange;
   private cancelTimer?: () => void;
   private running = false;
@@ -78,8 +80,9 @@ export class SyncLoop {
   }
 
   /** With another journal's cipher than last time, all that this device holds is sent to that journal. */
-  start(cipher: RecordCipher): void {
+  start(cipher: RecordCipher, check?: RowsCheck): void {
     this.cipher = cipher;
+    this.check = check;
     this.wake();
   }
 
@@ -133,7 +136,7 @@ export class SyncLoop {
     let wait = POLL_MS;
     const awaiting = this.awaitingRun.length;
     try {
-      await this.host.lock(() => this.exchange.run(cipher));
+      await this.host.lock(() => this.exchange.run(cipher, this.check));
       for (const resolve of this.awaitingRun.splice(0, awaiting)) resolve();
       this.succeeded();
       this.askedAgain ||= this.hasWaiting();

@@ -7,11 +7,13 @@ import {
   parseRecoveryKey,
   passwordKeysOf,
 } from '@burnout/core/keys';
+import { fetchReadableRows } from '@burnout/core/sync';
 import { argon2id } from '../../platform/argon2';
 import { randomBytes } from '../../platform/random';
 import { ApiError, unreachable } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
 import type { OpenJournal } from '../session/tokens';
+import { readableRowsFrom } from '../sync/sync-request';
 
 /** What a person types to open a locked journal. */
 export interface Unlock {
@@ -20,7 +22,14 @@ export interface Unlock {
 }
 
 /** What to do when the password opens no journal. */
-export type WayIn = Unlock | { by: 'emptyJournal' };
+export type WayIn =
+  | Unlock
+  /** Start one beside a locked journal. */
+  | { by: 'emptyJournal' }
+  /** The person has just upgraded or reset, so start one with any entries from 0.1.0, unless a journal is locked. */
+  | { by: 'newPassword' }
+  /** The person was asked, and wants one with the entries from 0.1.0. */
+  | { by: 'earlierEntries' };
 
 export function keysOf(email: string, password: string) {
   return passwordKeysOf(email, password, argon2id).catch((error: unknown) => {
@@ -33,8 +42,8 @@ export function keysOf(email: string, password: string) {
 }
 
 export async function fetchKeys(api: Api) {
-  const { keys, journals } = await answerOf(api.GET('/account/keys'));
-  return { ring: new Keyring(keys, randomBytes), journals };
+  const { keys, journals, readableRows } = await answerOf(api.GET('/account/keys'));
+  return { ring: new Keyring(keys, randomBytes), journals, readableRows };
 }
 
 export type AccountKeys = Awaited<ReturnType<typeof fetchKeys>>;
@@ -56,6 +65,23 @@ export async function unlockedBy({ by, typed }: Unlock, email: string, { ring }:
   return found;
 }
 
+/** The keys of a new journal. Any server can claim to hold entries from 0.1.0, so it takes the person's word too. */
+async function startJournal(api: Api, account: AccountKeys, passwordKey: Uint8Array, by?: WayIn['by']) {
+  const isLocked = account.journals.some(({ records }) => records > 0);
+  if (isLocked && by !== 'emptyJournal' && by !== 'earlierEntries')
+    throw new ApiError('journal_locked', 'Your journal is locked.');
+  if (!account.readableRows) return newJournal(passwordKey, randomBytes).keys;
+  if (by !== 'newPassword' && by !== 'earlierEntries')
+    throw new ApiError(
+      'earlier_entries',
+      'This account has entries that are not encrypted yet. Sign in to it.',
+    );
+  const readableRows = await fetchReadableRows(readableRowsFrom(api)).catch((error: Error) => {
+    throw error.cause instanceof ApiError ? error.cause : unreachable();
+  });
+  return newJournal(passwordKey, randomBytes, { readableRows }).keys;
+}
+
 /**
  * Settles which journal a sign-in uses. Each step is one request that leaves the account whole, and a later
  * sign-in carries on from wherever this one stopped.
@@ -68,16 +94,14 @@ export async function openJournal(
   wayIn?: WayIn,
 ): ReturnType<OpenJournal> {
   let account = await fetchKeys(api);
-  const unlocked = wayIn && wayIn.by !== 'emptyJournal' ? await unlockedBy(wayIn, email, account) : [];
+  const unlocked = wayIn && 'typed' in wayIn ? await unlockedBy(wayIn, email, account) : [];
   const known = [...unlocked, ...(heldKey ? [heldKey] : [])];
   const opensNothing = account.ring.open(byPassword(passwordKey)).length === 0;
 
   if (opensNothing) {
-    const hasEntries = account.journals.some(({ records }) => records > 0);
-    if (!known[0] && hasEntries && !wayIn) throw new ApiError('journal_locked', 'Your journal is locked.');
     const body = known[0]
       ? account.ring.setPassword(known[0], passwordKey)
-      : { keys: newJournal(passwordKey, randomBytes).keys };
+      : { keys: await startJournal(api, account, passwordKey, wayIn?.by) };
     await api.POST('/account/keys', { body });
     // Another device may have done the same just now. Both then take the one that was stored first.
     account = await fetchKeys(api);
@@ -93,6 +117,7 @@ export async function openJournal(
   return {
     journalKey,
     journalId,
+    rowsMac: account.ring.rowsMacOf(journalKey),
     offerRecoveryKey: opensNothing && known.length === 0,
     merging: others.length > 0 || account.ring.toMerge(journalKey).length > 0,
   };

@@ -111,13 +111,41 @@ test('a server cannot pass one person off as the one whose key the device holds'
   expect(await second.api.get('/account/keys')).toEqual(before);
 });
 
-test('a new account takes no readable rows', async () => {
+describe('a server that claims to hold entries from 0.1.0', () => {
   const row = { localDate: '2026-03-01', text: 'Planted', updatedAt: '2026-03-01T20:00:00Z' };
-  answering('/account/readable-rows', () => ({ rows: [{ table: 'reflections', row }], next: null }));
-  const app = await start();
-  await app.auth('register', newEmail(), PASSWORD);
-  await waitFor(() => expect(onDisk()).toContain('"readableRowsErased":true'));
-  expect(onDisk()).not.toContain('Planted');
+  /** Returns the paths that are asked for. */
+  function claiming(change = {}) {
+    const [send, paths] = [globalThis.fetch, []];
+    const changes = {
+      '/account/keys': { readableRows: true, ...change },
+      '/account/readable-rows': { rows: [{ table: 'reflections', row }] },
+    };
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+      const [path, response] = [new URL(url).pathname, await send(url, init)];
+      paths.push(path);
+      if (!changes[path] || response.status !== 200) return response;
+      return Response.json({ ...(await response.json()), ...changes[path] });
+    });
+    return paths;
+  }
+
+  test.each(['register', 'signIn'])('is not asked for them after %s', async (how) => {
+    const email = how === 'signIn' ? (await serverApi().register()).email : newEmail();
+    const paths = claiming();
+    await (await start()).auth(how, email, PASSWORD);
+    await waitFor(() => expect(onDisk()).toContain('"pulledOnce":true'));
+    expect(paths).not.toContain('/account/readable-rows');
+  });
+
+  test('cannot start a journal with them by withholding the keys', async () => {
+    const { email, password } = await serverApi().register();
+    const paths = claiming({ keys: [], journals: [] });
+    const app = await start();
+    await expect(async () => app.auth('signIn', email, password)).rejects.toMatchObject({
+      code: 'earlier_entries',
+    });
+    expect(paths).not.toContain('/account/readable-rows');
+  });
 });
 
 test('an upgrade that has already gone through does not send the old password again', async () => {

@@ -1,4 +1,3 @@
-import { markSealed } from '@burnout/core/sync';
 import { randomBytes } from '../../platform/random';
 import type { UserData } from '../user-data';
 
@@ -6,14 +5,15 @@ const RETRY_MS = 5000;
 
 /** The journal opens and saves without the cipher, so its code is not in the first download. Returns what stops sync. */
 export function startSync(
-  { loop, replica }: UserData,
+  { loop }: UserData,
   journalKey: Uint8Array,
-  registered: boolean,
+  rowsMac: string | undefined,
 ): () => void {
   let stopped = false;
   const start = () =>
-    Promise.all([import('@burnout/core/keys'), registered && replica.transact(markSealed)]).then(
-      ([{ recordCipher }]) => stopped || loop.start(recordCipher(journalKey, randomBytes)),
+    import('@burnout/core/keys').then(
+      ({ recordCipher, rowsCheck }) =>
+        stopped || loop.start(recordCipher(journalKey, randomBytes), rowsCheck(journalKey, rowsMac)),
       () => stopped || setTimeout(start, RETRY_MS),
     );
   void start();

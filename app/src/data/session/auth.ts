@@ -18,7 +18,10 @@ export function createAuth(store: SessionStore, tokens: Tokens) {
     /** The address that was last tried, for a screen that carries on from a refusal. */
     lastEmail: () => lastEmail,
 
-    /** Rejects with `journal_locked` if the password opens no journal, as after a reset: try again with `wayIn`. */
+    /**
+     * If the password opens no journal, as after a reset, it can reject with `journal_locked` or `earlier_entries`:
+     * try again with `wayIn`.
+     */
     signIn: action(async (email: string, password: string, wayIn?: WayIn) => {
       lastEmail = email;
       await (await passwords()).signIn(email, password, wayIn);

@@ -1,4 +1,4 @@
-import { journalIdOf, newJournal, normaliseEmail, type PasswordKeys } from '@burnout/core/keys';
+import { newJournal, NO_KEYS, normaliseEmail, type PasswordKeys } from '@burnout/core/keys';
 import { randomBytes } from '../../platform/random';
 import { ApiError, hasCode } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
@@ -34,7 +34,10 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     return !!issued;
   }
 
-  /** Sends a request that sets the account's first password of this kind, with a new journal's keys. */
+  /**
+   * Sends a request that sets the account's first password of this kind. An upgrade makes its journal afterwards, once
+   * it can read the rows that the journal begins with.
+   */
   async function enrol(
     email: string,
     password: string,
@@ -45,14 +48,15 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     ) => ReturnType<SignInRequest>,
   ) {
     const keys = await keysOf(email, password);
-    const made = newJournal(keys.passwordKey, randomBytes);
-    const body = { email, password: keys.signInSecret, keys: made.keys };
+    const isUpgrade = kind === 'upgrade';
+    const wrapped = isUpgrade ? NO_KEYS : newJournal(keys.passwordKey, randomBytes).keys;
+    const body = { email, password: keys.signInSecret, keys: wrapped };
     return tokens.signIn(
       normaliseEmail(email),
       async (api, delivery) => {
         const earlierTry = () => orRefused(login(email, keys)(api, delivery));
         // An upgrade asks first, so that the old password is not sent again once it has been replaced.
-        if (kind === 'upgrade') return (await earlierTry()) ?? send(api, { ...body, ...delivery });
+        if (isUpgrade) return (await earlierTry()) ?? send(api, { ...body, ...delivery });
         return send(api, { ...body, ...delivery }).catch(async (refusal: unknown) => {
           const mayBeDone = hasCode(refusal, 'email_taken') || hasCode(refusal, 'invalid_code');
           const issued = mayBeDone && (await earlierTry());
@@ -61,9 +65,11 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
         });
       },
       async (api, heldKey) => {
-        const journal = await openJournal(api, email, keys.passwordKey, heldKey);
-        const registered = kind === 'signUp' && journal.journalId === journalIdOf(made.journalKey);
-        return { ...journal, offerRecoveryKey: true, registered };
+        const wayIn = isUpgrade ? ({ by: 'newPassword' } as const) : undefined;
+        return {
+          ...(await openJournal(api, email, keys.passwordKey, heldKey, wayIn)),
+          offerRecoveryKey: true,
+        };
       },
     );
   }

@@ -12,7 +12,7 @@ export interface SignedIn {
   at: number;
   offerRecoveryKey: boolean;
   merging: boolean;
-  registered?: boolean;
+  rowsMac: string | undefined;
 }
 
 /** Each is dispatched with a `userId`, so that one which arrives after someone else has signed in changes nothing. */
@@ -62,7 +62,7 @@ export function nextRecord(record: SessionRecord, event: SessionEvent): SessionR
 
 /** Whoever was signed in before keeps only their unsent entries here, unseen, until they return. */
 function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
-  const { userId, email, journalId, cookieKey, offerRecoveryKey, merging, registered = false } = event;
+  const { userId, email, journalId, cookieKey, offerRecoveryKey, merging, rowsMac } = event;
   const same = record.user?.userId === userId ? record.user : null;
   const replaced = !same && record.user ? [{ userId: record.user.userId, server: record.user.server }] : [];
   const formerUsers = [...record.formerUsers, ...replaced].filter((former) => former.userId !== userId);
@@ -76,7 +76,8 @@ function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
       expired: false,
       offerRecoveryKey,
       merging,
-      registered,
+      // A restored server may have lost it, and have the rows again.
+      rowsMac: rowsMac ?? (same?.journalId === journalId ? same.rowsMac : undefined),
       passwordAskedAt: event.at,
       passwordChecks: 0,
     },

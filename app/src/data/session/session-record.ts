@@ -20,8 +20,8 @@ const user = v.object({
   offerRecoveryKey: v.optional(v.boolean(), false),
   /** Another journal of the account has been opened, and is still to be merged into this one. */
   merging: v.optional(v.boolean(), false),
-  /** This sign-in made the account, so it has no rows from 0.1.0. */
-  registered: v.optional(v.boolean(), false),
+  /** The MAC of the readable rows from 0.1.0 that the journal began with, if it had any. */
+  rowsMac: v.optional(v.string()),
   /** When the password was last typed or asked for here, and how often it has been asked for since it was new. */
   passwordAskedAt: v.optional(v.number(), 0),
   passwordChecks: v.optional(v.number(), 0),

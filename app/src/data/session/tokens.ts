@@ -25,7 +25,7 @@ export type OpenJournal = (
   api: Api,
   heldKey: Uint8Array | null,
 ) => Promise<
-  { journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging' | 'registered'>
+  { journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging' | 'rowsMac'>
 >;
 
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');

@@ -18,3 +18,7 @@ export function syncRequestTo(api: Api, replica: Replica, syncSoon: () => void):
     return answer;
   };
 }
+
+export function readableRowsFrom(api: Api): SyncServer['readableRows'] {
+  return (after) => answerOf(api.GET('/account/readable-rows', { params: { query: { after } } }));
+}

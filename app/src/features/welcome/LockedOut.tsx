@@ -1,21 +1,17 @@
 import { useState } from 'react';
+import { hasCode } from '../../data/api';
 import type { Unlock, WayIn } from '../../data/keys';
 import { useServerAction } from '../../data/server-action';
 import { useAuth } from '../../data/session';
 import { Button, Dialog, Problem, Text, UnlockField } from '../../ui';
-
-interface Props {
-  email: string;
-  password: string;
-  onSignedIn?: () => void;
-  onCancel: () => void;
-}
+import { EarlierEntries, type SignInDialogProps } from './EarlierEntries';
 
 /**
  * After a reset, the new password opens the account and not the journal. This offers the ways to open it, or to
  * start empty.
  */
-export function LockedOut({ email, password, onSignedIn, onCancel }: Props) {
+export function LockedOut(props: SignInDialogProps) {
+  const { email, password, onSignedIn, onCancel } = props;
   const auth = useAuth();
   const [unlock, setUnlock] = useState<Unlock>({ by: 'recoveryKey', typed: '' });
   const [startingEmpty, setStartingEmpty] = useState(false);
@@ -29,6 +25,7 @@ export function LockedOut({ email, password, onSignedIn, onCancel }: Props) {
     setStartingEmpty(shown);
   };
 
+  if (hasCode(signIn.error, 'earlier_entries')) return <EarlierEntries {...props} />;
   if (startingEmpty) {
     return (
       <Dialog

@@ -30,7 +30,7 @@ export function ResetPassword() {
     // Signing in would clear someone else's journal from this device.
     const someoneElse = session.status === 'signedIn' && session.email !== email;
     try {
-      if (!someoneElse) await auth.signIn(email, password);
+      if (!someoneElse) await auth.signIn(email, password, { by: 'newPassword' });
       toast('Password changed');
     } catch (error) {
       if (hasCode(error, 'journal_locked')) return setLocked(true);

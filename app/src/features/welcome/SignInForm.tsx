@@ -5,6 +5,7 @@ import { checkEmail, checkNewPassword, checkPassword, PASSWORD_HINT } from '../.
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useServerConfig } from '../../data/session';
 import { Button, Field, PasswordField, Problem, Stack, toast } from '../../ui';
+import { EarlierEntries } from './EarlierEntries';
 import { ForgotPassword } from './ForgotPassword';
 import { LockedOut } from './LockedOut';
 import { NewAccount } from './NewAccount';
@@ -24,7 +25,7 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
   const config = useServerConfig();
   const [email, setEmail] = useState(knownEmail);
   const [password, setPassword] = useState('');
-  const [asking, setAsking] = useState<'create' | 'reset' | 'unlock' | null>(null);
+  const [asking, setAsking] = useState<'create' | 'reset' | 'unlock' | 'earlierEntries' | null>(null);
   const passwordField = useRef<ComponentRef<typeof TextInput>>(null);
   const someoneElse = knownEmail && email.trim().toLowerCase() !== knownEmail;
 
@@ -38,6 +39,7 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
       const code = error instanceof ApiError && error.code;
       if (code === 'unreachable' || code === 'unavailable') toast("Can't sign in right now");
       if (code === 'journal_locked') return setAsking('unlock');
+      if (code === 'earlier_entries') return setAsking('earlierEntries');
       // A server that others can reach never says whether an address has an account, so any refusal may be a newcomer.
       const server = code === 'invalid_credentials' ? (await config.refetch()).data : undefined;
       const maybeNew = server?.mail || server?.invitationNeeded;
@@ -92,6 +94,9 @@ export function SignInForm({ offersAccount, knownEmail = '', onSignedIn }: Props
       )}
       {asking === 'unlock' && (
         <LockedOut email={email} password={password} onSignedIn={onSignedIn} onCancel={close} />
+      )}
+      {asking === 'earlierEntries' && (
+        <EarlierEntries email={email} password={password} onSignedIn={onSignedIn} onCancel={close} />
       )}
       {asking === 'reset' && <ForgotPassword email={email} onClose={close} />}
     </Stack>

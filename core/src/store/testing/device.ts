@@ -42,6 +42,8 @@ export class Device {
   storage = new WatchedStorage();
   lock = createLock();
   cipher = CIPHER;
+  /** Set for a journal that began with readable rows. */
+  check = undefined;
   /** How far its clock is ahead of the server's. */
   skew = 0;
   /** Replace it to lose, repeat or hold up requests. */
@@ -76,7 +78,7 @@ export class Device {
     await replica.open();
     return Object.assign(replica, {
       device: this,
-      sync: () => exchange.run(this.cipher),
+      sync: () => exchange.run(this.cipher, this.check),
       unsent: () => replica.unsentChanges().length,
       day: (date) => replica.journal.get().days.find((day) => day.localDate === date),
       set: (part) =>
@@ -86,8 +88,8 @@ export class Device {
 }
 
 /** The app on a new device, after its first sync. */
-export async function signedIn(server) {
-  const app = await new Device(server).launch();
+export async function signedIn(server, check?) {
+  const app = await Object.assign(new Device(server), { check }).launch();
   await app.sync();
   return app;
 }
