@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS, ensureChromium } from '../cli/src/system/chromium';
+import { CHROMIUM_ARGS, ensureChromium } from '../cli/src/system/browsers';
 
 export default defineConfig({
   testDir: '.',

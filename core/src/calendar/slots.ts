@@ -92,6 +92,10 @@ export function openSlots(now: Slot): Slot[] {
     .reverse();
 }
 
+export function isSlotOpen(slot: Slot, now: Slot): boolean {
+  return openSlots(now).some((other) => isSameSlot(other, slot));
+}
+
 export function isSameSlot(a: Slot, b: Slot): boolean {
   return a.localDate === b.localDate && a.kind === b.kind;
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { onDate, type LocalDate, type Slot } from '../calendar';
 import type { Entries } from './changes';
 import { DEFAULT_SETTINGS, definitionOf, TABLES } from './entries';
 import type { CheckIn, Conflicted, Entry, Settings, Tag, TableWith } from './entries';
@@ -35,6 +35,10 @@ export const LIST_TABLES = TABLES.filter((table) => definitionOf(table).storedIn
 
 export function hasCheckIn(day: Day): boolean {
   return day.morning !== undefined || day.evening !== undefined;
+}
+
+export function isCheckedIn(days: readonly Day[], { localDate, kind }: Slot): boolean {
+  return onDate(days, localDate)?.[kind] !== undefined;
 }
 
 /** Arranges dated entries, given in any order, by date. */

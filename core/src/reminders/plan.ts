@@ -2,14 +2,13 @@ import {
   addDays,
   CHECK_IN_KINDS,
   isLocalDate,
-  isSameSlot,
-  onDate,
+  isSlotOpen,
   openSlots,
   slotAt,
   type Slot,
   type WallClock,
 } from '../calendar';
-import type { Journal } from '../journal';
+import { isCheckedIn, type Journal } from '../journal';
 import { canRing, reminderClock, remindersRestOn } from './times';
 
 /** Android holds 50 pending notifications and iOS 64. */
@@ -35,10 +34,6 @@ export function slotOfReminder(id: string): Slot | null {
 
 type Entered = Pick<Journal, 'days' | 'settings' | 'rotas' | 'daymarks'>;
 
-function isDone({ days }: Entered, slot: Slot): boolean {
-  return onDate(days, slot.localDate)?.[slot.kind] !== undefined;
-}
-
 /**
  * The reminders to come, soonest first. Each is a dated one-shot, because a repeating
  * notification cannot skip the one day whose check-in is already done.
@@ -55,7 +50,7 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
       const slot = { localDate, kind };
       const at = reminderClock(slot, journal);
       const isAhead = at.date > now.date || (at.date === now.date && at.minutes > now.minutes);
-      if (isAhead && !isDone(journal, slot)) plan.push({ id: reminderId(slot), slot, at });
+      if (isAhead && !isCheckedIn(journal.days, slot)) plan.push({ id: reminderId(slot), slot, at });
     }
   }
   return plan.slice(0, MAX_PENDING_REMINDERS);
@@ -64,11 +59,11 @@ export function planReminders(journal: Entered, now: WallClock): Reminder[] {
 /** The ids of the reminders whose check-in can still be made. Once they have rung, only these stay on screen. */
 export function remindersStillOpen(journal: Entered, now: WallClock): string[] {
   return openSlots(slotAt(now, journal))
-    .filter((slot) => !isDone(journal, slot))
+    .filter((slot) => !isCheckedIn(journal.days, slot))
     .map(reminderId);
 }
 
 /** What a tap on a reminder opens: its own check-in, or the due one when that is too old to backfill. */
 export function slotToOpen(tapped: Slot, due: Slot): Slot {
-  return openSlots(due).some((slot) => isSameSlot(slot, tapped)) ? tapped : due;
+  return isSlotOpen(tapped, due) ? tapped : due;
 }

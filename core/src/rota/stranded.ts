@@ -1,5 +1,5 @@
 import { addDays, nextSlot, onDate, type Slot } from '../calendar';
-import type { Change, Day } from '../journal';
+import { isCheckedIn, type Change, type Day } from '../journal';
 
 /**
  * A check-in whose window is now in the future, because the schedule changed, and the slot a day earlier that it
@@ -19,9 +19,9 @@ const isBefore = (a: Slot, b: Slot) =>
 export function strandedBetween(days: readonly Day[], now: Slot, was: Slot): Stranded[] {
   const stranded: Stranded[] = [];
   for (let from = nextSlot(now); !isBefore(was, from); from = nextSlot(from)) {
-    if (!onDate(days, from.localDate)?.[from.kind]) continue;
+    if (!isCheckedIn(days, from)) continue;
     const to = { ...from, localDate: addDays(from.localDate, -1) };
-    stranded.push({ from, to, replaces: !!onDate(days, to.localDate)?.[to.kind] });
+    stranded.push({ from, to, replaces: isCheckedIn(days, to) });
   }
   return stranded;
 }

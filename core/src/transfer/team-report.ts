@@ -17,7 +17,7 @@ import {
   type TeamFigures,
 } from '../teams';
 import { lineChart, WASHES } from './summary/chart';
-import { STYLE } from './summary/style';
+import { printedPage } from './summary/printed-page';
 
 /** What one page holds, on A4 and on US Letter. */
 const MOST_TEAMS = 12;
@@ -117,17 +117,12 @@ export function teamReport(organisation: string, all: TeamFigures, quarter: stri
   const weeks = all.weeks.filter(({ closed, weekStart }) => closed && quarterOf(weekStart) === quarter);
   const [first, last] = [weeks[0]!.weekStart, addDays(weeks[weeks.length - 1]!.weekStart, 6)];
   const figures = { ...all, weeks, actions: all.actions.filter(({ date }) => date >= first && date <= last) };
-  return `<!doctype html>
-<html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>Strain report, ${quarter}</title><style>${STYLE}${GRID_STYLE}</style></head>
-<body><main><h1>${encode(organisation)}</h1>
+  const body = `<h1>${encode(organisation)}</h1>
 <p class="soft">Strain report, ${quarter} · ${counted(weeks.length, 'week')} to ${fullDate(last)} · Burnout Score Tracker</p>
 ${whole(figures)}
 ${teams(figures)}
 ${shares(figures)}
 ${done(figures, all)}
-<footer>Scores are self-reported by people who chose to take part, and are not a clinical measure. A dash is a figure withheld to protect them: a median needs ${CONTRIBUTORS_FOR_A_MEDIAN} contributors, shares need ${CONTRIBUTORS_FOR_SHARES} and are blurred, and small teams are pooled. ${figures.actions.length > 0 ? NO_CAUSE : ''}</footer>
-</main></body></html>
-`;
+<footer>Scores are self-reported by people who chose to take part, and are not a clinical measure. A dash is a figure withheld to protect them: a median needs ${CONTRIBUTORS_FOR_A_MEDIAN} contributors, shares need ${CONTRIBUTORS_FOR_SHARES} and are blurred, and small teams are pooled. ${figures.actions.length > 0 ? NO_CAUSE : ''}</footer>`;
+  return printedPage(`Strain report, ${quarter}`, body, GRID_STYLE);
 }

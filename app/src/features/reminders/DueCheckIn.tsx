@@ -1,4 +1,5 @@
-import { onDate, slotAt, wallClockAt } from '@burnout/core/calendar';
+import { slotAt, wallClockAt } from '@burnout/core/calendar';
+import { isCheckedIn } from '@burnout/core/journal';
 import { slotToOpen } from '@burnout/core/reminders';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
@@ -13,7 +14,7 @@ export function DueCheckIn({ route }: StaticScreenProps<{ at?: string } | undefi
     const slotOf = (instant: Date) => slotAt(wallClockAt(instant), journal);
     const [rang, now] = [new Date(Number(route.params?.at)), new Date()];
     const slot = rang.getTime() > 0 && rang < now ? slotToOpen(slotOf(rang), slotOf(now)) : slotOf(now);
-    const isDone = onDate(journal.days, slot.localDate)?.[slot.kind];
+    const isDone = isCheckedIn(journal.days, slot);
     if (isDone) toast(`Your ${slot.kind} check-in is already done`);
     navigation.dispatch(isDone ? StackActions.popTo('Today') : StackActions.replace('CheckIn', slot));
   });

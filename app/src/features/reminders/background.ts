@@ -1,4 +1,5 @@
-import { onDate, slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
+import { slotAt, wallClockAt, type Slot } from '@burnout/core/calendar';
+import { isCheckedIn } from '@burnout/core/journal';
 import { planReminders, slotToOpen, remindersStillOpen } from '@burnout/core/reminders';
 import { useEffect, useEffectEvent } from 'react';
 import { useNow } from '../../data/clock';
@@ -43,7 +44,7 @@ export function ReminderTaps({ open }: { open: (slot: Slot) => void }) {
     // The clock is read afresh: a tap can arrive before the app has noticed that it is in front again.
     const due = slotAt(wallClockAt(new Date()), journal);
     const slot = slotToOpen(tapped ?? due, due);
-    if (!onDate(journal.days, slot.localDate)?.[slot.kind]) open(slot);
+    if (!isCheckedIn(journal.days, slot)) open(slot);
   });
   useEffect(() => notifications?.onTap((slot) => follow(slot)), []);
   useEffect(() => onShortcut(() => follow()), []);

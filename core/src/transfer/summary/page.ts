@@ -6,7 +6,7 @@ import { dayCountWords, EFFECT_WINDOW_DAYS, EVIDENCE_NAMES } from '../../tags';
 import { chartOf } from './chart';
 import { comparisonsOf, type Comparison } from './comparison';
 import { glanceOf } from './glance';
-import { STYLE } from './style';
+import { printedPage } from './printed-page';
 import type { Summary } from './summary';
 
 function table(head: string[], rows: string[][], className = ''): string {
@@ -86,18 +86,13 @@ function reflections(chosen: Summary['reflections']): string {
 export function summaryPage(summary: Summary, ticked: ReadonlySet<LocalDate>, own?: OwnLines): string {
   const [name, help] = [own?.name.trim() ?? '', own?.help.trim() ?? ''];
   const { first, last, checkInDays } = summary.period;
-  return `<!doctype html>
-<html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>Wellbeing summary ${last}</title><style>${STYLE}</style></head>
-<body><main><h1>Wellbeing summary${name && ` <bdi>${encode(name)}</bdi>`}</h1>
+  const body = `<h1>Wellbeing summary${name && ` <bdi>${encode(name)}</bdi>`}</h1>
 <p class="soft">${fullDate(first)} to ${fullDate(last)} · self-reported on ${checkInDays} of ${summary.length} days · Burnout Score Tracker</p>
 ${glance(summary, help)}
 ${score(summary)}
 ${averages(summary)}
 ${tags(summary)}
 ${footnote()}
-${reflections(summary.reflections.filter(({ localDate }) => ticked.has(localDate)))}
-</main></body></html>
-`;
+${reflections(summary.reflections.filter(({ localDate }) => ticked.has(localDate)))}`;
+  return printedPage(`Wellbeing summary ${last}`, body);
 }

@@ -1,5 +1,5 @@
 /** Sized to fit both A4 and US Letter, in fonts that every device has. */
-export const STYLE = `
+const STYLE = `
 @page { margin: 14mm }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { margin: 0 auto; max-width: 690px; background: #fff; color: #26281C; overflow-wrap: anywhere;
@@ -31,4 +31,13 @@ footer { margin-top: 10px; color: #5F5F4B; font-size: 10px; line-height: 1.3 }
 .reflection { margin: 10px 0; break-inside: avoid }
 .reflection p { white-space: pre-wrap }
 h3 { margin: 0; font-size: 12px }
+`;
+
+/** A whole document for printing. It can load nothing and run nothing. `title` and `body` are HTML. */
+export const printedPage = (title: string, body: string, extraStyle = '') => `<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${title}</title><style>${STYLE}${extraStyle}</style></head>
+<body><main>${body}
+</main></body></html>
 `;
