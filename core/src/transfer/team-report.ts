@@ -22,6 +22,8 @@ import { printedPage } from './summary/printed-page';
 /** What one page holds, on A4 and on US Letter. */
 const MOST_TEAMS = 12;
 const MOST_ACTIONS = 3;
+/** The chart takes the room of the team rows that are not needed. */
+const ROW_HEIGHT = 16;
 
 const INKS: Partial<Record<Band, string>> = { elevated: '#9C5428', high: '#744468' };
 const GRID_STYLE = `
@@ -46,17 +48,20 @@ function grid(weeks: readonly GroupWeek[], rows: string[]): string {
   return `<table class="grid"><thead><tr><th scope="col">Week of</th>${heads}</tr></thead><tbody>${rows.join('\n')}</tbody></table>`;
 }
 
-function whole({ weeks, actions }: TeamFigures): string {
+function whole(figures: TeamFigures): string {
+  const { weeks, actions } = figures;
+  const spareRows = Math.max(0, MOST_TEAMS - departmentsOf(figures).length);
   const { headline, detail } = directionOf(weeks);
   const chart = lineChart({
     label: 'Median score by week',
     first: weeks[0]!.weekStart,
-    length: Math.max(2, weeks.length),
+    length: weeks.length,
     daysApart: 7,
     scores: weeks.flatMap(({ weekStart, medianScore }) =>
       medianScore === null ? [] : { localDate: weekStart, value: medianScore },
     ),
     marks: actions.map(({ date }) => mondayOf(date)),
+    taller: spareRows * ROW_HEIGHT,
   });
   return `<section><h2>Weekly median score, from 0 to 100: higher is more strain</h2>
 <p class="reading">${headline}</p><p>${detail}</p>${chart}</section>`;

@@ -1,4 +1,5 @@
 import { daysBetween, formatDate, isAway, type DayKinds, type LocalDate } from '@burnout/core/calendar';
+import { markAt, SHADE_OPACITY } from '@burnout/core/charts';
 import { BANDS } from '@burnout/core/journal';
 import { lengthOf, type DayScore, type Period } from '@burnout/core/review';
 import { bandOf } from '@burnout/core/scoring';
@@ -6,15 +7,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
-import {
-  axisWord,
-  markAt,
-  Picker,
-  SHADE_OPACITY,
-  spokenPoint,
-  useWidth,
-  type ChartPoint,
-} from '../../ui/charts';
+import { axisWord, Picker, spokenPoint, useWidth, type ChartPoint } from '../../ui/charts';
 
 interface Props {
   label: string;

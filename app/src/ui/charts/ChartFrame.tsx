@@ -1,3 +1,4 @@
+import { markAt, SHADE_OPACITY } from '@burnout/core/charts';
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { Button } from '../Button';
 import { Inline, Stack } from '../layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
-import { CARRIED_STROKE, markAt, SHADE_OPACITY, type ChartPoint } from './points';
+import { CARRIED_STROKE, type ChartPoint } from './points';
 import { Readout } from './Readout';
 
 interface Props {

@@ -1,10 +1,10 @@
+import { MARGIN, markAt, SHADE_OPACITY, shadeOver, xOf, yOf, type Geometry } from '@burnout/core/charts';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
-import { MARGIN, xOf, yOf, type Geometry } from './geometry';
-import { brokenStretches, CARRIED_STROKE, markAt, SHADE_OPACITY, type ChartPoint } from './points';
+import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
 
 /** gifted-charts draws its highest value 10 points below the top of a canvas that it lifts by 11. */
 const CANVAS_LIFT = 11;
@@ -43,9 +43,7 @@ export const Line = memo(function Line({
   const marks = points.map(({ marked }, index) =>
     marked ? markAt(xOf(geometry, index), yOf(geometry, 0) + MARGIN - 1, Math.min(9, Math.max(6, step))) : '',
   );
-  const shade = points.map(({ shaded }, index) =>
-    shaded ? `M${xOf(geometry, index) - step / 2} ${MARGIN}h${step}v${height}h${-step}z` : '',
-  );
+  const shade = points.map(({ shaded }, index) => (shaded ? shadeOver(geometry, index) : ''));
   return (
     <View style={StyleSheet.absoluteFill}>
       <LineChart

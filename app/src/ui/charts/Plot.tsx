@@ -1,7 +1,7 @@
+import { geometryOf, indexAt, MARGIN, xOf, yOf } from '@burnout/core/charts';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, useTheme, useWide } from '../theme';
-import { geometryOf, indexAt, MARGIN, xOf, yOf } from './geometry';
 import { Line } from './Line';
 import { Picker } from './Picker';
 import { spokenPoint, type ChartPoint, type Levels } from './points';

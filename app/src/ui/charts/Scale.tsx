@@ -1,10 +1,10 @@
+import { BAND_EDGES, MARGIN, ticksOf, yOf, type Geometry } from '@burnout/core/charts';
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { Fragment, memo } from 'react';
 import { Text, View } from 'react-native';
 import { useBandInks } from '../BandLabel';
 import { themedStyles, useTheme } from '../theme';
-import { MARGIN, ticksOf, yOf, type Geometry } from './geometry';
 import type { ChartPoint, Levels } from './points';
 
 /** The room that the scale's words take, to the left of the shaded area and under it. */
@@ -19,8 +19,6 @@ export const axisWord = {
   lineHeight: TICK_ROW,
   textAlign: 'center',
 } as const;
-
-const EDGES = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
 
 interface Props {
   points: readonly ChartPoint[];
@@ -42,7 +40,7 @@ export const Scale = memo(function Scale({ points, geometry, levels }: Props) {
   return (
     <>
       {(levels ? [] : BANDS).map((band, rank) => {
-        const [from, to] = [EDGES[rank]!, EDGES[rank + 1]!];
+        const [from, to] = [BAND_EDGES[rank]!, BAND_EDGES[rank + 1]!];
         const top = yOf(geometry, to);
         return (
           <Fragment key={band}>
@@ -62,7 +60,7 @@ export const Scale = memo(function Scale({ points, geometry, levels }: Props) {
       {levels?.map(({ at }) => (
         <View key={at} style={[styles.band, { top: yOf(geometry, at) }]} />
       ))}
-      {(levels ?? EDGES.map((at) => ({ at, name: at }))).map(({ at, name }) => (
+      {(levels ?? BAND_EDGES.map((at) => ({ at, name: at }))).map(({ at, name }) => (
         <Text key={at} allowFontScaling={false} style={inGutter(at)}>
           {name}
         </Text>

@@ -3,6 +3,6 @@ export * from './BandChart';
 export * from './ChartFrame';
 export * from './Picker';
 export * from './PointList';
-export { markAt, SHADE_OPACITY, spokenPoint, valueWords, type ChartPoint, type Levels } from './points';
+export { spokenPoint, valueWords, type ChartPoint, type Levels } from './points';
 export { axisWord } from './Scale';
 export * from './use-width';

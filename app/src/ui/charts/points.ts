@@ -34,14 +34,7 @@ export function spokenPoint({ name, value, reading, note }: ChartPoint): string 
   return `${name}: ${said.join('. ') || 'no value'}`;
 }
 
-/** Of ink, over whatever lies behind a shaded point. */
-export const SHADE_OPACITY = 0.14;
 export const CARRIED_STROKE = { thickness: 1.5, strokeDashArray: [2, 3] };
-
-/** The path of a mark: a triangle that stands on `base`. */
-export function markAt(x: number, base: number, size: number): string {
-  return `M${x - size / 2} ${base}h${size}l${-size / 2} ${-size}z`;
-}
 
 export interface Stretch {
   startIndex: number;

@@ -1,4 +1,5 @@
 import { shortDate } from '@burnout/core/calendar';
+import { geometryOf, ticksOf } from '@burnout/core/charts';
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import {
@@ -13,7 +14,6 @@ import { useState } from 'react';
 import { Text as FixedText, View } from 'react-native';
 import { BandLabel, Inline, Section, space, Stack, Text, textWidth, themedStyles, useBandInks } from '..';
 import { Picker, useWidth } from '../charts';
-import { geometryOf, ticksOf } from '../charts/geometry';
 import { axisWord, GUTTER, TICK_ROW } from '../charts/Scale';
 
 const HIGH_FIRST = [...BANDS].reverse();

@@ -1,13 +1,27 @@
 import { addDays, DAY_KIND_NAMES, daysBetween, shortDate, type LocalDate } from '../../calendar';
+import {
+  BAND_EDGES,
+  geometryOf,
+  MARGIN,
+  markAt,
+  SHADE_OPACITY,
+  shadeOver,
+  ticksOf,
+  xOf,
+  yOf,
+  type Geometry,
+} from '../../charts';
 import { BANDS, type Band } from '../../journal';
 import { BAND_DETAILS } from '../../scoring';
 import type { Summary } from './summary';
 
-const SIZE = { width: 690, height: 150 };
-const PLOT = { left: 28, right: 630, top: 14, bottom: 128, inset: 8 };
-const TICKS = 6;
+const WIDTH = 602;
+/** The room for words around the shaded area. */
+const AROUND = { left: 28, right: 60, top: 4, bottom: 22 };
+const TICK_WIDTH = 49;
 /** A narrower shaded stretch is named by its initial. */
 const NAMED_FROM_WIDTH = 18;
+const INK = '#26281C';
 /** Pale enough for a grey printer. Each band also has its name beside it. */
 export const WASHES: Record<Band, string> = {
   low: '#E9F0E1',
@@ -16,18 +30,18 @@ export const WASHES: Record<Band, string> = {
   high: '#EDE0E5',
 };
 
-const y = (value: number) => (PLOT.bottom - ((PLOT.bottom - PLOT.top) * value) / 100).toFixed(1);
+const word = (text: string | number, x: number, y: number, anchor = 'middle') =>
+  `<text x="${x}" y="${y}" dy="4" text-anchor="${anchor}">${text}</text>`;
 
-function bands(): string[] {
-  return BANDS.map((band) => {
-    const { from, to, name } = BAND_DETAILS[band];
-    const top = Math.min(100, to + 1);
-    const height = (Number(y(from)) - Number(y(top))).toFixed(1);
+function scale(geometry: Geometry): string[] {
+  const bands = BANDS.map((band, rank) => {
+    const [bottom, top] = [yOf(geometry, BAND_EDGES[rank]!), yOf(geometry, BAND_EDGES[rank + 1]!)];
     return (
-      `<rect x="${PLOT.left}" y="${y(top)}" width="${PLOT.right - PLOT.left}" height="${height}" fill="${WASHES[band]}" stroke="#fff"/>` +
-      `<text x="${PLOT.right + 6}" y="${y((from + top) / 2)}" dy="4">${name}</text>`
+      `<rect y="${top}" width="${WIDTH}" height="${bottom - top}" fill="${WASHES[band]}" stroke="#fff"/>` +
+      word(BAND_DETAILS[band].name, WIDTH + 6, (top + bottom) / 2, 'start')
     );
   });
+  return [...bands, ...BAND_EDGES.map((edge) => word(edge, -6, yOf(geometry, edge), 'end'))];
 }
 
 interface Line {
@@ -40,6 +54,8 @@ interface Line {
   /** Dates to mark on the axis. */
   marks?: LocalDate[];
   shaded?: { first: LocalDate; last: LocalDate; name: string }[];
+  /** Added to the least height, where the page has room. */
+  taller?: number;
 }
 
 export function chartOf({ period: { first, scores }, length, away }: Summary): string {
@@ -58,42 +74,38 @@ export function lineChart({
   scores,
   marks = [],
   shaded = [],
+  taller = 0,
 }: Line): string {
+  const geometry = geometryOf(WIDTH, 114 + taller, length);
+  const base = yOf(geometry, 0);
   const placeOf = (date: LocalDate) => daysBetween(first, date) / daysApart;
-  const step = (PLOT.right - PLOT.left - 2 * PLOT.inset) / (length - 1);
-  const x = (day: number) => (PLOT.left + PLOT.inset + day * step).toFixed(1);
-  const points = scores.map(({ localDate, value }) => ({ day: placeOf(localDate), value }));
+  const points = scores.map(({ localDate, value }) => {
+    const place = placeOf(localDate);
+    return { place, x: xOf(geometry, place), y: yOf(geometry, value) };
+  });
   const line = points.map(
-    ({ day, value }, at) => `${points[at - 1]?.day === day - 1 ? 'L' : 'M'}${x(day)} ${y(value)}`,
+    ({ place, x, y }, at) => `${points[at - 1]?.place === place - 1 ? 'L' : 'M'}${x} ${y}`,
   );
-  const levels = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
-  const ticks = Array.from({ length: TICKS }, (_, tick) => Math.round((tick * (length - 1)) / (TICKS - 1)));
-  const spells = shaded.map(({ first: from, last: to, name }) => {
-    const left = Number(x(placeOf(from))) - step / 2;
-    const width = step * (placeOf(to) - placeOf(from) + 1);
+  const spells = shaded.map((spell) => {
+    const [from, to] = [placeOf(spell.first), placeOf(spell.last)];
+    const named = geometry.step * (to - from + 1) >= NAMED_FROM_WIDTH;
     return (
-      `<rect x="${left}" y="${PLOT.top}" width="${width}" height="${PLOT.bottom - PLOT.top}" fill="#26281C" opacity=".12"/>` +
-      `<text x="${left + width / 2}" y="${PLOT.top - 3}" text-anchor="middle">${width < NAMED_FROM_WIDTH ? name[0] : name}</text>`
+      `<path d="${shadeOver(geometry, from, to)}" fill="${INK}" opacity="${SHADE_OPACITY}"/>` +
+      word(named ? spell.name : spell.name[0]!, xOf(geometry, (from + to) / 2), MARGIN - 7)
     );
   });
   const spoken = scores.map(({ localDate, value }) => `${shortDate(localDate)}: ${value}`).join(', ');
+  const { left, right, top, bottom } = AROUND;
   return [
-    `<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${label}. ${spoken || 'No scores.'}">`,
-    ...bands(),
+    `<svg viewBox="${-left} ${-top} ${left + WIDTH + right} ${top + base + bottom}" role="img" aria-label="${label}. ${spoken || 'No scores.'}">`,
+    ...scale(geometry),
     ...spells,
-    ...levels.map(
-      (level) => `<text x="${PLOT.left - 6}" y="${y(level)}" dy="4" text-anchor="end">${level}</text>`,
+    ...ticksOf(geometry, TICK_WIDTH).map(({ index }) =>
+      word(shortDate(addDays(first, index * daysApart)), xOf(geometry, index), base + 12),
     ),
-    ...ticks.map(
-      (day) =>
-        `<text x="${x(day)}" y="${PLOT.bottom + 16}" text-anchor="middle">${shortDate(addDays(first, day * daysApart))}</text>`,
-    ),
-    `<path d="${line.join('')}" fill="none" stroke="#26281C" stroke-width="1.5" stroke-linejoin="round"/>`,
-    ...points.map(
-      ({ day, value }) =>
-        `<circle cx="${x(day)}" cy="${y(value)}" r="${length > 30 ? 1.8 : 2.6}" fill="#26281C"/>`,
-    ),
-    ...marks.map((date) => `<path d="M${x(placeOf(date))} ${PLOT.bottom - 10}l5 10h-10z" fill="#4A5A1E"/>`),
+    `<path d="${line.join('')}" fill="none" stroke="${INK}" stroke-width="1.5" stroke-linejoin="round"/>`,
+    ...points.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="${length > 30 ? 1.8 : 2.6}" fill="${INK}"/>`),
+    ...marks.map((date) => `<path d="${markAt(xOf(geometry, placeOf(date)), base, 10)}" fill="#4A5A1E"/>`),
     '</svg>',
   ].join('\n');
 }

@@ -32,7 +32,7 @@ test('the page has the evidence, the method and the notice, and its line breaks 
   expect(page).toMatch(/<td>\+75<\/td><td>9 days with, \d+ without<\/td><td>(Confirmed|Early sign)/);
   expect(page).toContain('energy 25%');
   expect(page).toContain('not a medical device');
-  expect(/<path d="([^"]*)"/.exec(page)[1].match(/M/g)).toHaveLength(2);
+  expect(/<path d="([^"]*)" fill="none"/.exec(page)[1].match(/M/g)).toHaveLength(2);
 });
 
 test.each([

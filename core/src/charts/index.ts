@@ -1,5 +1,15 @@
+// Where the parts of a chart go, on the screen and on a printed page alike.
+import { BANDS } from '../journal';
+import { BAND_DETAILS } from '../scoring';
+
 /** Room above 100 and below 0, and at each side, so that a point on the edge is drawn whole. */
 export const MARGIN = 10;
+
+/** The scores at which the bands meet, with both ends of the scale. */
+export const BAND_EDGES = [...BANDS.map((band) => BAND_DETAILS[band].from), 100];
+
+/** Of ink, over whatever lies behind a shaded point. */
+export const SHADE_OPACITY = 0.14;
 
 export interface Geometry {
   /** Of the shaded area, which runs from 0 to 100. */
@@ -41,4 +51,16 @@ export function ticksOf(geometry: Geometry, labelWidth: number): { index: number
     every = Math.ceil(labelWidth / geometry.step);
   }
   return ticks.reverse();
+}
+
+/** The path that shades the points from `first` to `last`, over the whole height. */
+export function shadeOver(geometry: Geometry, first: number, last = first): string {
+  const { step, height } = geometry;
+  const width = step * (last - first + 1);
+  return `M${xOf(geometry, first) - step / 2} ${MARGIN}h${width}v${height}h${-width}z`;
+}
+
+/** The path of a mark: a triangle that stands on `base`. */
+export function markAt(x: number, base: number, size: number): string {
+  return `M${x - size / 2} ${base}h${size}l${-size / 2} ${-size}z`;
 }
