@@ -1,4 +1,4 @@
-// docs/keys.md publishes these. They were worked out apart from this code, with libsodium and the reference Argon2.
+// These were worked out apart from this code, with libsodium and the reference Argon2. docs/keys.md has the formats.
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { wasmArgon2id } from '../argon2';
 import { byPassword, byRecoveryKey, formatRecoveryKey, journalIdOf, passwordKeysOf } from '.';
@@ -10,13 +10,13 @@ const PASSWORD_KEY = '1784edd258a2e02e9f9d94451ae356686be95fd2649762d592b4308fee
 test.each([
   ['ada@example.com', 'caf\u00e9 lantern orbit moss'],
   [' Ada@Example.COM ', 'cafe\u0301 lantern orbit moss'],
-])('%j with %j gives the published keys', async (email, password) => {
+])('%j with %j gives the known keys', async (email, password) => {
   const { signInSecret, passwordKey } = await passwordKeysOf(email, password, wasmArgon2id);
   expect(signInSecret).toBe('2817323993198519e8cae8c51c0794eb822c3e941a929f93509efc6faaee1117');
   expect(bytesToHex(passwordKey)).toBe(PASSWORD_KEY);
 });
 
-test('a journal key gives the published id and wrappings', () => {
+test('a journal key gives the known id and wrappings', () => {
   expect(journalIdOf(counting(32))).toBe('f9ad1673984baf4156015660896edfb6');
   expect(wrap(counting(32), byPassword(hexToBytes(PASSWORD_KEY)), counting).sealed).toBe(
     'AAECAwQFBgcICQoLDA0ODxAREhMUFRYXcY0uDHwNGzOOMvMGemSsP2QycQ2VxC53M+TebBRS5K5hFM98GuiWa2JcPXcfMawd',
@@ -26,6 +26,6 @@ test('a journal key gives the published id and wrappings', () => {
   );
 });
 
-test('a recovery key is written as published', () => {
+test('a recovery key is written in its known form', () => {
   expect(formatRecoveryKey(counting(16))).toBe('000G-40R4-0M30-E209-185G-R38E-1YEB-X53K');
 });

@@ -28,7 +28,7 @@ export type SessionEvent =
   | { type: 'wiped' | 'revoked' };
 
 /**
- * Every change of the session. docs/keys.md has the table of states. What must follow a change, such as a wipe,
+ * Every change of the session. What must follow a change, such as a wipe,
  * is noted in the same record, so that a kill cannot leave it undone.
  */
 export function nextRecord(record: SessionRecord, event: SessionEvent): SessionRecord {
