@@ -36,7 +36,8 @@ export default {
       transformIgnorePatterns: ['node_modules/(?!d3-random/|@noble/|@scure/|saxen/)'],
     },
     phone('android'),
-    phone('ios'),
+    // Key handling is the same on both, and its tests are slow.
+    { ...phone('ios'), testPathIgnorePatterns: ['/data/keys/'] },
     {
       displayName: 'hosts',
       roots: ['<rootDir>/app/hosts'],

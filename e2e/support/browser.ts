@@ -66,7 +66,10 @@ export async function expectAccessible(page: Page) {
     await expect(async () => {
       const found = await page.evaluate(async (runOnly) => {
         await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
-        const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+        const { violations } = await (window as Window & { axe?: typeof axe }).axe!.run({
+          runOnly,
+          resultTypes: ['violations'],
+        });
         return violations.flatMap(({ id, nodes }) =>
           nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
         );

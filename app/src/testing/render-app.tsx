@@ -1,9 +1,9 @@
 import { setLocale } from '@burnout/core/calendar';
+import { journalIdOf } from '@burnout/core/keys';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { Api, type Account, type Rows } from '../../../e2e/support/api';
 import { name } from '../../app.json';
-import { createAuth } from '../data/session/auth';
 import { SessionStore } from '../data/session/session-store';
 import { Tokens } from '../data/session/tokens';
 import { seeHeading } from './actions';
@@ -51,11 +51,16 @@ interface Options {
  * 09:00 UTC on Wednesday 4 March 2026.
  */
 export async function renderApp({ rows, settings, onboarded = true }: Options = {}): Promise<Account> {
-  const account = await serverApi().register({ onboarded });
+  const account = await serverApi().registerWithoutPassword({ onboarded });
   if (rows) await account.api.push(rows);
   if (settings) await pushSettings(account, settings);
-  const session = new SessionStore();
-  await createAuth(session, new Tokens(session)).signIn(account.email, account.password);
+  // As a sign-in ends, without the second that Argon2id takes.
+  const { email, journalKey } = account;
+  await new Tokens(new SessionStore()).signIn(
+    email,
+    async () => account,
+    async () => ({ journalKey, journalId: journalIdOf(journalKey) }),
+  );
   await launch();
   await seeHeading(onboarded ? 'Today' : 'Set your reminders');
   return account;
