@@ -16,8 +16,9 @@ import { runningExperiment } from './progress';
 
 const TREATMENT =
   /\b(medic(ation|ine)s?|meds|pills?|tablets|dos(e|es|age)|\d*mg|prescri\w+|anti-?depressants?|ssris?|insulin|inhaler|therap(y|ist)|counsell?(ing|or)|treatment|doctor|gp)\b/i;
+/** “No lunch at my desk” moves a meal, and does not skip it. */
 const GOING_WITHOUT =
-  /\b(skip(ping)?|no|less|without|cut) (a |my |the )?(sleep|rest|breaks?|meals?|food|eating|breakfast|lunch|dinner)\b|\b(sleep|rest|eat) less\b|\ball-?nighter/i;
+  /\b(skip(ping)?|no|less|without|cut) (a |my |the )?(sleep|rest|breaks?|meals?|food|eating|breakfast|lunch|dinner)\b(?! (at (my |the )?desk|in front of))|\b(sleep|rest|eat) less\b|\ball-?nighter/i;
 
 /** What is wrong with an action in the person's own words, or null. The word lists catch the plain cases only. */
 export function actionProblem(typed: string): string | null {

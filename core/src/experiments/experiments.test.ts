@@ -131,6 +131,10 @@ describe('its course', () => {
     ['Skip lunch', /never takes away/],
     ['  ', /say what you will do/],
   ])('refuses to try %j', (action, problem) => expect(actionProblem(action)).toMatch(problem));
+
+  test.each(['No lunch at my desk', 'No eating in front of a screen'])('allows %j', (action) =>
+    expect(actionProblem(action)).toBeNull(),
+  );
 });
 
 describe('the verdict', () => {
