@@ -59,7 +59,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: here('dist'),
     emptyOutDir: true,
-    assetsInlineLimit: 0,
+    // Argon2id is 4 kB of WebAssembly, and a sign-in should not wait for a request of its own.
+    assetsInlineLimit: (file) => file.endsWith('.wasm'),
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
       moduleTypes,
