@@ -9,6 +9,9 @@ export function shorten(text: string, limit: number): string {
   return text.length <= limit ? text : Array.from(text).slice(0, limit).join('');
 }
 
+/** Whether `cleanText` would do no more than trim it. The first test is far quicker, and nearly always enough. */
+export const isClean = (text: string) => !/[\0\ud800-\udfff]/.test(text) || cleanText(text) === text.trim();
+
 /** Trims, and drops what Postgres cannot store: NUL and halves of surrogate pairs. */
 export function cleanText(text: string): string {
   return text.replace(/[\0\ud800-\udfff]/gu, '').trim();

@@ -109,14 +109,14 @@ describe('undo', () => {
   });
 
   test('takes both halves of an import that stopped and was finished', async () => {
-    const sheet = longSpreadsheet(400, TODAY);
+    const sheet = longSpreadsheet(800, TODAY);
     const onProgress = (share) => {
       if (share > 0) throw new Error('full');
     };
     const whole = countOf((await planFor(app, sheet)).additions);
     await expect(importInto(app, sheet, { onProgress })).rejects.toThrow('full');
     expect(importsOf(app)).toMatchObject([{ unfinished: true }]);
-    expect(await importInto(app, sheet)).toBe(whole - 2000);
+    expect(await importInto(app, sheet)).toBe(whole - 4000);
     expect(importsOf(app)).toMatchObject([{ count: whole, unfinished: false }]);
     await undoAll(app);
     expect(app.journal.get().days).toEqual([]);

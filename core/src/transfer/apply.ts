@@ -27,7 +27,7 @@ export interface ImportJob {
  * Changes in one save: few enough for the screen to show progress between saves, and enough for the saves to cost
  * little.
  */
-const BATCH = 2000;
+const BATCH = 4000;
 
 /** Adds what the journal lacks, under an entry in its list of imports. Resolves with how many entries that was. */
 export async function applyImport(store: ImportStore, job: ImportJob): Promise<number> {

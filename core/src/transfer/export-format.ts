@@ -8,4 +8,4 @@ export const MANIFEST_FILE = 'manifest.json';
 export const PROFILE_FILE = 'profile.json';
 
 /** The manifest holds each JSON file's own checksum, because fflate does not check those of a ZIP. */
-export const checksumOf = (text: string) => CRC32.str(text) >>> 0;
+export const checksumOf = (bytes: Uint8Array) => CRC32.buf(bytes) >>> 0;

@@ -10,7 +10,7 @@ import { longSpreadsheet, noEntries, PROFILE, read } from './testing/files';
 const NOW = '2026-06-01T10:00:00.000Z';
 const filesOf = async (entries) =>
   Object.fromEntries(
-    exportFiles({ ...noEntries(), ...entries }, PROFILE, NOW).map(({ name, text }) => [name, text]),
+    [...exportFiles({ ...noEntries(), ...entries }, PROFILE, NOW)].map(({ name, text }) => [name, text]),
   );
 
 test('every table comes as JSON and CSV, also when empty, with a description and the version', async () => {
@@ -96,7 +96,7 @@ test(
           ...rows,
           settings: [{ ...DEFAULT_SETTINGS, ...settings, healthLinked: true }],
         };
-        const files = exportFiles(entries, PROFILE, NOW);
+        const files = [...exportFiles(entries, PROFILE, NOW)];
         const reading = await read(zipOf(files));
         const plan = planImport(reading.entries, noEntries());
 

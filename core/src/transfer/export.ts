@@ -1,3 +1,4 @@
+import { utf8 } from '@scure/base';
 import { sortBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import Papa from 'papaparse';
@@ -73,7 +74,8 @@ function fieldsOf(table: Table | 'scores'): string[] {
 const oldestFirst = (rows: readonly object[]) =>
   sortBy(rows, [(row) => ('localDate' in row ? row.localDate : '')]);
 
-export function exportFiles(entries: Entries, profile: Profile, exportedAt: string): ExportFile[] {
+/** Each file is made when it is asked for, so that one can be packed or written before the next is in memory. */
+export function* exportFiles(entries: Entries, profile: Profile, exportedAt: string): Generator<ExportFile> {
   const names = new Map(entries.tags.map((tag) => [tag.id, tag.name]));
   const taglogs = entries.taglogs.filter((log) => names.has(log.tagId));
   const scores = scoresOf(historyOf(journalOf(entries).days));
@@ -90,7 +92,6 @@ export function exportFiles(entries: Entries, profile: Profile, exportedAt: stri
     })),
   };
 
-  const files: ExportFile[] = [];
   const rows: Record<string, number> = {};
   const crc32: Record<string, number> = {};
   for (const table of [...EXPORTED_TABLES, 'scores'] as const) {
@@ -98,12 +99,12 @@ export function exportFiles(entries: Entries, profile: Profile, exportedAt: stri
     const columns = table === 'taglogs' ? ['tagName', ...fields] : fields;
     rows[table] = tables[table].length;
     const text = jsonOf(fields, oldestFirst(tables[table]));
-    files.push({ name: `${table}.json`, text });
-    crc32[`${table}.json`] = checksumOf(text);
-    files.push({
+    yield { name: `${table}.json`, text };
+    crc32[`${table}.json`] = checksumOf(utf8.decode(text));
+    yield {
       name: `${table}.csv`,
       text: csvOf(columns, oldestFirst(inSpreadsheet[table] ?? tables[table])),
-    });
+    };
   }
 
   const account = { ...profile, ...(entries.settings[0] ?? DEFAULT_SETTINGS) };
@@ -116,8 +117,7 @@ export function exportFiles(entries: Entries, profile: Profile, exportedAt: stri
     rows,
     crc32,
   };
-  return [
-    ...files,
+  yield* [
     {
       name: PROFILE_FILE,
       text: `${JSON.stringify(pick(account as Record<string, unknown>, accountFields), null, 2)}\n`,

@@ -57,7 +57,7 @@ const SAMPLES = {
 const NOT_SAMPLED = ['id', 'createdAt', 'timezone', 'healthLinked', 'onboarded'];
 
 const newAccount = () => signedIn(new ModelServer());
-const exported = async (app) => exportFiles(await app.rows(), PROFILE, `${TODAY}T20:00:00.000Z`);
+const exported = async (app) => [...exportFiles(await app.rows(), PROFILE, `${TODAY}T20:00:00.000Z`)];
 
 async function sampleAccount() {
   const app = await newAccount();

@@ -1,8 +1,29 @@
-import { strToU8, zipSync } from 'fflate';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 import type { ExportFile } from './export';
 
-/** For browsers and Node. Phones pack natively instead. */
-export function zipOf(files: readonly ExportFile[]): Uint8Array<ArrayBuffer> {
-  const contents = Object.fromEntries(files.map(({ name, text }) => [name, strToU8(text)]));
-  return zipSync(contents, { level: 3 }) as Uint8Array<ArrayBuffer>;
+/** Packs a file at a time, for browsers and Node. Phones pack natively instead. */
+export function createZip() {
+  const parts: Uint8Array[] = [];
+  const zip = new Zip((error, part) => {
+    if (error) throw error;
+    parts.push(part);
+  });
+  return {
+    add({ name, text }: ExportFile): void {
+      const entry = new ZipDeflate(name, { level: 3 });
+      zip.add(entry);
+      entry.push(strToU8(text), true);
+    },
+    finish(): Uint8Array<ArrayBuffer> {
+      zip.end();
+      return concatBytes(...parts) as Uint8Array<ArrayBuffer>;
+    },
+  };
+}
+
+export function zipOf(files: Iterable<ExportFile>): Uint8Array<ArrayBuffer> {
+  const zip = createZip();
+  for (const file of files) zip.add(file);
+  return zip.finish();
 }

@@ -1,4 +1,5 @@
-import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
+import { refuseIfTooLarge } from '@burnout/core/transfer';
+import { answerFrom } from '../in-worker.web';
 import { download } from './download.web';
 import type { Files } from './types';
 
@@ -15,6 +16,11 @@ function chooseFile(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
+function* endedWithNull<T>(items: Iterable<T>) {
+  yield* items;
+  yield null;
+}
+
 export const files: Files = {
   usesShareSheet: false,
 
@@ -25,7 +31,11 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  saveZip: async (name, contents) => download(name, zipOf(contents), 'application/zip'),
+  async saveZip(name, contents) {
+    // One file is packed while the page makes the next.
+    const packer = new Worker(new URL('./zip-worker.web.ts', import.meta.url), { type: 'module' });
+    return download(name, await answerFrom<BlobPart>(packer, endedWithNull(contents)), 'application/zip');
+  },
 
   saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),
 

@@ -2,11 +2,12 @@ import { isPlainObject } from 'es-toolkit/predicate';
 import * as v from 'valibot';
 import { addDays } from '../../calendar';
 import {
-  cleanText,
   definitionOf,
+  isClean,
   isTable,
   parseEntry,
   foldName,
+  TABLES,
   type Entry,
   type Table,
 } from '../../journal';
@@ -16,7 +17,7 @@ import { outOfRange } from './dates';
 import { refuseIfTooManyValues } from './json';
 import { FILE_LIMITS, refuseOver } from './limits';
 import { emptyReading, quoted, UnreadableFile, type Reading, type ReadOptions } from './reading';
-import { textOf } from './text';
+import { textOf, withoutMark } from './text';
 import { damagedZip, unpack } from './zip-file';
 
 /** Written for the person to read, and worked out again after an import. */
@@ -45,14 +46,13 @@ function openArchive(bytes: Uint8Array, paths: string[]) {
   const manifestPath = paths.find((path) => `/${path}`.endsWith(`/${MANIFEST_FILE}`));
   if (!manifestPath) throw notAnExport(paths);
   const pathOf = (file: string) => manifestPath.slice(0, -MANIFEST_FILE.length) + file;
-  const open = (file: string): { text: string; json: unknown } => {
+  const open = (file: string): { json: unknown; checksum: number } => {
     const path = pathOf(file);
     const content = unpack(bytes, (name) => name === path, FILE_LIMITS.exportBytes)[path];
     if (!content) throw damagedZip(`${file} is missing`);
     refuseIfTooManyValues(content);
     try {
-      const text = textOf(content);
-      return { text, json: JSON.parse(text) };
+      return { json: JSON.parse(textOf(content)), checksum: checksumOf(withoutMark(content)) };
     } catch {
       throw damagedZip(`${file} cannot be read`);
     }
@@ -76,7 +76,7 @@ const reasonOf = ([issue]: readonly v.BaseIssue<unknown>[]) =>
     ? `${v.getDotPath(issue) ?? 'it'} ${issue.message}`
     : `${(issue && v.getDotPath(issue)) ?? 'it'} is missing or not valid`;
 
-const isStorable = (value: unknown) => typeof value !== 'string' || cleanText(value) === value.trim();
+const isStorable = (value: unknown) => typeof value !== 'string' || isClean(value);
 
 /** Scores are not read: they follow from the entries. */
 export function readArchive(bytes: Uint8Array, paths: string[], options: ReadOptions): Reading {
@@ -84,31 +84,31 @@ export function readArchive(bytes: Uint8Array, paths: string[], options: ReadOpt
   const reading = emptyReading('export');
   // The export may come from a time zone where it is already tomorrow, and hold a goal for the day after.
   const latest = options.today && addDays(options.today, 2);
-  const keys = new Set<string>();
+  const keys = new Map(TABLES.map((table) => [table, new Set<string>()]));
 
-  const objection = (table: Table, entry: Entry<Table>): string | null => {
+  const objection = (table: Table, entry: Entry<Table>, key: string): string | null => {
     if (!Object.values(entry).every(isStorable)) return 'it holds characters that cannot be stored';
-    if (table === 'taglogs' && 'tagId' in entry && !keys.has(`tags ${entry.tagId}`))
+    if (table === 'taglogs' && 'tagId' in entry && !keys.get('tags')!.has(String(entry.tagId)))
       return 'its tag is not in the export';
     if (table === 'tags' && 'name' in entry && !foldName(entry.name)) return 'its name is empty';
-    if (keys.has(`${table} ${keyOf(table, entry)}`)) return 'it repeats an earlier entry';
+    if (keys.get(table)!.has(key)) return 'it repeats an earlier entry';
     return isDaily(table) && 'localDate' in entry ? outOfRange(entry.localDate, latest) : null;
   };
   const take = (table: Table, row: unknown, file: string, line: number) => {
     const parsed = parseEntry(table, row);
-    const reason = parsed.success ? objection(table, parsed.output) : reasonOf(parsed.issues);
-    if (reason !== null) reading.problems.push({ file, line, reason });
-    else if (parsed.success) {
-      keys.add(`${table} ${keyOf(table, parsed.output)}`);
-      (reading.entries[table] as Entry<Table>[]).push(parsed.output);
-      reading.taken++;
-    }
+    if (!parsed.success) return void reading.problems.push({ file, line, reason: reasonOf(parsed.issues) });
+    const key = keyOf(table, parsed.output);
+    const reason = objection(table, parsed.output, key);
+    if (reason !== null) return void reading.problems.push({ file, line, reason });
+    keys.get(table)!.add(key);
+    (reading.entries[table] as Entry<Table>[]).push(parsed.output);
+    reading.taken++;
   };
 
   for (const table of RESTORED_TABLES) {
     const file = `${table}.json`;
     if (!has(file)) continue;
-    const { text, json: rows } = open(file);
+    const { json: rows, checksum } = open(file);
     if (!Array.isArray(rows)) throw damagedZip(`${file} is not a list`);
     if (table === 'tags') refuseOver(rows.length, FILE_LIMITS.exportTags, 'different tags');
     refuseOver(reading.taken + reading.problems.length + rows.length, FILE_LIMITS.entries, 'entries');
@@ -118,7 +118,7 @@ export function readArchive(bytes: Uint8Array, paths: string[], options: ReadOpt
     if (!isOlder && isPlainObject(rows[0]) && Object.keys(rows[0]).some((field) => !known.includes(field))) {
       reading.notes.push({ file, line: 1, reason: `some of its fields are ${FROM_LATER_VERSION}` });
     }
-    if (checksums[file] !== checksumOf(text)) {
+    if (checksums[file] !== checksum) {
       reading.notes.push({ file, line: 1, reason: 'this file has been edited or damaged since the export' });
     }
   }

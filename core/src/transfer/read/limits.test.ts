@@ -4,7 +4,7 @@ import { entriesIn, noEntries, PROFILE, read } from '../testing/files';
 import { workbookOf, workbookParts, zipOfParts } from '../testing/workbooks';
 import { FILE_LIMITS } from './limits';
 
-const exported = (entries = noEntries()) => exportFiles(entries, PROFILE, '2026-06-01T10:00:00.000Z');
+const exported = (entries = noEntries()) => [...exportFiles(entries, PROFILE, '2026-06-01T10:00:00.000Z')];
 const exportWith = async (name, text) =>
   zipOf([...(await exported()).filter((file) => file.name !== name), { name, text }]);
 const sheet = (rows) => `date,mood,boosters\n${rows}\n`;
@@ -40,6 +40,7 @@ test.each([
     async () => claiming(zipOf(await exported()), 'goals.json', MAX_FILE_BYTES + 1),
     '250 MB',
   ],
+  ['spaces', () => exportWith('goals.json', ' '.repeat(FILE_LIMITS.bytes + 1)), '100 times its packed size'],
   [
     'bytes in a sheet',
     () => claiming(workbookWith(''), 'xl/worksheets/sheet1.xml', FILE_LIMITS.bytes),

@@ -10,6 +10,8 @@ export const FILE_LIMITS = {
   bytes: 50 * MB,
   /** An export, packed, and each file of it that is read, unpacked. */
   exportBytes: 250 * MB,
+  /** Past `bytes`, how many times its packed size a file in a ZIP may unpack to. A journal's come to 3 to 20. */
+  unpackedRatio: 100,
   zipEntries: 1000,
   lines: 200_000,
   columns: 1000,

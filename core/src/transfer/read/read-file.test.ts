@@ -8,7 +8,7 @@ import { workbookParts, zipOfParts } from '../testing/workbooks';
 
 const SHEET =
   'date,energy,day,boosters,reflection,steps\n2026-03-04,4,2,Walk,"Long, day",7210\n05/13/2026,1,,Café,,\n';
-const exported = async () => exportFiles(await entriesIn(SHEET), PROFILE, '2026-06-01T10:00:00.000Z');
+const exported = async () => [...exportFiles(await entriesIn(SHEET), PROFILE, '2026-06-01T10:00:00.000Z')];
 const edited = async (name, change) =>
   zipOf((await exported()).map((file) => (file.name === name ? { name, text: change(file.text) } : file)));
 

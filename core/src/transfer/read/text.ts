@@ -17,3 +17,6 @@ export function textOf(bytes: Uint8Array): string {
     );
   }
 }
+
+export const withoutMark = (bytes: Uint8Array) =>
+  bytes[0] === 0xef && bytes[1] === 0xbb && bytes[2] === 0xbf ? bytes.subarray(3) : bytes;

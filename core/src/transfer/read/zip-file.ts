@@ -29,6 +29,10 @@ export function unpack(bytes: Uint8Array, isWanted: (path: string) => boolean, l
   return unzip(bytes, ({ name, size, originalSize }) => {
     if (!isWanted(name)) return false;
     refuseIfTooLarge((unpacked += Math.max(size, originalSize)), limit);
+    if (originalSize > Math.max(FILE_LIMITS.bytes, size * FILE_LIMITS.unpackedRatio)) {
+      const message = `This file unpacks to over ${FILE_LIMITS.unpackedRatio} times its packed size, which is the limit.`;
+      throw new UnreadableFile('tooLarge', message);
+    }
     return true;
   });
 }
