@@ -5,6 +5,7 @@ import { derive, journalIdOf, type RandomBytes } from './derive';
 
 const FORMAT = 1;
 const NONCE_BYTES = 24;
+const TAG_BYTES = 16;
 /** An ordinary day fits in this, so nearly all records are one size. Longer ones double it. */
 const SMALLEST_PADDED_BYTES = 1536;
 const SPACE = 0x20;
@@ -30,6 +31,12 @@ function padded(json: string): Uint8Array {
   return result;
 }
 
+function unpadded(bytes: Uint8Array): string {
+  let end = bytes.length;
+  while (bytes[end - 1] === SPACE) end--;
+  return utf8.encode(bytes.subarray(0, end));
+}
+
 /** A sealed record is the format's number, a random nonce and the ciphertext, in base64. */
 export function recordCipher(journalKey: Uint8Array, randomBytes: RandomBytes): RecordCipher {
   const sealingKey = derive(journalKey, 'records');
@@ -49,7 +56,9 @@ export function recordCipher(journalKey: Uint8Array, randomBytes: RandomBytes): 
         const bytes = base64.decode(sealed);
         if (bytes[0] !== FORMAT) return null;
         const nonce = bytes.slice(1, 1 + NONCE_BYTES);
-        return utf8.encode(cipher(key, nonce).decrypt(bytes.slice(1 + NONCE_BYTES))).trimEnd();
+        // Opened in place, from the start of the buffer, where the cipher can work a word at a time.
+        const ciphertext = bytes.copyWithin(0, 1 + NONCE_BYTES).subarray(0, -1 - NONCE_BYTES);
+        return unpadded(cipher(key, nonce).decrypt(ciphertext, ciphertext.subarray(0, -TAG_BYTES)));
       } catch {
         return null;
       }

@@ -1,4 +1,4 @@
-import { definitionOf, isTable, type Fields, type Table } from '../journal';
+import { definitionOf, TABLES, type Fields, type Table } from '../journal';
 
 export const DAY_PREFIX = 'day/';
 export const SETTINGS_RECORD = 'settings';
@@ -14,6 +14,8 @@ export const isRecordName = (key: string) =>
 const GROUPS = Array.from('0123456789abcdef');
 export const TAG_RECORDS = GROUPS.map((group) => `tags/${group}`);
 export const LIST_RECORDS = GROUPS.map((group) => `list/${group}`);
+
+const TABLES_BY_NAME = new Map<string, Table>(TABLES.map((table) => [table, table]));
 
 export interface Address {
   table: Table;
@@ -47,10 +49,18 @@ export function addressOf(table: Table, entry: object): Address {
 
 /** The table and key in a row's name, or null if this release does not know the table. */
 export function keyIn(row: string): { table: Table; key: Record<string, string> } | null {
-  const parts = row.split('/');
-  const table = parts[0]!;
-  if (!isTable(table)) return null;
+  // `split` takes several times as long on a property's name, and this runs for every row at launch.
+  let start = 0;
+  const nextPart = () => {
+    const slash = row.indexOf('/', start);
+    const end = slash < 0 ? row.length : slash;
+    const part = row.slice(start, end);
+    start = end + 1;
+    return part;
+  };
+  const table = TABLES_BY_NAME.get(nextPart());
+  if (!table) return null;
   const key: Record<string, string> = {};
-  definitionOf(table).key.forEach((field, index) => (key[field] = parts[index + 1]!));
+  for (const field of definitionOf(table).key) key[field] = nextPart();
   return { table, key };
 }

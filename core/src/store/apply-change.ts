@@ -1,4 +1,4 @@
-import { omitBy } from 'es-toolkit/object';
+import { omitBy, pick } from 'es-toolkit/object';
 import * as v from 'valibot';
 import { definitionOf, parseEntry, type Change, type Fields, type Table } from '../journal';
 import { addressOf, type Address } from './address';
@@ -63,8 +63,12 @@ function remove(transaction: Transaction, address: Address, change: Change, auth
   transaction.setRow(address, withEdit(table, row, { ...author.newEdit(), says: 'deleted' }));
 }
 
-export function applyChange(transaction: Transaction, change: Change, author: Author): void {
-  const address = addressOfChange(change);
+export function applyChange(
+  transaction: Transaction,
+  address: Address,
+  change: Change,
+  author: Author,
+): void {
   if ('remove' in change) return remove(transaction, address, change, author);
 
   const { table } = change;
@@ -75,8 +79,8 @@ export function applyChange(transaction: Transaction, change: Change, author: Au
   if (isDeleted(row) && (definition.deletionIsFinal || !author.isPerson)) return;
   if (live && !author.isPerson) return;
 
-  const key = Object.fromEntries(definition.key.map((field) => [field, entry[field]]));
-  const fields = changedFields(table, entry, entryOf(table, key, row) ?? fieldsOf(row));
+  const before = live ? entryOf(table, pick(entry, definition.key), row) : undefined;
+  const fields = changedFields(table, entry, before ?? fieldsOf(row));
   if (live && Object.keys(fields).length === 0) return;
   const edit = reduced(author.newEdit(), 'present', fields);
   transaction.setRow(address, withEdit(table, row, edit, change.startedFrom));

@@ -33,6 +33,10 @@ export class JournalView {
     return this.storedDays.get(name);
   }
 
+  readChangedDays = (): void => {
+    for (const name of this.changed) if (name.startsWith(DAY_PREFIX)) this.storedDay(name);
+  };
+
   tags(): MergedTags {
     if (!this.takeChanged(TAG_RECORDS)) return this.merged;
     const { tags, mergeTargets } = tagsIn(this.records);
@@ -54,7 +58,7 @@ export class JournalView {
       for (const table of LIST_TABLES)
         Object.assign(next, { [table]: reusing(before[table], lists[table] ?? []) });
     }
-    for (const name of this.changed) if (name.startsWith(DAY_PREFIX)) this.storedDay(name);
+    this.readChangedDays();
     next.days = this.rebuildDays(from);
     return (this.journal = next);
   }

@@ -1,13 +1,12 @@
 import { isEqual } from 'es-toolkit/predicate';
-import * as v from 'valibot';
 import { definitionOf } from '../journal';
 import { keyIn } from './address';
-import { EDIT, mergeRows, type MergeRules, type Row } from './row';
+import { isFields, isRow, mergeRows, type MergeRules, type Row } from './row';
 
 /** By name. This is what is sealed and sent. */
 export type Rows = Readonly<Record<string, Row>>;
 
-export const ROWS = v.record(v.string(), v.array(EDIT));
+export const isRows = (value: unknown): value is Rows => isFields(value) && Object.values(value).every(isRow);
 
 /** A day, a group of tags or the like, with what this device knows of the server's copy. */
 export interface JournalRecord {
@@ -29,6 +28,7 @@ export function mergeRulesOf(rowName: string): MergeRules {
 }
 
 export function mergeAllRows(mine: Rows, theirs: Rows): Rows {
+  if (mine === theirs || Object.keys(mine).length === 0) return theirs;
   const rows = { ...theirs };
   for (const [name, row] of Object.entries(mine))
     rows[name] = theirs[name] ? mergeRows(row, theirs[name], mergeRulesOf(name)) : row;
@@ -37,6 +37,7 @@ export function mergeAllRows(mine: Rows, theirs: Rows): Rows {
 
 /** The names of the rows that `other` lacks or has differently. */
 export function rowsBeyond(rows: Rows, other: Rows): string[] {
+  if (rows === other) return [];
   return Object.keys(rows).filter((name) => rows[name] !== other[name] && !isEqual(rows[name], other[name]));
 }
 

@@ -95,10 +95,11 @@ export class Replica {
       await this.store.load(TAG_RECORDS);
       const { mergeTargets } = this.view.tags();
       const all = changes.flatMap((change) => forEachDuplicate(change, mergeTargets));
-      await this.store.load(new Set(all.map((change) => addressOfChange(change).record)));
+      const addresses = all.map(addressOfChange);
+      await this.store.load(new Set(addresses.map(({ record }) => record)));
       const author = this.authorOf(options);
-      await this.store.write((transaction) =>
-        all.forEach((change) => applyChange(transaction, change, author)),
+      await this.write((transaction) =>
+        all.forEach((change, index) => applyChange(transaction, addresses[index]!, change, author)),
       );
       if (!options.onSaved) return;
       this.publish();
@@ -149,7 +150,7 @@ export class Replica {
   /** A write that may touch any record. `quiet` is as for a save. */
   async transact(task: (transaction: Transaction) => void, quiet = false): Promise<void> {
     await this.open();
-    await this.locked(() => this.store.write(task), quiet);
+    await this.locked(() => this.write(task), quiet);
   }
 
   /** Values stay on this device, and are wiped with the journal. */
@@ -171,6 +172,11 @@ export class Replica {
     if (importId) return { isPerson: false, newEdit: () => ({ id: importId, at, origin: 'imported' }) };
     if (generated) return { isPerson: false, newEdit: () => ({ id: newId(), at, origin: 'generated' }) };
     return { isPerson: true, newEdit: () => ({ id: newId(), at }) };
+  }
+
+  /** While storage works, the view reads the days of earlier quiet writes, which leaves less for the last redraw. */
+  private async write(task: (transaction: Transaction) => void): Promise<void> {
+    await Promise.all([this.store.write(task), Promise.resolve().then(this.view.readChangedDays)]);
   }
 
   private locked<T>(task: () => Promise<T>, quiet = false): Promise<T> {

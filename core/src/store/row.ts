@@ -1,25 +1,38 @@
 import { isEqual } from 'es-toolkit/predicate';
-import * as v from 'valibot';
 import type { Fields } from '../journal';
 
-export const EDIT = v.looseObject({
-  id: v.string(),
+/** It may have more properties, from a later release. They are kept. */
+export interface Edit {
+  id: string;
   /** When it was made, in milliseconds. It decides only between edits that did not see each other. */
-  at: v.number(),
+  at: number;
   /** Absent if the person entered it. An imported edit has the id of its import. */
-  origin: v.optional(v.string()),
+  origin?: string;
   /** Whether it makes the row `present` or `deleted`. A later edit that has seen it clears this. */
-  says: v.optional(v.string()),
+  says?: string;
   /** The values that it set. A later edit that has seen one and sets it again removes it from here. */
-  fields: v.optional(v.record(v.string(), v.unknown())),
-});
-export type Edit = v.InferOutput<typeof EDIT>;
+  fields?: Fields;
+}
 
 /**
  * An entry as it is stored: its edits in order of id, each without what later edits have replaced. So two values of
  * one field always come from concurrent edits, and no clock is needed to tell.
  */
 export type Row = readonly Edit[];
+
+export const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const isEdit = (value: unknown): value is Edit =>
+  isFields(value) &&
+  typeof value.id === 'string' &&
+  typeof value.at === 'number' &&
+  (value.origin === undefined || typeof value.origin === 'string') &&
+  (value.says === undefined || typeof value.says === 'string') &&
+  (value.fields === undefined || isFields(value.fields));
+
+/** Not a schema, which would copy every edit of the journal at each launch. */
+export const isRow = (value: unknown): value is Row => Array.isArray(value) && value.every(isEdit);
 
 export interface MergeRules {
   deletionIsFinal?: boolean;
@@ -37,7 +50,10 @@ export function isLive(row: Row, { deletionIsFinal }: MergeRules): boolean {
 /** A copy of an edit with its `says` and `fields` replaced. */
 export function reduced(edit: Edit, says: string | undefined, fields: Fields | undefined): Edit {
   const { says: _says, fields: _fields, ...rest } = edit;
-  return { ...rest, ...(says && { says }), ...(fields && Object.keys(fields).length > 0 && { fields }) };
+  const left: Edit = rest;
+  if (says) left.says = says;
+  if (fields && Object.keys(fields).length > 0) left.fields = fields;
+  return left;
 }
 
 /** A row that is not live holds no values, so what is deleted is really gone. */

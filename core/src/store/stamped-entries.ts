@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { definitionOf, TABLES, type Entry, type Fields, type Table } from '../journal';
 import { addressOf } from './address';
 import type { JournalRecord } from './record';
@@ -8,10 +8,15 @@ import { firstEditAt, lastEditAt } from './row-entry';
 
 export type StampedEntries = { [T in Table]: (Entry<T> & { updatedAt: string })[] };
 
+// Browsers, Node and Hermes all have this, but TypeScript declares it only with the DOM or Node.
+declare const TextEncoder: new () => { encodeInto(text: string, bytes: Uint8Array): { written: number } };
+const encoder = new TextEncoder();
+
 /** A UUID of version 8 that depends on the name alone, so every device gives the same thing the same id. */
 export function idOf(name: string): string {
-  const hex = bytesToHex(sha256(utf8ToBytes(name)));
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  const bytes = new Uint8Array(3 * name.length);
+  const hex = bytesToHex(sha256(bytes.subarray(0, encoder.encodeInto(name, bytes).written)));
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
 const timeOf = (at: number) => new Date(at).toISOString();

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import * as v from 'valibot';
 import { convertStoredRow } from './first-release';
 import { MOST_KEYS_AT_ONCE, type KeyValueStore } from './host';
-import { NO_RECORD, ROWS, type JournalRecord } from './record';
+import { isRows, NO_RECORD, type JournalRecord, type Rows } from './record';
 
 const STORAGE_VERSION = 2;
 
@@ -39,7 +39,7 @@ export function openEnvelope(text: string): Record<string, unknown> | null {
 }
 
 const storedRecord = v.object({
-  rows: ROWS,
+  rows: v.custom<Rows>(isRows),
   unsent: v.array(v.string()),
   merged: v.optional(v.object({ epoch: v.number(), version: v.number() })),
   unreadable: v.optional(v.object({ sealed: v.string(), toResend: v.boolean() })),

@@ -6,6 +6,8 @@ import type { Row } from './row';
 /** Changes to records and to the state that are written together. It reads its own writes. */
 export class Transaction {
   readonly changed = new Map<string, JournalRecord>();
+  /** A record is copied for the first row that is set in it. The next go straight into that copy. */
+  private readonly copies = new Map<string, { rows: Record<string, Row>; unsent: string[] }>();
 
   constructor(
     /** As they were when the transaction began. */
@@ -18,6 +20,7 @@ export class Transaction {
   }
 
   setRecord(key: string, record: JournalRecord): void {
+    this.copies.delete(key);
     this.changed.set(key, record);
   }
 
@@ -27,16 +30,16 @@ export class Transaction {
 
   /** The row and its "not yet sent" mark are one write. */
   setRow(address: Omit<Address, 'table'>, row: Row): void {
-    const record = this.record(address.record);
-    this.setRows(address.record, { ...record.rows, [address.row]: row }, [address.row]);
+    const { rows, unsent } = this.copyOf(address.record);
+    if (!rows[address.row] || !unsent.includes(address.row)) unsent.push(address.row);
+    rows[address.row] = row;
   }
 
   /** Takes in rows that the present journal on the server may not have. */
   merge(key: string, incoming: Rows): void {
     const before = this.record(key).rows;
     const rows = mergeAllRows(before, incoming);
-    const changed = rowsBeyond(rows, before);
-    if (changed.length > 0) this.setRows(key, rows, changed);
+    for (const row of rowsBeyond(rows, before)) this.setRow({ record: key, row }, rows[row]!);
   }
 
   update(fields: Partial<ReplicaState>): void {
@@ -44,8 +47,13 @@ export class Transaction {
     if (names.some((name) => fields[name] !== this.state[name])) this.state = { ...this.state, ...fields };
   }
 
-  private setRows(key: string, rows: Rows, changed: string[]): void {
-    const { unsent, merged } = this.record(key);
-    this.setRecord(key, { rows, unsent: [...new Set([...unsent, ...changed])], merged });
+  private copyOf(key: string) {
+    const known = this.copies.get(key);
+    if (known) return known;
+    const { rows, unsent, merged } = this.record(key);
+    const copy = { rows: { ...rows }, unsent: [...unsent], merged };
+    this.changed.set(key, copy);
+    this.copies.set(key, copy);
+    return copy;
   }
 }

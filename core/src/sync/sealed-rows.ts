@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { RecordCipher } from '../keys/record-cipher';
-import { ROWS, type Rows } from '../store/record';
+import { isRows, type Rows } from '../store/record';
 import { SyncError } from './wire';
 
 /** Of the JSON inside a sealed record. New fields and tables do not change it. */
@@ -17,6 +17,5 @@ export function openRows(cipher: RecordCipher, key: string, sealed: string): Row
   const opened = v.safeParse(content, cipher.open(key, sealed));
   if (!opened.success) return null;
   if (opened.output.version > CONTENT_VERSION) throw new SyncError('outdated');
-  const rows = v.safeParse(ROWS, opened.output.rows);
-  return rows.success ? rows.output : null;
+  return isRows(opened.output.rows) ? opened.output.rows : null;
 }

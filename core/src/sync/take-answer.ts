@@ -24,7 +24,7 @@ function afterDamage(record: JournalRecord, sealed: string): JournalRecord {
 }
 
 function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
-  const rows = record.rows === theirs ? theirs : mergeAllRows(record.rows, theirs);
+  const rows = mergeAllRows(record.rows, theirs);
   return { rows, unsent: rowsBeyond(rows, theirs) };
 }
 

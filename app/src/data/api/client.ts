@@ -40,7 +40,8 @@ async function sendOnce(request: Request, body: string, token?: string): Promise
   if (!response.ok) throw errorFrom(text, response.headers);
   // A hotel's sign-in page answers 200 to anything, and must not pass for a confirmation.
   if (text && !response.headers.get('Content-Type')?.includes('json')) throw unreachable();
-  return new Response(text || null, { status: response.status });
+  // The body has been read. Putting its text into a new one would encode and decode each page of a sync again.
+  return Object.assign(new Response(null, { status: response.status }), { text: async () => text });
 }
 
 /** When a whole office signs up at once, the server asks some to wait their turn. Nobody needs to hear of that. */

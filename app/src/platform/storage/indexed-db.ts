@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@burnout/core/store';
-import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import { hasLostLocks } from '../cross-tab/frozen-page';
 
 const STORE = 'entries';
@@ -39,7 +39,7 @@ export function indexedDbStorage(name: string): KeyValueStore {
   async function transact<Mode extends IDBTransactionMode, T>(
     mode: Mode,
     /** Makes all its requests at once. */
-    task: (store: Store<Mode>) => Promise<T>,
+    task: (store: Store<Mode>) => Promise<T> | T,
   ) {
     const attempt = async () => {
       const transaction = (await connect(name)).transaction(STORE, mode);
@@ -58,9 +58,10 @@ export function indexedDbStorage(name: string): KeyValueStore {
       return attempt();
     });
   }
-  const write = async (task: (store: Store<'readwrite'>) => Promise<unknown>) => {
+  /** The transaction fails if any request does, so they need no promise each. */
+  const write = async (task: (store: IDBObjectStore) => void) => {
     if (hasLostLocks()) throw new Error('This page is about to reload.');
-    await transact('readwrite', task);
+    await transact('readwrite', (store) => task(unwrap(store)));
   };
   return {
     getAllKeys: () => transact('readonly', (store) => store.getAllKeys()),
@@ -70,8 +71,8 @@ export function indexedDbStorage(name: string): KeyValueStore {
       return Object.fromEntries(keys.map((key) => [key, texts.get(key) ?? null]));
     },
     setMany: (entries) =>
-      write((store) => Promise.all(Object.entries(entries).map(([key, text]) => store.put(text, key)))),
-    removeMany: (keys) => write((store) => Promise.all(keys.map((key) => store.delete(key)))),
+      write((store) => Object.entries(entries).forEach(([key, text]) => store.put(text, key))),
+    removeMany: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
     clear: () => write((store) => store.clear()),
   };
 }
