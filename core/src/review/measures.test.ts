@@ -16,7 +16,7 @@ const DAYS = daysFrom(
 test('a measure is averaged over the days that have it, beside the period before', () => {
   expect(measureWords(DAYS, week, 'energy', TODAY)).toEqual({
     headline: 'Energy averaged 2.5 of 5',
-    detail: 'From 2 days. In the 7 days before it was 4.0. Here, higher is better.',
+    detail: 'From 2 days. In 3 of the 7 days before it was 4.0. Here, higher is better.',
   });
   expect(measureWords(DAYS, week, 'sleepMinutes', TODAY)).toEqual({
     headline: 'Time asleep averaged 7 h 0 min',

@@ -56,12 +56,13 @@ export function measureWords(days: readonly Day[], period: Period, measure: Meas
   const name = MEASURE_NAMES[measure];
   if (values.length === 0) return { headline: `${name}: nothing in these days`, detail: '' };
 
-  const earlier = valuesIn(periodBefore(period, today));
+  const before = periodBefore(period, today);
+  const earlier = valuesIn(before);
   const isRating = measure !== 'sleepMinutes';
   const sentences = [
     `From ${counted(values.length, isRating ? 'day' : 'night')}.`,
     earlier.length >= DAYS_TO_COMPARE &&
-      `In ${nameOfPeriodBefore(period.span)} it was ${meanInWords(measure, mean(earlier))}.`,
+      `In ${nameOfPeriodBefore(before, earlier.length)} it was ${meanInWords(measure, mean(earlier))}.`,
     isRating && 'Here, higher is better.',
   ];
   return {

@@ -70,6 +70,13 @@ test('a month is set against the month before, on scored days alone', () => {
   });
 });
 
+test('a period before that is mostly unknown is not spoken of as a whole', () => {
+  const after = (days) => said([...times(days, 4), ...times(90, 3)], 90).detail;
+  expect(after(46)).toContain('That is up from 25 in the 90 days before.');
+  expect(after(14)).toContain('That is up from 25 in 13 of the 90 days before.');
+  expect(after(10)).not.toContain('before');
+});
+
 test('one all-1s day in a calm month heads the week, and no longer page', () => {
   const ratings = [...times(27, 4), 1, 4, 4];
   expect(said(ratings, 7)).toMatchObject({

@@ -14,7 +14,7 @@ import {
   trendWords,
   type History,
 } from '../scoring';
-import { nameOfPeriodBefore, periodBefore, type Period, type Span } from './period';
+import { nameOfPeriodBefore, periodBefore, type Period } from './period';
 import { dayScores, tallyOf } from './scores';
 
 export interface PeriodWords {
@@ -85,9 +85,12 @@ function sentencesOf(history: History, period: Period, today: LocalDate): [strin
   const when = on(peak.carriedFrom ?? peak.localDate);
   const range = `Its lowest was ${trough.value} and its highest ${peak.value}, ${peak.carriedFrom ? 'carried over from' : 'on'} ${when}.`;
   if (scoredDays >= TREND_MIN_SCORED_DAYS) {
-    const earlier = tallyOf(history, periodBefore(period, today));
+    const before = periodBefore(period, today);
+    const earlier = tallyOf(history, before);
     const comparison =
-      earlier.scoredDays >= TREND_MIN_SCORED_DAYS ? [compared(mean, earlier.mean!, period.span)] : [];
+      earlier.scoredDays >= TREND_MIN_SCORED_DAYS
+        ? [compared(mean, earlier.mean!, nameOfPeriodBefore(before, earlier.scoredDays))]
+        : [];
     const counting = carried ? [`The average leaves out ${counted(carried, 'day')} with no check-in.`] : [];
     return [`Your score averaged ${inBand(mean)}`, ...comparison, range, ...counting];
   }
@@ -105,8 +108,7 @@ function inBand(value: number): string {
   return `${value}, in the ${BAND_DETAILS[bandOf(value)].name} band`;
 }
 
-function compared(mean: number, earlier: number, span: Span): string {
-  const before = nameOfPeriodBefore(span);
+function compared(mean: number, earlier: number, before: string): string {
   if (mean === earlier) return `That is the same as in ${before}.`;
   if (Math.abs(mean - earlier) < TREND_POINTS) return `That is much like the ${earlier} of ${before}.`;
   return `That is ${mean > earlier ? 'up' : 'down'} from ${earlier} in ${before}.`;

@@ -59,9 +59,12 @@ export function periodName({ span, first, last }: Period): string {
   return `${formatDate(first, sameYear ? short : withYear)} to ${formatDate(last, withYear)}`;
 }
 
-/** `the 30 days before` */
-export function nameOfPeriodBefore(span: Span): string {
-  return `the ${typeof span === 'number' ? `${span} days` : span} before`;
+/** `the 30 days before`, or `12 of the 90 days before` when a figure rests on less than half of that period. */
+export function nameOfPeriodBefore(before: Period, daysKnown: number): string {
+  const { span } = before;
+  const name = `the ${typeof span === 'number' ? `${span} days` : span} before`;
+  if (daysKnown >= lengthOf(before) / 2) return name;
+  return `${daysKnown} ${typeof span === 'number' ? 'of' : 'days of'} ${name}`;
 }
 
 const FEWEST_DAYS_DRAWN = 7;
