@@ -1,4 +1,5 @@
 import { counted } from '../journal';
+import { round } from '../scoring';
 import type { TagEffect } from './effects';
 import type { Evidence } from './evidence';
 import { EFFECT_WINDOW_DAYS, MATTERS_POINTS, MIN_DAYS_EACH_SIDE } from './limits';
@@ -47,7 +48,7 @@ export function evidenceSentence({ evidence, test }: TagEffect): string | null {
   const allowing = 'allowing for the kind of day and how hard those days already were';
   return {
     confirmed: `The link holds over ${test.days} days, ${allowing}.`,
-    early: `This may be chance: it does not yet stand out after ${allowing}.`,
+    early: `This may be chance: after ${allowing}, the gap is about ${counted(round(Math.abs(test.estimate.effect)), 'point')}, and ${test.days} days are too few to be sure of it.`,
     unlikely: `This is probably chance: over the ${test.days} days when you were logging it, no clear link is left after ${allowing}.`,
   }[evidence];
 }

@@ -103,6 +103,17 @@ describe('evidence', () => {
     expect(evidenceSentence(found)).toMatch(/^This is probably chance: over the 34 days/);
   });
 
+  test('an early sign says how much of it is left beside the hard spell in which it began', () => {
+    const isLogged = (at) => at >= 95 && 'xx.x...x..xxx...x.x..x.x'[at - 95] === 'x';
+    const days = times(120, (at) => ({
+      ...strain((at >= 85 ? 55 : 25) + (isLogged(at - 1) ? 10 : 0)),
+      tagIds: isLogged(at) ? ['X'] : [],
+    }));
+    const found = effectOf(days);
+    expect(found.effect).toBeGreaterThan(20);
+    expect(evidenceSentence(found)).toMatch(/the gap is about 10 points, and 24 days are too few to be sure/);
+  });
+
   test('the fit ends a week after the last log', () => {
     expect(effectOf([...followedBy(IRREGULAR, ['X'], 40, 25), ...times(20, strain(65))]).test.days).toBe(67);
   });
