@@ -1,3 +1,4 @@
+export * from './changes';
 export * from './link';
 export * from './readings';
 export * from './summary';

@@ -8,15 +8,24 @@ export const HEALTH_LINK_SCHEMA = v.object({
   kinds: v.array(v.picklist(HEALTH_KINDS)),
   /** The day of the last read in which nothing failed. */
   lastRead: v.nullable(v.string()),
+  /** By date: when that day started, and the values that the store last gave for it. */
+  seen: v.optional(
+    v.record(
+      v.string(),
+      v.object({ start: v.number(), values: v.record(v.string(), v.nullable(v.number())) }),
+    ),
+    {},
+  ),
   /** Whether any part of the latest read failed. */
   failed: v.boolean(),
   /** Whether the account's `healthLinked` has been told of this state. */
   announced: v.boolean(),
 });
 export type HealthLink = v.InferOutput<typeof HEALTH_LINK_SCHEMA>;
+export type LastSeen = HealthLink['seen'];
 
 export function newLink(state: HealthLink['state'], kinds: HealthKind[] = []): HealthLink {
-  return { state, kinds, lastRead: null, failed: false, announced: false };
+  return { state, kinds, lastRead: null, seen: {}, failed: false, announced: false };
 }
 
 /** The link after the store has said what may be read. Access to any one kind of data counts as linked. */
@@ -24,7 +33,8 @@ export function checkedLink(link: HealthLink, allowed: HealthKind[]): HealthLink
   if (link.state === 'unlinked') return link;
   if (allowed.length === 0) return link.state === 'revoked' ? link : newLink('revoked');
   // A fresh link makes the next read go back in full, which a newly allowed kind needs.
-  if (allowed.some((kind) => !link.kinds.includes(kind))) return newLink('linked', allowed);
+  if (allowed.some((kind) => !link.kinds.includes(kind)))
+    return { ...newLink('linked', allowed), seen: link.seen };
   return { ...link, kinds: allowed };
 }
 

@@ -28,10 +28,17 @@ export const DAYS_READ_AT_LINKING = BASELINE_DAYS;
 /** Watches hand over their data late. */
 const DAYS_READ_AGAIN = 3;
 
-/** The dates to summarise, oldest first, given the day of the last complete read. */
-export function datesToRead(today: LocalDate, lastRead: LocalDate | null): LocalDate[] {
+/**
+ * The dates to summarise, oldest first, given the day of the last complete read. Those from `recent` on may have new
+ * records. A day's first read goes further back, to notice what was deleted or corrected.
+ */
+export function datesToRead(today: LocalDate, lastRead: LocalDate | null) {
   const missed = lastRead === null ? Infinity : Math.max(0, daysBetween(lastRead, today));
-  return datesEnding(today, Math.min(missed + DAYS_READ_AGAIN, DAYS_READ_AT_LINKING) + 1);
+  const recentDays = Math.min(missed + DAYS_READ_AGAIN, DAYS_READ_AT_LINKING);
+  return {
+    dates: datesEnding(today, (missed > 0 ? DAYS_READ_AT_LINKING : recentDays) + 1),
+    recent: addDays(today, -recentDays),
+  };
 }
 
 /**

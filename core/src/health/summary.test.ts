@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { instantOf, minutesOf, steadySchedule } from '../calendar';
+import { addDays, instantOf, minutesOf, steadySchedule } from '../calendar';
 import { daysFrom, NO_HEALTH } from '../journal/testing/builders';
 import { datesToRead, healthChanges, healthDeletion, healthRemovals, spanToRead, summarise } from '.';
 import { lengthOf, subtract, union } from './spans';
@@ -120,8 +120,8 @@ describe('what is read', () => {
     ['2025-01-01', '2026-02-02'],
     ['2026-04-01', '2026-02-27'],
   ])('on 2 March after a last read on %s begins on %s', (lastRead, first) => {
-    const dates = datesToRead('2026-03-02', lastRead);
-    expect([dates[0], dates.at(-1)]).toEqual([first, '2026-03-02']);
+    const { dates, recent } = datesToRead('2026-03-02', lastRead);
+    expect([recent, dates.at(-1)]).toEqual([first, '2026-03-02']);
   });
 
   test('begins early enough to hold the first night', () => {
@@ -130,29 +130,56 @@ describe('what is read', () => {
 });
 
 describe('what is saved', () => {
-  const stored = daysFrom({ '2026-02-04': { health: { sleepMinutes: 400, hrvMs: 50, hrvMethod: 'sdnn' } } });
-  const fresh = (values, localDate = '2026-02-04') => [{ localDate, ...NO_HEALTH, ...values }];
+  const DATE = '2026-02-04';
+  const steps = (count) => ({ steps: [{ localDate: DATE, count }] });
+  const hrv = { hrv: { method: 'rmssd', samples: [{ time: at('4 06:00'), ms: 50 }] } };
+  /** What a read on `today` does to a journal with this summary, after an earlier read on the day itself. */
+  function changesAt(readings, health, { earlier = {}, today = DATE, dayStart = undefined } = {}) {
+    const { seen } = healthChanges(earlier, datesToRead(DATE, null), { ...steadySchedule(), days: [] }, {});
+    const journal = { ...steadySchedule(dayStart), days: health ? daysFrom({ [DATE]: { health } }) : [] };
+    return healthChanges(readings, datesToRead(today, addDays(today, -1)), journal, seen).changes;
+  }
+  const put = (values) => [{ table: 'healthdays', put: { localDate: DATE, ...NO_HEALTH, ...values } }];
+  const LATER = '2026-02-25';
 
   test('is nothing for an empty day or an unchanged one', () => {
-    expect(healthChanges([...fresh({}, '2026-02-03'), ...fresh({ sleepMinutes: 400 })], stored)).toEqual([]);
+    expect([changesAt(steps(0)), changesAt(steps(900), { steps: 900 })]).toEqual([[], []]);
   });
 
-  test('keeps stored values that this read did not see', () => {
-    expect(healthChanges(fresh({ steps: 900 }), stored)).toEqual([
-      { table: 'healthdays', put: { ...stored[0].health, steps: 900 } },
-    ]);
+  test('keeps stored values that this phone never read', () => {
+    const stored = { sleepMinutes: 400, hrvMs: 50, hrvMethod: 'sdnn' };
+    expect(changesAt({ ...steps(900), sleep: [] }, stored)).toEqual(put({ ...stored, steps: 900 }));
+    expect(changesAt(steps(0), { steps: 700 }, { earlier: steps(900) })).toEqual([]);
   });
 
   test('takes the method of a new HRV value', () => {
-    expect(healthChanges(fresh({ hrvMs: 50 }), stored)[0].put).toMatchObject({
-      hrvMs: 50,
-      hrvMethod: 'rmssd',
-    });
+    expect(changesAt(hrv, { hrvMs: 50, hrvMethod: 'sdnn' })).toEqual(put({ hrvMs: 50, hrvMethod: 'rmssd' }));
+  });
+
+  test.each([DATE, LATER])('on %s follows a deletion or a correction in the store', (today) => {
+    const since = { earlier: steps(900), today };
+    expect(changesAt(steps(0), { steps: 900 }, since)).toEqual([
+      { table: 'healthdays', remove: { localDate: DATE } },
+    ]);
+    expect(changesAt(steps(0), { steps: 900, hrvMs: 50 }, since)).toEqual(put({ hrvMs: 50 }));
+    expect(changesAt(steps(400), { steps: 900 }, since)).toEqual(put({ steps: 400 }));
+  });
+
+  test('erases nothing after a failed or refused read, or a new day start', () => {
+    const earlier = steps(900);
+    expect(changesAt({}, { steps: 900 }, { earlier })).toEqual([]);
+    expect(changesAt(steps(0), { steps: 900 }, { earlier, dayStart: '09:00' })).toEqual([]);
+  });
+
+  test('leaves an older day alone while the store has not changed', () => {
+    expect(changesAt(steps(900), { steps: 700 }, { earlier: steps(900), today: LATER })).toEqual([]);
+    expect(
+      changesAt(steps(400), { steps: 900 }, { earlier: steps(900), today: LATER, dayStart: '09:00' }),
+    ).toEqual([]);
   });
 
   test('is nothing for a day whose summary the person deleted while linked', () => {
-    const days = daysFrom({ '2026-02-04': { health: healthDeletion('2026-02-04', true).put } });
-    expect(healthChanges(fresh({ sleepMinutes: 200 }), days)).toEqual([]);
+    expect(changesAt(steps(900), healthDeletion(DATE, true).put)).toEqual([]);
   });
 
   test('can be removed, leaving other entries', () => {

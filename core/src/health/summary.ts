@@ -1,5 +1,5 @@
 import { mean } from 'es-toolkit/math';
-import { onDate, slotAt, wallClockAt, type LocalDate, type Schedule } from '../calendar';
+import { slotAt, wallClockAt, type LocalDate, type Schedule } from '../calendar';
 import { LIMITS, type Change, type Day, type HealthDay } from '../journal';
 import { sleepsOf, wakingDate } from './nights';
 import type { Readings } from './readings';
@@ -47,35 +47,33 @@ export function summarise(readings: Readings, dates: readonly LocalDate[], sched
   });
 }
 
-const MEASURES = ['sleepMinutes', 'steps', 'exerciseMinutes', 'hrvMs'] as const;
+export const MEASURE_OF = {
+  sleep: 'sleepMinutes',
+  steps: 'steps',
+  exercise: 'exerciseMinutes',
+  hrv: 'hrvMs',
+} as const;
+
+export function blankSummary(localDate: LocalDate): HealthDay {
+  return {
+    localDate,
+    sleepMinutes: null,
+    steps: null,
+    exerciseMinutes: null,
+    hrvMs: null,
+    hrvMethod: 'rmssd',
+  };
+}
 
 /** Whether a day has a summary, and not only the blank that `healthDeletion` leaves. */
-export function hasHealth({ health }: Day): boolean {
-  return !!health && MEASURES.some((key) => health[key] !== null);
+export function hasHealth({ health }: Pick<Day, 'health'>): boolean {
+  return !!health && Object.values(MEASURE_OF).some((key) => health[key] !== null);
 }
 
 /** Deletes one day's summary. A linked phone would read a missing day again, so there a blank takes its place. */
 export function healthDeletion(localDate: LocalDate, healthLinked: boolean): Change {
   if (!healthLinked) return { table: 'healthdays', remove: { localDate } };
-  const blank = { sleepMinutes: null, steps: null, exerciseMinutes: null, hrvMs: null };
-  return { table: 'healthdays', put: { localDate, ...blank, hrvMethod: 'rmssd' } };
-}
-
-/**
- * The changes that bring the journal up to date with fresh summaries. A blank never erases a stored value:
- * that may have come from another phone or an import, and on iOS a refused read looks like no data.
- */
-export function healthChanges(summaries: readonly HealthDay[], days: readonly Day[]): Change[] {
-  return summaries.flatMap((fresh): Change[] => {
-    const day = onDate(days, fresh.localDate);
-    const stored = day?.health;
-    if (stored && !hasHealth(day)) return [];
-    const put = { ...fresh };
-    for (const key of MEASURES) put[key] = fresh[key] ?? stored?.[key] ?? null;
-    if (fresh.hrvMs === null && stored) put.hrvMethod = stored.hrvMethod;
-    const isSame = MEASURES.every((key) => put[key] === (stored?.[key] ?? null));
-    return isSame && put.hrvMethod === (stored ?? put).hrvMethod ? [] : [{ table: 'healthdays', put }];
-  });
+  return { table: 'healthdays', put: blankSummary(localDate) };
 }
 
 /** The changes that remove the health summaries of these days. */

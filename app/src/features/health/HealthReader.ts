@@ -5,7 +5,6 @@ import {
   datesToRead,
   healthChanges,
   healthRemovals,
-  summarise,
   type HealthLink,
 } from '@burnout/core/health';
 import { useEffect, useEffectEvent } from 'react';
@@ -48,12 +47,12 @@ export function HealthReader() {
           await store.save(healthRemovals(between(latestJournal().days, day, day)));
         return await note(checked);
       }
-      const dates = datesToRead(day, checked.lastRead);
-      const { readings, failed } = await readStore(health, checked.kinds, dates);
+      const toRead = datesToRead(day, checked.lastRead);
+      const { readings, failed } = await readStore(health, checked.kinds, toRead.dates);
       if (!isWanted()) return;
-      const journal = latestJournal();
-      await store.save(healthChanges(summarise(readings, dates, journal), journal.days));
-      await note({ ...checked, failed, lastRead: failed ? checked.lastRead : day });
+      const { changes, seen } = healthChanges(readings, toRead, latestJournal(), checked.seen);
+      await store.save(changes);
+      await note({ ...checked, seen, failed, lastRead: failed ? checked.lastRead : day });
     } catch {
       await note({ failed: true });
     }

@@ -146,6 +146,14 @@ test('a night that the watch hands over late is picked up on return', async () =
   await summaries(account, [{ localDate: '2026-03-02', sleepMinutes: 420 }, { sleepMinutes: 300 }]);
 });
 
+test('a night that is deleted from the store leaves the journal', async () => {
+  healthData.sleep = [span('3 01:00', '3 06:00'), FIVE_HOURS];
+  const account = await link();
+  await summaries(account, [{}, {}]);
+  await whileAway(() => healthData.sleep.pop());
+  await summaries(account, [{ localDate: '2026-03-03' }]);
+});
+
 test('revoking drops today’s summary, keeps past ones and shows "Revoked"', async () => {
   healthData.sleep = [span('3 01:00', '3 06:00'), FIVE_HOURS];
   const account = await link();
