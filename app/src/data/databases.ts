@@ -13,7 +13,7 @@ export function journalDatabase(userId: string) {
   return { name, storage: storage.open(name), lock: crossTab.lock(name) };
 }
 
-/** The ids of the accounts that have a database here, as far as the device can list them. */
+/** The ids of the accounts that have a database here. */
 export async function journalOwners(): Promise<string[]> {
   const names = await storage.names().catch(() => []);
   return names.flatMap((name) => /^burnout-([\da-f-]{36})$/.exec(name)?.[1] ?? []);

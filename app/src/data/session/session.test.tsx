@@ -127,6 +127,17 @@ test('a session from 0.1.0 opens offline, with its upgrade due', async () => {
   expect(app.current.session).toMatchObject({ userId: 'ada', access: 'upgradeDue', journalKey: null });
 });
 
+test('what 0.1.0 kept for an earlier person goes once their account is deleted, and not before', async () => {
+  const [gone, kept] = [await serverApi().register(), await serverApi().register()];
+  await gone.api.delete('/account');
+  storage.databases.set('burnout', new Map([['session', JSON.stringify({ version: 1, user: null })]]));
+  storage.databases.set(`burnout-${gone.userId}`, new Map([['value/drafts', 'Of a deleted account']]));
+  storage.databases.set(`burnout-${kept.userId}`, new Map([['value/drafts', 'Still wanted']]));
+  await start();
+  await waitFor(() => expect(onDisk()).not.toContain('Of a deleted account'));
+  expect(onDisk()).toContain('Still wanted');
+});
+
 test('another server is never shown this one’s token, and its address is remembered', async () => {
   const { app, unmount } = await startSignedIn();
   await act(() => app.current.auth.setServerAddress('checkin.example.com'));

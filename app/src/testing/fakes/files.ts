@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { posix } from 'node:path';
 import { Platform } from 'react-native';
+import { storage } from './storage';
 
 const CACHE = '/cache';
 
@@ -40,11 +41,27 @@ function write(path, content) {
   phoneFiles.stored.set(path, Buffer.from(content));
 }
 
+/** Each of async-storage's databases has a folder. */
+function databaseFolders() {
+  const root = Platform.OS === 'android' ? '/files' : '/Library/Application Support/app.burnouttracker';
+  return [...storage.databases.keys()].map((name) => `${root}/async-storage/databases/${name}`);
+}
+
 const emitter = { addListener() {}, removeListeners() {} };
 
 const ReactNativeFs = {
   ...emitter,
-  getConstants: () => ({ CachesDirectoryPath: CACHE }),
+  getConstants: () => ({
+    CachesDirectoryPath: CACHE,
+    DocumentDirectoryPath: '/files',
+    LibraryDirectoryPath: '/Library',
+  }),
+  async readDir(folder) {
+    const paths = databaseFolders().filter((path) => path.startsWith(`${folder}/`));
+    if (paths.length === 0) throw refusal('ENOENT', folder);
+    const names = new Set(paths.map((path) => posix.relative(folder, path).split('/')[0]));
+    return [...names].map((name) => ({ name, path: `${folder}/${name}` }));
+  },
   exists: async (path) => phoneFiles.stored.has(path),
   readFile: async (path) => read(path).toString('base64'),
   writeFile: async (path, base64) => write(path, Buffer.from(base64, 'base64')),
