@@ -63,7 +63,7 @@ export async function importFile(path: string, options: Options): Promise<void> 
     for (const note of [...notes, ...sumUp(reading.shortened)]) console.error(`${path}: note: ${note}`);
     for (const problem of sumUp(reading.problems)) console.error(`${path}: ${problem}`);
 
-    const plan = planImport(chosenEntries(reading, given), existing, replica.wasDeleted);
+    const plan = planImport(chosenEntries(reading, given), existing, replica);
     const additions = withTagChoices(plan.additions, earlier.tags);
     if (!options.dryRun) {
       const choices = { ...earlier, ...given, settings: takenSettings(plan.settings) };

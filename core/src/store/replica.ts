@@ -113,10 +113,16 @@ export class Replica {
   importedCounts = (): Map<string, number> => importedCounts(this.store.records.values());
 
   /** Whether the person deleted this entry, so that no import will add it. Ask once the journal is complete. */
-  wasDeleted = <T extends Table>(table: T, key: Key<T>): boolean => {
+  wasDeleted = <T extends Table>(table: T, key: Key<T>): boolean => isDeleted(this.rowOf(table, key));
+
+  /** The id of the import that added this entry, if one did. */
+  importOf = <T extends Table>(table: T, key: Key<T>): string | undefined =>
+    this.rowOf(table, key).find(({ origin }) => origin === 'imported')?.id;
+
+  private rowOf<T extends Table>(table: T, key: Key<T>) {
     const { record, row } = addressOf(table, key);
-    return isDeleted(this.store.records.get(record)?.rows[row] ?? []);
-  };
+    return this.store.records.get(record)?.rows[row] ?? [];
+  }
 
   unsentChanges = (): Unsent[] => {
     const changes: Unsent[] = [];

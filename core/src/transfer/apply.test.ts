@@ -172,3 +172,32 @@ describe('undo', () => {
     });
   });
 });
+
+describe('a tag that 0.1.0 imported, under a random id', () => {
+  beforeEach(async () => {
+    const logs = [log(tagId(1), '2026-03-01'), log(tagId(1), '2026-03-02'), log(tagId(2), '2026-03-02')];
+    await app.save([tag(tagId(1), 'work'), tag(tagId(2), 'swim'), ...logs], { importId: FIRST_RELEASE });
+    await rename('swim', 'Pool');
+  });
+
+  test('is known after a rename, in this export and the next', async () => {
+    await rename('work', 'Job');
+    await app.save([log(tagId(2), '2026-03-01')]);
+    await importInto(app, NEWER);
+    await importInto(app, diary('2026-03-04,21:00,good,swim,'));
+    expect(tagNames()).toEqual(['Job', 'Pool']);
+    expect([app.day('2026-03-03').tagIds.length, app.day('2026-03-04').tagIds]).toEqual([2, [tagId(2)]]);
+  });
+
+  test('is known with a log deleted, which stays deleted', async () => {
+    await rename('work', 'Job');
+    await app.save([{ table: 'taglogs', remove: { tagId: tagId(1), localDate: '2026-03-01' } }]);
+    await importInto(app, NEWER);
+    expect([tagNames(), app.day('2026-03-01').tagIds]).toEqual([['Job', 'Pool'], []]);
+  });
+
+  test('is not taken for another diary’s tag of the same date', async () => {
+    await importInto(app, diary('2026-03-02,21:00,good,cinema,', '2026-03-01,21:00,good,chess,'));
+    expect(tagNames()).toEqual(['Pool', 'chess', 'cinema', 'work']);
+  });
+});

@@ -9,7 +9,7 @@ import type { Reading } from './read/reading';
 
 export type ImportStore = Pick<
   Replica,
-  'save' | 'rows' | 'whenComplete' | 'wasDeleted' | 'undoImport' | 'importedCounts'
+  'save' | 'rows' | 'whenComplete' | 'wasDeleted' | 'importOf' | 'undoImport' | 'importedCounts'
 >;
 
 export interface ImportJob {
@@ -34,7 +34,7 @@ export async function applyImport(store: ImportStore, job: ImportJob): Promise<n
   const { reading, choices } = job;
   // Planned again, for entries that arrived from another device while the preview was open.
   const existing = await store.rows();
-  const plan = planImport(chosenEntries(reading, choices), existing, store.wasDeleted);
+  const plan = planImport(chosenEntries(reading, choices), existing, store);
   const additions = withTagChoices(plan.additions, choices.tags);
   const added = countOf(additions);
   const { settings } = await store.whenComplete();

@@ -2,6 +2,7 @@ import { countBy, groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { foldName } from '../journal';
 import type { Change, Entries, Entry, Key, Table, Tag, TagKind, TagLog } from '../journal';
+import { renamedTags, type EntryHistory } from './renamed-tags';
 import { offeredSettings, type OfferedSetting } from './settings';
 import { isDaily, keyOf, RESTORED_TABLES, type RestoredTable } from './tables';
 
@@ -10,7 +11,7 @@ export type TagChoices = ReadonlyMap<string, TagKind | 'leaveOut'>;
 
 export type Additions = Pick<Entries, RestoredTable>;
 
-export type WasDeleted = <T extends Table>(table: T, key: Key<T>) => boolean;
+const NO_HISTORY: EntryHistory = { wasDeleted: () => false, importOf: () => undefined };
 
 export interface ImportPlan {
   additions: Additions;
@@ -30,8 +31,8 @@ export interface ImportPlan {
 /** Oldest first, so that a later import's choices replace an earlier one's. */
 export const earlierImports = ({ imports }: Entries) => sortBy(imports, ['importedAt']);
 
-/** Matches a file's tag to the journal's by its id, by the id that an earlier import joined it to, or by its name. */
-function matchTags(incoming: readonly Tag[], existing: Entries, wasDeleted: WasDeleted) {
+/** Matches a file's tag to the journal's by its id, the id that an earlier import joined it to, its name or its logs. */
+function matchTags(incoming: Entries, existing: Entries, history: EntryHistory) {
   const ids = new Set(existing.tags.map((tag) => tag.id));
   const idsByName = new Map(existing.tags.map((tag) => [foldName(tag.name), tag.id]));
   const joinedBefore = new Map(
@@ -40,16 +41,23 @@ function matchTags(incoming: readonly Tag[], existing: Entries, wasDeleted: WasD
   /** From a tag's id in the file to its id in the journal. A deleted tag has no entry. */
   const idInJournal = new Map<string, string>();
   const unmatched: Tag[] = [];
-  for (const tag of incoming) {
+  for (const tag of incoming.tags) {
     const knownAs = [tag.id, joinedBefore.get(tag.id) ?? tag.id];
     const match = knownAs.find((id) => ids.has(id)) ?? idsByName.get(foldName(tag.name));
-    if (!match && knownAs.some((id) => wasDeleted('tags', { id }))) continue;
+    if (!match && knownAs.some((id) => history.wasDeleted('tags', { id }))) continue;
     idInJournal.set(tag.id, match ?? tag.id);
     if (match) continue;
     idsByName.set(foldName(tag.name), tag.id);
     unmatched.push(tag);
   }
-  return { idInJournal, unmatched };
+  if (unmatched.length === 0) return { idInJournal, unmatched };
+
+  const isNew = new Set(unmatched.map(({ id }) => id));
+  const matched = new Map([...idInJournal].filter(([, id]) => !isNew.has(id)));
+  const logs = incoming.taglogs.filter(({ tagId }) => idInJournal.has(tagId));
+  const renamed = renamedTags(logs, existing.taglogs, matched, history);
+  for (const [inFile, id] of idInJournal) idInJournal.set(inFile, renamed.get(id) ?? id);
+  return { idInJournal, unmatched: unmatched.filter(({ id }) => !renamed.has(id)) };
 }
 
 /** An entry names a tag by its id, which an insight has at the end of its topic. */
@@ -75,12 +83,8 @@ const byTable = <T>(valueOf: (table: RestoredTable) => T) =>
   Object.fromEntries(RESTORED_TABLES.map((table) => [table, valueOf(table)])) as Record<RestoredTable, T>;
 
 /** What an import would add. It replaces nothing, so planning the same file again gives nothing. */
-export function planImport(
-  incoming: Entries,
-  existing: Entries,
-  wasDeleted: WasDeleted = () => false,
-): ImportPlan {
-  const { idInJournal, unmatched } = matchTags(incoming.tags, existing, wasDeleted);
+export function planImport(incoming: Entries, existing: Entries, history = NO_HISTORY): ImportPlan {
+  const { idInJournal, unmatched } = matchTags(incoming, existing, history);
   const deleted = { ...byTable(() => 0), tags: incoming.tags.length - idInJournal.size };
 
   const additions = byTable((table): Entry<Table>[] => {
@@ -91,7 +95,7 @@ export function planImport(
       const entry = withJournalsTags(inFile, idInJournal);
       if (!isNew(keyOf(table, entry))) return [];
       const lostItsTag = table === 'taglogs' && !idInJournal.has((inFile as TagLog).tagId);
-      const isDeleted = lostItsTag || wasDeleted(table, entry as Key<typeof table>);
+      const isDeleted = lostItsTag || history.wasDeleted(table, entry as Key<typeof table>);
       if (isDeleted) deleted[table]++;
       return isDeleted ? [] : [entry];
     });

@@ -9,7 +9,7 @@ export { newId, randomBytes } from '../../platform/random';
 
 export type JournalStore = Pick<
   Replica,
-  'save' | 'undoImport' | 'importedCounts' | 'wasDeleted' | 'rows' | 'whenComplete'
+  'save' | 'undoImport' | 'importedCounts' | 'wasDeleted' | 'importOf' | 'rows' | 'whenComplete'
 >;
 
 const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });

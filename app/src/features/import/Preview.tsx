@@ -57,7 +57,7 @@ function leftAlone(alreadyThere: number, deleted: number): string {
 
 export function Preview({ file, onConfirm, onChoose, onCancel }: Props) {
   const { name, reading, existing } = file;
-  const { wasDeleted } = useJournalStore();
+  const store = useJournalStore();
   const [earlier] = useState(() => earlierChoices(reading, existing));
   const [placed, setPlaced] = useState(earlier.moods);
   const [choices, setChoices] = useState(earlier.tags);
@@ -71,8 +71,8 @@ export function Preview({ file, onConfirm, onChoose, onCancel }: Props) {
   const settled = useDeferredValue(placed);
   const settledUses = useDeferredValue(uses);
   const plan = useMemo(
-    () => planImport(chosenEntries(reading, { moods: settled, scales: settledUses }), existing, wasDeleted),
-    [reading, settled, settledUses, existing, wasDeleted],
+    () => planImport(chosenEntries(reading, { moods: settled, scales: settledUses }), existing, store),
+    [reading, settled, settledUses, existing, store],
   );
   const offered = plan.settings.map((setting) => ({
     ...setting,

@@ -9,7 +9,7 @@ export async function planFor(app, content) {
   const reading = await read(content);
   const existing = await app.rows();
   const choices = earlierChoices(reading, existing);
-  return { reading, choices, ...planImport(chosenEntries(reading, choices), existing, app.wasDeleted) };
+  return { reading, choices, ...planImport(chosenEntries(reading, choices), existing, app) };
 }
 
 /** Imports as the preview would, with its first choices unless others are given. */
