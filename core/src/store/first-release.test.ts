@@ -1,6 +1,6 @@
 import { rowsCheck, rowsMacOf } from '../keys';
 import { ModelServer } from '../sync/testing/model-server';
-import { Device, reflect, signedIn, syncAll, tagId, unreflect } from './testing/device';
+import { Device, signedIn, syncAll, tagId, unreflect } from './testing/device';
 
 const DAY = '2026-03-04';
 const at = (hour) => Date.UTC(2026, 2, 4, hour);
