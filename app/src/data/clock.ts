@@ -1,7 +1,6 @@
 import {
   daysAgo,
   isPlainDay,
-  isSameSlot,
   nearDayName,
   slotAt,
   startOf,
@@ -10,8 +9,8 @@ import {
   type Schedule,
   type Slot,
 } from '@burnout/core/calendar';
-import { useMemo, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { usePicked } from './context';
 import { useFromJournal } from './journal';
 
 const TICK_MS = 15_000;
@@ -28,29 +27,23 @@ function watchClock(onChange: () => void): () => void {
 
 /** The person's kinds of day and day starts. It keeps its identity while only other entries change. */
 export function useSchedule(): Schedule {
-  const rotas = useFromJournal((journal) => journal.rotas);
-  const daymarks = useFromJournal((journal) => journal.daymarks);
-  const settings = useFromJournal((journal) => journal.settings);
-  return useMemo(() => ({ rotas, daymarks, settings }), [rotas, daymarks, settings]);
+  return useFromJournal(({ rotas, daymarks, settings }) => ({ rotas, daymarks, settings }));
 }
 
 /** Today's date and the check-in that is due. It follows the clock and the person's schedule. */
 export function useNow(): Slot {
   const schedule = useSchedule();
-  const last = useRef<Slot>(null);
-  return useSyncExternalStore(watchClock, () => {
-    const now = slotAt(wallClockAt(new Date()), schedule);
-    if (!last.current || !isSameSlot(last.current, now)) last.current = now;
-    return last.current;
-  });
+  return usePicked(watchClock, () => slotAt(wallClockAt(new Date()), schedule));
 }
 
 /** Today in the journal and on the calendar. The second changes at midnight, when `useNow` does not. */
 function useTodays() {
-  const today = useNow().localDate;
-  const dayStart = startOf(useSchedule(), today);
-  const calendarDate = useSyncExternalStore(watchClock, () => wallClockAt(new Date()).date);
-  return { today, calendarDate, dayStart };
+  const schedule = useSchedule();
+  return usePicked(watchClock, () => {
+    const clock = wallClockAt(new Date());
+    const today = slotAt(clock, schedule).localDate;
+    return { today, calendarDate: clock.date, dayStart: startOf(schedule, today) };
+  });
 }
 
 /** Names the days around today. */

@@ -1,5 +1,6 @@
 import type { Observable } from '@burnout/core/store';
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { createContext, useContext, useRef, useSyncExternalStore } from 'react';
 import type { Auth } from './session/auth';
 import type { SessionStore } from './session/session-store';
 import type { Tokens } from './session/tokens';
@@ -28,4 +29,14 @@ export function useUserData(): UserData {
 
 export function useObservable<T extends object>(observable: Observable<T>): T {
   return useSyncExternalStore(observable.subscribe, observable.get);
+}
+
+/** Follows a value that is worked out from a store. It keeps its identity while it stays equal. */
+export function usePicked<T>(subscribe: (onChange: () => void) => () => void, pick: () => T): T {
+  const last = useRef<T>(undefined);
+  return useSyncExternalStore(subscribe, () => {
+    const picked = pick();
+    if (!isEqual(last.current, picked)) last.current = picked;
+    return last.current as T;
+  });
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { appDatabase } from './databases';
 import { useSettingsStore } from './settings';
-import { useSyncStatus } from './sync';
+import { useFirstPull } from './sync';
 
 const KEY = 'support-country';
 
@@ -15,7 +15,7 @@ export const waitingCountry = {
 /** Moves a waiting country into the account's settings, once those have arrived. */
 export function CountryHandover(): null {
   const settings = useSettingsStore();
-  const { pulledOnce } = useSyncStatus();
+  const { pulledOnce } = useFirstPull();
   useEffect(() => {
     const handOver = async () => {
       const country = await waitingCountry.read();

@@ -3,7 +3,7 @@ import type { History } from '@burnout/core/scoring';
 import { Observable, type LoadState, type Replica } from '@burnout/core/store';
 import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import * as v from 'valibot';
-import { useObservable, UserDataContext, useUserData } from '../context';
+import { useObservable, usePicked, UserDataContext, useUserData } from '../context';
 
 export { newId, randomBytes } from '../../platform/random';
 
@@ -26,10 +26,10 @@ export function useJournal(): Journal & { complete: boolean } {
   return useObservable(useUserData().replica.journal);
 }
 
-/** One part of the journal, for what should not be drawn again at every entry. `pick` makes no new object. */
+/** What `pick` takes from the journal. The caller is drawn again only when that changes. */
 export function useFromJournal<T>(pick: (journal: Journal) => T): T {
   const { journal } = useUserData().replica;
-  return useSyncExternalStore(journal.subscribe, () => pick(journal.get()));
+  return usePicked(journal.subscribe, () => pick(journal.get()));
 }
 
 export function useHistory(): History {

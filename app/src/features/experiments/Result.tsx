@@ -10,7 +10,7 @@ import {
 import type { Experiment } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import { useHistory, useJournal, useJournalStore } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { Button, Loading, Stack, Text, toast, trySaving } from '../../ui';
 import { RangeBar } from './RangeBar';
 
@@ -20,7 +20,7 @@ export function Result({ experiment, today }: { experiment: Experiment; today: L
   const history = useHistory();
   const store = useJournalStore();
   // An old experiment's days load last, and part of them would give another verdict.
-  const { fetching } = useSyncStatus();
+  const { fetching } = useFirstPull();
   if (!journal.complete || fetching) return <Loading />;
 
   const result = resultOf(experiment, journal, history);

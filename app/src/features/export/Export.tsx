@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useHistory, useJournal, useJournalLoad, useJournalStore } from '../../data/journal';
 import { useAccount, useSession } from '../../data/session';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { files } from '../../platform/files';
 import { afterPaint } from '../../ui/after-paint';
 import { Button, Note, Row, Screen, Section, Text } from '../../ui';
@@ -28,7 +28,7 @@ export function Export() {
   const store = useJournalStore();
   const session = useSession();
   const account = useAccount().data;
-  const { pulledOnce, fetching } = useSyncStatus();
+  const { pulledOnce, fetching } = useFirstPull();
   const { damaged } = useJournalLoad();
   const [outcome, setOutcome] = useState<Outcome>({ state: 'idle' });
   const shares = files.usesShareSheet;

@@ -13,7 +13,7 @@ import { useJournal, useJournalStore } from '../../data/journal';
 import { useForegroundCount } from '../../data/phone/foreground';
 import { useHealthLink } from '../../data/phone/health';
 import { useSettingsStore } from '../../data/settings';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { healthStore, type HealthStore } from '../../platform/health';
 import { readStore } from './read-store';
 
@@ -24,7 +24,7 @@ export function HealthReader() {
   const store = useJournalStore();
   const today = useNow().localDate;
   const foregroundCount = useForegroundCount();
-  const { pulledOnce } = useSyncStatus();
+  const { pulledOnce } = useFirstPull();
   const state = link.value?.state;
   useAccountLink();
 

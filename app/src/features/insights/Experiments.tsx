@@ -5,14 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useMayExperiment } from '../../data/findings';
 import { useHistory, useJournal } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { Folded, Row, Section } from '../../ui';
 
 export function Experiments({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const journal = useJournal();
   const history = useHistory();
-  const { fetching } = useSyncStatus();
+  const { fetching } = useFirstPull();
   const mayStart = useMayExperiment();
   const experiments = experimentsOf(journal);
   if (!mayStart && experiments.length === 0) return null;

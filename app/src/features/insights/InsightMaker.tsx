@@ -2,7 +2,7 @@ import { isInsightDue } from '@burnout/core/insights';
 import { useDeferredValue, useEffect } from 'react';
 import { useNow } from '../../data/clock';
 import { useHistory, useJournal, useJournalStore } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 
 /** Makes the day's insight once an evening check-in is in. It draws nothing. */
 export function InsightMaker() {
@@ -12,7 +12,7 @@ export function InsightMaker() {
   const store = useJournalStore();
   const today = useNow().localDate;
   // Before the first pull has ended, the journal lacks both days and the insights that the limits count.
-  const { pulledOnce } = useSyncStatus();
+  const { pulledOnce } = useFirstPull();
 
   useEffect(() => {
     if (!pulledOnce || !isInsightDue(journal, today)) return;

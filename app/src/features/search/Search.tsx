@@ -8,7 +8,7 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Text as Span, View } from 'react-native';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { Button, Empty, Field, Loading, Row, Screen, Stack, Text, useTheme } from '../../ui';
 
 const PAGE = 20;
@@ -35,7 +35,7 @@ export function Search() {
 const Results = memo(function Results({ query }: { query: string }) {
   const today = useNow().localDate;
   const { days, complete } = useJournal();
-  const { pulledOnce, fetching } = useSyncStatus();
+  const { pulledOnce, fetching } = useFirstPull();
   const words = useMemo(() => searchWords(query), [query]);
   const found = useMemo(() => searchReflections(days, words), [days, words]);
   const [more, setMore] = useState({ query, count: PAGE });

@@ -15,7 +15,7 @@ import { useMemo, useState } from 'react';
 import * as v from 'valibot';
 import { useNow } from '../../data/clock';
 import { useDeviceValue, useHistory, useJournal } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { files } from '../../platform/files';
 import {
   Button,
@@ -40,7 +40,7 @@ const OWN_LINES_SCHEMA = v.object({ name: v.string(), help: v.string() });
 export function Summary() {
   const journal = useJournal();
   const history = useHistory();
-  const { fetching } = useSyncStatus();
+  const { fetching } = useFirstPull();
   const today = useNow().localDate;
   const [length, setLength] = useState<SummaryLength>(30);
   const [ticked, setTicked] = useState<ReadonlySet<LocalDate>>(new Set());

@@ -4,7 +4,7 @@ import { useJournal, useJournalLoad } from '../../data/journal';
 import { useAccount } from '../../data/session';
 import { useSettingsStore } from '../../data/settings';
 import { waitingCountry } from '../../data/support-country';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { NotMedicalNotice, Screen, Section, Text, trySaving } from '../../ui';
 import { CrisisLines } from './CrisisLines';
 
@@ -48,7 +48,7 @@ function AtWork() {
 function SavedCountry() {
   const { settings } = useJournal();
   const store = useSettingsStore();
-  const { pulledOnce } = useSyncStatus();
+  const { pulledOnce } = useFirstPull();
   const inSettings = (country: Country) => store.change({ country }).then(waitingCountry.clear);
   return <ChosenCountry saved={settings.country} save={pulledOnce ? inSettings : waitingCountry.keep} />;
 }

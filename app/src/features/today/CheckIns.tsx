@@ -17,9 +17,9 @@ import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
-import { useNearDayName } from '../../data/clock';
+import { useNearDayName, useSchedule } from '../../data/clock';
 import { isSameForm, useDrafts } from '../../data/drafts';
-import { useFromJournal, useJournal } from '../../data/journal';
+import { useFromJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Chip, Inline, Row, Section, space, Text } from '../../ui';
 import { GoalDialog } from './GoalDialog';
 
@@ -28,10 +28,11 @@ const DAYS_TO_MENTION = 7;
 /** Today's other check-in, the two days that can be backfilled, and drafts from any date. */
 export function CheckIns({ now }: { now: Slot }) {
   const navigation = useNavigation();
-  const journal = useJournal();
-  const { days } = journal;
+  const schedule = useSchedule();
   const slots = openSlots(now);
-  const isDone = (slot: Slot) => !!onDate(days, slot.localDate)?.[slot.kind];
+  const done = useFromJournal(({ days }) =>
+    CHECK_IN_KINDS.filter((kind) => onDate(days, now.localDate)?.[kind]),
+  );
   const open = (slot: Slot) => navigation.navigate('CheckIn', slot);
   const nameOf = useNearDayName();
   const earlierDates = [...new Set(slots.map((slot) => slot.localDate))].slice(1);
@@ -43,10 +44,10 @@ export function CheckIns({ now }: { now: Slot }) {
         const row = { icon: CHECK_IN_GLYPHS[kind], title: CHECK_IN_NAMES[kind] };
         if (!slots.some((other) => isSameSlot(other, slot))) {
           return (
-            <Row key={kind} {...row} detail={`Opens at ${timeInWords(windowOn(slot, journal).opens)}`} />
+            <Row key={kind} {...row} detail={`Opens at ${timeInWords(windowOn(slot, schedule).opens)}`} />
           );
         }
-        if (isDone(slot))
+        if (done.includes(kind))
           return <Row key={kind} {...row} detail="Done" value="Edit" onPress={() => open(slot)} />;
         return (
           kind !== now.kind && (
@@ -54,7 +55,7 @@ export function CheckIns({ now }: { now: Slot }) {
           )
         );
       })}
-      <Drafts now={now} due={!isDone(now)} onOpen={open} />
+      <Drafts now={now} due={!done.includes(now.kind)} onOpen={open} />
       <TextsToTidy today={now.localDate} onOpen={open} />
       {earlierDates.map((localDate) => (
         <EarlierDay key={localDate} localDate={localDate} name={nameOf(localDate)} />
@@ -87,18 +88,18 @@ function Drafts({ now, due, onOpen }: { now: Slot; due: boolean; onOpen: (slot: 
 
 /** A reflection that was written in two places would otherwise pass unnoticed. */
 function TextsToTidy({ today, onOpen }: { today: LocalDate; onOpen: (slot: Slot) => void }) {
-  const recent = between(useJournal().days, addDays(today, -DAYS_TO_MENTION), today);
-  return recent
-    .filter((day) => day.reflection?.conflicted)
-    .map(({ localDate }) => (
-      <Row
-        key={localDate}
-        icon={PencilLine}
-        title="Two reflections, both kept"
-        detail={longDate(localDate, today)}
-        onPress={() => onOpen({ localDate, kind: 'evening' })}
-      />
-    ));
+  const untidy = useFromJournal(({ days }) =>
+    between(days, addDays(today, -DAYS_TO_MENTION), today).filter((day) => day.reflection?.conflicted),
+  );
+  return untidy.map(({ localDate }) => (
+    <Row
+      key={localDate}
+      icon={PencilLine}
+      title="Two reflections, both kept"
+      detail={longDate(localDate, today)}
+      onPress={() => onOpen({ localDate, kind: 'evening' })}
+    />
+  ));
 }
 
 const EarlierDay = memo(function EarlierDay({ localDate, name }: { localDate: LocalDate; name: string }) {

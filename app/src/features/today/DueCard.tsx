@@ -1,13 +1,19 @@
-import { CHECK_IN_NAMES, nextSlot, timeInWords, windowOn, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, nextSlot, onDate, timeInWords, windowOn, type Slot } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSchedule } from '../../data/clock';
 import { useDrafts } from '../../data/drafts';
+import { useFromJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Icon, Inline, RADIUS, Text, Touchable, useTheme } from '../../ui';
 
-export function DueCard({ slot }: { slot: Slot }) {
+export function Due({ slot }: { slot: Slot }) {
+  const done = useFromJournal(({ days }) => !!onDate(days, slot.localDate)?.[slot.kind]);
+  return done ? <NothingDue slot={slot} /> : <DueCard slot={slot} />;
+}
+
+function DueCard({ slot }: { slot: Slot }) {
   const navigation = useNavigation();
   const roomy = useWindowDimensions().width >= 360;
   const started = useDrafts().draftOf(slot);
@@ -31,7 +37,7 @@ export function DueCard({ slot }: { slot: Slot }) {
 }
 
 /** Takes the card's place once the due check-in is done. */
-export function NothingDue({ slot }: { slot: Slot }) {
+function NothingDue({ slot }: { slot: Slot }) {
   const next = nextSlot(slot);
   const { opens } = windowOn(next, useSchedule());
   return (

@@ -5,7 +5,7 @@ import { FIRST_DAYS, hasFirstDays } from '@burnout/core/store';
 import { StyleSheet } from 'react-native';
 import { useDaysAgo, useSchedule } from '../../data/clock';
 import { useHistory } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { BandLabel, Dial, laterPart, Loading, Note, Stack, Text } from '../../ui';
 import { Direction } from './Direction';
 import { FactorChips } from './FactorChips';
@@ -16,7 +16,7 @@ const GentleThing = laterPart(async () => (await import('./GentleThing')).Gentle
 
 export function ScorePanel({ today }: { today: LocalDate }) {
   const history = useHistory();
-  const { pulledOnce, received, fetching } = useSyncStatus();
+  const { pulledOnce, received, fetching } = useFirstPull();
   // The newest days arrive first. A score from too few of them would be a wrong one.
   if (fetching && !(received >= FIRST_DAYS && hasFirstDays(history))) {
     return <Loading text={`Fetching your history… ${counted(received, 'day')} so far`} />;

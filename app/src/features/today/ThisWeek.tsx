@@ -6,6 +6,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useJournal } from '../../data/journal';
+import { useFirstPull } from '../../data/sync';
 import { laterPart, Row, Section } from '../../ui';
 
 const TopFinding = laterPart(async () => (await import('./TopFinding')).TopFinding);
@@ -20,6 +21,7 @@ const titled = (rows: ReactNode) => (
 export function ThisWeek({ today, tested }: { today: LocalDate; tested: string | undefined }) {
   const { navigate } = useNavigation();
   const journal = useJournal();
+  const { fetching } = useFirstPull();
   const { days, experiments } = journal;
   const week = lastEndedWeek(days, today);
   const focus = focusAfter(journal, week);
@@ -27,9 +29,12 @@ export function ThisWeek({ today, tested }: { today: LocalDate; tested: string |
   const reviewed = focus ? focus !== tested : isReviewFresh(days, today);
   const latest = experiments.find((one) => experiments.every(({ localDate }) => localDate <= one.localDate));
   const habit = latest?.answer === 'kept' && latest;
-  const waiting = between(days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1)).some(
-    ({ insight }) => insight && awaitsAnswer(insight, today),
-  );
+  // A pattern cannot be checked against part of a history.
+  const waiting =
+    !fetching &&
+    between(days, addDays(today, -DAYS_ON_SHOW), addDays(today, 1)).some(
+      ({ insight }) => insight && awaitsAnswer(insight, today),
+    );
   // Only the lazily loaded TopFinding knows whether its pattern still holds, so it is given the heading to draw.
   if (!reviewed && !habit) return waiting && <TopFinding advise wrap={titled} />;
   return titled(

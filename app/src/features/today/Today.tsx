@@ -1,15 +1,15 @@
-import { dayName, daysBetween, onDate } from '@burnout/core/calendar';
+import { dayName, daysBetween } from '@burnout/core/calendar';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useNow } from '../../data/clock';
+import { useNow, useSchedule } from '../../data/clock';
 import { useIsFirstLook } from '../../data/first-look';
-import { useJournal } from '../../data/journal';
+import { useFromJournal } from '../../data/journal';
 import { useSyncWords } from '../../data/sync-words';
 import { Columns, Icon, laterPart, Screen, space, SYNC_GLYPHS, Text, Touchable, useWide } from '../../ui';
 import { AccountPrompt, UpgradePrompt } from './AccountPrompts';
 import { CheckIns } from './CheckIns';
 import { DailyGoal } from './DailyGoal';
-import { DueCard, NothingDue } from './DueCard';
+import { Due } from './DueCard';
 import { ScorePanel } from './ScorePanel';
 import { ThisWeek } from './ThisWeek';
 import { TodaysTags } from './TodaysTags';
@@ -19,15 +19,15 @@ const TodaysExperiment = laterPart(async () => (await import('./TodaysExperiment
 
 const EXPERIMENT_HEIGHT = 120;
 
+/** Each part follows only what it shows, so that a save draws the score again and little else. */
 export function Today() {
   const now = useNow();
   const wide = useWide();
-  const journal = useJournal();
-  const { experiments } = journal;
+  const schedule = useSchedule();
+  const experiments = useFromJournal((journal) => journal.experiments);
   const firstLook = useIsFirstLook();
-  const day = onDate(journal.days, now.localDate);
   // The one thing to do comes first, so that a phone never has to scroll to it.
-  const due = day?.[now.kind] ? <NothingDue slot={now} /> : <DueCard slot={now} />;
+  const due = <Due slot={now} />;
   const running = experiments.find(
     ({ localDate, plan, stoppedOn }) => !stoppedOn && daysBetween(localDate, now.localDate) < plan.length,
   );
@@ -38,7 +38,7 @@ export function Today() {
     <Screen
       full
       title="Today"
-      subtitle={dayName(now.localDate, now.localDate, journal)}
+      subtitle={dayName(now.localDate, now.localDate, schedule)}
       actions={!wide && <SyncMark />}
     >
       {!wide && due}

@@ -2,7 +2,7 @@ import { onDate, type LocalDate } from '@burnout/core/calendar';
 import { byUse, tagLogChange } from '@burnout/core/tags';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useJournal, useJournalStore } from '../../data/journal';
+import { useFromJournal, useJournalStore } from '../../data/journal';
 import { Chip, Inline, Section, TAG_GLYPHS, trySaving } from '../../ui';
 
 const CHIPS_SHOWN = 6;
@@ -11,9 +11,12 @@ const CHIPS_SHOWN = 6;
 export function TodaysTags({ today }: { today: LocalDate }) {
   const navigation = useNavigation();
   const store = useJournalStore();
-  const journal = useJournal();
-  const logged = onDate(journal.days, today)?.tagIds ?? [];
-  const shown = [...byUse(journal, today), ...journal.tags.filter(({ archived }) => archived)].filter(
+  const logged = useFromJournal(({ days }) => onDate(days, today)?.tagIds ?? []);
+  const tags = useFromJournal((journal) => [
+    ...byUse(journal, today),
+    ...journal.tags.filter(({ archived }) => archived),
+  ]);
+  const shown = tags.filter(
     ({ id, archived }, rank) => (rank < CHIPS_SHOWN && !archived) || logged.includes(id),
   );
   return (

@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Search from 'lucide-react-native/icons/search';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
-import { useSyncStatus } from '../../data/sync';
+import { useFirstPull } from '../../data/sync';
 import { Button, Empty, IconButton, Loading, Note, Screen } from '../../ui';
 import { Pages } from './Pages';
 
@@ -13,7 +13,7 @@ export function Trend() {
   const navigation = useNavigation();
   const now = useNow();
   const { days } = useJournal();
-  const { pulledOnce, received, fetching } = useSyncStatus();
+  const { pulledOnce, received, fetching } = useFirstPull();
   const unfetched = !pulledOnce && !fetching;
 
   return (
