@@ -119,6 +119,13 @@ export class Replica {
   importOf = <T extends Table>(table: T, key: Key<T>): string | undefined =>
     this.rowOf(table, key).find(({ origin }) => origin === 'imported')?.id;
 
+  /** A deleted log keeps its key, so the tag's id and the date are still known. */
+  logsOfDeletedTags = (): Key<'taglogs'>[] =>
+    [...this.store.records.values()]
+      .flatMap(({ rows }) => Object.keys(rows).map(keyIn))
+      .flatMap((found) => (found?.table === 'taglogs' ? (found.key as Key<'taglogs'>) : []))
+      .filter(({ tagId }) => this.wasDeleted('tags', { id: tagId }));
+
   private rowOf<T extends Table>(table: T, key: Key<T>) {
     const { record, row } = addressOf(table, key);
     return this.store.records.get(record)?.rows[row] ?? [];

@@ -196,6 +196,12 @@ describe('a tag that 0.1.0 imported, under a random id', () => {
     expect([tagNames(), app.day('2026-03-01').tagIds]).toEqual([['Job', 'Pool'], []]);
   });
 
+  test('stays deleted', async () => {
+    await app.save([untag(tagId(2))]);
+    await importInto(app, NEWER);
+    expect([tagNames(), app.day('2026-03-03').tagIds]).toEqual([['work'], [tagId(1)]]);
+  });
+
   test('is not taken for another diary’s tag of the same date', async () => {
     await importInto(app, diary('2026-03-02,21:00,good,cinema,', '2026-03-01,21:00,good,chess,'));
     expect(tagNames()).toEqual(['Pool', 'chess', 'cinema', 'work']);

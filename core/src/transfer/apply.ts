@@ -6,10 +6,11 @@ import { chosenEntries, type Choices } from './choices';
 import { changesOf, countOf, planImport, withTagChoices } from './plan';
 import { FILE_LIMITS } from './read/limits';
 import type { Reading } from './read/reading';
+import type { EntryHistory } from './known-by-logs';
 
 export type ImportStore = Pick<
   Replica,
-  'save' | 'rows' | 'whenComplete' | 'wasDeleted' | 'importOf' | 'undoImport' | 'importedCounts'
+  'save' | 'rows' | 'whenComplete' | keyof EntryHistory | 'undoImport' | 'importedCounts'
 >;
 
 export interface ImportJob {

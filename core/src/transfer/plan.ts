@@ -2,7 +2,7 @@ import { countBy, groupBy, sortBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { foldName } from '../journal';
 import type { Change, Entries, Entry, Key, Table, Tag, TagKind, TagLog } from '../journal';
-import { renamedTags, type EntryHistory } from './renamed-tags';
+import { knownByLogs, type EntryHistory } from './known-by-logs';
 import { offeredSettings, type OfferedSetting } from './settings';
 import { isDaily, keyOf, RESTORED_TABLES, type RestoredTable } from './tables';
 
@@ -11,7 +11,11 @@ export type TagChoices = ReadonlyMap<string, TagKind | 'leaveOut'>;
 
 export type Additions = Pick<Entries, RestoredTable>;
 
-const NO_HISTORY: EntryHistory = { wasDeleted: () => false, importOf: () => undefined };
+const NO_HISTORY: EntryHistory = {
+  wasDeleted: () => false,
+  importOf: () => undefined,
+  logsOfDeletedTags: () => [],
+};
 
 export interface ImportPlan {
   additions: Additions;
@@ -55,9 +59,13 @@ function matchTags(incoming: Entries, existing: Entries, history: EntryHistory) 
   const isNew = new Set(unmatched.map(({ id }) => id));
   const matched = new Map([...idInJournal].filter(([, id]) => !isNew.has(id)));
   const logs = incoming.taglogs.filter(({ tagId }) => idInJournal.has(tagId));
-  const renamed = renamedTags(logs, existing.taglogs, matched, history);
-  for (const [inFile, id] of idInJournal) idInJournal.set(inFile, renamed.get(id) ?? id);
-  return { idInJournal, unmatched: unmatched.filter(({ id }) => !renamed.has(id)) };
+  const known = knownByLogs(logs, existing.taglogs, matched, history);
+  for (const [inFile, id] of idInJournal) {
+    const match = known.get(id);
+    if (match && ids.has(match)) idInJournal.set(inFile, match);
+    else if (match) idInJournal.delete(inFile);
+  }
+  return { idInJournal, unmatched: unmatched.filter(({ id }) => !known.has(id)) };
 }
 
 /** An entry names a tag by its id, which an insight has at the end of its topic. */

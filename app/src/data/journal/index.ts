@@ -9,7 +9,14 @@ export { newId, randomBytes } from '../../platform/random';
 
 export type JournalStore = Pick<
   Replica,
-  'save' | 'undoImport' | 'importedCounts' | 'wasDeleted' | 'importOf' | 'rows' | 'whenComplete'
+  | 'save'
+  | 'undoImport'
+  | 'importedCounts'
+  | 'wasDeleted'
+  | 'importOf'
+  | 'logsOfDeletedTags'
+  | 'rows'
+  | 'whenComplete'
 >;
 
 const NOT_OPEN = new Observable<LoadState>({ status: 'loading', damaged: 0 });
