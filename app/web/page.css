@@ -20,6 +20,8 @@ body {
   margin: 0;
   overflow: hidden;
   background: var(--paper);
+  /* No paragraph ends on a line of one short word. */
+  text-wrap-style: pretty;
 }
 #root {
   display: flex;

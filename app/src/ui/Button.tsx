@@ -76,6 +76,6 @@ const useStyles = themedStyles((theme) => ({
   main: { borderColor: theme.accent, backgroundColor: theme.accent, minHeight: 52 },
   plain: { borderColor: theme.accent },
   final: { borderColor: theme.error },
-  quiet: { alignSelf: 'flex-start' },
+  quiet: { alignSelf: 'flex-start', justifyContent: 'flex-start' },
   link: { textDecorationLine: 'underline' },
 }));

@@ -3,7 +3,7 @@ import { useId, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
-import { RADIUS, space, textWidth, typeScale, useTheme } from './theme';
+import { RADIUS, space, textWidth, TOUCH_TARGET, typeScale, useTheme } from './theme';
 
 export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'style' | 'maxLength'> {
   label: string;
@@ -14,6 +14,8 @@ export interface FieldProps extends Omit<ComponentProps<typeof TextInput>, 'styl
   limit?: number;
   /** A button beside the input. */
   control?: ReactNode;
+  /** An icon button inside the input, at its end. */
+  inside?: ReactNode;
   /** For a few characters, such as a time: the input sits beside its label. */
   short?: boolean;
 }
@@ -24,7 +26,7 @@ export function overLimit(text: string, limit: number): boolean {
   return characterCount(text.trim()) > limit;
 }
 
-export function Field({ label, hint, error, limit, control, short, ...input }: FieldProps) {
+export function Field({ label, hint, error, limit, control, inside, short, ...input }: FieldProps) {
   const theme = useTheme();
   const noteId = useId();
   const count = characterCount(input.value.trim());
@@ -35,7 +37,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
   return (
     <Stack gap="xs" style={short && styles.sideBySide}>
       <Inline spread>
-        <Text variant="strong" aria-hidden>
+        <Text variant={short ? 'body' : 'strong'} aria-hidden>
           {label}
         </Text>
         {limit && count >= limit * 0.8 ? (
@@ -55,6 +57,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
               typeScale.body,
               styles.input,
               input.multiline && styles.multiline,
+              !!inside && styles.beforeInside,
               {
                 color: theme.ink,
                 backgroundColor: theme.field,
@@ -62,6 +65,7 @@ export function Field({ label, hint, error, limit, control, short, ...input }: F
               },
             ]}
           />
+          {inside && <View style={styles.inside}>{inside}</View>}
         </View>
         {control}
       </Inline>
@@ -98,5 +102,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
+  beforeInside: { paddingEnd: TOUCH_TARGET + space.xs },
+  inside: { position: 'absolute', top: 0, bottom: 0, end: 2, justifyContent: 'center' },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
 });

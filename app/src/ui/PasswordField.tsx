@@ -14,7 +14,7 @@ export function PasswordField({ isNew, ...field }: FieldProps & { isNew?: boolea
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
-      control={
+      inside={
         <IconButton
           icon={shown ? EyeOff : Eye}
           label={shown ? 'Hide what I type' : 'Show what I type'}

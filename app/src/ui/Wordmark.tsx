@@ -21,7 +21,9 @@ export function Wordmark() {
           />
         </Svg>
       </View>
-      <Text style={serif}>Burnout Score Tracker</Text>
+      <Text style={serif} maxFontSizeMultiplier={1.4}>
+        Burnout Score Tracker
+      </Text>
     </Inline>
   );
 }

@@ -24,6 +24,12 @@ export function dateInWords(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
 }
 
+/** `9 February to 13 February`. A year that is not today's is named, and only once if both dates share it. */
+export function spanInWords(first: LocalDate, last: LocalDate, today: LocalDate): string {
+  const end = dateInWords(last, today);
+  return first === last ? end : `${dateInWords(first, last)} to ${end}`;
+}
+
 /** `Wednesday 4 March 2026`. Joined here, since engines differ on the comma after the weekday. */
 export function withWeekday(date: LocalDate, words: string = fullDate(date)): string {
   return `${weekdayName(date)}${isMonthFirst() ? ',' : ''} ${words}`;

@@ -165,7 +165,7 @@ describe('the verdict', () => {
     const result = resultAfter(25, 35, { experimentdays });
     expect(result.estimate).toEqual(resultAfter(25, 35).estimate);
     expect(doneSentence(result)).toBe(
-      'Where you answered, it was done on 1 of 2 “do it” days and 0 of 1 “as usual” day.',
+      'Counting the days you answered, you did it on 1 of 2 “do it” days and 0 of 1 “as usual” day.',
     );
     expect(daysOfExperiment(experiment, lived(25, 35, { experimentdays })[0])[2].done).toBeNull();
   });

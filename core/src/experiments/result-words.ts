@@ -34,7 +34,7 @@ export function doneSentence({ done: { on, off } }: ExperimentResult): string | 
     on.answered > 0 && `${on.yes} of ${counted(on.answered, '“do it” day')}`,
     off.answered > 0 && `${off.yes} of ${counted(off.answered, '“as usual” day')}`,
   ].filter(Boolean);
-  return sides.length > 0 ? `Where you answered, it was done on ${sides.join(' and ')}.` : null;
+  return sides.length > 0 ? `Counting the days you answered, you did it on ${sides.join(' and ')}.` : null;
 }
 
 /** For a table or a report: `helped: next-day strain −9 (range −15 to −3)`. */

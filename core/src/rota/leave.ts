@@ -1,7 +1,7 @@
 import {
   addDays,
   between,
-  dateInWords,
+  spanInWords,
   daysBetween,
   isDayOff,
   kindOf,
@@ -101,7 +101,7 @@ export function leaveEffects(
 /** `3 August to 14 August`, and `The score fell from 62 to 31. It was back near 62 after 9 days.` */
 export function leaveWords(effect: LeaveEffect, today: LocalDate): { dates: string; sentence: string } {
   const { first, last, before, after, backAfter, latest } = effect;
-  const dates = [...new Set([first, last])].map((date) => dateInWords(date, today)).join(' to ');
+  const dates = spanInWords(first, last, today);
   if (after - before >= CHANGE_POINTS)
     return { dates, sentence: `The score rose from ${before} to ${after}.` };
   if (before - after < CHANGE_POINTS) return { dates, sentence: `The score stayed near ${before}.` };

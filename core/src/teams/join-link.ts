@@ -14,6 +14,7 @@ export function launchMessage(organisation: string, link: string, code: string):
   return [
     `You are invited to join ${organisation} on Burnout Score Tracker. Two twenty-second check-ins a day show you whether strain is outpacing recovery.`,
     'Taking part is your choice, and you can pause or leave at any time. Your journal is encrypted, and we cannot read it. We see figures for groups of five or more and no list of who has joined. You can see the same figures, and the app explains their limits before you join.',
-    `Join at ${link}\nIn the phone app, open Settings, then Organisation, and enter the code ${code}`,
+    `Join at ${link}`,
+    `In the phone app, open Settings, then Organisation, and enter the code ${code}`,
   ].join('\n\n');
 }

@@ -28,9 +28,8 @@ export function DeleteAccount() {
     <Screen title="Delete account" subtitle={session.status === 'signedIn' ? session.email : undefined}>
       <Stack>
         <Text>
-          This erases your account and every check-in, reflection, goal, tag, insight, score and health
-          summary, from the server and from this device. Your other devices clear their copy when they next
-          connect.
+          This erases your account and your whole journal, health data included, from the server and from this
+          device. Your other devices clear their copy when they next connect.
         </Text>
         <Text variant="strong">It cannot be undone.</Text>
         {canExport && (

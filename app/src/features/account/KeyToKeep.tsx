@@ -23,29 +23,36 @@ export function KeyToKeep({ written, email }: { written: string; email: string }
         </Text>
       </View>
       <Inline wrap>
-        <Button
-          icon={Copy}
-          label="Copy"
-          onPress={() => sharing.copy(written).then(() => toast('Key copied'), failed('copy'))}
-        />
-        <Button
-          icon={Download}
-          label="Save"
-          onPress={() =>
-            files.saveText({ name: `${SHEET_NAME}.txt`, text: sheetText(...sheet) }).catch(failed('save'))
-          }
-        />
-        <Button
-          icon={Printer}
-          label="Print"
-          onPress={() => files.printPage(SHEET_NAME, sheetPage(...sheet)).catch(failed('print'))}
-        />
+        <View style={styles.way}>
+          <Button
+            icon={Copy}
+            label="Copy"
+            onPress={() => sharing.copy(written).then(() => toast('Key copied'), failed('copy'))}
+          />
+        </View>
+        <View style={styles.way}>
+          <Button
+            icon={Download}
+            label="Save"
+            onPress={() =>
+              files.saveText({ name: `${SHEET_NAME}.txt`, text: sheetText(...sheet) }).catch(failed('save'))
+            }
+          />
+        </View>
+        <View style={styles.way}>
+          <Button
+            icon={Printer}
+            label="Print"
+            onPress={() => files.printPage(SHEET_NAME, sheetPage(...sheet)).catch(failed('print'))}
+          />
+        </View>
       </Inline>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  way: { flexGrow: 1 },
   box: { padding: space.l, borderRadius: RADIUS },
   key: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontWeight: '600', letterSpacing: 3 },
 });

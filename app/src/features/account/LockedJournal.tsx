@@ -1,10 +1,25 @@
 import { fullDate } from '@burnout/core/calendar';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useKeys, useKeyStatus, useMerging, type Unlock } from '../../data/keys';
 import { useServerAction } from '../../data/server-action';
-import { Button, Dialog, Empty, Loading, Note, Problem, Screen, Text, toast, UnlockField } from '../../ui';
+import {
+  Button,
+  Dialog,
+  Empty,
+  IconButton,
+  Loading,
+  Note,
+  Problem,
+  Row,
+  Screen,
+  Section,
+  Text,
+  toast,
+  UnlockField,
+} from '../../ui';
 import { SessionEnded } from './SessionEnded';
 
 function datesOf({ firstDate, lastDate }: { firstDate?: string | null; lastDate?: string | null }): string {
@@ -52,23 +67,11 @@ export function LockedJournal() {
         />
       )}
       {!!locked?.length && (
-        <>
-          <Text>
-            {canOpen
-              ? 'This is from before your password was reset. Open it here, or sign in on a device that still has it, and its entries join your journal.'
-              : 'Your earlier entries are back, apart from some that are damaged. If another device still has them, sign in there.'}
-          </Text>
-          {locked.map((journal) => (
-            <Note key={journal.id} icon={LockKeyhole} text={datesOf(journal)}>
-              <Button
-                kind="quiet"
-                label="Delete it"
-                spoken={`Delete it. ${datesOf(journal)}`}
-                onPress={() => setDeleting({ id: journal.id, dates: datesOf(journal) })}
-              />
-            </Note>
-          ))}
-        </>
+        <Text>
+          {canOpen
+            ? 'Your journal from before the password reset is locked. Open it here, or sign in on a device that still has it, and its entries come back.'
+            : 'Your earlier entries are back, apart from some that are damaged. If another device still has them, sign in there.'}
+        </Text>
       )}
       {canOpen && (
         <>
@@ -84,6 +87,25 @@ export function LockedJournal() {
           <Problem text={unlock.errorAt()} />
           <Button kind="main" label="Open it" busy={unlock.busy} onPress={() => unlock.run()} />
         </>
+      )}
+      {!!locked?.length && (
+        <Section title="Still locked" rows>
+          {locked.map((journal) => (
+            <Row
+              key={journal.id}
+              icon={LockKeyhole}
+              title={datesOf(journal)}
+              control={
+                <IconButton
+                  icon={Trash}
+                  tone="soft"
+                  label={`Delete it. ${datesOf(journal)}`}
+                  onPress={() => setDeleting({ id: journal.id, dates: datesOf(journal) })}
+                />
+              }
+            />
+          ))}
+        </Section>
       )}
       {deleting && (
         <Dialog

@@ -45,7 +45,7 @@ export function RecoveryKeyPage({ onDone, children }: { onDone?: () => void; chi
 
   return (
     <Screen title={written === null ? 'Your recovery key' : 'Save your recovery key'}>
-      <Text>If you forget your password, this key opens your journal. Nobody else can.</Text>
+      <Text>If you forget your password, this key opens your journal. The server cannot.</Text>
       {children}
       {written && session.status === 'signedIn' && <KeyToKeep written={written} email={session.email} />}
       {written === null && (

@@ -1,4 +1,4 @@
-import { dateInWords } from '@burnout/core/calendar';
+import { spanInWords } from '@burnout/core/calendar';
 import { experimentRemovals, lastDayOf, statusOf } from '@burnout/core/experiments';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -32,9 +32,7 @@ export function Experiment({ route }: StaticScreenProps<{ localDate: string }>) 
   }
 
   const status = statusOf(experiment, journal, today);
-  const dates = [experiment.localDate, lastDayOf(experiment)]
-    .map((date) => dateInWords(date, today))
-    .join(' to ');
+  const dates = spanInWords(experiment.localDate, lastDayOf(experiment), today);
   const remove = () =>
     trySaving(store.save(experimentRemovals(experiment, journal), { onSaved: () => navigation.goBack() }));
   return (

@@ -128,8 +128,8 @@ function Form({ ideas, first }: { ideas: Idea[]; first: Idea | undefined }) {
       }
     >
       <Text>
-        Bad weeks often end by themselves, so before and after can mislead. Here, chance picks half of your
-        days as “do it” days. On the others, live as usual: nothing is off limits.
+        Chance picks half of your days as “do it” days. On the others, live as usual: nothing is off limits.
+        That way, a bad week that ends by itself cannot take the credit.
       </Text>
       <Stack gap="s">
         <Field

@@ -40,31 +40,33 @@ export function Result({ experiment, today }: { experiment: Experiment; today: L
       <Text variant="heading">{verdictSentence(result)}</Text>
       {estimate && <RangeBar {...estimate} />}
       <Text tone="soft">{notes.filter(Boolean).join(' ')}</Text>
-      <Stack gap="s">
-        {isLatest && verdict !== 'harmed' && experiment.answer !== 'kept' && (
-          <Button
-            kind={verdict === 'helped' ? 'main' : 'plain'}
-            label="Keep the habit"
-            onPress={() => answer('kept', 'Kept. It is on Today.')}
-          />
-        )}
-        {mayStart && (
-          <>
+      {(isLatest || mayStart) && (
+        <Stack gap="s">
+          {isLatest && verdict !== 'harmed' && experiment.answer !== 'kept' && (
             <Button
-              label="Repeat it"
-              onPress={() => navigation.navigate('NewExperiment', { repeat: experiment.localDate })}
+              kind={verdict === 'helped' ? 'main' : 'plain'}
+              label="Keep the habit"
+              onPress={() => answer('kept', 'Kept. It is on Today.')}
             />
-            <Button label="Try another" onPress={() => navigation.navigate('NewExperiment')} />
-          </>
-        )}
-        {isLatest && experiment.answer !== 'closed' && (
-          <Button
-            kind="quiet"
-            label="Take it off Today"
-            onPress={() => answer('closed', 'It stays under Insights.')}
-          />
-        )}
-      </Stack>
+          )}
+          {mayStart && (
+            <>
+              <Button
+                label="Repeat it"
+                onPress={() => navigation.navigate('NewExperiment', { repeat: experiment.localDate })}
+              />
+              <Button label="Try another" onPress={() => navigation.navigate('NewExperiment')} />
+            </>
+          )}
+          {isLatest && experiment.answer !== 'closed' && (
+            <Button
+              kind="quiet"
+              label="Take it off Today"
+              onPress={() => answer('closed', 'It stays under Insights.')}
+            />
+          )}
+        </Stack>
+      )}
     </>
   );
 }

@@ -23,7 +23,7 @@ import {
   MIN_DAYS_EACH_SIDE,
 } from '@burnout/core/tags';
 import { View } from 'react-native';
-import { BandMark, NotMedicalNotice, Row, Screen, Section, Text } from '../../ui';
+import { BandMark, Columns, NotMedicalNotice, Row, Screen, Section, Text } from '../../ui';
 
 const percent = (share: number) => `${round(share * 100)}%`;
 const EXAMPLE = { score: 30, strain: 80 };
@@ -31,39 +31,25 @@ const BY_WEIGHT = [...RATING_KEYS].sort((a, b) => WEIGHTS[b] - WEIGHTS[a]);
 
 export function Method() {
   return (
-    <Screen title="How the score works" subtitle="Plain arithmetic on your own answers, done on this device.">
-      <Section title="A day's strain">
-        <Text>
-          {`Each rating becomes points: a 5 is 0, a 1 is 100, and the others fall evenly between. The day's strain is their average, with these weights. If you skip a rating, the rest share its weight.`}
-        </Text>
-        <View>
-          {BY_WEIGHT.map((key) => (
-            <Row key={key} title={RATING_NAMES[key]} value={`${WEIGHTS[key]}%`} />
-          ))}
-        </View>
-      </Section>
+    <Screen
+      full
+      title="How the score works"
+      subtitle="Plain arithmetic on your own answers, done on this device."
+    >
+      <Columns left={<Score />} right={<Findings />} />
+    </Screen>
+  );
+}
 
-      <Section title="Health data, if you have any">
-        <Text>It adjusts the strain of a day on which you checked in. Steps are shown, and add nothing.</Text>
-        <View>
-          <Row
-            title={`Under ${SHORT_SLEEP_MINUTES / 60} hours of sleep`}
-            value={signed(HEALTH_POINTS.shortSleep)}
-          />
-          <Row
-            title={`Heart rate variability over ${percent(1 - LOW_HRV_SHARE)} below your usual`}
-            value={signed(HEALTH_POINTS.lowHrv)}
-          />
-          <Row
-            title={`${EXERCISE_MINUTES} minutes or more of exercise`}
-            value={signed(HEALTH_POINTS.exercise)}
-          />
-        </View>
-      </Section>
-
+function Score() {
+  return (
+    <>
       <Section title="The score">
         <Text>
-          {`Each day with a check-in moves the score ${percent(ALPHA)} of the way to that day's strain. From ${EXAMPLE.score}, a hard day of ${EXAMPLE.strain} takes it only to ${round(EXAMPLE.score + ALPHA * (EXAMPLE.strain - EXAMPLE.score))}. It starts after ${CHECK_INS_FOR_A_SCORE} check-ins, and stays where it is on days that you miss. After ${FRESH_START_DAYS} days with no check-in, it starts afresh.`}
+          {`Each day with a check-in moves the score ${percent(ALPHA)} of the way to that day's strain. From ${EXAMPLE.score}, a hard day of ${EXAMPLE.strain} takes it only to ${round(EXAMPLE.score + ALPHA * (EXAMPLE.strain - EXAMPLE.score))}.`}
+        </Text>
+        <Text>
+          {`It starts after ${CHECK_INS_FOR_A_SCORE} check-ins, and stays where it is on days that you miss. After ${FRESH_START_DAYS} days with no check-in, it starts afresh.`}
         </Text>
         <View>
           {BANDS.map((band) => {
@@ -81,6 +67,42 @@ export function Method() {
         </View>
       </Section>
 
+      <Section title="A day's strain">
+        <Text>
+          Each rating becomes points: a 5 is 0, a 1 is 100, and the others fall evenly between. The day's
+          strain is their average, with these weights. If you skip a rating, the rest share its weight.
+        </Text>
+        <View>
+          {BY_WEIGHT.map((key) => (
+            <Row key={key} title={RATING_NAMES[key]} value={`${WEIGHTS[key]}%`} />
+          ))}
+        </View>
+      </Section>
+
+      <Section title="Health data, if you have any">
+        <Text>It adjusts the strain of a day on which you checked in. Steps are only shown.</Text>
+        <View>
+          <Row
+            title={`Under ${SHORT_SLEEP_MINUTES / 60} hours of sleep`}
+            value={signed(HEALTH_POINTS.shortSleep)}
+          />
+          <Row
+            title={`Heart rate variability more than ${percent(1 - LOW_HRV_SHARE)} below your usual`}
+            value={signed(HEALTH_POINTS.lowHrv)}
+          />
+          <Row
+            title={`${EXERCISE_MINUTES} minutes or more of exercise`}
+            value={signed(HEALTH_POINTS.exercise)}
+          />
+        </View>
+      </Section>
+    </>
+  );
+}
+
+function Findings() {
+  return (
+    <>
       <Section title="Factors">
         <Text>
           {`A factor is how far one rating moved the day's strain, compared with your own ${BASELINE_DAYS} days before. Plus means harder than usual.`}
@@ -89,19 +111,24 @@ export function Method() {
 
       <Section title="The trend">
         <Text>
-          {`The last week's average score is set against the week before. ${TREND_POINTS} or more points up is rising, which is worse, and as many down is falling. It needs ${TREND_MIN_SCORED_DAYS} scored days. When one day stands far above the rest and alone explains a rise, the app says so, except in the High band.`}
+          {`The last week's average score is compared with the week before. Up by ${TREND_POINTS} or more is rising, which is worse. Down by as much is falling. It needs ${TREND_MIN_SCORED_DAYS} scored days.`}
         </Text>
+        <Text>If one hard day explains a rise, the app says so, unless your score is High.</Text>
         <Text>
-          {`Strain can also build too slowly for that to see. So the last four weeks are set against the four before: ${LONG_VIEW_POINTS} or more points up is climbing, and as many down is easing.`}
+          {`Strain can also build slowly, so the last four weeks are compared with the four before. Up by ${LONG_VIEW_POINTS} or more is climbing. Down by as much is easing.`}
         </Text>
       </Section>
 
       <Section title="Boosters and drainers">
         <Text>
-          {`Strain on the day after you log one is compared with the day after you do not, over the last ${EFFECT_WINDOW_DAYS} days. With ${MIN_DAYS_EACH_SIDE} days on each side and a gap of ${MATTERS_POINTS} points, it matters.`}
+          {`The days after you logged one are compared with the other days, over the last ${EFFECT_WINDOW_DAYS}. It matters if their strain differs by ${MATTERS_POINTS} points or more, with at least ${MIN_DAYS_EACH_SIDE} days of each.`}
         </Text>
         <Text>
-          {`Chance alone often makes such a gap, so it starts as an early sign. It is confirmed when it holds on up to ${EVIDENCE_WINDOW_DAYS} days, allowing for the kind of day, how hard those days already were and how many things you track. If nothing is left of it then, it reads “Probably chance”. Even a confirmed one is a link, not proof of a cause.`}
+          {`Chance often makes such a gap, so it starts as an early sign. A stricter test then looks at up to ${EVIDENCE_WINDOW_DAYS} days. It allows for the kind of day, how hard those days already were and how many things you track.`}
+        </Text>
+        <Text>
+          A gap that passes is confirmed: a link, not proof of a cause. One that vanishes reads “Probably
+          chance”.
         </Text>
       </Section>
 
@@ -122,6 +149,6 @@ export function Method() {
       <Section title="What it is not" rows>
         <NotMedicalNotice />
       </Section>
-    </Screen>
+    </>
   );
 }

@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { justSetUp } from '../../data/first-look';
 import { useJournalStore } from '../../data/journal';
 import { useSettingsStore } from '../../data/settings';
-import { Button, Progress, Screen, trySaving, useAndroidBack } from '../../ui';
+import { Button, Inline, Progress, Screen, Text, trySaving, useAndroidBack } from '../../ui';
 
 export interface OnboardingStep {
   title: string;
@@ -32,11 +33,18 @@ export function Onboarding({ steps }: { steps: OnboardingStep[] }) {
     <Screen
       key={title}
       title={title}
-      subtitle={place}
+
       onBack={index > 0 ? back : undefined}
-      actions={<Button kind="quiet" label="Support" onPress={() => navigation.navigate('Support')} />}
+      masthead={
+        <View>
+          <Inline spread wrap>
+            <Text tone="soft">{place}</Text>
+            <Button kind="quiet" label="Support" onPress={() => navigation.navigate('Support')} />
+          </Inline>
+          <Progress label={place} share={(index + 1) / steps.length} />
+        </View>
+      }
     >
-      <Progress label={place} share={(index + 1) / steps.length} />
       <Step onDone={next} />
     </Screen>
   );

@@ -25,7 +25,7 @@ export function NeverSeen() {
   return (
     <Section title="Your employer is never shown" rows>
       <Row icon={EyeOff} title="A list of who has joined, or who is in which team" />
-      <Row icon={EyeOff} title="Any score or band as yours" />
+      <Row icon={EyeOff} title="Which score or band is yours" />
       <Row
         icon={EyeOff}
         title="Your check-ins, reflections, goals, tags or health data"

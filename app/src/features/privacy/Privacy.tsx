@@ -7,6 +7,11 @@ const SECTIONS = {
     'So nobody can open your journal for you. If you forget your password, you need your recovery key or a device that still has the journal.',
     'The copy on your device is not encrypted by the app. Anyone who can unlock the device or open your browser can read it, and so may an employer who manages that device. Signing out wipes it.',
   ],
+  'What an employer sees': [
+    'Nothing, unless you join their organisation. Then its admins and members see how many people have joined and how many had a score each week. For a group of at least five, they see the median score, and with at least ten, roughly what share is in each band.',
+    'They are never shown a list of members, an entry or health data, and no score is shown as anyone’s. Your device sends one number a week: your average score, including any points that health data added or took away. It is stored without your name, and erased when the week closes.',
+    'This has limits. An employer who knows when you joined or left can guess your band from changes in the figures, above all in a small, steady team. An admin who filled a team with fake accounts could work out the one real score, and whoever runs the server could watch it for your weekly number.',
+  ],
   'What the server knows': [
     'Your email address, when you sign in, and your organisation and team. It knows which dates have an entry, roughly how large each is, and when it was sent.',
     'Whoever runs it could try to guess your password, so choose a hard one. They could also alter the web app that they serve, which encryption cannot stop. Ask who that is if you don’t know.',
@@ -19,11 +24,6 @@ const SECTIONS = {
   'Health data': [
     'If you link Health Connect or Apple Health, the app reads sleep, steps, exercise and heart rate variability. It never writes to them.',
     'Your phone turns these into one summary a day, and only that summary goes to your account, encrypted. It is used for your score and insights, and for nothing else. You can end access in the health store at any time. Past summaries stay until you remove them in Settings.',
-  ],
-  'What an employer sees': [
-    'Nothing, unless you join their organisation. Then its admins and members see how many people have joined and how many had a score each week. For a group of at least five, they see the median score, and with at least ten, roughly what share is in each band.',
-    'They are never shown a list of members, an entry or health data, and no score is shown as anyone’s. Your device sends one number a week: your average score, including any points that health data added or took away. It is stored without your name, and erased when the week closes.',
-    'This has limits. An employer who knows when you joined or left can guess your band from changes in the figures, above all in a small, steady team. An admin who filled a team with fake accounts could work out the one real score, and whoever runs the server could watch it for your weekly number.',
   ],
   'What never happens': [
     'Your data is not sold and not used for advertising. The app has no analytics or trackers, and sends your entries only to your server.',

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { timePicker } from '../../platform/time-picker';
-import { Dialog, Row, space, Stack, Text, TimeField } from '../../ui';
+import { Dialog, Row, space, Stack, Text, TimeField, useTheme } from '../../ui';
 
 interface Props {
   label: string;
@@ -16,10 +16,11 @@ interface Props {
 /** The phone's own picker, or a typed time in a browser. */
 export function ReminderTime({ label, value, error, onChange }: Props) {
   const [turning, setTurning] = useState<ClockTime | null>(null);
+  const theme = useTheme();
   const picker = timePicker;
   if (!picker) {
     return (
-      <View style={{ paddingTop: space.s }}>
+      <View style={{ paddingVertical: space.s, borderBottomWidth: 1, borderColor: theme.rule }}>
         <TimeField label={label} value={value} error={error} onChange={onChange} />
       </View>
     );

@@ -1,10 +1,11 @@
 import { CHECK_IN_KINDS, timeInWords, type CheckInKind, type ClockTime } from '@burnout/core/calendar';
 import { REMINDER_SETTING } from '@burnout/core/reminders';
+import { View } from 'react-native';
 import { useJournal } from '../../data/journal';
 import { allowReminders } from '../../data/phone/reminders';
 import { useSettingsStore } from '../../data/settings';
 import { webPush } from '../../platform/web-push';
-import { Screen, Stack, Text, toast, trySaving } from '../../ui';
+import { Screen, Text, toast, trySaving } from '../../ui';
 import { PermissionNote } from './PermissionNote';
 import { ReminderControl } from './ReminderControl';
 import { RotaReminders } from './RotaReminders';
@@ -26,11 +27,11 @@ export function Reminders() {
         One quiet notification for each check-in, skipped when you’ve already done it. It never shows a score.
       </Text>
       {webPush ? <ThisBrowser /> : <PermissionNote anySaved={CHECK_IN_KINDS.some(timeOf)} />}
-      <Stack gap="l">
+      <View>
         {CHECK_IN_KINDS.map((kind) => (
           <ReminderControl key={kind} kind={kind} time={timeOf(kind)} onChange={(time) => save(kind, time)} />
         ))}
-      </Stack>
+      </View>
       <RotaReminders />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { CHECK_IN_KINDS, type CheckInKind, type ClockTime } from '@burnout/core/
 import { REMINDER_SETTING, suggestedReminderTime } from '@burnout/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useBrowserRinging } from '../../data/browser-ringing';
 import { useJournal } from '../../data/journal';
 import { allowReminders, useNotificationPermission } from '../../data/phone/reminders';
@@ -63,16 +64,18 @@ function Times({ onDone }: { onDone: () => void }) {
   return (
     <>
       <Stack>
-        {CHECK_IN_KINDS.map((kind) => (
-          <ReminderControl
-            key={kind}
-            brief
-            kind={kind}
-            time={times[kind]}
-            onChange={(time) => choose(kind, time)}
-            onRefuse={() => setRefused((others) => ({ ...others, [kind]: true }))}
-          />
-        ))}
+        <View>
+          {CHECK_IN_KINDS.map((kind) => (
+            <ReminderControl
+              key={kind}
+              brief
+              kind={kind}
+              time={times[kind]}
+              onChange={(time) => choose(kind, time)}
+              onRefuse={() => setRefused((others) => ({ ...others, [kind]: true }))}
+            />
+          ))}
+        </View>
         <Button kind="quiet" label="I work shifts or nights" onPress={() => navigate('DayStart')} />
         <PermissionNote anySaved={false} />
         {browser.obstacle ? <ObstacleNote obstacle={browser.obstacle} /> : <Problem text={pushFailure} />}

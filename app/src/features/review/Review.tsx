@@ -53,35 +53,37 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
     <Screen full title="Weekly review">
       <Columns
         left={
-          <Stack gap="l">
-            <Pager
-              title={
-                periodName({ span: 7, first: monday, last: review.sunday }) +
-                (monday > ended ? ', so far' : '')
-              }
-              back={step('Earlier week', earlier)}
-              forward={step('Later week', later)}
-            />
-            {journal.complete || review.ratedDays > 0 ? (
-              <Stack gap="xs">
-                <Text variant="heading" level={2}>
-                  {words.headline}
-                </Text>
-                <Text tone="soft">
-                  {words.detail || 'A review needs no more than two days with a check-in.'}
-                </Text>
-              </Stack>
-            ) : (
-              <Loading text="Opening your older entries…" />
-            )}
-            {review.ratedDays > 0 && <WeekBars strains={review.strains} today={today} />}
+          <>
+            <Stack gap="l">
+              <Pager
+                title={
+                  periodName({ span: 7, first: monday, last: review.sunday }) +
+                  (monday > ended ? ', so far' : '')
+                }
+                back={step('Earlier week', earlier)}
+                forward={step('Later week', later)}
+              />
+              {journal.complete || review.ratedDays > 0 ? (
+                <Stack gap="xs">
+                  <Text variant="heading" level={2}>
+                    {words.headline}
+                  </Text>
+                  <Text tone="soft">
+                    {words.detail || 'Two days with a check-in are enough for a review.'}
+                  </Text>
+                </Stack>
+              ) : (
+                <Loading text="Opening your older entries…" />
+              )}
+              {review.ratedDays > 0 && <WeekBars strains={review.strains} today={today} />}
+            </Stack>
             {review.extremes && (
               <Section title="Two days to learn from" aside="Strain" rows>
                 <OneDay name="Hardest" day={review.extremes.hardest} />
                 <OneDay name="Best" day={review.extremes.best} />
               </Section>
             )}
-          </Stack>
+          </>
         }
         right={
           <>
@@ -96,9 +98,9 @@ export function Review({ route }: StaticScreenProps<{ week?: string } | undefine
               <Focus monday={monday} focus={focus} offers={focusOffers(journal, review)} />
             )}
             {monday > ended && (
-              <Text variant="small" tone="soft">
-                After Sunday’s evening check-in, you can choose one focus for next week here.
-              </Text>
+              <Section title="One focus for the week ahead">
+                <Text tone="soft">You can choose it after Sunday’s evening check-in.</Text>
+              </Section>
             )}
           </>
         }

@@ -47,10 +47,11 @@ const Results = memo(function Results({ query }: { query: string }) {
     : pulledOnce
       ? ''
       : ' on this device, which has not fetched your history yet';
+  const qualifier = (words.length ? ' found' : '') + reach;
   return (
     <Stack>
       <Text role="status" variant="small" tone="soft">
-        {`${counted(found.length, 'reflection')}${words.length ? ' found' : ''}${reach}`}
+        {found.length > 0 || qualifier ? counted(found.length, 'reflection') + qualifier : ''}
       </Text>
       {found.length > 0 && (
         <View role="list" aria-label="Reflections, newest first">

@@ -1,6 +1,7 @@
 import { longDate, type LocalDate } from '@burnout/core/calendar';
 import { shorten } from '@burnout/core/journal';
 import type { Summary } from '@burnout/core/transfer';
+import { View } from 'react-native';
 import { Button, CheckRow, Inline, Section, Stack, Text } from '../../ui';
 
 interface Props {
@@ -26,7 +27,7 @@ export function Reflections({ summary: { reflections, period }, ticked, onChange
     <Section title="Reflections" aside={`${chosen.length} of ${dates.length} included`}>
       <Stack gap="xs">
         <Text variant="small" tone="soft">
-          These stay private unless you tick them. Those you tick go, in full, on a further page.
+          Only those you tick are printed, in full, after the first page.
         </Text>
         <Inline>
           {chosen.length === dates.length ? (
@@ -35,6 +36,8 @@ export function Reflections({ summary: { reflections, period }, ticked, onChange
             <Button kind="quiet" label="Tick all" onPress={() => onChange(new Set(dates))} />
           )}
         </Inline>
+      </Stack>
+      <View>
         {[...reflections].reverse().map(({ localDate, text }) => (
           <CheckRow
             key={localDate}
@@ -44,7 +47,7 @@ export function Reflections({ summary: { reflections, period }, ticked, onChange
             onChange={(checked) => tick(localDate, checked)}
           />
         ))}
-      </Stack>
+      </View>
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { useNow } from '../../data/clock';
 import { useDeviceValue, useHistory, useJournal } from '../../data/journal';
@@ -19,6 +20,7 @@ import { useFirstPull } from '../../data/sync';
 import { files } from '../../platform/files';
 import {
   Button,
+  Columns,
   Empty,
   Field,
   Note,
@@ -31,6 +33,7 @@ import {
   Stack,
   Text,
   trySaving,
+  useWide,
 } from '../../ui';
 import { Reflections } from './Reflections';
 
@@ -40,6 +43,7 @@ const OWN_LINES_SCHEMA = v.object({ name: v.string(), help: v.string() });
 export function Summary() {
   const journal = useJournal();
   const history = useHistory();
+  const wide = useWide();
   const { fetching } = useFirstPull();
   const today = useNow().localDate;
   const [length, setLength] = useState<SummaryLength>(30);
@@ -71,13 +75,20 @@ export function Summary() {
     }
   }
 
+  const period = (
+    <Stack gap="s">
+      <Segmented label="Period" options={LENGTHS} value={length} onChange={setLength} />
+      <Text variant="small" tone="soft">{`${fullDate(summary.period.first)} to ${fullDate(today)}`}</Text>
+    </Stack>
+  );
   return (
     <Screen
+      full
       title="Summary for a doctor"
       subtitle="One page to take to an appointment."
       footer={
         hasEntries && (
-          <>
+          <Stack gap="s" style={wide && styles.underRightColumn}>
             {state === 'failed' && <Note problem text="The page could not be made. Please try again." />}
             {tooLong && <Note problem text="Shorten what you typed, so that it fits the page." />}
             <Button
@@ -88,52 +99,60 @@ export function Summary() {
               disabled={tooLong || fetching}
               onPress={print}
             />
-          </>
+          </Stack>
         )
       }
     >
-      <Stack gap="s">
-        <Segmented label="Period" options={LENGTHS} value={length} onChange={setLength} />
-        <Text variant="small" tone="soft">
-          {`${fullDate(summary.period.first)} to ${fullDate(today)}`}
-        </Text>
-      </Stack>
       {hasEntries ? (
-        <>
-          <Section title="The page opens with" rows>
-            {glanceOf(summary).map(({ name, text }) => (
-              <Row key={name} title={name} detail={text} />
-            ))}
-            <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
-              {`It also has the chart of your score, and your average ratings and sleep.${tagNames && ` It names these tags: ${tagNames}.`}`}
-            </Text>
-          </Section>
-          <Section title="In your own words" aside="Optional">
-            <Field
-              label="Name"
-              autoComplete="name"
-              limit={OWN_LINE_LIMITS.name}
-              value={own.name}
-              onChangeText={(name) => write({ ...own, name })}
-            />
-            <Field
-              label="What I want help with"
-              hint="Both stay on this device. Your email address is never on the page."
-              multiline
-              limit={OWN_LINE_LIMITS.help}
-              value={own.help}
-              onChangeText={(help) => write({ ...own, help })}
-            />
-          </Section>
-          <Reflections summary={summary} ticked={ticked} onChange={setTicked} />
-        </>
-      ) : (
-        <Empty
-          icon={FileText}
-          title={`No check-ins in the last ${length} days`}
-          text="Check in for a few days and the summary will be here. You do not need one to talk to a doctor."
+        <Columns
+          left={
+            <>
+              {period}
+              <Section title="The page opens with" rows>
+                {glanceOf(summary).map(({ name, text }) => (
+                  <Row key={name} title={name} detail={text} />
+                ))}
+                <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
+                  {`It also has the chart of your score, and your average ratings and sleep.${tagNames && ` It names these tags: ${tagNames}.`}`}
+                </Text>
+              </Section>
+            </>
+          }
+          right={
+            <>
+              <Section title="In your own words" aside="Optional">
+                <Field
+                  label="Name"
+                  autoComplete="name"
+                  limit={OWN_LINE_LIMITS.name}
+                  value={own.name}
+                  onChangeText={(name) => write({ ...own, name })}
+                />
+                <Field
+                  label="What I want help with"
+                  hint="Both stay on this device. Your email address is never on the page."
+                  multiline
+                  limit={OWN_LINE_LIMITS.help}
+                  value={own.help}
+                  onChangeText={(help) => write({ ...own, help })}
+                />
+              </Section>
+              <Reflections summary={summary} ticked={ticked} onChange={setTicked} />
+            </>
+          }
         />
+      ) : (
+        <>
+          {period}
+          <Empty
+            icon={FileText}
+            title={`No check-ins in the last ${length} days`}
+            text="Check in for a few days and the summary will be here. You do not need one to talk to a doctor."
+          />
+        </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ underRightColumn: { marginStart: '50%', paddingStart: space.xxl / 2 } });

@@ -20,7 +20,7 @@ test('the summary is shared as a PDF with only the ticked reflection, and leaves
     { name: 'wellbeing-summary-2026-03-04.pdf', type: 'application/pdf' },
   ]);
   const page = phoneFiles.shared[0].content.toString();
-  expect(page).toMatch(/40 on 3 March[^]*Headaches again/);
+  expect(page).toMatch(/40 of 100 on 3 March[^]*Headaches again/);
   expect(page).not.toContain('eyes only');
   await eventually(() => expect(phoneFiles.left()).toEqual([]));
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useServerAction } from '../../data/server-action';
 import { useAccount, useAuth } from '../../data/session';
 import { useAdminActions, type Org } from '../../data/team';
-import { Button, Inline, Problem, Row, Section, Text } from '../../ui';
+import { Button, Inline, Problem, Row, Section, Stack, Text } from '../../ui';
 import { Code } from './Code';
 import { Confirm } from './Confirm';
 
@@ -11,50 +11,52 @@ export function Admins({ org }: { org: Org }) {
   const { removeAdmin } = useAdminActions();
   const own = useAccount().data!;
   return (
-    <Section title="Admins">
-      <View>
-        <Row
-          title="You"
-          detail={
-            org.lastAdmin
-              ? 'The only admin. With a second, the organisation carries on if you leave.'
-              : own.email
-          }
-          control={
-            !org.lastAdmin && (
-              <View>
-                <Confirm
-                  button={{ kind: 'quiet', label: 'Step down' }}
-                  question="Step down as an admin?"
-                  consequence="You stay a member. Only another admin can make you one again."
-                  verb="Step down"
-                  action={() => removeAdmin(own.userId)}
-                  done="You are no longer an admin"
-                />
-              </View>
-            )
-          }
-        />
-        {org.otherAdmins.map(({ userId, email }) => (
+    <Section title="Admins" rows>
+      <Stack>
+        <View>
           <Row
-            key={userId}
-            title={email}
+            title="You"
+            detail={
+              org.lastAdmin
+                ? 'The only admin. With a second, the organisation carries on if you leave.'
+                : own.email
+            }
             control={
-              <View>
-                <Confirm
-                  button={{ kind: 'quiet', label: 'Remove', spoken: `Remove ${email}` }}
-                  question={`Remove ${email} as an admin?`}
-                  consequence={`They stay a member, and know the invite code. If they have left the firm, ask everyone to rejoin next.${org.adminCode ? ' The admin code stops working too.' : ''}`}
-                  verb="Remove"
-                  action={() => removeAdmin(userId)}
-                  done="Admin removed"
-                />
-              </View>
+              !org.lastAdmin && (
+                <View>
+                  <Confirm
+                    button={{ kind: 'quiet', label: 'Step down' }}
+                    question="Step down as an admin?"
+                    consequence="You stay a member. Only another admin can make you one again."
+                    verb="Step down"
+                    action={() => removeAdmin(own.userId)}
+                    done="You are no longer an admin"
+                  />
+                </View>
+              )
             }
           />
-        ))}
-      </View>
-      <AdminCode org={org} />
+          {org.otherAdmins.map(({ userId, email }) => (
+            <Row
+              key={userId}
+              title={email}
+              control={
+                <View>
+                  <Confirm
+                    button={{ kind: 'quiet', label: 'Remove', spoken: `Remove ${email}` }}
+                    question={`Remove ${email} as an admin?`}
+                    consequence={`They stay a member, and know the invite code. If they have left the firm, ask everyone to rejoin next.${org.adminCode ? ' The admin code stops working too.' : ''}`}
+                    verb="Remove"
+                    action={() => removeAdmin(userId)}
+                    done="Admin removed"
+                  />
+                </View>
+              }
+            />
+          ))}
+        </View>
+        <AdminCode org={org} />
+      </Stack>
     </Section>
   );
 }

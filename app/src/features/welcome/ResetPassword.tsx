@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { hasCode } from '../../data/api';
 import { PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useSession } from '../../data/session';
-import { Button, PasswordField, Problem, Screen, Text, toast } from '../../ui';
+import { Button, Empty, PasswordField, Problem, Screen, Text, toast } from '../../ui';
 import { LockedOut } from './LockedOut';
 
 /** The link opens in a browser. Its token and address are in the fragment, which no server or proxy is sent. */
@@ -38,13 +39,23 @@ export function ResetPassword() {
     }
     leave();
   });
-  const whole = !!token && !!email;
+  if (!token || !email) {
+    return (
+      <Screen title="Choose a new password">
+        <Empty
+          icon={Unlink}
+          title="This link is incomplete"
+          text="Open the whole link, or ask for a new one."
+        />
+      </Screen>
+    );
+  }
   const fieldError = reset.errorAt('password');
   return (
     <Screen title="Choose a new password" subtitle={email}>
       <Text>
-        Choose one that you have never used here. Nothing is erased, and your other devices will ask you to
-        sign in again.
+        Pick one that you have never used here. Nothing is erased, and your other devices will ask you to sign
+        in again.
       </Text>
       <PasswordField
         isNew
@@ -52,15 +63,15 @@ export function ResetPassword() {
         hint={PASSWORD_HINT}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={() => whole && reset.run()}
+        onSubmitEditing={() => reset.run()}
         error={fieldError}
       />
-      {!whole && <Problem text="This link is incomplete. Open the whole link, or ask for a new one." />}
+
       {!fieldError && <Problem text={reset.error?.message} />}
       <Button
         kind="main"
         label="Change password"
-        disabled={!whole}
+
         busy={reset.busy}
         onPress={() => reset.run()}
       />

@@ -6,8 +6,8 @@ export function SignInToDelete() {
   return (
     <Screen title="Delete your account">
       <Text>
-        You can delete your Burnout Score Tracker account and every entry in it from here, without the app.
-        Sign in first. Nothing is deleted until you confirm on the next page.
+        Sign in to delete your Burnout Score Tracker account and every entry in it. Nothing is deleted until
+        you confirm on the next page.
       </Text>
       <SignInForm />
     </Screen>

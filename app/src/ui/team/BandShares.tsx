@@ -139,7 +139,8 @@ const useStyles = themedStyles((theme) => ({
   columns: { flexDirection: 'row', pointerEvents: 'none' },
   column: { flex: 1, minWidth: 0, paddingVertical: space.xs },
   picked: { backgroundColor: theme.accentWash },
-  stack: { height: HEIGHT, gap: 1 },
+  // On paper, so that the picked column's wash does not tint the paler bands.
+  stack: { height: HEIGHT, gap: 1, backgroundColor: theme.paper },
   spaced: { marginHorizontal: '12%', marginBottom: space.xs },
   withheld: { borderWidth: 1, borderColor: theme.rule },
   low: { backgroundColor: theme.band.low, opacity: 0.35 },

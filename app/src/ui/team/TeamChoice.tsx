@@ -12,13 +12,14 @@ interface Props {
 
 export function TeamChoice({ label, teams, none, value, onChange }: Props) {
   if (teams.length === 0) return null;
+  const sorted = [...teams].sort((a, b) => a.name.localeCompare(b.name));
   return (
     <Stack gap="s">
       <Text variant="strong" aria-hidden>
         {label}
       </Text>
       <Inline wrap role="radiogroup" aria-label={label}>
-        {[...teams, { id: null, name: none }].map(({ id, name }) => (
+        {[...sorted, { id: null, name: none }].map(({ id, name }) => (
           <Chip key={id ?? 'none'} radio label={name} checked={id === value} onPress={() => onChange(id)} />
         ))}
       </Inline>

@@ -5,7 +5,7 @@ import { CONTRIBUTORS_FOR_A_MEDIAN, medianNote, type TeamFigures } from '@burnou
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BandLabel, Inline, Note, Section, space, Text } from '..';
+import { BandLabel, Inline, Note, Section, space, Text, textWidth } from '..';
 
 function Figure({ name, value, children }: { name: string; value: number; children?: ReactNode }) {
   return (
@@ -37,13 +37,15 @@ export function ThisWeek({
       aside={`${shortDate(week.weekStart)} to ${shortDate(addDays(week.weekStart, 6))}`}
     >
       <View style={styles.figures}>
-        <Figure name="Members" value={memberCount} />
-        <Figure name="Contributors this week" value={contributorsThisWeek} />
         {week.medianScore !== null && (
           <Figure name="Median score so far" value={week.medianScore}>
             <BandLabel band={bandOf(week.medianScore)} />
           </Figure>
         )}
+        <View style={[styles.figures, styles.counts]}>
+          <Figure name="Members" value={memberCount} />
+          <Figure name="Contributors this week" value={contributorsThisWeek} />
+        </View>
       </View>
       {week.medianScore === null ? (
         <Note
@@ -53,7 +55,7 @@ export function ThisWeek({
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`${medianNote(week)}. It holds still until ${CONTRIBUTORS_FOR_A_MEDIAN} people have added or changed their figure.`}
+          {`${medianNote(week)}. It updates once ${CONTRIBUTORS_FOR_A_MEDIAN} people have added or changed their figure.`}
         </Text>
       )}
     </Section>
@@ -62,5 +64,6 @@ export function ThisWeek({
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.m },
-  figure: { flexGrow: 1, maxWidth: 240 },
+  counts: { flexGrow: 2, flexShrink: 1 },
+  figure: { flexGrow: 1, maxWidth: textWidth(240) },
 });

@@ -21,7 +21,7 @@ const highDays: Wording = ({ period: { scores }, highSince, standing }, on) => {
   const inBand = (band: string) => scores.filter(({ value }) => bandOf(value) === band);
   const [high, elevated] = [inBand('high'), inBand('elevated').length];
   const days = counted(scores.length, 'scored day');
-  if (high.length === 0) return `None of ${days}.${elevated ? ` ${elevated} elevated.` : ''}`;
+  if (high.length === 0) return `None of ${days}.${elevated ? ` ${counted(elevated, 'day')} elevated.` : ''}`;
   const [first, last] = [high[0]!.localDate, high[high.length - 1]!.localDate];
   const when =
     highSince && !standing?.old
@@ -34,8 +34,8 @@ const highDays: Wording = ({ period: { scores }, highSince, standing }, on) => {
 
 const latestScore: Wording = ({ standing }, on) => {
   if (!standing) return 'There are too few recent check-ins for a score.';
-  const band = BAND_DETAILS[standing.band].name.toLowerCase();
-  return `${standing.value} on ${on(standing.source.localDate)}, in the ${band} band. ${trendWords(standing).headline}.`;
+  const band = BAND_DETAILS[standing.band].name;
+  return `${standing.value} of 100 on ${on(standing.source.localDate)}, in the ${band} band. ${trendWords(standing).headline}.`;
 };
 
 const leave: Wording = ({ away, leaveEffects: [newest], period }) => {
@@ -61,7 +61,7 @@ const triedThings: Wording = ({ tried }) => {
 };
 
 const LINES: [name: string, Wording][] = [
-  ['High days', highDays],
+  ['High strain', highDays],
   ['Latest score', latestScore],
   ['Long view', ({ longView }) => longView && inFull(longViewWords(longView))],
   ['Leave', leave],

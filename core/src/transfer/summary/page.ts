@@ -63,14 +63,14 @@ function tags({ tags: shown, weakerTags }: Summary): string {
   ]);
   const more = weakerTags > 0 ? ` Not shown: ${counted(weakerTags, 'weaker link')}.` : '';
   return `<section>${title}${table(['Logged', 'Listed as', 'Next-day strain', 'Days compared', 'Evidence'], rows, 'tags')}
-<p class="soft small">An early sign may be chance. A confirmed link holds after allowing for the weekday, that day’s own strain and the number of things logged. Neither shows a cause.${more}</p></section>`;
+<p class="soft small">An early sign may be chance. A confirmed link holds after allowing for the kind of day, that day’s own strain and the number of things logged. Neither shows a cause.${more}</p></section>`;
 }
 
 function footnote(): string {
   const weights = RATING_KEYS.map((key) => `${RATING_NAMES[key].toLowerCase()} ${WEIGHTS[key]}%`).join(', ');
   const { shortSleep, lowHrv, exercise } = HEALTH_POINTS;
   return `<footer><p><strong>This is a wellbeing tool, not a medical device.</strong> It does not diagnose or treat any condition, and its score is not a validated clinical measure. Anyone who is struggling should talk to a doctor or a qualified professional.</p>
-<p>A day’s strain is a weighted mean of self-ratings (${weights}): all 5s give 0, a fine day 25 and all 1s 100. Measured short sleep adds ${shortSleep}, low heart rate variability ${lowHrv}, and exercise takes off ${-exercise}. The score is its running average, ${round(ALPHA * 100)}% from each new day. High is ${BAND_DETAILS.high.from} or more.</p></footer>`;
+<p>A day’s strain is a weighted mean of self-ratings (${weights}): all 5s give 0, a fine day 25 and all 1s 100. Measured short sleep adds ${shortSleep}, low heart rate variability ${lowHrv}, and exercise takes off ${-exercise}. The score is a running average of strain, ${round(ALPHA * 100)}% from each new day. High is ${BAND_DETAILS.high.from} or more.</p></footer>`;
 }
 
 function reflections(chosen: Summary['reflections']): string {

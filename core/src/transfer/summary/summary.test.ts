@@ -49,7 +49,7 @@ test.each([
 ])('it opens with how many days were high, and since when (%#)', (ratings, text) => {
   const journal = journalOf(entriesFrom(run(addDays('2026-03-01', 1 - ratings.length), ratings.map(all))));
   const lines = glanceOf(summaryOf(journal, historyOf(journal.days), '2026-03-01', 30));
-  expect(lines[0]).toEqual({ name: 'High days', text });
+  expect(lines[0]).toEqual({ name: 'High strain', text });
 });
 
 test('it says what leave did, counts sick days so far, and lists what was tried', () => {
