@@ -26,6 +26,9 @@ body {
 #root {
   display: flex;
 }
+input {
+  text-overflow: ellipsis;
+}
 #not-loaded {
   display: none;
 }

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   },
   beforeInside: { paddingEnd: TOUCH_TARGET + space.xs },
   inside: { position: 'absolute', top: 0, bottom: 0, end: 2, justifyContent: 'center' },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: { minHeight: textWidth(120), textAlignVertical: 'top' },
 });

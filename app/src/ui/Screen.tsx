@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   page: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: 28 },
   back: { alignSelf: 'flex-start', marginLeft: -space.m, marginVertical: space.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(160), gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(136), gap: 2 },
   actions: { flexShrink: 1 },
   footer: { borderTopWidth: 1, paddingTop: space.m },
 });

@@ -6,7 +6,7 @@ import { Row } from './Row';
 export function TagRows({ tags }: { tags: readonly Tag[] }) {
   return TAG_KINDS.map((kind) => {
     const names = tags.filter((tag) => tag.kind === kind).map(({ name }) => name);
-    const detail = kind === 'booster' ? 'Boosters' : 'Drainers';
+    const detail = (kind === 'booster' ? 'Booster' : 'Drainer') + (names.length > 1 ? 's' : '');
     return (
       names.length > 0 && <Row key={kind} icon={TAG_GLYPHS[kind]} title={names.join(', ')} detail={detail} />
     );

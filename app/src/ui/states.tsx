@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  measure: { maxWidth: 420 },
+  measure: { maxWidth: 420, marginBottom: space.s },
   bar: { height: 4, borderRadius: 2 },
   badge: {
     alignSelf: 'flex-start',

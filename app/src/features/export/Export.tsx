@@ -2,7 +2,7 @@ import { figure } from '@burnout/core/calendar';
 import type { Journal } from '@burnout/core/journal';
 import { countIn, exportFiles, exportNameAt, RESTORED_TABLES, tableName } from '@burnout/core/transfer';
 import Download from 'lucide-react-native/icons/download';
-import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useHistory, useJournal, useJournalLoad, useJournalStore } from '../../data/journal';
@@ -89,8 +89,8 @@ export function Export() {
         Each part comes as CSV, for a spreadsheet, and as JSON. Importing the ZIP brings it all back.
       </Text>
       <Note
-        icon={Lock}
-        text="The ZIP is made on this device, offline too, and the app keeps no copy. It is not encrypted, so put it somewhere private."
+        icon={LockOpen}
+        text="The ZIP is not encrypted, so put it somewhere private. It is made on this device, and the app keeps no copy."
       />
       {(!pulledOnce || damaged > 0) && (
         <Note text="This device may not have all your entries yet. For a full export, connect and wait for it to sync." />

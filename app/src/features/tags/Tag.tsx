@@ -79,7 +79,7 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
             <DayList title="Days with it" days={logged} first={5} today={today} />
             <DayList title="Days without" days={unlogged} first={3} today={today} />
             <Text variant="small" tone="soft">
-              {`Each figure is the next day's strain. These are from the last ${EFFECT_WINDOW_DAYS} days, and a day counts when you entered something on it and checked in the day after. Leave and sick days are left out.`}
+              {`Each figure is the next day's strain. The lists cover the last ${EFFECT_WINDOW_DAYS} days. A day counts if you entered something, and checked in the day after. Leave and sick days are left out.`}
             </Text>
             <Manage found={found} />
           </>
@@ -89,13 +89,19 @@ export function Tag({ route }: StaticScreenProps<{ id: string }>) {
   );
 }
 
+function headlineOf({ matters, effect, evidence }: TagEffect): string {
+  if (!matters || evidence === 'unlikely') return 'No clear link with the next day';
+  return `The days after it were ${effect! > 0 ? 'harder' : 'easier'}`;
+}
+
 function Reading({ found }: { found: TagEffect }) {
   const share = Math.min(found.loggedDays, found.unloggedDays) / MIN_DAYS_EACH_SIDE;
   const notes = [againstKindSentence(found), evidenceSentence(found)].filter((note) => note !== null);
   return (
     <Stack>
       <EffectBadge found={found} />
-      <Text variant="heading">{effectSentence(found)}</Text>
+      <Text variant="heading">{found.means ? headlineOf(found) : effectSentence(found)}</Text>
+      {found.means && <Text>{effectSentence(found)}</Text>}
       {!found.means && <Progress label="Days towards a comparison" share={share} />}
       {found.matters && <Text tone="soft">{`${notes.join(' ')} A link is not proof of a cause.`}</Text>}
     </Stack>

@@ -54,7 +54,7 @@ export function Pages({ today }: { today: LocalDate }) {
   const detailed = useDeferredValue<LocalDate | null>(picked, null);
 
   const further = (
-    <>
+    <Stack gap="xl" style={styles.further}>
       {ready && <KindsOfDay period={period} today={today} />}
       <Section title="Look further" rows>
         <Row
@@ -76,7 +76,7 @@ export function Pages({ today }: { today: LocalDate }) {
           onPress={() => navigation.navigate('Summary')}
         />
       </Section>
-    </>
+    </Stack>
   );
   return (
     <View style={wide ? styles.beside : styles.under}>
@@ -130,6 +130,7 @@ export function Pages({ today }: { today: LocalDate }) {
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', gap: space.xxl },
   under: { gap: space.l },
+  further: { marginTop: space.m },
   chart: { flex: 3, minWidth: 0 },
   details: { flex: 2, minWidth: 0 },
 });

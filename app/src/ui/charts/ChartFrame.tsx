@@ -1,12 +1,12 @@
 import { markAt, SHADE_OPACITY } from '@burnout/core/charts';
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../Button';
 import { Inline, Stack } from '../layout';
 import { Text } from '../Text';
-import { useTheme } from '../theme';
+import { space, useTheme } from '../theme';
 import { CARRIED_STROKE, type ChartPoint } from './points';
 import { Readout } from './Readout';
 
@@ -37,41 +37,45 @@ export function ChartFrame({ point, carried, shaded, markName, list, children }:
           label={listed ? 'Hide the list' : 'Read as a list'}
           onPress={() => setListed(!listed)}
         />
-        {markName ? (
-          <Inline aria-hidden style={{ flexShrink: 1 }}>
-            <Svg width={10} height={10}>
-              <Path d={markAt(5, 10, 10)} fill={theme.accent} />
-            </Svg>
-            <Text variant="small" tone="soft">
-              {markName}
-            </Text>
-          </Inline>
-        ) : null}
-        {shaded && (
-          <Inline aria-hidden>
-            <View style={{ width: 14, height: 14, backgroundColor: theme.ink, opacity: SHADE_OPACITY }} />
-            <Text variant="small" tone="soft">
-              Leave or sick
-            </Text>
-          </Inline>
-        )}
-        {carried && (
-          <Inline aria-hidden>
-            <Svg width={22} height={4}>
-              <Path
-                d="M0 2H22"
-                stroke={theme.ink}
-                strokeWidth={CARRIED_STROKE.thickness}
-                strokeDasharray={CARRIED_STROKE.strokeDashArray}
-              />
-            </Svg>
-            <Text variant="small" tone="soft">
-              No check-in
-            </Text>
-          </Inline>
-        )}
+        <Inline aria-hidden wrap style={styles.key}>
+          {markName ? (
+            <Inline style={{ flexShrink: 1 }}>
+              <Svg width={10} height={10}>
+                <Path d={markAt(5, 10, 10)} fill={theme.accent} />
+              </Svg>
+              <Text variant="small" tone="soft">
+                {markName}
+              </Text>
+            </Inline>
+          ) : null}
+          {shaded && (
+            <Inline>
+              <View style={{ width: 14, height: 14, backgroundColor: theme.ink, opacity: SHADE_OPACITY }} />
+              <Text variant="small" tone="soft">
+                Leave or sick
+              </Text>
+            </Inline>
+          )}
+          {carried && (
+            <Inline>
+              <Svg width={22} height={4}>
+                <Path
+                  d="M0 2H22"
+                  stroke={theme.ink}
+                  strokeWidth={CARRIED_STROKE.thickness}
+                  strokeDasharray={CARRIED_STROKE.strokeDashArray}
+                />
+              </Svg>
+              <Text variant="small" tone="soft">
+                No check-in
+              </Text>
+            </Inline>
+          )}
+        </Inline>
       </Inline>
       {listed && list}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ key: { flexShrink: 1, columnGap: space.l, rowGap: 0 } });
