@@ -47,20 +47,25 @@ export function addressOf(table: Table, entry: object): Address {
   return { table, record: recordOf(table, key, row), row };
 }
 
+/** A row's name from `start` to the next slash. `split` takes several times as long on a property's name. */
+function partAt(row: string, start: number): string {
+  const slash = row.indexOf('/', start);
+  return row.slice(start, slash < 0 ? row.length : slash);
+}
+
+/** The table in a row's name, if this release knows it. */
+export const tableIn = (row: string) => TABLES_BY_NAME.get(partAt(row, 0));
+
 /** The table and key in a row's name, or null if this release does not know the table. */
 export function keyIn(row: string): { table: Table; key: Record<string, string> } | null {
-  // `split` takes several times as long on a property's name, and this runs for every row at launch.
-  let start = 0;
-  const nextPart = () => {
-    const slash = row.indexOf('/', start);
-    const end = slash < 0 ? row.length : slash;
-    const part = row.slice(start, end);
-    start = end + 1;
-    return part;
-  };
-  const table = TABLES_BY_NAME.get(nextPart());
+  const table = tableIn(row);
   if (!table) return null;
   const key: Record<string, string> = {};
-  for (const field of definitionOf(table).key) key[field] = nextPart();
+  let start = table.length + 1;
+  for (const field of definitionOf(table).key) {
+    const part = partAt(row, start);
+    key[field] = part;
+    start += part.length + 1;
+  }
   return { table, key };
 }

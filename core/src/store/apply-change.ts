@@ -28,6 +28,7 @@ const wasShown = (text: unknown, shown: string) =>
 
 /** Adds an edit that replaces the earlier ones' values, except for any text that arrived after its form was opened. */
 function withEdit(table: Table, row: Row, edit: Edit, startedFrom?: string): Row {
+  if (row.length === 0) return [edit];
   const definition = definitionOf(table);
   const isReplaced = (value: unknown, field: string) =>
     field in (edit.fields ?? {}) &&

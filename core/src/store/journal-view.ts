@@ -77,7 +77,8 @@ export class JournalView {
   }
 
   private rebuildDays(from: string): readonly Day[] {
-    let changed = false;
+    const replaced = new Set<Day | undefined>();
+    const added: Day[] = [];
     for (const name of this.unshown) {
       if (name < from) continue;
       this.unshown.delete(name);
@@ -85,9 +86,11 @@ export class JournalView {
       const day = reusing(before, this.withShownTags(this.storedDays.get(name)));
       if (day === before) continue;
       this.shownDays.set(name, day);
-      changed = true;
+      replaced.add(before);
+      if (day) added.push(day);
     }
-    if (!changed) return this.journal.days;
-    return [...this.shownDays.keys()].sort().flatMap((name) => this.shownDays.get(name) ?? []);
+    if (replaced.size === 0) return this.journal.days;
+    const kept = this.journal.days.filter((day) => !replaced.has(day));
+    return kept.concat(added).sort((a, b) => (a.localDate < b.localDate ? -1 : 1));
   }
 }

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { DAY_PREFIX, isRecordName } from './address';
 import { MOST_KEYS_AT_ONCE, type KeyValueStore, type ReplicaHost } from './host';
-import { NO_RECORD, type JournalRecord } from './record';
+import { isSynced, NO_RECORD, type JournalRecord } from './record';
 import { afterWrite, newState, readState, writtenSince, type ReplicaState } from './replica-state';
 import { decodeRecord, encode, readRecords } from './stored-format';
 import { Transaction } from './transaction';
@@ -23,6 +23,8 @@ export class RecordStore {
   complete = false;
   private stateKey = '';
   private readonly successors = new Map<string, string>();
+  /** The records that have changed since they were last found synced in this epoch. */
+  private toCheck = { epoch: 0, names: new Set<string>() };
 
   constructor(
     private readonly host: ReplicaHost,
@@ -60,6 +62,15 @@ export class RecordStore {
   /** Damaged keys for which a full pull has not been started yet. */
   unrepaired(): string[] {
     return [...this.damagedKeys].filter((key) => !this.state.repaired.includes(key));
+  }
+
+  /** The loaded records that the server may not have as they are. It costs nothing for the rest. */
+  unsynced(): [name: string, record: JournalRecord][] {
+    const { epoch } = this.state;
+    if (this.toCheck.epoch !== epoch) this.toCheck = { epoch, names: new Set(this.records.keys()) };
+    const { names } = this.toCheck;
+    for (const name of names) if (isSynced(this.records.get(name)!, epoch)) names.delete(name);
+    return Array.from(names, (name) => [name, this.records.get(name)!]);
   }
 
   private async writePart(records: [string, JournalRecord][], before: ReplicaState): Promise<void> {
@@ -107,6 +118,7 @@ export class RecordStore {
   private keep(name: string, record: JournalRecord): void {
     const before = this.records.get(name);
     this.records.set(name, record);
+    this.toCheck.names.add(name);
     if (before?.rows !== record.rows) this.onRecord(name);
   }
 }

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { definitionOf } from '../journal';
-import { keyIn } from './address';
+import { tableIn } from './address';
 import { isFields, isRow, mergeRows, type MergeRules, type Row } from './row';
 
 /** By name. This is what is sealed and sent. */
@@ -23,7 +23,7 @@ export const NO_RECORD: JournalRecord = { rows: {}, unsent: [] };
 
 /** A table that this release does not know merges by the usual rules. */
 export function mergeRulesOf(rowName: string): MergeRules {
-  const table = keyIn(rowName)?.table;
+  const table = tableIn(rowName);
   return table ? definitionOf(table) : {};
 }
 
@@ -49,6 +49,10 @@ export const baseOf = ({ merged }: JournalRecord, epoch: number) =>
 export function unsentRows(record: JournalRecord, epoch: number): readonly string[] {
   return record.merged && record.merged.epoch !== epoch ? Object.keys(record.rows) : record.unsent;
 }
+
+/** Whether the server is known to have the record just as it is here. */
+export const isSynced = (record: JournalRecord, epoch: number) =>
+  baseOf(record, epoch) !== null && record.unsent.length === 0 && !record.unreadable;
 
 export function needsSending(record: JournalRecord, epoch: number): boolean {
   if (baseOf(record, epoch) === null) return Object.keys(record.rows).length > 0;

@@ -133,7 +133,7 @@ export class Replica {
 
   unsentChanges = (): Unsent[] => {
     const changes: Unsent[] = [];
-    for (const [name, record] of this.store.records) {
+    for (const [name, record] of this.store.unsynced()) {
       for (const row of unsentRows(record, this.store.state.epoch)) {
         const found = keyIn(row);
         const removed = record.rows[row]?.every((edit) => edit.says !== 'present') ?? true;

@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit/array';
-import { omitBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { defaultsOf, definitionOf, readEntry, type Fields, type Table } from '../journal';
 import { isEntered, isLive, type Edit, type Row } from './row';
@@ -39,10 +38,14 @@ export function entryOf(table: Table, key: object, row: Row): Fields | undefined
 export function changedFields(table: Table, entry: Fields, before: Fields): Fields {
   const { key, mergesWhole } = definitionOf(table);
   const defaults = defaultsOf(table);
-  const values = omitBy(entry, (value, field) => value === undefined || key.includes(field)) as Fields;
-  const changed = omitBy(values, (value, field) =>
-    isEqual(value, field in before ? before[field] : defaults[field]),
-  );
+  const values: Fields = {};
+  const changed: Fields = {};
+  for (const field in entry) {
+    const value = entry[field];
+    if (value === undefined || key.includes(field)) continue;
+    values[field] = value;
+    if (!isEqual(value, field in before ? before[field] : defaults[field])) changed[field] = value;
+  }
   return mergesWhole && Object.keys(changed).length > 0 ? values : changed;
 }
 

@@ -51,7 +51,12 @@ export class Transaction {
     const known = this.copies.get(key);
     if (known) return known;
     const { rows, unsent, merged } = this.record(key);
-    const copy = { rows: { ...rows }, unsent: [...unsent], merged };
+    // With no prototype it starts as a hash table, and the engine makes no class for each new set of row names.
+    const copy = {
+      rows: Object.assign(Object.create(null) as Record<string, Row>, rows),
+      unsent: [...unsent],
+      merged,
+    };
     this.changed.set(key, copy);
     this.copies.set(key, copy);
     return copy;

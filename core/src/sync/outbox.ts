@@ -44,11 +44,10 @@ export class Outbox {
   }
 
   waiting(): string[] {
-    const { records, state } = this.store;
-    const keys: string[] = [];
-    for (const [key, record] of records)
-      if (needsSending(record, state.epoch) && !this.refusalOf(key)) keys.push(key);
-    return keys;
+    return this.store
+      .unsynced()
+      .filter(([key, record]) => needsSending(record, this.store.state.epoch) && !this.refusalOf(key))
+      .map(([key]) => key);
   }
 
   /** Tags and settings sort after days, so they go first, and then the newest days. */

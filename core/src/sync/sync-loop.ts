@@ -1,6 +1,7 @@
 import type { RecordCipher } from '../keys/record-cipher';
 import { Observable, type Lock, type Replica } from '../store';
-import { DAY_PREFIX } from '../store/address';
+import { DAY_PREFIX, tableIn } from '../store/address';
+import { unsentRows } from '../store/record';
 import { Exchange } from './exchange';
 import type { RowsCheck } from './readable-rows';
 import { takeJournal } from './take-journal';
@@ -175,18 +176,19 @@ export class SyncLoop {
   }
 
   private currentStatus(): SyncStatus {
-    const { records, state } = this.replica.store;
-    const { pulledOnce, lastSavedAt, epoch } = state;
-    const unsent = this.replica.unsentChanges();
-    let unreadable = 0;
-    for (const record of records.values())
-      if (record.unreadable && record.merged?.epoch === epoch) unreadable++;
+    const { store } = this.replica;
+    const { pulledOnce, lastSavedAt, epoch } = store.state;
+    const counts = { unsent: 0, refused: 0, unreadable: 0 };
+    for (const [name, record] of store.unsynced()) {
+      const entries = unsentRows(record, epoch).filter(tableIn).length;
+      counts.unsent += entries;
+      if (this.refusalOf(name)) counts.refused += entries;
+      if (record.unreadable && record.merged?.epoch === epoch) counts.unreadable++;
+    }
     const syncing = this.busy || !pulledOnce || this.hasWaiting();
     return {
       state: this.problem ?? (syncing ? 'syncing' : 'saved'),
-      unsent: unsent.length,
-      refused: unsent.filter(({ record }) => this.refusalOf(record)).length,
-      unreadable,
+      ...counts,
       pulledOnce,
       received: this.received,
       lastSavedAt,

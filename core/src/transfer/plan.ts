@@ -99,14 +99,15 @@ export function planImport(incoming: Entries, existing: Entries, history = NO_HI
     if (table === 'tags') return unmatched;
     const keys = new Set(existing[table].map((entry) => keyOf(table, entry)));
     const isNew = (key: string) => !keys.has(key) && keys.add(key);
-    return incoming[table].flatMap((inFile: Entry<Table>) => {
+    const added: Entry<Table>[] = [];
+    for (const inFile of incoming[table]) {
       const entry = withJournalsTags(inFile, idInJournal);
-      if (!isNew(keyOf(table, entry))) return [];
+      if (!isNew(keyOf(table, entry))) continue;
       const lostItsTag = table === 'taglogs' && !idInJournal.has((inFile as TagLog).tagId);
-      const isDeleted = lostItsTag || history.wasDeleted(table, entry as Key<typeof table>);
-      if (isDeleted) deleted[table]++;
-      return isDeleted ? [] : [entry];
-    });
+      if (lostItsTag || history.wasDeleted(table, entry as Key<typeof table>)) deleted[table]++;
+      else added.push(entry);
+    }
+    return added;
   }) as Additions;
 
   const logCounts = countBy(additions.taglogs, ({ tagId }) => tagId);

@@ -15,9 +15,9 @@ export const isDaily = (table: Table) => definitionOf(table).storedIn === 'day';
 export const tableName = (table: Table) => definitionOf(table).names[1];
 
 export function keyOf(table: Table, entry: Entry<Table>): string {
-  return definitionOf(table)
-    .key.map((field) => (entry as Fields)[field])
-    .join(' ');
+  let key = '';
+  for (const field of definitionOf(table).key) key += (key && ' ') + String((entry as Fields)[field]);
+  return key;
 }
 
 export function countIn(journal: Journal, table: RestoredTable): number {
