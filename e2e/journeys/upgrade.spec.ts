@@ -7,8 +7,8 @@ const { person } = RELEASED;
 const renewed = { ...person, password: NEW_PASSWORD };
 const ENTERED = ['checkins', 'goals', 'reflections', 'tags', 'taglogs', 'healthdays'];
 
-async function submitUpgrade(page: Page, next = NEW_PASSWORD) {
-  await page.getByLabel('Old password', { exact: true }).fill(person.password);
+async function submitUpgrade(page: Page, next = NEW_PASSWORD, old = person.password) {
+  await page.getByLabel('Old password', { exact: true }).fill(old);
   await page.getByLabel('New password', { exact: true }).fill(next);
   await button(page, 'Encrypt my journal').click();
 }
@@ -154,4 +154,57 @@ test('after a reset that was cut short, another device asks once and brings ever
   await keepRecoveryKey(other);
   await expect(heading(other, 'Today')).toBeVisible();
   await expectSealed(stack, RELEASED.server);
+});
+
+test('a backup from 0.1.0 with other entries, restored after the upgrade, loses none of them', async ({
+  page,
+  startReleased,
+}) => {
+  const stack = await startReleased();
+  const backup = await stack.dump();
+  await stack.sql(`DELETE FROM readable_rows WHERE table_name = 'goals'`);
+  await setClock(page, RELEASED.now);
+  await submitReset(page, await resetLink(stack, person.email));
+  await keepRecoveryKey(page);
+  await expectSealed(stack, { ...RELEASED.server, goals: [] });
+
+  await stack.restore(backup);
+  await page.goto(`${stack.url}/app/sign-in`);
+  await submitWelcome(page, person);
+  await button(page, 'Replace my old password').click();
+  await submitUpgrade(page);
+  await keepRecoveryKey(page);
+  await expectSealed(stack, RELEASED.server);
+
+  // A reset does not say that the account is from 0.1.0, so a device with a journal asks.
+  await page.goto('about:blank');
+  await stack.restore(backup);
+  await submitReset(page, await resetLink(stack, person.email));
+  await button(page, 'Encrypt them').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expectSealed(stack, RELEASED.server);
+});
+
+test('a browser that has not heard of the upgrade does not send the new password as the old one', async ({
+  page,
+  context,
+  newDevice,
+  startReleased,
+}) => {
+  const stack = await startReleased();
+  await giveReleasedStorage(context, stack.url);
+  const heard = page.waitForResponse('**/account');
+  await page.goto(stack.url);
+  await heard;
+  await button(page, 'Choose a new password').click();
+  const other = await newDevice();
+  await submitReset(other, await resetLink(stack, person.email));
+  await keepRecoveryKey(other);
+
+  const bodies = [];
+  page.on('request', (request) => bodies.push(request.postData()));
+  await submitUpgrade(page, 'lantern moss orbit pickle', NEW_PASSWORD);
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(bodies.join()).not.toContain(NEW_PASSWORD);
+  await expect(page.getByRole('alert')).toContainText('needs no replacing');
 });

@@ -49,9 +49,9 @@ export class Device {
 
   /** Fetches the journal and changes nothing on the server. Resolves with how many records did not open. */
   async read(): Promise<number> {
-    const damaged = await takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
+    // These first: if another device erases them meanwhile, it has sealed them by then.
     if (this.check) await takeReadableRows(this.replica, this.server, this.check).catch(rethrowCause);
-    return damaged;
+    return takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
   }
 
   /** The server's reason, if it refused anything in the last sync. */

@@ -34,7 +34,7 @@ export const NO_KEYS: KeysItem = { version: VERSION, wrappings: [] };
 
 /**
  * A new journal key, with the `keys` that let the password and a new recovery key open it. `readableRows` are the
- * only rows from 0.1.0 that the journal will ever take.
+ * only rows from 0.1.0 that it will take.
  */
 export function newJournal(
   passwordKey: Uint8Array,
@@ -42,7 +42,7 @@ export function newJournal(
   { recoverySaved = false, readableRows = [] as readonly unknown[] } = {},
 ): { journalKey: Uint8Array; keys: KeysItem } {
   const journalKey = randomBytes(KEY_BYTES);
-  const rowsMac = readableRows.length > 0 ? rowsMacOf(journalKey, readableRows) : undefined;
+  const rowsMac = rowsMacOf(journalKey, readableRows);
   const wrappings = [
     { ...wrap(journalKey, byPassword(passwordKey), randomBytes), rowsMac },
     wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: recoverySaved }, randomBytes),
@@ -107,9 +107,14 @@ export class Keyring<Id = string> {
   /**
    * Wraps the journal under this password, and under no earlier one. Any other journal that the password opens is
    * marked to merge into this one, or the next device to sign in would take that one in its place.
+   * `readableRows` are for a journal that a restore has left beside rows from 0.1.0.
    */
-  setPassword(journalKey: Uint8Array, passwordKey: Uint8Array): KeysChange<Id> {
-    const rowsMac = this.rowsMacOf(journalKey);
+  setPassword(
+    journalKey: Uint8Array,
+    passwordKey: Uint8Array,
+    readableRows: readonly unknown[] = [],
+  ): KeysChange<Id> {
+    const rowsMac = rowsMacOf(journalKey, readableRows) ?? this.rowsMacOf(journalKey);
     const wrapping = { ...wrap(journalKey, byPassword(passwordKey), this.randomBytes), rowsMac };
     const { isOutdated, added } = this.linking(journalKey, this.open(byPassword(passwordKey)));
     return this.replace((old) => alike(wrapping)(old) || isOutdated(old), [wrapping, ...added]);

@@ -1,7 +1,8 @@
-// These were worked out apart from this code, with libsodium and the reference Argon2. docs/keys.md has the formats.
+// These were worked out apart from this code, with libsodium, Python and the reference Argon2. docs/keys.md has the formats.
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { wasmArgon2id } from '../argon2';
-import { byPassword, byRecoveryKey, formatRecoveryKey, journalIdOf, passwordKeysOf } from '.';
+import { byPassword, byRecoveryKey, formatRecoveryKey, journalIdOf, passwordKeysOf, rowsMacOf } from '.';
+import { fetchReadableRows } from '../sync';
 import { wrap } from './wrappings';
 
 const counting = (length) => Uint8Array.from({ length }, (_, index) => index);
@@ -28,4 +29,15 @@ test('a journal key gives the known id and wrappings', () => {
 
 test('a recovery key is written in its known form', () => {
   expect(formatRecoveryKey(counting(16))).toBe('000G-40R4-0M30-E209-185G-R38E-1YEB-X53K');
+});
+
+// A release that read these rows differently could never finish an upgrade that an earlier one began.
+test('readable rows, as the server lists them, give the known MAC', async () => {
+  const rows = [
+    { table: 'healthdays', row: { sleepHours: 7.5, steps: null } },
+    { table: 'goals', row: { text: 'Caf\u00e9 "rest"', done: false } },
+  ];
+  expect(rowsMacOf(counting(32), await fetchReadableRows(async () => ({ rows })))).toBe(
+    '2b7c293cb747ad2b7f526196145b302c853fb7db5ee2a359086b4b6c1469e17f',
+  );
 });

@@ -164,3 +164,37 @@ test('rows that a restore brings back are erased again', async () => {
   await app.sync();
   expect([(await signedIn(server)).day(DAY).reflection.text, server.readable]).toEqual(['Mine', []]);
 });
+
+test('rows that the journal never took are not erased, though it took others once', async () => {
+  const mine = onServer('reflections', text('Mine'), at(9));
+  const restore = server.backUp();
+  beginWith([mine]);
+  const app = await signedIn(server, check);
+  restore();
+  const restored = (server.readable = [mine, onServer('goals', text('Written since'), at(10))]);
+  await app.sync();
+  expect([server.readable, app.day(DAY).goal?.text]).toEqual([restored, undefined]);
+
+  beginWith(restored);
+  app.device.check = check;
+  await app.sync();
+  expect([(await signedIn(server)).day(DAY).goal.text, server.readable]).toEqual(['Written since', []]);
+});
+
+test('taking the rows a second time undoes no edit and no deletion', async () => {
+  const rows = [onServer('reflections', text('Old'), at(9)), onServer('goals', text('Old'), at(9))];
+  beginWith(rows);
+  const app = await signedIn(server, check);
+  await app.save([unreflect(DAY), { table: 'goals', put: { ...text('New'), done: false } }]);
+  await app.sync();
+  server.readable = rows;
+  expect([(await signedIn(server, check)).day(DAY), server.readable]).toEqual([app.day(DAY), []]);
+});
+
+test('once the rows are gone, a device asks for them once', async () => {
+  beginWith([onServer('reflections', text('Mine'), at(9))]);
+  await signedIn(server, check);
+  const asked = jest.spyOn(server, 'readableRows');
+  await (await signedIn(server, check)).sync();
+  expect(asked).toHaveBeenCalledTimes(1);
+});

@@ -3,7 +3,7 @@ import type { RecordCipher } from '../keys/record-cipher';
 import { hasFirstDays, type Replica } from '../store/replica';
 import { nextEpoch } from '../store/replica-state';
 import { Outbox, type Outgoing } from './outbox';
-import { areSealed, markSealed, takeReadableRows, type RowsCheck } from './readable-rows';
+import { takeReadableRows, type RowsCheck } from './readable-rows';
 import { openAnswer, takeAnswer, type Opened, type Pushed } from './take-answer';
 import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 
@@ -50,22 +50,19 @@ export class Exchange {
     const { replica } = this;
     await replica.open();
     await this.pushAndPull(cipher);
-    if (replica.store.state.readableRowsErased) return;
-
-    const isTaken = check && (await takeReadableRows(replica, this.server, check));
+    const isDue = check && !replica.store.state.readableRowsErased;
+    const rows = isDue && (await takeReadableRows(replica, this.server, check));
     // Another device may have sealed and erased them just now.
-    if (check && !isTaken) await this.pushAndPull(cipher);
+    if (rows && rows !== 'taken') await this.pushAndPull(cipher);
     if (!replica.store.state.pulledOnce)
       await replica.transact((transaction) => transaction.update({ pulledOnce: true }));
-    if (!areSealed(replica)) {
-      if (!isTaken) return;
-      if (this.outbox.waiting().length > 0) await this.pushAndPull(cipher);
-      if (this.outbox.hasRefusals()) return;
-      await replica.transact(markSealed);
+    if (!rows || rows === 'refused') return;
+
+    if (rows === 'taken') {
       await this.pushAndPull(cipher);
+      if (this.outbox.hasRefusals()) return;
+      await ask(() => this.server.eraseReadableRows(), v.unknown());
     }
-    if (this.outbox.hasRefusals()) return;
-    await ask(() => this.server.eraseReadableRows(), v.unknown());
     await replica.transact((transaction) => transaction.update({ readableRowsErased: true }));
   }
 

@@ -26,8 +26,10 @@ export type WayIn =
   | Unlock
   /** Start one beside a locked journal. */
   | { by: 'emptyJournal' }
-  /** The person has just upgraded or reset, so start one with any entries from 0.1.0, unless a journal is locked. */
-  | { by: 'newPassword' }
+  /** The person has just used a reset link, so start one with any entries from 0.1.0, unless a journal is locked. */
+  | { by: 'reset' }
+  /** The person has said that the account is from 0.1.0, so even a journal that this device holds takes its entries. */
+  | { by: 'upgrade' }
   /** The person was asked, and wants one with the entries from 0.1.0. */
   | { by: 'earlierEntries' };
 
@@ -65,21 +67,39 @@ export async function unlockedBy({ by, typed }: Unlock, email: string, { ring }:
   return found;
 }
 
-/** The keys of a new journal. Any server can claim to hold entries from 0.1.0, so it takes the person's word too. */
-async function startJournal(api: Api, account: AccountKeys, passwordKey: Uint8Array, by?: WayIn['by']) {
-  const isLocked = account.journals.some(({ records }) => records > 0);
-  if (isLocked && by !== 'emptyJournal' && by !== 'earlierEntries')
-    throw new ApiError('journal_locked', 'Your journal is locked.');
-  if (!account.readableRows) return newJournal(passwordKey, randomBytes).keys;
-  if (by !== 'newPassword' && by !== 'earlierEntries')
+/** The entries from 0.1.0. Any server can claim to hold some, so it takes the person's word too. */
+async function earlierEntries(api: Api, account: AccountKeys, areExpected: boolean) {
+  if (!account.readableRows) return [];
+  if (!areExpected)
     throw new ApiError(
       'earlier_entries',
       'This account has entries that are not encrypted yet. Sign in to it.',
     );
-  const readableRows = await fetchReadableRows(readableRowsFrom(api)).catch((error: Error) => {
+  return fetchReadableRows(readableRowsFrom(api)).catch((error: Error) => {
     throw error.cause instanceof ApiError ? error.cause : unreachable();
   });
-  return newJournal(passwordKey, randomBytes, { readableRows }).keys;
+}
+
+/** The change of keys after which the password opens a journal: one that is at hand, or else a new one. */
+async function wrapUnder(
+  passwordKey: Uint8Array,
+  api: Api,
+  account: AccountKeys,
+  { unlocked, heldKey, by }: { unlocked?: Uint8Array; heldKey: Uint8Array | null; by?: WayIn['by'] },
+) {
+  const { ring, journals } = account;
+  const saidSo = by === 'upgrade' || by === 'earlierEntries';
+  if (unlocked) return ring.setPassword(unlocked, passwordKey);
+  if (heldKey) {
+    // A backup from before the upgrade brings back readable rows, which may not be those that this journal took.
+    const rows = ring.rowsMacOf(heldKey) ? [] : await earlierEntries(api, account, saidSo);
+    return ring.setPassword(heldKey, passwordKey, rows);
+  }
+  const isLocked = journals.some(({ records }) => records > 0);
+  if (isLocked && by !== 'emptyJournal' && by !== 'earlierEntries')
+    throw new ApiError('journal_locked', 'Your journal is locked.');
+  const readableRows = await earlierEntries(api, account, saidSo || by === 'reset');
+  return { keys: newJournal(passwordKey, randomBytes, { readableRows }).keys };
 }
 
 /**
@@ -99,9 +119,11 @@ export async function openJournal(
   const opensNothing = account.ring.open(byPassword(passwordKey)).length === 0;
 
   if (opensNothing) {
-    const body = known[0]
-      ? account.ring.setPassword(known[0], passwordKey)
-      : { keys: await startJournal(api, account, passwordKey, wayIn?.by) };
+    const body = await wrapUnder(passwordKey, api, account, {
+      unlocked: unlocked[0],
+      heldKey,
+      by: wayIn?.by,
+    });
     await api.POST('/account/keys', { body });
     // Another device may have done the same just now. Both then take the one that was stored first.
     account = await fetchKeys(api);

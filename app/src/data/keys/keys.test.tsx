@@ -146,6 +146,17 @@ describe('a server that claims to hold entries from 0.1.0', () => {
     });
     expect(paths).not.toContain('/account/readable-rows');
   });
+
+  test('cannot add them to the journal that a device holds, even after a reset', async () => {
+    const { email, password } = await serverApi().register();
+    const app = await start();
+    await app.auth('signIn', email, password);
+    const paths = claiming({ keys: [], journals: [] });
+    await expect(async () => app.auth('signIn', email, password, { by: 'reset' })).rejects.toMatchObject({
+      code: 'earlier_entries',
+    });
+    expect(paths).not.toContain('/account/readable-rows');
+  });
 });
 
 test('an upgrade that has already gone through does not send the old password again', async () => {

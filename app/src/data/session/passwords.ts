@@ -65,13 +65,26 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
         });
       },
       async (api, heldKey) => {
-        const wayIn = isUpgrade ? ({ by: 'newPassword' } as const) : undefined;
+        const wayIn = isUpgrade ? ({ by: 'upgrade' } as const) : undefined;
         return {
           ...(await openJournal(api, email, keys.passwordKey, heldKey, wayIn)),
           offerRecoveryKey: true,
         };
       },
     );
+  }
+
+  /** A new password ends every session, so one from 0.1.0 that still works shows that none has been chosen. */
+  async function isUpgradeDue(): Promise<boolean> {
+    const session = store.session.get();
+    if (session.status !== 'signedIn' || session.access !== 'upgradeDue') return false;
+    return tokens
+      .apiFor(session.userId)
+      .GET('/account')
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   async function isCurrent(api: Api, { signInSecret }: PasswordKeys): Promise<boolean> {
@@ -109,11 +122,9 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
 
     async upgrade(email: string, oldPassword: string, newPassword: string) {
       await checkNewPassword(newPassword, email, 'newPassword', oldPassword);
-      const session = store.session.get();
-      const isDue = session.status === 'signedIn' && session.access === 'upgradeDue' && !session.expired;
-      // Someone who mistyped a sign-in may think that an upgrade is due. Going on would send the password that
-      // guards their journal.
-      if (!isDue && (await signsIn(email, await keysOf(email, oldPassword)))) {
+      // Someone who mistyped a sign-in, or upgraded elsewhere, may think that an upgrade is due. Going on would send
+      // the password that guards their journal.
+      if (!(await isUpgradeDue()) && (await signsIn(email, await keysOf(email, oldPassword)))) {
         const message = 'This password needs no replacing. Go back and sign in with it.';
         throw new ApiError('invalid_request', message, 'oldPassword');
       }

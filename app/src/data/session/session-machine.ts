@@ -76,8 +76,7 @@ function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
       expired: false,
       offerRecoveryKey,
       merging,
-      // A restored server may have lost it, and have the rows again.
-      rowsMac: rowsMac ?? (same?.journalId === journalId ? same.rowsMac : undefined),
+      rowsMac,
       passwordAskedAt: event.at,
       passwordChecks: 0,
     },

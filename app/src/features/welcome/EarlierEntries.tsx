@@ -9,7 +9,7 @@ export interface SignInDialogProps {
   onCancel: () => void;
 }
 
-/** After an upgrade or a reset that was cut short, only the person can say that the account is from 0.1.0. */
+/** After a restore, or an upgrade that was cut short, only the person can say that the account is from 0.1.0. */
 export function EarlierEntries({ email, password, onSignedIn, onCancel }: SignInDialogProps) {
   const auth = useAuth();
   const signIn = useServerAction(async () => {

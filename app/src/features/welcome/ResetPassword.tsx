@@ -7,6 +7,7 @@ import { PASSWORD_HINT } from '../../data/credentials';
 import { useServerAction } from '../../data/server-action';
 import { useAuth, useSession } from '../../data/session';
 import { Button, Empty, PasswordField, Problem, Screen, Text, toast } from '../../ui';
+import { EarlierEntries } from './EarlierEntries';
 import { LockedOut } from './LockedOut';
 
 /** The link opens in a browser. Its token and address are in the fragment, which no server or proxy is sent. */
@@ -21,7 +22,7 @@ export function ResetPassword() {
   const session = useSession();
   const [{ token, email }] = useState(readLink);
   const [password, setPassword] = useState('');
-  const [locked, setLocked] = useState(false);
+  const [asking, setAsking] = useState<'unlock' | 'earlierEntries' | null>(null);
   // A first sign-in has replaced these screens by the time that it is done.
   const leave = () => navigation.canGoBack() && navigation.goBack();
   const reset = useServerAction(async () => {
@@ -31,10 +32,11 @@ export function ResetPassword() {
     // Signing in would clear someone else's journal from this device.
     const someoneElse = session.status === 'signedIn' && session.email !== email;
     try {
-      if (!someoneElse) await auth.signIn(email, password, { by: 'newPassword' });
+      if (!someoneElse) await auth.signIn(email, password, { by: 'reset' });
       toast('Password changed');
     } catch (error) {
-      if (hasCode(error, 'journal_locked')) return setLocked(true);
+      if (hasCode(error, 'journal_locked')) return setAsking('unlock');
+      if (hasCode(error, 'earlier_entries')) return setAsking('earlierEntries');
       toast('Password changed. Sign in with the new one.');
     }
     leave();
@@ -50,6 +52,7 @@ export function ResetPassword() {
       </Screen>
     );
   }
+  const dialog = { email, password, onSignedIn: leave, onCancel: leave };
   const fieldError = reset.errorAt('password');
   return (
     <Screen title="Choose a new password" subtitle={email}>
@@ -75,7 +78,8 @@ export function ResetPassword() {
         busy={reset.busy}
         onPress={() => reset.run()}
       />
-      {locked && <LockedOut email={email} password={password} onSignedIn={leave} onCancel={leave} />}
+      {asking === 'unlock' && <LockedOut {...dialog} />}
+      {asking === 'earlierEntries' && <EarlierEntries {...dialog} />}
     </Screen>
   );
 }
