@@ -18,8 +18,9 @@ export function fromDayNumber(day: number): LocalDate {
 }
 
 export function isLocalDate(text: string): boolean {
-  // Every stored row is checked at launch, and the first 28 days of a month need no calendar.
-  if (/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/.test(text)) return true;
+  // Every stored row is checked at launch, and only 29 February needs a calendar.
+  if (/^\d{4}-((0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)$/.test(text))
+    return true;
   if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
   const day = dayNumber(text);
   // Date.parse rolls 30 February over into March.

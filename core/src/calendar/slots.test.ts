@@ -81,3 +81,11 @@ test.each([
 ])('the typed time %j is %s', (typed, time) => {
   expect(parseClockTime(typed)).toBe(time);
 });
+
+test('each month has its own length', () => {
+  const twoDigits = Array.from({ length: 34 }, (_, number) => String(number).padStart(2, '0'));
+  const lengths = twoDigits
+    .slice(0, 14)
+    .map((month) => twoDigits.filter((day) => isLocalDate(`2026-${month}-${day}`)).length);
+  expect(lengths).toEqual([0, 31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31, 0]);
+});

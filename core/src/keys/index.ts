@@ -7,7 +7,7 @@ export {
   type Argon2idInput,
   type PasswordKeys,
 } from './password';
-export { recordCipher, type RecordCipher } from './record-cipher';
+export { recordCipher, type RecordCipher, type SealedRecord } from './record-cipher';
 export { formatRecoveryKey, newRecoveryKey, parseRecoveryKey } from './recovery-key';
 export { rowsCheck, rowsMacOf } from './rows-mac';
 export { byJournal, byPassword, byRecoveryKey, type Opener, type Recovery } from './wrappings';

@@ -10,6 +10,11 @@ const TAG_BYTES = 16;
 const SMALLEST_PADDED_BYTES = 1536;
 const SPACE = 0x20;
 
+export interface SealedRecord {
+  key: string;
+  sealed: string;
+}
+
 /** What a device can do with a journal key. */
 export interface RecordCipher {
   /** Names the journal to the server, and tells it nothing of the key. */
@@ -19,6 +24,8 @@ export interface RecordCipher {
   seal(key: string, json: string): string;
   /** Null if the bytes are damaged, or were sealed under another name or journal key. */
   open(key: string, sealed: string): string | null;
+  /** `open` for each record, on another thread, where the device has one. */
+  openPage?(records: SealedRecord[]): Promise<(string | null)[]>;
 }
 
 /** JSON ignores the spaces that follow it. */

@@ -55,6 +55,7 @@ export const isSynced = (record: JournalRecord, epoch: number) =>
   baseOf(record, epoch) !== null && record.unsent.length === 0 && !record.unreadable;
 
 export function needsSending(record: JournalRecord, epoch: number): boolean {
+  if (record.unsent.length > 0) return true;
   if (baseOf(record, epoch) === null) return Object.keys(record.rows).length > 0;
-  return record.unsent.length > 0 || record.unreadable?.toResend === true;
+  return record.unreadable?.toResend === true;
 }

@@ -16,6 +16,10 @@ interface Page {
   pushed: Pushed;
   answer: SyncAnswer;
   opened?: Opened;
+  /** Set if it is being opened ahead of its turn. */
+  opening?: Promise<void>;
+  /** The page after it, once that has been asked for. */
+  next?: Promise<Page>;
   clockOffset: number;
 }
 
@@ -24,8 +28,15 @@ function clockOffsetOf(serverTime: number, sentAt: number, answeredAt: number): 
   return Math.max(serverTime - answeredAt, Math.min(0, serverTime - sentAt));
 }
 
-const recordsOf = (page: Page, cipher: RecordCipher) =>
-  (page.opened ??= openAnswer(page.answer, page.pushed, cipher));
+const recordsOf = (page: Page, cipher: RecordCipher, texts?: (string | null)[]) =>
+  (page.opened ??= openAnswer(page.answer, page.pushed, cipher, texts));
+
+/** A failure is met again when the page's turn comes. */
+const ignore = () => undefined;
+
+async function openAhead(page: Page, cipher: RecordCipher): Promise<void> {
+  recordsOf(page, cipher, await cipher.openPage?.(page.answer.records));
+}
 
 /** Pushes unsent records, and pulls until none are left. Only one may run on a storage at a time. */
 export class Exchange {
@@ -75,8 +86,10 @@ export class Exchange {
         this.unstored = await (next ??
           this.fetch(cipher, this.replica.store.state, this.outbox.nextPage(cipher)));
         next = this.fetchAhead(this.unstored, cipher);
+        next?.then((page) => this.fetchAhead(page, cipher)).catch(ignore);
       }
       wasStored = await this.store(this.unstored, cipher);
+      if (!wasStored) next = undefined;
     } while (!wasStored || !this.replica.store.state.caughtUp || this.outbox.waiting().length > 0);
   }
 
@@ -92,13 +105,13 @@ export class Exchange {
     });
   }
 
-  /** In a long pull with nothing to push, the next page is fetched and opened while storage takes this one. */
-  private fetchAhead({ from, answer }: Page, cipher: RecordCipher): Promise<Page> | undefined {
-    if (!answer.more || answer.reset || this.outbox.waiting().length > 0) return undefined;
-    const next = this.fetch(cipher, { epoch: from.epoch, cursor: answer.cursor }, []);
-    // A failure is met again when the page's turn comes.
-    next.then((page) => recordsOf(page, cipher)).catch(() => undefined);
-    return next;
+  /** In a long pull with nothing to push, the next two pages are fetched and opened while storage takes this one. */
+  private fetchAhead(page: Page, cipher: RecordCipher): Promise<Page> | undefined {
+    const { from, answer } = page;
+    if (page.next || !answer.more || answer.reset || this.outbox.waiting().length > 0) return page.next;
+    page.next = this.fetch(cipher, { epoch: from.epoch, cursor: answer.cursor }, []);
+    page.next.then((next) => void (next.opening = openAhead(next, cipher).catch(ignore)), ignore);
+    return page.next;
   }
 
   private async fetch(
@@ -128,6 +141,7 @@ export class Exchange {
   private async store(page: Page, cipher: RecordCipher): Promise<boolean> {
     const { from, pushed, answer, clockOffset } = page;
     const { replica } = this;
+    await page.opening;
     // Once Today has the days that it needs, the older pages of a first pull cost one redraw, with the last.
     const quiet = answer.more && !replica.store.state.pulledOnce && hasFirstDays(replica.history());
     let isCurrent = false;

@@ -4,7 +4,7 @@ import type { RecordStore } from '../store/record-store';
 import { sealRows } from './sealed-rows';
 
 /** Well inside the server's limits, and small enough to cross a poor line within the timeout. */
-const MAX_PAGE_RECORDS = 400;
+const MAX_PAGE_RECORDS = 500;
 const MIN_PAGE_RECORDS = 4;
 /** A page's size limit is this many characters for each record that it may have. That is an ordinary day in base64. */
 const CHARACTERS_A_RECORD = 2200;

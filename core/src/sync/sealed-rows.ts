@@ -13,8 +13,8 @@ export function sealRows(cipher: RecordCipher, key: string, rows: Rows): string 
 }
 
 /** Null if the record is damaged. One that a later release wrote stops the sync, since it must not be written over. */
-export function openRows(cipher: RecordCipher, key: string, sealed: string): Rows | null {
-  const opened = v.safeParse(content, cipher.open(key, sealed));
+export function rowsIn(text: string | null): Rows | null {
+  const opened = v.safeParse(content, text);
   if (!opened.success) return null;
   if (opened.output.version > CONTENT_VERSION) throw new SyncError('outdated');
   return isRows(opened.output.rows) ? opened.output.rows : null;

@@ -3,7 +3,7 @@ import { isRecordName } from '../store/address';
 import { mergeAllRows, rowsBeyond, type JournalRecord, type Rows } from '../store/record';
 import { nextEpoch } from '../store/replica-state';
 import type { Transaction } from '../store/transaction';
-import { openRows } from './sealed-rows';
+import { rowsIn } from './sealed-rows';
 import type { SyncAnswer } from './wire';
 
 /** What was pushed, by key, so that its echo need not be opened. */
@@ -31,12 +31,21 @@ function afterMerge(record: JournalRecord, theirs: Rows): JournalRecord {
 /** The rows in each of a page's records, by key. Null for a damaged one. */
 export type Opened = ReadonlyMap<string, Rows | null>;
 
-export function openAnswer({ records }: SyncAnswer, pushed: Pushed, cipher: RecordCipher): Opened {
+/** `texts` are the records' own, if they have been opened already. */
+export function openAnswer(
+  { records }: SyncAnswer,
+  pushed: Pushed,
+  cipher: RecordCipher,
+  texts?: (string | null)[],
+): Opened {
   const opened = new Map<string, Rows | null>();
-  for (const { key, sealed } of records) {
+  for (const [index, { key, sealed }] of records.entries()) {
     const echo = pushed.get(key);
     if (isRecordName(key))
-      opened.set(key, echo?.sealed === sealed ? echo.rows : openRows(cipher, key, sealed));
+      opened.set(
+        key,
+        echo?.sealed === sealed ? echo.rows : rowsIn(texts?.[index] ?? cipher.open(key, sealed)),
+      );
   }
   return opened;
 }

@@ -1,7 +1,7 @@
 import type { RecordCipher } from '../keys/record-cipher';
 import { isRecordName } from '../store/address';
 import type { Replica } from '../store/replica';
-import { openRows } from './sealed-rows';
+import { rowsIn } from './sealed-rows';
 import { ask, SYNC_ANSWER, type SyncAnswer, type SyncServer } from './wire';
 
 const PAGE_RECORDS = 200;
@@ -17,7 +17,7 @@ export async function takeJournal(replica: Replica, server: SyncServer, cipher: 
     const answer: SyncAnswer = await ask(() => server.sync(request), SYNC_ANSWER);
     await replica.transact((transaction) => {
       for (const { key, sealed } of answer.records) {
-        const rows = isRecordName(key) && openRows(cipher, key, sealed);
+        const rows = isRecordName(key) && rowsIn(cipher.open(key, sealed));
         if (rows) transaction.merge(key, rows);
         else damaged++;
       }

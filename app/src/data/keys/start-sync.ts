@@ -1,3 +1,4 @@
+import { pageOpener } from '../../platform/page-opener';
 import { randomBytes } from '../../platform/random';
 import type { UserData } from '../user-data';
 
@@ -10,15 +11,18 @@ export function startSync(
   rowsMac: string | undefined,
 ): () => void {
   let stopped = false;
+  const { openPage, close } = pageOpener(journalKey);
   const start = () =>
     import('@burnout/core/keys').then(
       ({ recordCipher, rowsCheck }) =>
-        stopped || loop.start(recordCipher(journalKey, randomBytes), rowsCheck(journalKey, rowsMac)),
+        stopped ||
+        loop.start({ ...recordCipher(journalKey, randomBytes), openPage }, rowsCheck(journalKey, rowsMac)),
       () => stopped || setTimeout(start, RETRY_MS),
     );
   void start();
   return () => {
     stopped = true;
     loop.stop();
+    close();
   };
 }
