@@ -68,7 +68,7 @@ export class Connection {
       throw new Problem(
         'This password does not open the journal yet. Sign in once in the app, to unlock it.',
       );
-    return new Device(this.send, journalKey, ring.rowsMacOf(journalKey));
+    return new Device(this.send, journalKey, ring.macsOf(journalKey).rowsMac);
   }
 
   async signOut(): Promise<void> {

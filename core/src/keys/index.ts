@@ -9,5 +9,5 @@ export {
 } from './password';
 export { recordCipher, type RecordCipher, type SealedRecord } from './record-cipher';
 export { formatRecoveryKey, newRecoveryKey, parseRecoveryKey } from './recovery-key';
-export { rowsCheck, rowsMacOf } from './rows-mac';
+export { oldPasswordMacOf, rowsCheck, rowsMacOf } from './upgrade-macs';
 export { byJournal, byPassword, byRecoveryKey, type Opener, type Recovery } from './wrappings';

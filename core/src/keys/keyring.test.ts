@@ -109,8 +109,11 @@ test('a journal is bound to the readable rows that it began with, through every 
   server.apply({ keys });
   server.apply(server.ring().setPassword(key, randomBytes(32)));
   server.apply(server.ring().setRecovery(key, { key: randomBytes(16), saved: true }));
-  const mac = server.ring().rowsMacOf(key);
+  const mac = server.ring().macsOf(key).rowsMac;
   const offered = [rows, [...rows].reverse(), rows.slice(1), [...rows, { text: 'Forged' }]];
   expect(offered.map(rowsCheck(key, mac))).toEqual([true, true, false, false]);
-  expect([server.ring().rowsMacOf(plain.key), rowsCheck(plain.key, mac)(rows)]).toEqual([undefined, false]);
+  expect([server.ring().macsOf(plain.key).rowsMac, rowsCheck(plain.key, mac)(rows)]).toEqual([
+    undefined,
+    false,
+  ]);
 });

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { journalIdOf, KEY_BYTES, type RandomBytes } from './derive';
 import { newRecoveryKey } from './recovery-key';
-import { rowsMacOf } from './rows-mac';
+import { oldPasswordMacOf, rowsMacOf } from './upgrade-macs';
 import {
   byJournal,
   byPassword,
@@ -32,19 +32,38 @@ export interface KeysChange<Id> {
 /** For a request that must have `keys`, when the journal is still to be made. */
 export const NO_KEYS: KeysItem = { version: VERSION, wrappings: [] };
 
-/**
- * A new journal key, with the `keys` that let the password and a new recovery key open it. `readableRows` are the
- * only rows from 0.1.0 that it will take.
- */
+/** What an account from 0.1.0 brings to its journal. */
+interface Upgraded {
+  /** The only readable rows that the journal will take. */
+  readableRows?: readonly unknown[];
+  oldPasswordKey?: Uint8Array;
+}
+
+type Macs = Pick<Wrapping, 'rowsMac' | 'oldPasswordMac'>;
+
+function wrapForPassword(
+  journalKey: Uint8Array,
+  passwordKey: Uint8Array,
+  randomBytes: RandomBytes,
+  { readableRows = [], oldPasswordKey }: Upgraded,
+  earlier: Macs = {},
+): Wrapping {
+  return {
+    ...wrap(journalKey, byPassword(passwordKey), randomBytes),
+    rowsMac: rowsMacOf(journalKey, readableRows) ?? earlier.rowsMac,
+    oldPasswordMac: oldPasswordKey ? oldPasswordMacOf(journalKey, oldPasswordKey) : earlier.oldPasswordMac,
+  };
+}
+
+/** A new journal key, with the `keys` that let the password and a new recovery key open it. */
 export function newJournal(
   passwordKey: Uint8Array,
   randomBytes: RandomBytes,
-  { recoverySaved = false, readableRows = [] as readonly unknown[] } = {},
+  { recoverySaved = false, ...upgraded }: Upgraded & { recoverySaved?: boolean } = {},
 ): { journalKey: Uint8Array; keys: KeysItem } {
   const journalKey = randomBytes(KEY_BYTES);
-  const rowsMac = rowsMacOf(journalKey, readableRows);
   const wrappings = [
-    { ...wrap(journalKey, byPassword(passwordKey), randomBytes), rowsMac },
+    wrapForPassword(journalKey, passwordKey, randomBytes, upgraded),
     wrapForRecovery(journalKey, { key: newRecoveryKey(randomBytes), saved: recoverySaved }, randomBytes),
   ];
   return { journalKey, keys: { version: VERSION, wrappings } };
@@ -88,10 +107,11 @@ export class Keyring<Id = string> {
     return recoveries.filter((recovery) => recovery !== null);
   }
 
-  /** The MAC of the readable rows that the journal began with, if it had any. */
-  rowsMacOf(journalKey: Uint8Array): string | undefined {
+  /** What the journal remembers of an account from 0.1.0, if anything. */
+  macsOf(journalKey: Uint8Array): Macs {
     const id = journalIdOf(journalKey);
-    return this.wrappings.find(({ journal, rowsMac }) => journal === id && rowsMac)?.rowsMac;
+    const wrapping = this.wrappings.find(({ journal, by }) => journal === id && by === 'password');
+    return { rowsMac: wrapping?.rowsMac, oldPasswordMac: wrapping?.oldPasswordMac };
   }
 
   /** The keys of the journals that are still to be merged into this one. */
@@ -107,15 +127,16 @@ export class Keyring<Id = string> {
   /**
    * Wraps the journal under this password, and under no earlier one. Any other journal that the password opens is
    * marked to merge into this one, or the next device to sign in would take that one in its place.
-   * `readableRows` are for a journal that a restore has left beside rows from 0.1.0.
+   * `upgraded` is for a journal whose account has been restored to 0.1.0.
    */
-  setPassword(
-    journalKey: Uint8Array,
-    passwordKey: Uint8Array,
-    readableRows: readonly unknown[] = [],
-  ): KeysChange<Id> {
-    const rowsMac = rowsMacOf(journalKey, readableRows) ?? this.rowsMacOf(journalKey);
-    const wrapping = { ...wrap(journalKey, byPassword(passwordKey), this.randomBytes), rowsMac };
+  setPassword(journalKey: Uint8Array, passwordKey: Uint8Array, upgraded: Upgraded = {}): KeysChange<Id> {
+    const wrapping = wrapForPassword(
+      journalKey,
+      passwordKey,
+      this.randomBytes,
+      upgraded,
+      this.macsOf(journalKey),
+    );
     const { isOutdated, added } = this.linking(journalKey, this.open(byPassword(passwordKey)));
     return this.replace((old) => alike(wrapping)(old) || isOutdated(old), [wrapping, ...added]);
   }

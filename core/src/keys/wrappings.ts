@@ -15,6 +15,8 @@ export const wrappingSchema = v.looseObject({
   copy: v.optional(v.string()),
   /** Beside a password wrapping: the MAC of the readable rows from 0.1.0 that the journal began with. */
   rowsMac: v.optional(v.string()),
+  /** Beside a password wrapping: the MAC of the password that the upgrade replaced. */
+  oldPasswordMac: v.optional(v.string()),
   /** The journal has been merged, apart from records that did not open. */
   damaged: v.optional(v.boolean()),
 });

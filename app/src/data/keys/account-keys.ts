@@ -4,6 +4,7 @@ import {
   journalIdOf,
   Keyring,
   newJournal,
+  oldPasswordMacOf,
   parseRecoveryKey,
   passwordKeysOf,
 } from '@burnout/core/keys';
@@ -12,6 +13,7 @@ import { argon2id } from '../../platform/argon2';
 import { randomBytes } from '../../platform/random';
 import { ApiError, unreachable } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
+import type { Session } from '../session/session-store';
 import type { OpenJournal } from '../session/tokens';
 import { readableRowsFrom } from '../sync/sync-request';
 
@@ -29,7 +31,7 @@ export type WayIn =
   /** The person has just used a reset link, so start one with any entries from 0.1.0, unless a journal is locked. */
   | { by: 'reset' }
   /** The person has said that the account is from 0.1.0, so even a journal that this device holds takes its entries. */
-  | { by: 'upgrade' }
+  | { by: 'upgrade'; oldPasswordKey: Uint8Array }
   /** The person was asked, and wants one with the entries from 0.1.0. */
   | { by: 'earlierEntries' };
 
@@ -43,6 +45,15 @@ export function keysOf(email: string, password: string) {
   });
 }
 
+/** The host may have recorded the password from 0.1.0, so nothing is wrapped under it or trusted because of it. */
+export function refuseOldPassword(session: Session, passwordKey: Uint8Array, field: string): void {
+  if (session.status !== 'signedIn' || !session.journalKey) return;
+  if (oldPasswordMacOf(session.journalKey, passwordKey) !== session.oldPasswordMac) return;
+  const message =
+    "The server saw this password before your journal was encrypted, so it can't be used again.";
+  throw new ApiError('invalid_request', message, field);
+}
+
 export async function fetchKeys(api: Api) {
   const { keys, journals, readableRows } = await answerOf(api.GET('/account/keys'));
   return { ring: new Keyring(keys, randomBytes), journals, readableRows };
@@ -51,11 +62,18 @@ export async function fetchKeys(api: Api) {
 export type AccountKeys = Awaited<ReturnType<typeof fetchKeys>>;
 
 /** The keys of the journals that a recovery key or an earlier password opens. Neither is sent anywhere. */
-export async function unlockedBy({ by, typed }: Unlock, email: string, { ring }: AccountKeys) {
+export async function unlockedBy(
+  { by, typed }: Unlock,
+  email: string,
+  { ring }: AccountKeys,
+  session?: Session,
+) {
   const refusal = (message: string) => new ApiError('invalid_request', message, 'unlock');
   if (by === 'earlierPassword') {
     if (!typed) throw refusal('Enter a password.');
-    const found = ring.open(byPassword((await keysOf(email, typed)).passwordKey));
+    const { passwordKey } = await keysOf(email, typed);
+    if (session) refuseOldPassword(session, passwordKey, 'unlock');
+    const found = ring.open(byPassword(passwordKey));
     if (found.length === 0) throw refusal("That password doesn't open it. You can try as often as you like.");
     return found;
   }
@@ -85,21 +103,23 @@ async function wrapUnder(
   passwordKey: Uint8Array,
   api: Api,
   account: AccountKeys,
-  { unlocked, heldKey, by }: { unlocked?: Uint8Array; heldKey: Uint8Array | null; by?: WayIn['by'] },
+  { unlocked, heldKey, wayIn }: { unlocked?: Uint8Array; heldKey: Uint8Array | null; wayIn?: WayIn },
 ) {
   const { ring, journals } = account;
+  const by = wayIn?.by;
+  const oldPasswordKey = wayIn?.by === 'upgrade' ? wayIn.oldPasswordKey : undefined;
   const saidSo = by === 'upgrade' || by === 'earlierEntries';
   if (unlocked) return ring.setPassword(unlocked, passwordKey);
   if (heldKey) {
     // A backup from before the upgrade brings back readable rows, which may not be those that this journal took.
-    const rows = ring.rowsMacOf(heldKey) ? [] : await earlierEntries(api, account, saidSo);
-    return ring.setPassword(heldKey, passwordKey, rows);
+    const readableRows = ring.macsOf(heldKey).rowsMac ? [] : await earlierEntries(api, account, saidSo);
+    return ring.setPassword(heldKey, passwordKey, { readableRows, oldPasswordKey });
   }
   const isLocked = journals.some(({ records }) => records > 0);
   if (isLocked && by !== 'emptyJournal' && by !== 'earlierEntries')
     throw new ApiError('journal_locked', 'Your journal is locked.');
   const readableRows = await earlierEntries(api, account, saidSo || by === 'reset');
-  return { keys: newJournal(passwordKey, randomBytes, { readableRows }).keys };
+  return { keys: newJournal(passwordKey, randomBytes, { readableRows, oldPasswordKey }).keys };
 }
 
 /**
@@ -119,11 +139,7 @@ export async function openJournal(
   const opensNothing = account.ring.open(byPassword(passwordKey)).length === 0;
 
   if (opensNothing) {
-    const body = await wrapUnder(passwordKey, api, account, {
-      unlocked: unlocked[0],
-      heldKey,
-      by: wayIn?.by,
-    });
+    const body = await wrapUnder(passwordKey, api, account, { unlocked: unlocked[0], heldKey, wayIn });
     await api.POST('/account/keys', { body });
     // Another device may have done the same just now. Both then take the one that was stored first.
     account = await fetchKeys(api);
@@ -139,7 +155,7 @@ export async function openJournal(
   return {
     journalKey,
     journalId,
-    rowsMac: account.ring.rowsMacOf(journalKey),
+    ...account.ring.macsOf(journalKey),
     offerRecoveryKey: opensNothing && known.length === 0,
     merging: others.length > 0 || account.ring.toMerge(journalKey).length > 0,
   };

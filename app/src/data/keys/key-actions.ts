@@ -58,7 +58,7 @@ export function createKeyActions(store: SessionStore, data: UserData) {
 
     async unlock(unlock: Unlock) {
       const account = await fetchKeys(api);
-      const found = (await unlockedBy(unlock, email, account)).filter(
+      const found = (await unlockedBy(unlock, email, account, store.session.get())).filter(
         (key) => journalIdOf(key) !== journalId,
       );
       if (found.length === 0)

@@ -177,3 +177,44 @@ test('a password that already guards a journal is not sent as an old one', async
   ).rejects.toThrow('needs no replacing');
   expect(JSON.stringify(sent.mock.calls)).not.toContain(person.password);
 });
+
+describe('the password from 0.1.0, which the host may have recorded,', () => {
+  const REFUSAL = 'The server saw this password';
+
+  /** Upgrades an account, and returns this device and the account. */
+  async function upgraded() {
+    const email = newEmail();
+    await serverApi().post('/auth/register', { email, password: PASSWORD });
+    const app = await start();
+    await app.auth('upgrade', email, PASSWORD, OTHER_PASSWORD);
+    return { app, person: await serverApi().signIn({ email, password: OTHER_PASSWORD }) };
+  }
+
+  test('cannot be chosen again, on any device and after any change', async () => {
+    const { app, person } = await upgraded();
+    const third = 'tea on the back step';
+    await app.auth('changePassword', OTHER_PASSWORD, third);
+    await app.auth('signOut');
+    await app.auth('signIn', person.email, third);
+    await expect(async () => app.auth('changePassword', third, PASSWORD)).rejects.toThrow(REFUSAL);
+    await expect(async () => app.auth('resetPassword', person.email, 'token', PASSWORD)).rejects.toThrow(
+      REFUSAL,
+    );
+  });
+
+  test('opens no journal that the host has made with it', async () => {
+    const { app, person } = await upgraded();
+    await addJournal(person, PASSWORD);
+    const before = await person.api.get('/account/keys');
+    const unlock = { by: 'earlierPassword', typed: PASSWORD };
+    await expect(async () => app.keys('unlock', unlock)).rejects.toThrow(REFUSAL);
+
+    const { signInSecret } = await passwordKeysOf(person.email, PASSWORD, argon2id);
+    await person.api.post('/auth/password', {
+      currentPassword: person.signInSecret,
+      newPassword: signInSecret,
+    });
+    await expect(async () => app.auth('signIn', person.email, PASSWORD)).rejects.toThrow(REFUSAL);
+    expect((await person.api.get('/account/keys')).keys).toEqual(before.keys);
+  });
+});

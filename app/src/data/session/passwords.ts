@@ -3,7 +3,7 @@ import { randomBytes } from '../../platform/random';
 import { ApiError, hasCode } from '../api/api-error';
 import { answerOf, type Api } from '../api/client';
 import { checkNewPassword } from '../credentials';
-import { fetchKeys, keysOf, openJournal, type WayIn } from '../keys/account-keys';
+import { fetchKeys, keysOf, openJournal, refuseOldPassword, type WayIn } from '../keys/account-keys';
 import { signedInTo, type SessionStore } from './session-store';
 import type { SignInRequest, Tokens } from './tokens';
 
@@ -26,6 +26,12 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
       return null;
     });
 
+  async function newKeysOf(email: string, password: string, field: string) {
+    const keys = await keysOf(email, password);
+    refuseOldPassword(store.session.get(), keys.passwordKey, field);
+    return keys;
+  }
+
   /** Whether a sign-in would take these keys. It leaves no session behind. */
   async function signsIn(email: string, keys: PasswordKeys): Promise<boolean> {
     const api = tokens.publicApi();
@@ -41,14 +47,14 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
   async function enrol(
     email: string,
     password: string,
-    kind: 'signUp' | 'upgrade',
+    wayIn: (WayIn & { by: 'upgrade' }) | undefined,
     send: (
       api: Api,
       body: { email: string; password: string; keys: unknown; cookie: boolean },
     ) => ReturnType<SignInRequest>,
   ) {
-    const keys = await keysOf(email, password);
-    const isUpgrade = kind === 'upgrade';
+    const isUpgrade = !!wayIn;
+    const keys = await newKeysOf(email, password, isUpgrade ? 'newPassword' : 'password');
     const wrapped = isUpgrade ? NO_KEYS : newJournal(keys.passwordKey, randomBytes).keys;
     const body = { email, password: keys.signInSecret, keys: wrapped };
     return tokens.signIn(
@@ -64,13 +70,10 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
           return issued;
         });
       },
-      async (api, heldKey) => {
-        const wayIn = isUpgrade ? ({ by: 'upgrade' } as const) : undefined;
-        return {
-          ...(await openJournal(api, email, keys.passwordKey, heldKey, wayIn)),
-          offerRecoveryKey: true,
-        };
-      },
+      async (api, heldKey) => ({
+        ...(await openJournal(api, email, keys.passwordKey, heldKey, wayIn)),
+        offerRecoveryKey: true,
+      }),
     );
   }
 
@@ -100,14 +103,16 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
   return {
     async signIn(email: string, password: string, wayIn?: WayIn) {
       const keys = await keysOf(email, password);
-      await tokens.signIn(normaliseEmail(email), login(email, keys), (api, heldKey) =>
-        openJournal(api, email, keys.passwordKey, heldKey, wayIn),
-      );
+      await tokens.signIn(normaliseEmail(email), login(email, keys), async (api, heldKey) => {
+        // Only once the server has taken it: after a restore to 0.1.0, its refusal is what leads to the upgrade.
+        refuseOldPassword(store.session.get(), keys.passwordKey, 'password');
+        return openJournal(api, email, keys.passwordKey, heldKey, wayIn);
+      });
     },
 
     async register(email: string, password: string, invitation?: string): Promise<'signedIn' | 'confirm'> {
       await checkNewPassword(password, email);
-      const signedIn = await enrol(email, password, 'signUp', async (api, body) => {
+      const signedIn = await enrol(email, password, undefined, async (api, body) => {
         const answer = await answerOf(api.POST('/auth/register', { body: { ...body, invitation } }));
         return 'accessToken' in answer ? answer : null;
       });
@@ -115,20 +120,21 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     },
 
     async confirm(email: string, password: string, code: string) {
-      await enrol(email, password, 'signUp', (api, body) =>
+      await enrol(email, password, undefined, (api, body) =>
         answerOf(api.POST('/auth/confirm', { body: { ...body, code } })),
       );
     },
 
     async upgrade(email: string, oldPassword: string, newPassword: string) {
       await checkNewPassword(newPassword, email, 'newPassword', oldPassword);
+      const old = await keysOf(email, oldPassword);
       // Someone who mistyped a sign-in, or upgraded elsewhere, may think that an upgrade is due. Going on would send
       // the password that guards their journal.
-      if (!(await isUpgradeDue()) && (await signsIn(email, await keysOf(email, oldPassword)))) {
+      if (!(await isUpgradeDue()) && (await signsIn(email, old))) {
         const message = 'This password needs no replacing. Go back and sign in with it.';
         throw new ApiError('invalid_request', message, 'oldPassword');
       }
-      await enrol(email, newPassword, 'upgrade', (api, body) =>
+      await enrol(email, newPassword, { by: 'upgrade', oldPasswordKey: old.passwordKey }, (api, body) =>
         answerOf(api.POST('/auth/upgrade', { body: { ...body, oldPassword } })),
       );
     },
@@ -139,7 +145,8 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
       if (!journalKey) throw new ApiError('session_ended', 'Sign in again first.');
       await checkNewPassword(newPassword, email, 'newPassword');
       const api = tokens.apiFor(userId);
-      const [current, next] = [await keysOf(email, currentPassword), await keysOf(email, newPassword)];
+      const current = await keysOf(email, currentPassword);
+      const next = await newKeysOf(email, newPassword, 'newPassword');
       const change = (await fetchKeys(api)).ring.setPassword(journalKey, next.passwordKey);
       try {
         await api.POST('/auth/password', {
@@ -162,7 +169,7 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
      */
     async reset(email: string, token: string, password: string) {
       await checkNewPassword(password, email);
-      const keys = await keysOf(email, password);
+      const keys = await newKeysOf(email, password, 'password');
       try {
         await tokens.publicApi().POST('/auth/reset', { body: { token, password: keys.signInSecret } });
       } catch (refusal) {

@@ -12,7 +12,8 @@ export interface SignedIn {
   at: number;
   offerRecoveryKey: boolean;
   merging: boolean;
-  rowsMac: string | undefined;
+  rowsMac?: string;
+  oldPasswordMac?: string;
 }
 
 /** Each is dispatched with a `userId`, so that one which arrives after someone else has signed in changes nothing. */
@@ -77,6 +78,8 @@ function signIn(record: SessionRecord, event: SignedIn): SessionRecord {
       offerRecoveryKey,
       merging,
       rowsMac,
+      // A server cannot make the device forget it.
+      oldPasswordMac: (same?.journalId === journalId && same.oldPasswordMac) || event.oldPasswordMac,
       passwordAskedAt: event.at,
       passwordChecks: 0,
     },

@@ -22,6 +22,8 @@ const user = v.object({
   merging: v.optional(v.boolean(), false),
   /** The MAC of the readable rows from 0.1.0 that the journal began with, if it had any. */
   rowsMac: v.optional(v.string()),
+  /** The MAC of the password that the upgrade from 0.1.0 replaced. */
+  oldPasswordMac: v.optional(v.string()),
   /** When the password was last typed or asked for here, and how often it has been asked for since it was new. */
   passwordAskedAt: v.optional(v.number(), 0),
   passwordChecks: v.optional(v.number(), 0),

@@ -25,7 +25,10 @@ export type OpenJournal = (
   api: Api,
   heldKey: Uint8Array | null,
 ) => Promise<
-  { journalKey: Uint8Array } & Pick<SignedIn, 'journalId' | 'offerRecoveryKey' | 'merging' | 'rowsMac'>
+  { journalKey: Uint8Array } & Pick<
+    SignedIn,
+    'journalId' | 'offerRecoveryKey' | 'merging' | 'rowsMac' | 'oldPasswordMac'
+  >
 >;
 
 const sessionEnded = () => new ApiError('session_ended', 'Your session has ended. Sign in again.');
