@@ -62,6 +62,8 @@ test('an offline export has an unsent reflection whole, and no formula to run', 
   await goTo(page, 'Settings', 'Export');
   await expect(page.getByRole('button', { name: 'Download ZIP' })).toBeVisible();
   await goOffline(context);
+  // As on plain HTTP, where no service worker has kept the code that packs in the background.
+  await context.route('**/zip-worker*', (route) => route.abort());
   const { files } = await downloadExport(page);
 
   expect(JSON.parse(files['reflections.json'])).toMatchObject([{ localDate: '2026-03-04', text }]);

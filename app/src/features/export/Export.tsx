@@ -47,8 +47,9 @@ export function Export() {
     };
     try {
       await afterPaint();
-      const contents = exportFiles(await store.rows(), profile, now.toISOString());
-      setOutcome((await files.saveZip(name, contents)) ? { state: 'done', name } : { state: 'idle' });
+      const entries = await store.rows();
+      const makeFiles = () => exportFiles(entries, profile, now.toISOString());
+      setOutcome((await files.saveZip(name, makeFiles)) ? { state: 'done', name } : { state: 'idle' });
     } catch {
       setOutcome({ state: 'failed' });
     }

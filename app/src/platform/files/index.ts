@@ -37,11 +37,11 @@ export const files: Files = {
     }
   },
 
-  saveZip: (name, contents) =>
+  saveZip: (name, makeFiles) =>
     shareFile(name, 'application/zip', async (path, folder) => {
       const loose = `${folder}/loose`;
       await mkdir(loose);
-      for (const file of contents) await writeFile(`${loose}/${file.name}`, file.text, 'utf8');
+      for (const file of makeFiles()) await writeFile(`${loose}/${file.name}`, file.text, 'utf8');
       await zip(loose, path);
       await unlink(loose);
     }),

@@ -1,4 +1,4 @@
-import { refuseIfTooLarge } from '@burnout/core/transfer';
+import { refuseIfTooLarge, zipOf } from '@burnout/core/transfer';
 import { answerFrom } from '../in-worker.web';
 import { download } from './download.web';
 import type { Files } from './types';
@@ -31,10 +31,14 @@ export const files: Files = {
     return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
   },
 
-  async saveZip(name, contents) {
+  async saveZip(name, makeFiles) {
     // One file is packed while the page makes the next.
     const packer = new Worker(new URL('./zip-worker.web.ts', import.meta.url), { type: 'module' });
-    return download(name, await answerFrom<BlobPart>(packer, endedWithNull(contents)), 'application/zip');
+    // Offline and with no service worker, as on plain HTTP, the worker's code cannot be fetched.
+    const zip = await answerFrom<BlobPart>(packer, endedWithNull(makeFiles())).catch(() =>
+      zipOf(makeFiles()),
+    );
+    return download(name, zip, 'application/zip');
   },
 
   saveCsv: async ({ name, text }) => download(name, text, 'text/csv'),

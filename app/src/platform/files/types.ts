@@ -11,7 +11,7 @@ export interface Files {
   /** Null if the person backs out. A file over the import's limit is refused before it is read. */
   pick(): Promise<PickedFile | null>;
   /** Resolves to false if the person backs out. The app keeps no copy. */
-  saveZip(name: string, contents: Iterable<ExportFile>): Promise<boolean>;
+  saveZip(name: string, makeFiles: () => Iterable<ExportFile>): Promise<boolean>;
   /** The same, for one CSV file. */
   saveCsv(file: ExportFile): Promise<boolean>;
   /** The same, for one plain text file. */
