@@ -3,6 +3,9 @@ fn main() {
     println!("cargo::rerun-if-changed=migrations");
     // Queries are checked against .sqlx, and never against the DATABASE_URL of whoever is building,
     // unless `npm run sql-data` is writing that folder afresh.
-    println!("cargo::rerun-if-env-changed=SQLX_OFFLINE_DIR");
-    println!("cargo::rustc-env=SQLX_OFFLINE={}", std::env::var_os("SQLX_OFFLINE_DIR").is_none());
+    let describing = cfg!(feature = "describe-queries");
+    println!("cargo::rustc-env=SQLX_OFFLINE={}", !describing);
+    if describing {
+        println!("cargo::rerun-if-env-changed=SQLX_OFFLINE_DIR");
+    }
 }

@@ -297,6 +297,11 @@ BEGIN
   IF p_week NOT BETWEEN first_open_week(org) AND week_of(team_clock() + interval '14 hours') THEN
     RETURN 'not_open';
   END IF;
+  -- Nothing could find the figure of a member who is dropped, so none is kept for a week that they may
+  -- not see out. No such week is open yet when the 14 days begin. Once they rejoin, their device sends it again.
+  IF closing_time(p_week) > org.rejoin_deadline AND (SELECT must_rejoin FROM members WHERE user_id = current_user_id()) THEN
+    RETURN 'stored';
+  END IF;
 
   earlier := coalesce(take_migrated_figure(org.id, p_week, own_note), figure_by_id(org.id, p_week, p_id));
   IF earlier IS NULL AND note_state(org.id, p_week, own_note) <> 'absent' THEN

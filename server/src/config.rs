@@ -6,7 +6,7 @@ use anyhow::{Context, anyhow, ensure};
 use ipnet::IpNet;
 use url::Url;
 
-use crate::push::PushServices;
+use crate::{push::PushServices, secret::ServerSecret};
 
 const MIN_SECRET_CHARS: usize = 32;
 
@@ -14,7 +14,7 @@ pub struct Config {
     pub database_url: String,
     pub database_connections: u32,
     pub site: Site,
-    pub token_secret: String,
+    pub secret: ServerSecret,
     pub data_dir: PathBuf,
     pub web_dir: Option<PathBuf>,
     pub mail: Option<MailConfig>,
@@ -42,16 +42,17 @@ impl Config {
             Some(smtp_url) => Some(MailConfig { smtp_url, from: required("MAIL_FROM")? }),
             None => None,
         };
+        let proxies = optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default();
         Ok(Self {
             database_url: database_url()?,
             database_connections: parsed("BURNOUT_DATABASE_CONNECTIONS", 32)?,
             site: Site::from_environment()?,
-            token_secret: token_secret()?,
+            secret: secret()?,
             data_dir: data_dir()?,
             web_dir: optional("BURNOUT_WEB_DIR").map(PathBuf::from),
             mail,
             push_services: PushServices::from_setting(optional("BURNOUT_PUSH_SERVICES").as_deref())?,
-            trusted_proxies: networks(&optional("BURNOUT_TRUSTED_PROXIES").unwrap_or_default())?,
+            trusted_proxies: items(&proxies).map(network).collect::<Result<_, _>>()?,
             notice: optional("BURNOUT_NOTICE"),
         })
     }
@@ -89,13 +90,13 @@ impl Site {
     }
 }
 
-pub fn token_secret() -> anyhow::Result<String> {
+pub fn secret() -> anyhow::Result<ServerSecret> {
     let secret = required("BURNOUT_TOKEN_SECRET")?;
     ensure!(
         secret.chars().count() >= MIN_SECRET_CHARS,
         "BURNOUT_TOKEN_SECRET must have at least {MIN_SECRET_CHARS} characters"
     );
-    Ok(secret)
+    Ok(ServerSecret::new(&secret))
 }
 
 pub fn database_url() -> anyhow::Result<String> {
@@ -118,8 +119,10 @@ fn public_url(text: String) -> anyhow::Result<Url> {
     Ok(url)
 }
 
-fn is_loopback(host: &str) -> bool {
-    host == "localhost" || host.trim_matches(['[', ']']).parse().is_ok_and(|ip: IpAddr| ip.is_loopback())
+pub(crate) fn is_loopback(host: &str) -> bool {
+    host == "localhost"
+        || host.ends_with(".localhost")
+        || host.trim_matches(['[', ']']).parse().is_ok_and(|ip: IpAddr| ip.is_loopback())
 }
 
 fn optional(name: &str) -> Option<String> {
@@ -135,13 +138,12 @@ fn parsed<T: FromStr<Err: Display>>(name: &str, default: T) -> anyhow::Result<T>
         .map_or(Ok(default), |value| value.parse().map_err(|why| anyhow!("{name} is \"{value}\": {why}")))
 }
 
-fn networks(list: &str) -> anyhow::Result<Vec<IpNet>> {
-    list.split([',', ' '])
-        .filter(|item| !item.is_empty())
-        .map(|item| {
-            item.parse::<IpNet>().or_else(|_| item.parse::<IpAddr>().map(IpNet::from)).map_err(|_| {
-                anyhow!("BURNOUT_TRUSTED_PROXIES holds \"{item}\", which is no address or network")
-            })
-        })
-        .collect()
+/// The items of a setting that lists several.
+pub(crate) fn items(list: &str) -> impl Iterator<Item = &str> {
+    list.split([',', ' ']).filter(|item| !item.is_empty())
+}
+
+fn network(item: &str) -> anyhow::Result<IpNet> {
+    let network = item.parse().or_else(|_| item.parse::<IpAddr>().map(IpNet::from));
+    network.map_err(|_| anyhow!("BURNOUT_TRUSTED_PROXIES holds \"{item}\", which is no address or network"))
 }

@@ -10,10 +10,12 @@ use sqlx::{
 use uuid::Uuid;
 
 pub type Transaction = sqlx::Transaction<'static, Postgres>;
+/// JSON that goes from Postgres into an answer without being parsed.
+pub type StoredJson = sqlx::types::Json<Box<serde_json::value::RawValue>>;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
-/// A connection that has rested this long may have outlived its Postgres, so it is tried first.
-/// Busy ones are spared the round trip.
+/// A connection idle for this long is pinged before use, in case Postgres has restarted. Busy ones
+/// skip that round trip.
 const PING_AFTER: Duration = Duration::from_millis(100);
 
 /// Superusers and a table's owner skip row-level security, so requests run as this built-in role,
@@ -98,7 +100,7 @@ impl Database {
 }
 
 /// A transaction that sees this person's rows, for work that has no session: signing in, say.
-/// Requests with a bearer token use `Caller::begin`.
+/// Requests with a bearer token use `Caller::begin`. One that only reads needs no commit.
 pub async fn begin_as(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Transaction> {
     let mut transaction = pool.begin().await?;
     sqlx::query!("SELECT act_as($1)", user_id).fetch_one(&mut *transaction).await?;

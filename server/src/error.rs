@@ -46,7 +46,7 @@ pub struct ApiError {
     message: Cow<'static, str>,
     /// The field of the request that is at fault.
     #[schema(required)]
-    field: Option<String>,
+    pub field: Option<String>,
     #[serde(skip)]
     retry_after_seconds: Option<u64>,
 }
@@ -67,6 +67,10 @@ impl ApiError {
 
     pub fn saying(self, message: &'static str) -> Self {
         Self { message: message.into(), ..self }
+    }
+
+    pub fn invalid(field: &str, message: &'static str) -> Self {
+        Self::new(ErrorCode::InvalidRequest, message).on(field)
     }
 
     pub fn not_found() -> Self {
@@ -92,7 +96,7 @@ impl ApiError {
         Self { retry_after_seconds: Some(seconds.max(1)), ..error }
     }
 
-    /// Nothing is wrong, and the app asks again without a word.
+    /// Too many passwords are waiting to be hashed. The app retries this by itself.
     pub fn busy() -> Self {
         let error =
             Self::new(ErrorCode::Busy, "A lot of people are signing in. Please try again in a minute.");
@@ -141,7 +145,6 @@ impl ResponseError for ApiError {
             Forbidden | InvitationNeeded | WrongPassword => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
             EmailTaken | AlreadyInOrg | AlreadyContributed | LastAdmin | KeysChanged => StatusCode::CONFLICT,
-
             TooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Internal => StatusCode::INTERNAL_SERVER_ERROR,
@@ -156,7 +159,7 @@ impl ResponseError for ApiError {
 
 /// SQLSTATE prefixes that mean "not now": connection, read-only replica, login, missing database,
 /// deadlock, resources, time limit, shutdown, disk, and tables or functions that a restore has yet to make.
-const PASSING_STATES: [&str; 11] =
+const TRANSIENT_STATES: [&str; 11] =
     ["08", "25006", "28", "3D", "40", "53", "55", "57", "58", "42P01", "42883"];
 
 impl From<sqlx::Error> for ApiError {
@@ -166,7 +169,7 @@ impl From<sqlx::Error> for ApiError {
             Database(cause) => match cause.code().as_deref().unwrap_or_default() {
                 "BA001" => Self::session_ended(),
                 "BA002" => Self::account_deleted(),
-                state if PASSING_STATES.iter().any(|prefix| state.starts_with(prefix)) => {
+                state if TRANSIENT_STATES.iter().any(|prefix| state.starts_with(prefix)) => {
                     Self::unavailable(error)
                 }
                 _ => Self::internal(error),

@@ -1,19 +1,19 @@
-//! The server of the burnout check-in app. `server::routes` lists everything that it answers.
+//! The server of the burnout check-in app. `routes` lists everything that it answers.
 
 mod account;
 pub mod auth;
 pub mod config;
 pub mod database;
 mod error;
-mod housekeeping;
-mod http;
-pub mod logging;
+pub mod http;
+mod jobs;
 mod mail;
-pub mod openapi;
 pub mod org;
-mod push;
-mod rate_limit;
+mod prelude;
+pub mod push;
+pub mod rate_limit;
 pub mod restore;
+pub mod routes;
 mod secret;
 pub mod server;
 mod state;

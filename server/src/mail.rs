@@ -12,7 +12,7 @@ use lettre::{
 use crate::{
     auth::Email,
     config::{MailConfig, Site},
-    error::{ApiError, ApiResult, ErrorCode},
+    error::{ApiError, ApiResult},
     http::separate_wait,
 };
 
@@ -65,7 +65,7 @@ impl Mailer {
         let from: Mailbox = config.from.parse().context("MAIL_FROM is not valid")?;
         let mut transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .context("SMTP_URL is not valid")?;
-        // Relays refuse the library's greeting, `[127.0.0.1]`. A path in the address names another.
+        // Relays refuse the library's greeting, `[127.0.0.1]`. A path in SMTP_URL overrides ours.
         if url::Url::parse(&config.smtp_url)?.path().len() <= 1 {
             transport =
                 transport.hello_name(ClientId::Domain(site.domain().unwrap_or(from.email.domain()).into()));
@@ -74,6 +74,12 @@ impl Mailer {
     }
 
     pub async fn send(&self, to: &Email, mail: Mail) -> ApiResult<()> {
+        let bad_address = || {
+            ApiError::invalid(
+                "email",
+                "Mail cannot be sent to this address. Check it for a typo, or use another.",
+            )
+        };
         let (subject, text) = mail.subject_and_text();
         let message = Message::builder()
             .from(self.from.clone())
@@ -82,13 +88,12 @@ impl Mailer {
             .message_id(Some(format!("<{}@{}>", uuid::Uuid::new_v4(), self.from.email.domain())))
             .header(ContentType::TEXT_PLAIN)
             .body(text)
-            .map_err(|_| Email::undeliverable())?;
+            .map_err(|_| bad_address())?;
         match separate_wait(SEND_TIMEOUT, self.transport.send(message)).await {
             Ok(Ok(_)) => Ok(()),
             Ok(Err(error)) if is_about_recipient(&error, to) => {
                 tracing::warn!(code = error.status().map(u16::from), "the mail server refused an address");
-                let message = "Mail cannot be sent to this address. Check it for a typo, or use another.";
-                Err(ApiError::new(ErrorCode::InvalidRequest, message).on("email"))
+                Err(bad_address())
             }
             // A mail server's reply tends to quote the recipient, so only its code is logged.
             Ok(Err(error)) => Err(match error.status() {

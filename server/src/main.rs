@@ -1,6 +1,12 @@
 use std::process::ExitCode;
 
-use burnout_server::{auth, config, database::Database, logging, openapi, org, restore, server};
+use burnout_server::{
+    auth,
+    config::{self, Site},
+    database::Database,
+    org::job::close_weeks,
+    restore, routes, server,
+};
 use clap::{Parser, Subcommand};
 
 /// Accounts, sync and team trends. Settings come from the environment: see docs/operations.md.
@@ -21,7 +27,7 @@ enum Command {
     Openapi,
     /// Print a link with which this person can choose a new password
     ResetLink { email: String },
-    /// Print the link with which people sign up, on a server that has no mail and that others can reach
+    /// Print the link with which people sign up, from other machines, on a server that has no mail
     InvitationLink {
         /// Stop every earlier link from working
         #[arg(long)]
@@ -34,36 +40,32 @@ enum Command {
 }
 
 async fn run(command: Command) -> anyhow::Result<()> {
+    let database = async || Database::prepare(&config::database_url()?).await;
     match command {
         Command::Serve => {
-            logging::start()?;
+            server::start_logging()?;
             server::serve(config::Config::from_environment()?).await?;
         }
-        Command::Migrate => {
-            Database::prepare(&config::database_url()?).await?;
-        }
-        Command::Openapi => println!("{}", openapi::document()),
+        Command::Migrate => drop(database().await?),
+        Command::Openapi => println!("{}", routes::description()),
         Command::ResetLink { email } => {
-            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
-            let site = config::Site::from_environment()?;
+            let (pool, site) = (database().await?.pool(1), Site::from_environment()?);
             println!("{}", auth::reset::link_for_operator(&pool, &site, &email).await?);
         }
         Command::InvitationLink { new } => {
-            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
-            let site = config::Site::from_environment()?;
-            println!("{}", auth::invitation::link(&pool, &site, &config::token_secret()?, new).await?);
+            let (pool, site) = (database().await?.pool(1), Site::from_environment()?);
+            println!("{}", auth::invitation::link(&pool, &site, &config::secret()?, new).await?);
         }
         Command::AfterRestore => {
-            let database = Database::prepare(&config::database_url()?).await?;
+            let database = database().await?;
             restore::mark(&database).await?;
-            restore::finish(&database, &config::data_dir()?)
-                .await?
-                .iter()
-                .for_each(|advice| println!("{advice}"));
+            for advice in restore::finish(&database, &config::data_dir()?).await? {
+                println!("{advice}");
+            }
         }
         Command::CloseWeeks => {
-            let pool = Database::prepare(&config::database_url()?).await?.pool(1);
-            println!("Team weeks closed: {}", org::job::close_weeks(&pool, &config::token_secret()?).await?);
+            let closed = close_weeks(&database().await?.pool(1), &config::secret()?).await?;
+            println!("Team weeks closed: {closed}");
         }
     }
     Ok(())
@@ -74,7 +76,7 @@ async fn main() -> ExitCode {
     match run(Arguments::parse().command.unwrap_or(Command::Serve)).await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
-            // sqlx's errors end with their own cause.
+            // sqlx's errors already quote their cause, which would be printed twice.
             let mut causes: Vec<String> = error.chain().map(ToString::to_string).collect();
             causes.dedup_by(|cause, effect| effect.ends_with(cause.as_str()));
             eprintln!("burnout-server: {}", causes.join(": "));

@@ -8,13 +8,8 @@ use std::{
 };
 
 use actix_web::ResponseError;
-use uuid::Uuid;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    http::ClientAddress,
-    state::AppState,
-};
+use crate::prelude::*;
 
 /// At most `max` uses by one subject, in a window that starts with the first of them.
 pub struct Limit {
@@ -30,8 +25,8 @@ pub struct Tally {
     pub refusal: Option<ApiError>,
 }
 
-/// One try at something limited. It is counted before it is judged, so that guesses made side by
-/// side cannot slip under a limit.
+/// One try at something limited. It is counted first and refunded if it proves right, so that many
+/// guesses sent at once cannot all slip under a limit.
 pub struct Attempt<'a> {
     state: &'a AppState,
     counted: Vec<Vec<u8>>,
@@ -45,11 +40,11 @@ impl<'a> Attempt<'a> {
     /// Fails with a 429 once the subject has used up the limit. A refused try costs its other limits nothing.
     pub async fn count(&mut self, limit: &Limit, subject: &str) -> ApiResult<()> {
         let Some(refusal) = self.tally(limit, subject).await?.refusal else { return Ok(()) };
-        self.forgive().await?;
+        self.refund().await?;
         Err(refusal)
     }
 
-    /// Counts, and leaves the judging to the caller.
+    /// Like `count`, but the caller decides whether to refuse.
     pub async fn tally(&mut self, limit: &Limit, subject: &str) -> ApiResult<Tally> {
         let digest = self.state.secret.digest(limit.name, subject);
         let count = sqlx::query!(
@@ -74,19 +69,19 @@ impl<'a> Attempt<'a> {
 
     /// Counts against everyone at one network address.
     pub async fn count_address(&mut self, limit: &Limit, address: &ClientAddress) -> ApiResult<()> {
-        if address.is_operator() { Ok(()) } else { self.count(limit, &address.to_string()).await }
+        if address.is_operator { Ok(()) } else { self.count(limit, &address.to_string()).await }
     }
 
     /// Passes an outcome on, and gives the try back if it was the server that failed.
-    pub async fn unless_unserved<T>(&mut self, outcome: ApiResult<T>) -> ApiResult<T> {
+    pub async fn refund_on_server_error<T>(&mut self, outcome: ApiResult<T>) -> ApiResult<T> {
         if outcome.as_ref().is_err_and(|error| error.status_code().is_server_error()) {
-            self.forgive().await?;
+            self.refund().await?;
         }
         outcome
     }
 
     /// Gives the try back, since it was no wrong guess.
-    pub async fn forgive(&mut self) -> ApiResult<()> {
+    pub async fn refund(&mut self) -> ApiResult<()> {
         // One row at a time, so that two attempts cannot hold each other's locks.
         for digest in std::mem::take(&mut self.counted) {
             sqlx::query!("UPDATE rate_limits SET used = used - 1 WHERE digest = $1 AND used > 0", digest)
@@ -97,8 +92,8 @@ impl<'a> Attempt<'a> {
     }
 }
 
-const REQUEST_WINDOW: Duration = Duration::from_secs(60);
-const REQUESTS_PER_WINDOW: u32 = 12_000;
+pub const REQUEST_WINDOW: Duration = Duration::from_secs(60);
+pub const REQUESTS_PER_WINDOW: u32 = 12_000;
 
 pub struct RequestCounter(Mutex<(Instant, HashMap<Uuid, u32>)>);
 
@@ -118,25 +113,9 @@ impl RequestCounter {
         let count = counts.entry(user_id).or_default();
         *count += 1;
         if *count > REQUESTS_PER_WINDOW {
-            return Err(ApiError::rate_limited(
-                (REQUEST_WINDOW - now.duration_since(*started)).as_secs() + 1,
-            ));
+            let left = *started + REQUEST_WINDOW - now;
+            return Err(ApiError::rate_limited(left.as_secs() + 1));
         }
         Ok(())
-    }
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    #[test]
-    fn a_flood_stops_one_account_until_the_next_window() {
-        let (counter, now) = (RequestCounter::default(), Instant::now());
-        let (flooder, other) = (Uuid::new_v4(), Uuid::new_v4());
-        assert!((0..REQUESTS_PER_WINDOW).all(|_| counter.count(flooder, now).is_ok()));
-        assert!(counter.count(flooder, now).is_err());
-        assert!(counter.count(other, now).is_ok());
-        assert!(counter.count(flooder, now + REQUEST_WINDOW).is_ok());
     }
 }

@@ -3,6 +3,7 @@
 use hmac::{Hmac, KeyInit, Mac};
 use ring::aead::{AES_256_GCM, Aad, LessSafeKey, NONCE_LEN, Nonce, UnboundKey};
 use sha2::{Digest, Sha256};
+use uuid::Uuid;
 
 #[derive(Clone)]
 pub struct ServerSecret(Hmac<Sha256>);
@@ -31,7 +32,7 @@ pub struct Sealer(LessSafeKey);
 impl Sealer {
     /// A random nonce, the ciphertext and its tag.
     pub fn seal(&self, plain: &[u8]) -> Vec<u8> {
-        let (nonce, mut sealed) = (random_bytes::<NONCE_LEN>(), plain.to_vec());
+        let (nonce, mut sealed) = (rand::random::<[u8; NONCE_LEN]>(), plain.to_vec());
         self.0
             .seal_in_place_append_tag(Nonce::assume_unique_for_key(nonce), Aad::empty(), &mut sealed)
             .expect("the text is short");
@@ -41,44 +42,20 @@ impl Sealer {
     /// Opens in place. None for anything that this key did not seal.
     pub fn open<'a>(&self, sealed: &'a mut [u8]) -> Option<&'a [u8]> {
         let (nonce, rest) = sealed.split_first_chunk_mut()?;
-        self.0
-            .open_in_place(Nonce::assume_unique_for_key(*nonce), Aad::empty(), rest)
-            .ok()
-            .map(|plain| &*plain)
+        Some(self.0.open_in_place(Nonce::assume_unique_for_key(*nonce), Aad::empty(), rest).ok()?)
     }
-}
-
-fn random_bytes<const COUNT: usize>() -> [u8; COUNT] {
-    let mut bytes = [0; COUNT];
-    getrandom::fill(&mut bytes).expect("the system has a source of randomness");
-    bytes
-}
-
-/// As `random_number`, for a great many: it asks the system for 512 at a time.
-pub fn random_numbers() -> impl FnMut() -> u64 {
-    let mut drawn = Vec::new();
-    move || {
-        if drawn.is_empty() {
-            drawn.extend(random_bytes::<4096>().as_chunks().0.iter().map(|&bytes| u64::from_ne_bytes(bytes)));
-        }
-        drawn.pop().expect("it was just filled")
-    }
-}
-
-pub fn random_number() -> u64 {
-    getrandom::u64().expect("the system has a source of randomness")
 }
 
 /// 192 random bits, in hexadecimal.
 pub fn random_secret() -> String {
-    (0..3).map(|_| format!("{:016x}", random_number())).collect()
+    hex::encode(rand::random::<[u8; 24]>())
 }
 
 /// How a random secret is stored. It is too long to guess, so a fast hash is enough.
-pub fn stored_form(secret: &str) -> Vec<u8> {
+pub fn sha256(secret: &str) -> Vec<u8> {
     Sha256::digest(secret).to_vec()
 }
 
-pub fn hex(bytes: &[u8]) -> String {
-    bytes.iter().map(|byte| format!("{byte:02x}")).collect()
+pub fn hashed_id(text: &str) -> Uuid {
+    Uuid::from_slice(&sha256(text)[..16]).expect("a UUID has 16 bytes")
 }

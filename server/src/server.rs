@@ -1,40 +1,31 @@
-//! Start-up, the list of routes, and shutdown.
+//! Start-up, logging, and shutdown.
 
 use std::{io::ErrorKind, net::TcpListener, num::NonZero, thread};
 
-use actix_web::{App, HttpServer, middleware::from_fn, rt, web};
-use anyhow::anyhow;
+use actix_web::{App, HttpServer, middleware::from_fn, web};
+use anyhow::{Context, anyhow};
+use tokio::signal::unix::{SignalKind, signal};
+use tracing_subscriber::{filter::Targets, fmt, prelude::*};
 
 use crate::{
-    account,
-    auth::{self, PasswordHasher, TokenKeys},
+    auth::{PasswordHasher, TokenKeys},
     config::{Config, Site},
     database::Database,
-    housekeeping, http,
+    http, jobs,
     mail::Mailer,
-    openapi, org, push,
+    push,
     restore::{self, IdList},
-    secret::ServerSecret,
+    routes,
     state::AppState,
-    status, sync, web_app,
+    sync, web_app,
 };
 
 /// Postgres does most of the work, so more threads would only split the connections more thinly.
 const MAX_WORKERS: usize = 4;
-/// Each keeps 19 MiB.
+/// Each password hash in progress takes 19 MiB.
 const MAX_HASHERS: usize = 4;
 const SHUTDOWN_GRACE_SECONDS: u64 = 10;
-
-fn routes(config: &mut web::ServiceConfig) {
-    config
-        .configure(sync::routes)
-        .configure(auth::routes)
-        .configure(account::routes)
-        .configure(org::routes)
-        .configure(push::routes)
-        .configure(status::routes)
-        .configure(openapi::routes);
-}
+const DEFAULT_LOG_FILTER: &str = "warn,burnout_server=info";
 
 /// Serves until SIGINT or SIGTERM, then lets the requests in progress finish.
 pub async fn serve(mut config: Config) -> anyhow::Result<()> {
@@ -46,13 +37,12 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         tracing::warn!(advice, "after the restore");
     }
     let cores = thread::available_parallelism().map_or(1, NonZero::get);
-    let secret = ServerSecret::new(&config.token_secret);
     let state = AppState {
         pool: database.pool(1),
         site: config.site.clone(),
-        tokens: TokenKeys::new(&secret)?,
-        push: push::Sender::new(config.push_services, &secret, &config.site)?.into(),
-        secret,
+        tokens: TokenKeys::new(&config.secret)?,
+        push: push::Sender::new(config.push_services, &config.secret, &config.site)?.into(),
+        secret: config.secret,
         passwords: PasswordHasher::new(cores.div_ceil(2).min(MAX_HASHERS)),
         mailer: config.mail.as_ref().map(|mail| Mailer::new(mail, &config.site)).transpose()?,
         deleted: IdList::open(&config.data_dir, "deleted-accounts")?,
@@ -61,28 +51,28 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
         trusted_proxies: config.trusted_proxies,
         notice: config.notice,
     };
-    housekeeping::run(&state).await?;
-    rt::spawn(org::job::run_on_schedule(database.pool(1), config.token_secret.clone()));
-    rt::spawn(housekeeping::run_on_schedule(state.clone()));
-    rt::spawn(push::ringing::run_on_schedule(state.clone()));
+    jobs::start(&state, database.pool(1)).await?;
 
-    let needs_invitation = state.needs_invitation();
-    let stop = stop_requested()?;
+    let needs_invitation = state.mailer.is_none() && state.site.is_shared();
+    let (mut interrupt, mut terminate) = (signal(SignalKind::interrupt())?, signal(SignalKind::terminate())?);
     let workers = cores.min(MAX_WORKERS);
     let connections = (config.database_connections / workers as u32).max(1);
     let for_requests = database.with_statement_limit(http::TIME_LIMIT);
     let server = HttpServer::new(move || {
+        let pool = for_requests.pool(connections);
         App::new()
-            .app_data(web::Data::new(AppState { pool: for_requests.pool(connections), ..state.clone() }))
+            .app_data(web::Data::new(sync::SaveQueue::start(pool.clone(), workers)))
+            .app_data(web::Data::new(AppState { pool, ..state.clone() }))
             .wrap(from_fn(http::limit_time))
             .wrap(from_fn(http::finish_response))
-            .configure(routes)
+            .configure(routes::add)
             .configure(|config| web_app::routes(config, web_dir.as_deref()))
     })
     .workers(workers)
     .tcp_nodelay(true)
-    .shutdown_signal(async {
-        stop.await;
+    // Left to itself, actix-web drops the requests in progress on SIGINT.
+    .shutdown_signal(async move {
+        tokio::select! { _ = interrupt.recv() => {}, _ = terminate.recv() => {} }
         tracing::info!("stopping");
     })
     .shutdown_timeout(SHUTDOWN_GRACE_SECONDS)
@@ -105,20 +95,13 @@ fn listen(Site { host, port, .. }: &Site) -> anyhow::Result<TcpListener> {
     })
 }
 
-/// Left to itself, actix-web drops the requests in progress on SIGINT.
-#[cfg(unix)]
-fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
-    use rt::signal::unix::{SignalKind, signal};
-    use std::task::Poll;
-
-    let mut signals = [signal(SignalKind::interrupt())?, signal(SignalKind::terminate())?];
-    Ok(std::future::poll_fn(move |context| {
-        let received = signals.iter_mut().any(|signal| signal.poll_recv(context).is_ready());
-        if received { Poll::Ready(()) } else { Poll::Pending }
-    }))
-}
-
-#[cfg(not(unix))]
-fn stop_requested() -> std::io::Result<impl Future<Output = ()>> {
-    Ok(async { drop(rt::signal::ctrl_c().await) })
+/// JSON lines on stdout. Nothing that a person wrote, and no address or token, is ever logged.
+pub fn start_logging() -> anyhow::Result<()> {
+    let filter = std::env::var("RUST_LOG").ok().filter(|value| !value.is_empty());
+    let targets: Targets =
+        filter.as_deref().unwrap_or(DEFAULT_LOG_FILTER).parse().context("RUST_LOG is not valid")?;
+    // Launchers wait for the "listening" line, whatever the filter.
+    let targets = targets.with_target("burnout_server::server", tracing::Level::INFO);
+    tracing_subscriber::registry().with(fmt::layer().json().flatten_event(true)).with(targets).init();
+    Ok(())
 }

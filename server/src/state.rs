@@ -8,6 +8,7 @@ use sqlx::PgPool;
 use crate::{
     auth::{PasswordHasher, TokenKeys},
     config::Site,
+    http::ClientAddress,
     mail::Mailer,
     push::Sender,
     rate_limit::RequestCounter,
@@ -27,9 +28,9 @@ pub struct AppState {
     pub passwords: PasswordHasher,
     pub mailer: Option<Mailer>,
     pub push: Arc<Sender>,
-    /// Accounts.
+    /// The ids of deleted accounts.
     pub deleted: IdList,
-    /// Grants of membership.
+    /// The ids of memberships, admin roles and contributing that have ended.
     pub revoked: IdList,
     pub requests: Arc<RequestCounter>,
     pub trusted_proxies: Vec<IpNet>,
@@ -37,7 +38,7 @@ pub struct AppState {
 }
 
 impl AppState {
-    pub fn needs_invitation(&self) -> bool {
-        self.mailer.is_none() && self.site.is_shared()
+    pub fn needs_invitation(&self, address: ClientAddress) -> bool {
+        self.mailer.is_none() && !address.is_local
     }
 }

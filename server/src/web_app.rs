@@ -61,7 +61,7 @@ pub fn routes(config: &mut web::ServiceConfig, dir: Option<&Path>) {
     );
 }
 
-/// Most often a proxy that serves the app under a path, so a browser is told in words.
+/// The usual cause is a proxy that serves the app under a path, so a browser gets an explanation.
 async fn no_such_file(request: HttpRequest) -> HttpResponse {
     let response = HttpResponse::from_error(ApiError::not_found());
     let accepted = request.headers().get(header::ACCEPT).and_then(|value| value.to_str().ok());

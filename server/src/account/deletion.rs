@@ -1,33 +1,41 @@
 //! Deleting an account, and deleting it again when a restored backup has brought it back.
 
-use actix_web::web::Json;
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
-
 use crate::{
-    database::{Transaction, begin_as},
-    error::ApiResult,
-    http::Body,
-    state::{AppState, State},
+    org::leaving::{Departure, depart},
+    prelude::*,
+    restore::commit_revoking,
 };
 
 const IDS_PER_QUERY: usize = 5_000;
 
-/// Every personal table hangs from `users` by cascading keys.
-pub async fn delete(state: &AppState, mut transaction: Transaction, user_id: Uuid) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM users WHERE id = $1", user_id).execute(&mut *transaction).await?;
+/// Deletes the account and everything in it, in one transaction. It leaves as `/org/leave` does.
+#[utoipa::path(delete, path = "/account", security(("bearer" = [])), request_body = Option<Departure>,
+    responses((status = 204, description = "Deleted.")))]
+pub async fn delete_account(
+    state: State,
+    caller: Caller,
+    Body(body): Body<Departure>,
+) -> ApiResult<HttpResponse> {
+    let mut transaction = caller.begin(&state).await?;
+    depart(&mut transaction, caller, &body).await?;
+    delete(&state, &mut transaction, caller.user_id).await?;
+    commit_revoking(&state, transaction).await
+}
+
+/// Every personal table cascades from `users`.
+async fn delete(state: &AppState, transaction: &mut Transaction, user_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM users WHERE id = $1", user_id).execute(&mut **transaction).await?;
     sqlx::query!("INSERT INTO deletion_marks VALUES (deletion_mark($1)) ON CONFLICT DO NOTHING", user_id)
-        .execute(&mut *transaction)
+        .execute(&mut **transaction)
         .await?;
     // Listed before the commit, so that no crash can leave a deletion that a restore would undo.
-    state.deleted.add(vec![user_id]).await?;
-    Ok(transaction.commit().await?)
+    state.deleted.add(vec![user_id]).await
 }
 
 pub async fn delete_again(state: &AppState, user_id: Uuid) -> ApiResult<()> {
-    delete(state, begin_as(&state.pool, user_id).await?, user_id).await
+    let mut transaction = begin_as(&state.pool, user_id).await?;
+    delete(state, &mut transaction, user_id).await?;
+    Ok(transaction.commit().await?)
 }
 
 /// Deletes every listed account that the database holds.

@@ -1,24 +1,7 @@
-//! An account's journals, and the wrapped keys that open them.
-
-use actix_web::{
-    HttpResponse,
-    web::{Json, Path},
-};
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
-use utoipa::ToSchema;
-use uuid::Uuid;
+//! An account's journals, the wrapped keys that open them, and erasing what they replace.
 
 use super::wrapped_keys::{self, WrappedKeys};
-use crate::{
-    auth::Caller,
-    error::{ApiError, ApiResult},
-    http::Body,
-    state::State,
-    sync::JournalId,
-    timestamp::Stamp,
-};
+use crate::{database::StoredJson, prelude::*, sync::JournalId, timestamp::Stamp};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -35,7 +18,7 @@ pub struct AccountKeys {
 struct StoredKeys {
     id: Uuid,
     #[schema(value_type = Value)]
-    keys: Box<RawValue>,
+    keys: StoredJson,
     created_at: Stamp,
 }
 
@@ -62,22 +45,10 @@ pub struct ChangeKeysRequest {
 }
 
 impl ChangeKeysRequest {
-    async fn apply(
-        &self,
-        state: &State,
-        caller: Caller,
-        erase_journal: Option<JournalId>,
-    ) -> ApiResult<HttpResponse> {
-        let mut transaction = caller.begin(state).await?;
-        if let Some(JournalId(id)) = erase_journal {
-            sqlx::query!("DELETE FROM journals WHERE user_id = $1 AND id = $2", caller.user_id, id)
-                .execute(&mut *transaction)
-                .await?;
-        }
+    async fn apply(&self, mut transaction: Transaction, caller: Caller) -> ApiResult<HttpResponse> {
         let erase = self.erase_keys.as_deref().unwrap_or_default();
         wrapped_keys::change(&mut transaction, caller.user_id, self.keys.as_ref(), erase).await?;
-        transaction.commit().await?;
-        Ok(HttpResponse::NoContent().finish())
+        commit(transaction).await
     }
 }
 
@@ -87,19 +58,15 @@ impl ChangeKeysRequest {
 pub async fn read_keys(state: State, caller: Caller) -> ApiResult<Json<AccountKeys>> {
     let user_id = caller.user_id;
     let mut transaction = caller.begin(&state).await?;
-    let keys = sqlx::query!(
-        "SELECT id, keys, created_at FROM wrapped_keys WHERE user_id = $1 ORDER BY position",
+    let keys = sqlx::query_as!(
+        StoredKeys,
+        r#"SELECT id, keys::json AS "keys!: StoredJson", created_at FROM wrapped_keys WHERE user_id = $1 ORDER BY position"#,
         user_id
     )
     .fetch_all(&mut *transaction)
-    .await?
-    .into_iter()
-    .map(|row| {
-        let keys = RawValue::from_string(row.keys).map_err(ApiError::internal)?;
-        Ok(StoredKeys { id: row.id, keys, created_at: row.created_at.into() })
-    })
-    .collect::<ApiResult<_>>()?;
-    let journals = sqlx::query!(
+    .await?;
+    let journals = sqlx::query_as!(
+        JournalSummary,
         r#"SELECT j.id, count(key) AS "records!",
              substr(min(key) FILTER (WHERE key LIKE 'day/____-__-__'), 5) AS first_date,
              substr(max(key) FILTER (WHERE key LIKE 'day/____-__-__'), 5) AS last_date
@@ -107,12 +74,6 @@ pub async fn read_keys(state: State, caller: Caller) -> ApiResult<Json<AccountKe
            WHERE j.user_id = $1 GROUP BY j.id ORDER BY j.id"#,
         user_id,
     )
-    .map(|row| JournalSummary {
-        id: JournalId(row.id),
-        records: row.records,
-        first_date: row.first_date,
-        last_date: row.last_date,
-    })
     .fetch_all(&mut *transaction)
     .await?;
     let readable_rows = sqlx::query_scalar!(
@@ -121,7 +82,6 @@ pub async fn read_keys(state: State, caller: Caller) -> ApiResult<Json<AccountKe
     )
     .fetch_one(&mut *transaction)
     .await?;
-    transaction.commit().await?;
     Ok(Json(AccountKeys { keys, journals, readable_rows }))
 }
 
@@ -133,7 +93,7 @@ pub async fn change_keys(
     caller: Caller,
     Body(body): Body<ChangeKeysRequest>,
 ) -> ApiResult<HttpResponse> {
-    body.apply(&state, caller, None).await
+    body.apply(caller.begin(&state).await?, caller).await
 }
 
 /// Erases a journal's records, and changes keys in the same transaction.
@@ -146,5 +106,20 @@ pub async fn erase_journal(
     journal: Path<JournalId>,
     Body(body): Body<ChangeKeysRequest>,
 ) -> ApiResult<HttpResponse> {
-    body.apply(&state, caller, Some(*journal)).await
+    let mut transaction = caller.begin(&state).await?;
+    sqlx::query!("DELETE FROM journals WHERE user_id = $1 AND id = $2", caller.user_id, journal.0)
+        .execute(&mut *transaction)
+        .await?;
+    body.apply(transaction, caller).await
+}
+
+/// Erases every row that 0.1.0 stored.
+#[utoipa::path(delete, path = "/account/readable-rows", security(("bearer" = [])),
+    responses((status = 204, description = "Erased, now or earlier.")))]
+pub async fn erase_readable_rows(state: State, caller: Caller) -> ApiResult<HttpResponse> {
+    let mut transaction = caller.begin(&state).await?;
+    sqlx::query!("DELETE FROM readable_rows WHERE user_id = $1", caller.user_id)
+        .execute(&mut *transaction)
+        .await?;
+    commit(transaction).await
 }

@@ -1,17 +1,9 @@
 //! Journal keys, wrapped on a device. The server keeps them and cannot open them.
 
-use garde::Validate;
-use serde::Deserialize;
 use serde_json::value::RawValue;
 use sqlx::PgPool;
-use utoipa::ToSchema;
-use uuid::Uuid;
 
-use crate::{
-    database::{Transaction, begin_as},
-    error::{ApiError, ApiResult, ErrorCode},
-    secret::stored_form,
-};
+use crate::{prelude::*, secret::hashed_id};
 
 const MAX_BYTES: usize = 8 * 1024;
 /// Ten for each journal that an account may have.
@@ -29,7 +21,7 @@ fn small_enough(keys: &RawValue, _: &()) -> garde::Result {
 
 impl WrappedKeys {
     fn id(&self) -> Uuid {
-        Uuid::from_slice(&stored_form(self.0.get())[..16]).expect("that is 16 bytes")
+        hashed_id(self.0.get())
     }
 }
 
@@ -37,10 +29,7 @@ impl WrappedKeys {
 /// answer was lost.
 pub async fn are_stored(pool: &PgPool, user_id: Uuid, keys: Option<&WrappedKeys>) -> sqlx::Result<bool> {
     let Some(keys) = keys else { return Ok(false) };
-    let mut transaction = begin_as(pool, user_id).await?;
-    let found = is_stored(&mut transaction, user_id, keys).await?;
-    transaction.commit().await?;
-    Ok(found)
+    is_stored(&mut begin_as(pool, user_id).await?, user_id, keys).await
 }
 
 async fn is_stored(transaction: &mut Transaction, user_id: Uuid, keys: &WrappedKeys) -> sqlx::Result<bool> {
@@ -58,14 +47,9 @@ pub async fn change(
     add: Option<&WrappedKeys>,
     erase: &[Uuid],
 ) -> ApiResult<()> {
-    let mut erased = 0;
-    if !erase.is_empty() {
-        erased =
-            sqlx::query!("DELETE FROM wrapped_keys WHERE user_id = $1 AND id = ANY ($2)", user_id, erase)
-                .execute(&mut **transaction)
-                .await?
-                .rows_affected();
-    }
+    let erased =
+        sqlx::query!("DELETE FROM wrapped_keys WHERE user_id = $1 AND id = ANY ($2)", user_id, erase);
+    let erased = erased.execute(&mut **transaction).await?.rows_affected();
     let Some(keys) = add else { return Ok(()) };
     // A new item carries over parts of those that it replaces. If another device has replaced one of
     // them first, storing it would bring back a password or recovery key that was just erased.
@@ -83,9 +67,8 @@ pub async fn change(
     .fetch_one(&mut **transaction)
     .await?;
     if others >= MAX_ITEMS {
-        return Err(
-            ApiError::new(ErrorCode::TooLarge, "This account holds as many keys as it can.").on("keys")
-        );
+        let message = "This account holds as many keys as it can.";
+        return Err(ApiError::new(ErrorCode::TooLarge, message).on("keys"));
     }
     Ok(())
 }

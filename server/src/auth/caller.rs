@@ -4,14 +4,9 @@ use std::{
 };
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header};
-use uuid::Uuid;
 
 use super::tokens::AccessClaims;
-use crate::{
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    state::{AppState, State},
-};
+use crate::prelude::*;
 
 /// The holder of a good access token. Whether their session still stands is checked by Postgres,
 /// in the same step that opens their rows: `begin`, or a function that calls `enter_session`.

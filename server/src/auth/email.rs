@@ -3,8 +3,6 @@ use serde::Deserialize;
 use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 
-use crate::error::{ApiError, ErrorCode};
-
 const MAX_BYTES: usize = 254;
 const NOT_AN_ADDRESS: &str = "Enter an email address, such as name@example.com.";
 
@@ -33,9 +31,5 @@ impl Email {
 
     pub fn address(&self) -> &Address {
         &self.0
-    }
-
-    pub fn undeliverable() -> ApiError {
-        ApiError::new(ErrorCode::InvalidRequest, NOT_AN_ADDRESS).on("email")
     }
 }

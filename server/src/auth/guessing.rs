@@ -1,9 +1,7 @@
 //! Checking a password, within the limits on guessing.
 
-use uuid::Uuid;
-
 use super::{Email, limits, session, users::User};
-use crate::{error::ApiResult, http::ClientAddress, rate_limit::Attempt, state::AppState};
+use crate::{prelude::*, rate_limit::Attempt};
 
 #[derive(Clone, Copy)]
 pub enum Guesser<'a> {
@@ -11,11 +9,12 @@ pub enum Guesser<'a> {
         address: ClientAddress,
         email: &'a Email,
     },
-    /// The holder of a session, or of the account's wrapped keys. The id names a count that no stranger can use up.
+    /// Someone who holds a token of the account, or its wrapped keys. Their tries are counted under this
+    /// id, where no stranger can use them up.
     Trusted(Uuid),
 }
 
-/// Without a user this is false, and takes as long.
+/// Without a user this is false, after the same time.
 pub async fn check_password(
     state: &AppState,
     guesser: Guesser<'_>,
@@ -23,10 +22,12 @@ pub async fn check_password(
     user: Option<&User>,
 ) -> ApiResult<bool> {
     let mut stored = user.map(|user| user.password_hash.as_str());
-    // Counting inside the turn keeps a queue of right passwords from looking like a run of guesses.
+    // A try is counted only once it has its turn to hash. Otherwise right passwords that wait in the
+    // queue, not yet refunded, would use up the limit.
     let turn = state.passwords.turn().await?;
     let mut attempt = Attempt::new(state);
-    // Past a limit that others share, a wrong password is refused as one that went unheard is.
+    // Past a limit that other people share, a right password may still pass. A wrong one gets this 429,
+    // like one that was never checked.
     let mut refusal = None;
     match guesser {
         Guesser::Trusted(id) => attempt.count(&limits::PASSWORDS_FROM_ONE_PLACE, &id.to_string()).await?,
@@ -38,10 +39,10 @@ pub async fn check_password(
             if let Some(error) = own.refusal {
                 return Err(error);
             }
-            if !address.is_operator() {
+            if !address.is_operator {
                 refusal = attempt.tally(&limits::PASSWORDS_FROM_ADDRESS, &address.to_string()).await?.refusal;
             }
-            if let Some(error) = refusal.take_if(|_| own.used > limits::TRIES_IN_A_CROWD) {
+            if let Some(error) = refusal.take_if(|_| own.used > limits::PASSWORDS_DURING_A_FLOOD) {
                 return Err(error);
             }
             if let Some(error) = attempt.tally(&limits::PASSWORDS_FOR_ACCOUNT, target).await?.refusal {
@@ -53,7 +54,7 @@ pub async fn check_password(
         }
     }
     if turn.verify(password, stored).await? {
-        attempt.forgive().await?;
+        attempt.refund().await?;
         return Ok(true);
     }
     refusal.map_or(Ok(false), Err)

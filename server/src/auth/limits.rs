@@ -6,13 +6,14 @@ use crate::rate_limit::Limit;
 const DAY: i32 = 24 * 60;
 
 pub const PASSWORDS_FROM_ONE_PLACE: Limit = Limit { name: "password/place", max: 10, minutes: 15 };
-/// Past this, only a place where the account is already signed in is heard.
+/// Past this, passwords are checked only from places where the account is already signed in.
 pub const PASSWORDS_FOR_ACCOUNT: Limit = Limit { name: "password/account", max: 100, minutes: 60 };
-/// Past this, each account has only `TRIES_IN_A_CROWD` from that place.
+/// Past this, each account has only `PASSWORDS_DURING_A_FLOOD` from that place.
 pub const PASSWORDS_FROM_ADDRESS: Limit = Limit { name: "password/address", max: 3_000, minutes: 60 };
-pub const TRIES_IN_A_CROWD: i32 = 3;
+pub const PASSWORDS_DURING_A_FLOOD: i32 = 3;
 
-/// Two for each place and address, and one for the address, which no one place can use up.
+/// Two limits on each pair of place and email address, and a higher one on the email address alone,
+/// which no one place can use up.
 pub type EmailLimits = ([Limit; 2], Limit);
 pub const CODE_GUESSES: EmailLimits = (
     [
@@ -30,5 +31,5 @@ pub const SIGN_UP_MAIL: EmailLimits = (
 );
 /// Room for an office of 500 who all sign up in one hour, with mistakes.
 pub const SIGN_UPS_FROM_ADDRESS: Limit = Limit { name: "sign-up/address", max: 2_000, minutes: 60 };
-/// No longer than a link lasts, so whoever uses this up has put a working link in the owner's inbox.
+/// The window is no longer than a link lasts, so while this is used up the owner has a working link.
 pub const RESET_MAIL: Limit = Limit { name: "reset/email", max: 5, minutes: 60 };

@@ -13,16 +13,10 @@ use argon2::{
         phc::{Output, ParamsString, PasswordHash, Salt},
     },
 };
-use garde::Validate;
-use serde::Deserialize;
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use unicode_normalization::UnicodeNormalization;
-use utoipa::ToSchema;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    http::separate_wait,
-};
+use crate::{http::separate_wait, prelude::*};
 
 /// Under the ten seconds for which the app waits.
 const QUEUE_TIMEOUT: Duration = Duration::from_secs(8);

@@ -1,13 +1,7 @@
 //! What a person can do who knows their password: confirm it, or replace it.
 
-use actix_web::HttpResponse;
-use garde::Validate;
-use serde::Deserialize;
-use utoipa::ToSchema;
-use uuid::Uuid;
-
 use super::{
-    Caller, Email,
+    Email,
     guessing::{Guesser, check_password},
     password::NewPassword,
     session::{self, SessionOptions, Tokens},
@@ -16,10 +10,7 @@ use super::{
 };
 use crate::{
     account::wrapped_keys::{self, WrappedKeys},
-    database::begin_as,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::{Body, ClientAddress},
-    state::State,
+    prelude::*,
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -75,7 +66,7 @@ pub async fn verify_password(
 ) -> ApiResult<HttpResponse> {
     let user = users::signed_in(&state, caller).await?;
     match check_password(&state, Guesser::Trusted(caller.session_id), &body.password, Some(&user)).await? {
-        true => Ok(HttpResponse::NoContent().finish()),
+        true => no_content(),
         false => Err(wrong_password("password")),
     }
 }
@@ -103,15 +94,14 @@ pub async fn change_password(
         {
             let erase = body.erase_keys.as_deref().unwrap_or_default();
             wrapped_keys::change(&mut transaction, user.id, keys, erase).await?;
-            transaction.commit().await?;
-            return Ok(HttpResponse::NoContent().finish());
+            return commit(transaction).await;
         }
     }
 
     let user = users::signed_in(&state, caller).await?;
     let is_repeat = wrapped_keys::are_stored(&state.pool, user.id, keys).await?
         && check_password(&state, guesser, &body.new_password.0, Some(&user)).await?;
-    if is_repeat { Ok(HttpResponse::NoContent().finish()) } else { Err(wrong_password("currentPassword")) }
+    if is_repeat { no_content() } else { Err(wrong_password("currentPassword")) }
 }
 
 /// Replaces a password that 0.1.0 sent as typed, ends the account's sessions and starts a new one.
@@ -143,5 +133,5 @@ pub async fn upgrade_account(
     // Anything but a repeat is refused as a wrong password is, and takes as long.
     let user_id = user.as_ref().map(|user| user.id).unwrap_or_default();
     let is_repeat = wrapped_keys::are_stored(&state.pool, user_id, Some(&body.keys)).await?;
-    sign_in_as(&state, &body.email, user.filter(|_| is_repeat), &body.password.0, &options).await
+    sign_in_as(&state, guesser, user.as_ref().filter(|_| is_repeat), &body.password.0, &options).await
 }

@@ -1,20 +1,11 @@
 //! A session is one device's sign-in. Its refresh token changes on every use.
 
-use actix_web::{
-    HttpResponse,
-    cookie::{Cookie, SameSite, time},
-};
-use serde::Serialize;
-use utoipa::ToSchema;
-use uuid::Uuid;
+use actix_web::cookie::{Cookie, SameSite, time};
 
 use super::tokens::{AccessClaims, RefreshClaims};
 use crate::{
-    database::{Transaction, begin_as},
-    error::{ApiError, ApiResult},
-    http::ClientAddress,
-    secret::{hex, random_secret, stored_form},
-    state::AppState,
+    prelude::*,
+    secret::{random_secret, sha256},
 };
 
 /// A session that is not refreshed for this long ends.
@@ -32,28 +23,22 @@ pub struct Tokens {
     refresh_token: Option<String>,
 }
 
-/// A browser cannot clear its HttpOnly cookie offline, but it can forget a key. The digest is inside
-/// the signed token, so moving the token from the cookie to the body does not get round it.
+/// An offline browser cannot clear its HttpOnly cookie to sign out. So a refresh also needs a key, which
+/// the browser can forget. Its digest is inside the signed token, wherever that is sent.
 pub fn key_digest(key: Option<&str>) -> Option<String> {
-    key.map(|key| hex(&stored_form(key)))
+    key.map(|key| hex::encode(sha256(key)))
 }
 
+/// Stands for the network address at which a session was last used.
 fn place(state: &AppState, user_id: Uuid, address: ClientAddress) -> Vec<u8> {
     state.secret.digest("place", &format!("{user_id} {address}"))
 }
 
 /// Whether one of the account's sessions was last used from this network address.
 pub async fn exists_at(state: &AppState, user_id: Uuid, address: ClientAddress) -> ApiResult<bool> {
-    let mut transaction = begin_as(&state.pool, user_id).await?;
-    let found = sqlx::query!(
-        "SELECT id FROM sessions WHERE user_id = $1 AND place = $2",
-        user_id,
-        place(state, user_id, address)
-    )
-    .fetch_optional(&mut *transaction)
-    .await?;
-    transaction.commit().await?;
-    Ok(found.is_some())
+    let place = place(state, user_id, address);
+    let found = sqlx::query!("SELECT id FROM sessions WHERE user_id = $1 AND place = $2", user_id, place);
+    Ok(found.fetch_optional(&mut *begin_as(&state.pool, user_id).await?).await?.is_some())
 }
 
 /// Where a device signs in from, and what it asks for.
@@ -77,8 +62,11 @@ pub async fn start(
         secret: random_secret(),
         key_digest: key_digest(options.key.as_deref()),
     };
-    sqlx::query!("WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
-         INSERT INTO sessions (user_id, id, secret_hash, place) VALUES ($1, $2, $3, $5)", user_id, claims.sid, stored_form(&claims.secret), IDLE_DAYS, place(state, user_id, options.address),)
+    sqlx::query!(
+        "WITH idle AS (DELETE FROM sessions WHERE user_id = $1 AND refreshed_at < now() - make_interval(days => $4))
+         INSERT INTO sessions (user_id, id, secret_hash, place) VALUES ($1, $2, $3, $5)",
+        user_id, claims.sid, sha256(&claims.secret), IDLE_DAYS, place(state, user_id, options.address),
+    )
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
@@ -99,14 +87,14 @@ pub async fn rotate(
         return Err(ApiError::account_deleted());
     }
     let next = RefreshClaims { generation: presented.generation + 1, ..presented };
-    let mut transaction = super::Caller { user_id: next.sub, session_id: next.sid }.begin(state).await?;
+    let mut transaction = Caller { user_id: next.sub, session_id: next.sid }.begin(state).await?;
     let rotated = sqlx::query!(
         "UPDATE sessions SET generation = $4, refreshed_at = now(), place = $6
          WHERE user_id = $1 AND id = $2 AND secret_hash = $3 AND generation <= $4
            AND refreshed_at >= now() - make_interval(days => $5)",
         next.sub,
         next.sid,
-        stored_form(&next.secret),
+        sha256(&next.secret),
         next.generation,
         IDLE_DAYS,
         place(state, next.sub, address),
@@ -142,7 +130,7 @@ pub fn respond(state: &AppState, claims: &RefreshClaims, in_cookie: bool) -> Api
 /// Browsers share cookies between ports, so two stores on one host, such as the demo and the real
 /// one, would sign each other out if they used one name.
 pub fn cookie_name(state: &AppState) -> String {
-    format!("refresh_{}", hex(&state.secret.digest("cookie", "name")[..3]))
+    format!("refresh_{}", hex::encode(&state.secret.digest("cookie", "name")[..3]))
 }
 
 pub fn cookie(state: &AppState, token: String) -> Cookie<'static> {

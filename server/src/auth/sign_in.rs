@@ -1,25 +1,18 @@
 //! Signing in, staying in and signing out.
 
-use actix_web::{HttpRequest, HttpResponse};
-use garde::Validate;
-use serde::Deserialize;
-use utoipa::ToSchema;
+use actix_web::HttpRequest;
 
 use super::{
-    Caller, Email,
+    Email,
     guessing::{Guesser, check_password},
     session::{self, SessionOptions, Tokens},
     tokens::RefreshClaims,
     users::{self, User},
 };
-use crate::{
-    database::begin_as,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::{Body, ClientAddress},
-    state::{AppState, State},
-};
+use crate::prelude::*;
 
 #[derive(Deserialize, Validate, ToSchema)]
+#[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
 pub struct LoginRequest {
     email: Email,
@@ -29,6 +22,9 @@ pub struct LoginRequest {
     cookie: Option<bool>,
     /// A random secret. Every refresh of this session must then repeat it.
     key: Option<String>,
+    /// This device's last one for the account, even if its session has ended. When absent, the cookie is
+    /// used. It keeps other people's wrong guesses from holding this sign-in up.
+    refresh_token: Option<String>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -41,12 +37,14 @@ pub struct RefreshRequest {
     key: Option<String>,
 }
 
-impl RefreshRequest {
-    fn claims(&self, state: &AppState, request: &HttpRequest) -> Option<RefreshClaims> {
-        match &self.refresh_token {
-            Some(token) => state.tokens.refresh.verify(token),
-            None => state.tokens.refresh.verify(request.cookie(&session::cookie_name(state))?.value()),
-        }
+fn refresh_claims(
+    state: &AppState,
+    request: &HttpRequest,
+    in_body: &Option<String>,
+) -> Option<RefreshClaims> {
+    match in_body {
+        Some(token) => state.tokens.refresh.verify(token),
+        None => state.tokens.refresh.verify(request.cookie(&session::cookie_name(state))?.value()),
     }
 }
 
@@ -57,13 +55,12 @@ pub fn refused() -> ApiError {
 /// Starts a session, if there is a user and the password is theirs.
 pub async fn sign_in_as(
     state: &AppState,
-    email: &Email,
-    user: Option<User>,
+    guesser: Guesser<'_>,
+    user: Option<&User>,
     password: &str,
     options: &SessionOptions,
 ) -> ApiResult<HttpResponse> {
-    let guesser = Guesser::Anyone { address: options.address, email };
-    let right = check_password(state, guesser, password, user.as_ref()).await?;
+    let right = check_password(state, guesser, password, user).await?;
     let user = user.filter(|_| right).ok_or_else(refused)?;
 
     // The password may have been changed, or the account deleted, while the hash was computed.
@@ -84,16 +81,25 @@ pub async fn sign_in_as(
     responses((status = 200, description = "Signed in.", body = Tokens)))]
 pub async fn login(
     state: State,
+    request: HttpRequest,
     address: ClientAddress,
     Body(body): Body<LoginRequest>,
 ) -> ApiResult<HttpResponse> {
     let user = users::find(&state, &body.email).await?;
-    // Only this machine can reach such a server, and the answer saves its owner a step.
-    if user.is_none() && state.mailer.is_none() && !state.site.is_shared() {
+    // Only this machine's owner is told, which saves them a step.
+    if user.is_none() && state.mailer.is_none() && address.is_local {
         return Err(ApiError::new(ErrorCode::UnknownAccount, "This address has no account yet.").on("email"));
     }
     let options = SessionOptions { address, cookie: body.cookie, key: body.key };
-    sign_in_as(&state, &body.email, user, &body.password, &options).await
+    let sign_in = |guesser| sign_in_as(&state, guesser, user.as_ref(), &body.password, &options);
+    let answer = sign_in(Guesser::Anyone { address, email: &body.email }).await;
+    let earlier_user = refresh_claims(&state, &request, &body.refresh_token).map(|claims| claims.sub);
+    match (&answer, &user) {
+        (Err(error), Some(user)) if error.code == ErrorCode::RateLimited && earlier_user == Some(user.id) => {
+            sign_in(Guesser::Trusted(user.id)).await
+        }
+        _ => answer,
+    }
 }
 
 /// Exchanges a refresh token for new tokens.
@@ -105,15 +111,11 @@ pub async fn refresh(
     address: ClientAddress,
     Body(body): Body<RefreshRequest>,
 ) -> ApiResult<HttpResponse> {
-    let presented = body
-        .claims(&state, &request)
+    let presented = refresh_claims(&state, &request, &body.refresh_token)
         .filter(|claims| claims.key_digest == session::key_digest(body.key.as_deref()))
         .ok_or_else(ApiError::session_ended)?;
-    session::respond(
-        &state,
-        &session::rotate(&state, presented, address).await?,
-        body.refresh_token.is_none(),
-    )
+    let next = session::rotate(&state, presented, address).await?;
+    session::respond(&state, &next, body.refresh_token.is_none())
 }
 
 /// Ends this session.
@@ -124,7 +126,7 @@ pub async fn logout(
     request: HttpRequest,
     Body(body): Body<RefreshRequest>,
 ) -> ApiResult<HttpResponse> {
-    if let Some(claims) = body.claims(&state, &request) {
+    if let Some(claims) = refresh_claims(&state, &request, &body.refresh_token) {
         session::end(&state, &claims).await?;
     }
     let mut response = HttpResponse::NoContent();
@@ -144,6 +146,5 @@ pub async fn logout_all(state: State, caller: Caller) -> ApiResult<HttpResponse>
     sqlx::query!("DELETE FROM sessions WHERE user_id = $1", caller.user_id)
         .execute(&mut *transaction)
         .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit(transaction).await
 }

@@ -1,13 +1,9 @@
 //! Making an account: at once without mail, and after a mailed code with it.
 
-use actix_web::HttpResponse;
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
-
 use super::{
-    Email, invitation,
+    Email,
+    guessing::Guesser,
+    invitation,
     limits::{self, EmailLimits},
     password::NewPassword,
     session::{self, SessionOptions, Tokens},
@@ -16,13 +12,9 @@ use super::{
 };
 use crate::{
     account::wrapped_keys::{self, WrappedKeys},
-    database::begin_as,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::{Body, ClientAddress},
     mail::Mail,
+    prelude::*,
     rate_limit::Attempt,
-    secret::random_number,
-    state::{AppState, State},
 };
 
 const CODE_MINUTES: i32 = 30;
@@ -37,22 +29,9 @@ pub struct RegisterRequest {
     keys: Option<WrappedKeys>,
     /// The operator's link, or what follows its `=`. Needed when `/config` says so.
     invitation: Option<String>,
+    /// Needed by `/auth/confirm`: the six digits from the message. Spaces and dashes are ignored.
+    code: Option<String>,
     /// Put the refresh token in an HttpOnly cookie instead of the body.
-    cookie: Option<bool>,
-    /// A random secret. Every refresh of this session must then repeat it.
-    key: Option<String>,
-}
-
-#[derive(Deserialize, Validate, ToSchema)]
-#[garde(allow_unvalidated)]
-pub struct ConfirmRequest {
-    email: Email,
-    #[garde(dive)]
-    password: NewPassword,
-    #[garde(dive)]
-    keys: Option<WrappedKeys>,
-    /// The six digits from the message. Spaces and dashes are ignored.
-    code: String,
     cookie: Option<bool>,
     /// A random secret. Every refresh of this session must then repeat it.
     key: Option<String>,
@@ -74,7 +53,7 @@ pub async fn register(
     address: ClientAddress,
     Body(body): Body<RegisterRequest>,
 ) -> ApiResult<HttpResponse> {
-    invitation::require(&state, body.invitation.as_deref()).await?;
+    invitation::require(&state, address, body.invitation.as_deref()).await?;
     let mut attempt = Attempt::new(&state);
     let taken = users::find(&state, &body.email).await?.is_some();
     let Some(mailer) = &state.mailer else {
@@ -82,7 +61,7 @@ pub async fn register(
         let mut created = None;
         if !taken {
             attempt.count_address(&limits::SIGN_UPS_FROM_ADDRESS, &address).await?;
-            created = attempt.unless_unserved(create_account(&state, address, &body).await).await?;
+            created = attempt.refund_on_server_error(create_account(&state, address, &body).await).await?;
         }
         return or_repeat(&state, address, body, created, email_taken.on("email")).await;
     };
@@ -91,7 +70,7 @@ pub async fn register(
     attempt.count_address(&limits::SIGN_UPS_FROM_ADDRESS, &address).await?;
     // A code is stored either way, so that both answers take as long. The password is not kept:
     // it comes again with the code, so nobody can plant one on an address that is not theirs.
-    let code = format!("{:06}", random_number() % 1_000_000);
+    let code = format!("{:06}", rand::random_range(0..1_000_000));
     sqlx::query!(
         "INSERT INTO signup_codes VALUES ($1, now() + make_interval(mins => $2))
          ON CONFLICT (digest) DO UPDATE SET expires_at = excluded.expires_at",
@@ -104,30 +83,31 @@ pub async fn register(
         true => Mail::AlreadyRegistered { site_url: state.site.url() },
         false => Mail::SignUpCode { code, minutes: CODE_MINUTES },
     };
-    attempt.unless_unserved(mailer.send(&body.email, mail).await).await?;
+    attempt.refund_on_server_error(mailer.send(&body.email, mail).await).await?;
     Ok(HttpResponse::Accepted().json(ConfirmationRequired { confirmation_required: true }))
 }
 
 /// Makes the account, given the mailed code.
-#[utoipa::path(post, path = "/auth/confirm", request_body = ConfirmRequest,
+#[utoipa::path(post, path = "/auth/confirm", request_body = RegisterRequest,
     responses((status = 200, description = "Made and signed in.", body = Tokens)))]
 pub async fn confirm(
     state: State,
     address: ClientAddress,
-    Body(ConfirmRequest { email, password, keys, code, cookie, key }): Body<ConfirmRequest>,
+    Body(body): Body<RegisterRequest>,
 ) -> ApiResult<HttpResponse> {
+    let code =
+        body.code.as_ref().ok_or_else(|| ApiError::invalid("code", "Enter the code from the message."))?;
     let mut attempt = Attempt::new(&state);
-    count(&mut attempt, &limits::CODE_GUESSES, address, &email).await?;
-    let digest = code_digest(&state, &email, &code.replace(|c: char| c.is_whitespace() || c == '-', ""));
+    count(&mut attempt, &limits::CODE_GUESSES, address, &body.email).await?;
+    let digest = code_digest(&state, &body.email, &code.replace(|c: char| c.is_whitespace() || c == '-', ""));
     let known =
         sqlx::query!("SELECT digest FROM signup_codes WHERE digest = $1 AND expires_at > now()", digest)
             .fetch_optional(&state.pool)
             .await?;
     let refusal = ApiError::new(ErrorCode::InvalidCode, "That code is wrong or has expired.").on("code");
-    let body = RegisterRequest { email, password, keys, invitation: None, cookie, key };
     let mut created = None;
     if known.is_some() && users::find(&state, &body.email).await?.is_none() {
-        attempt.forgive().await?;
+        attempt.refund().await?;
         created = create_account(&state, address, &body).await?;
         sqlx::query!("DELETE FROM signup_codes WHERE digest = $1", digest).execute(&state.pool).await?;
     }
@@ -189,6 +169,7 @@ async fn or_repeat(
         return Err(refusal);
     }
     let options = SessionOptions { address, cookie: body.cookie, key: body.key };
-    let answer = sign_in_as(state, &body.email, user, &body.password.0, &options).await;
+    let guesser = Guesser::Anyone { address, email: &body.email };
+    let answer = sign_in_as(state, guesser, user.as_ref(), &body.password.0, &options).await;
     answer.map_err(|error| if error.code == ErrorCode::InvalidCredentials { refusal } else { error })
 }

@@ -2,13 +2,9 @@
 
 use chrono::{TimeDelta, Utc};
 use jsonwebtoken::{DecodingKey, EncodingKey, Header, Validation};
-use serde::{Deserialize, Serialize, de::DeserializeOwned};
-use uuid::Uuid;
+use serde::de::DeserializeOwned;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    secret::ServerSecret,
-};
+use crate::{prelude::*, secret::ServerSecret};
 
 const ACCESS_LIFETIME: TimeDelta = TimeDelta::minutes(15);
 

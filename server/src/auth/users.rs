@@ -1,15 +1,9 @@
 //! The `users` table.
 
 use sqlx::PgPool;
-use uuid::Uuid;
 
-use super::{Caller, Email};
-use crate::{
-    account,
-    database::Transaction,
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use super::Email;
+use crate::{account::deletion, prelude::*};
 
 pub struct User {
     pub id: Uuid,
@@ -34,7 +28,7 @@ pub async fn stored_with_email(pool: &PgPool, email: &Email) -> sqlx::Result<Opt
 pub async fn find(state: &AppState, email: &Email) -> ApiResult<Option<User>> {
     match stored_with_email(&state.pool, email).await? {
         Some(user) if state.deleted.contains(user.id) => {
-            account::delete_again(state, user.id).await.map(|()| None)
+            deletion::delete_again(state, user.id).await.map(|()| None)
         }
         found => Ok(found),
     }
@@ -42,16 +36,14 @@ pub async fn find(state: &AppState, email: &Email) -> ApiResult<Option<User>> {
 
 /// Has a transaction of its own, so that no connection is held while hashing.
 pub async fn signed_in(state: &AppState, caller: Caller) -> ApiResult<User> {
-    let mut transaction = caller.begin(state).await?;
-    let user = sqlx::query_as!(
+    sqlx::query_as!(
         User,
         "SELECT id, password_hash, password_as_typed FROM users WHERE id = $1",
         caller.user_id
     )
-    .fetch_optional(&mut *transaction)
-    .await?;
-    transaction.commit().await?;
-    user.ok_or_else(ApiError::account_deleted)
+    .fetch_optional(&mut *caller.begin(state).await?)
+    .await?
+    .ok_or_else(ApiError::account_deleted)
 }
 
 /// False if the address is taken. The transaction must be acting as the new user.

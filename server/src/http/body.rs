@@ -90,11 +90,9 @@ impl From<Fault> for ApiError {
             true => fault.problem.clone(),
             false => format!("The request is not valid ({fault})."),
         };
-        let error = ApiError::new(ErrorCode::InvalidRequest, message);
-        match fault.field {
-            Some(field) => error.on(field),
-            None => error,
-        }
+        let mut error = ApiError::new(ErrorCode::InvalidRequest, message);
+        error.field = fault.field;
+        error
     }
 }
 

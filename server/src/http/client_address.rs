@@ -7,41 +7,64 @@ use std::{
     sync::Once,
 };
 
-use actix_web::{FromRequest, HttpRequest, dev::Payload, http::header};
+use actix_web::{
+    FromRequest, HttpRequest,
+    dev::Payload,
+    http::{
+        Uri, Version,
+        header::{self, HeaderValue},
+    },
+};
 use ipnet::{IpNet, Ipv6Net};
 
-use crate::{error::ApiError, state::State};
+use crate::{config::is_loopback, error::ApiError, state::State};
+
+/// Any of these shows that a proxy is in between. X-Forwarded-For is judged by what it lists.
+const PROXY_HEADERS: [&str; 4] = ["forwarded", "via", "x-real-ip", "x-forwarded-host"];
 
 #[derive(Clone, Copy)]
 pub struct ClientAddress {
-    ip: IpAddr,
-    is_operator: bool,
+    pub ip: IpAddr,
+    /// The client is on this machine, and the server is set up for no other.
+    pub is_local: bool,
+    /// It is local, and not even behind a local proxy.
+    pub is_operator: bool,
 }
 
 static UNDECLARED_PROXY: Once = Once::new();
+static UNEXPECTED_VISITOR: Once = Once::new();
 
-impl ClientAddress {
-    /// Each proxy appends its own peer to X-Forwarded-For, so the list is believed from the right,
-    /// for as long as the hop that wrote it is trusted.
-    fn resolve(peer: IpAddr, forwarded_for: &str, trusted: &[IpNet]) -> Self {
-        let mut client = peer.to_canonical();
-        for hop in forwarded_for.rsplit(',').map(str::trim) {
-            let address =
-                hop.parse::<IpAddr>().or_else(|_| hop.parse::<SocketAddr>().map(|socket| socket.ip()));
-            match address {
-                Ok(address) if trusted.iter().any(|network| network.contains(&client)) => {
-                    client = address.to_canonical();
-                }
-                _ => break,
-            }
+/// Each proxy appends its own peer to X-Forwarded-For, so the list is believed from the right,
+/// for as long as the hop that wrote it is trusted.
+pub fn client_ip(peer: IpAddr, forwarded_for: &str, trusted: &[IpNet]) -> IpAddr {
+    let mut client = peer.to_canonical();
+    for hop in forwarded_for.rsplit(',').map(parse_hop) {
+        match hop {
+            Some(address) if trusted.iter().any(|network| network.contains(&client)) => client = address,
+            _ => break,
         }
-        Self { ip: client, is_operator: false }
     }
+    client
+}
 
-    /// Whether the request comes straight from this machine, to a server that no other can reach.
-    pub fn is_operator(&self) -> bool {
-        self.is_operator
-    }
+fn parse_hop(hop: &str) -> Option<IpAddr> {
+    let hop = hop.trim();
+    let address = hop.parse().or_else(|_| hop.parse().map(|socket: SocketAddr| socket.ip()));
+    Some(address.ok()?.to_canonical())
+}
+
+/// A proxy or tunnel connects from this machine too, so this looks for the signs of one. nginx adds no
+/// header unless it is told to, but has long spoken HTTP/1.0 by default, which no browser does.
+fn is_from_this_machine(request: &HttpRequest, forwarded_for: &str) -> bool {
+    let headers = request.headers();
+    let is_here = |value: &HeaderValue| {
+        Uri::try_from(value.as_bytes()).is_ok_and(|uri| uri.host().is_some_and(is_loopback))
+    };
+    headers.get(header::HOST).is_some_and(is_here)
+        && headers.get(header::ORIGIN).is_none_or(|origin| origin == "null" || is_here(origin))
+        && forwarded_for.split_terminator(',').all(|hop| parse_hop(hop).is_some_and(|ip| ip.is_loopback()))
+        && !PROXY_HEADERS.iter().any(|&name| headers.contains_key(name))
+        && request.version() > Version::HTTP_10
 }
 
 impl fmt::Display for ClientAddress {
@@ -68,32 +91,14 @@ impl FromRequest for ClientAddress {
                 tracing::warn!("a request came through a proxy; until BURNOUT_TRUSTED_PROXIES names it, everyone behind it shares one address's limits");
             });
         }
-        let client = Self::resolve(peer, &hops.join(","), &state.trusted_proxies);
-        ready(Ok(Self { is_operator: hops.is_empty() && !state.site.is_shared(), ..client }))
-    }
-}
-
-#[cfg(test)]
-mod tests {
-    use super::*;
-
-    fn client(peer: &str, forwarded_for: &str) -> String {
-        ClientAddress::resolve(peer.parse().unwrap(), forwarded_for, &["10.0.0.0/8".parse().unwrap()])
-            .to_string()
-    }
-
-    #[test]
-    fn the_header_of_an_untrusted_peer_is_ignored() {
-        assert_eq!(client("192.0.2.1", "198.51.100.7"), "192.0.2.1");
-    }
-
-    #[test]
-    fn hops_that_the_client_wrote_itself_are_ignored() {
-        assert_eq!(client("10.0.0.1", "203.0.113.9, 198.51.100.7, 10.0.0.2"), "198.51.100.7");
-    }
-
-    #[test]
-    fn an_ipv6_network_counts_as_one_client() {
-        assert_eq!(client("2001:db8::1", ""), client("2001:db8::ffff", ""));
+        let forwarded_for = hops.join(",");
+        let is_local = !state.site.is_shared() && is_from_this_machine(request, &forwarded_for);
+        if !is_local && !state.site.is_shared() {
+            UNEXPECTED_VISITOR.call_once(|| {
+                tracing::warn!("a request came from another machine; set BURNOUT_PUBLIC_URL to the address that people use");
+            });
+        }
+        let ip = client_ip(peer, &forwarded_for, &state.trusted_proxies);
+        ready(Ok(Self { ip, is_local, is_operator: is_local && hops.is_empty() }))
     }
 }

@@ -2,13 +2,12 @@
 
 mod body;
 mod client_address;
-mod paging;
 mod time_limit;
 
 use std::time::Instant;
 
 use actix_web::{
-    Error,
+    Error, HttpResponse,
     body::{BoxBody, MessageBody},
     dev::{ServiceRequest, ServiceResponse},
     http::{
@@ -19,11 +18,23 @@ use actix_web::{
 };
 
 pub use body::{Body, parse, read_body};
-pub use client_address::ClientAddress;
-pub use paging::Paging;
+pub use client_address::{ClientAddress, client_ip};
 pub use time_limit::{TIME_LIMIT, limit_time, separate_wait};
 
-use crate::error::{ApiError, ErrorCode};
+use crate::{
+    database::Transaction,
+    error::{ApiError, ApiResult, ErrorCode},
+};
+
+pub fn no_content() -> ApiResult<HttpResponse> {
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Commits, and answers 204.
+pub async fn commit(transaction: Transaction) -> ApiResult<HttpResponse> {
+    transaction.commit().await?;
+    no_content()
+}
 
 /// Gives the framework's own refusals our error shape, keeps answers out of caches, and logs.
 pub async fn finish_response(

@@ -48,7 +48,7 @@ pub async fn limit_time<B: MessageBody>(
 /// Waits for something other than Postgres, such as a slow upload, under a limit of its own. The
 /// request's time starts again afterwards.
 pub async fn separate_wait<T>(limit: Duration, work: impl Future<Output = T>) -> Result<T, Elapsed> {
-    // Work that goes on after its answer has no deadline to move.
+    // A background task has no deadline to move.
     let move_deadline = |to| DEADLINE.try_with(|deadline| deadline.set(to)).unwrap_or_default();
     move_deadline(None);
     let outcome = timeout(limit, work).await;

@@ -1,20 +1,9 @@
 //! What an employer did and when, to be marked on the charts.
 
-use actix_web::{HttpResponse, web::Path};
 use chrono::{Datelike, NaiveDate};
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
 
-use super::{Membership, done, names, teams};
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
-    state::State,
-};
+use super::{Membership, names, teams};
+use crate::prelude::*;
 
 const MAX_ACTIONS: i64 = 2_000;
 
@@ -85,7 +74,7 @@ pub async fn record_action(
             format!("An organisation can record at most {MAX_ACTIONS} actions. Delete an old one first.");
         return Err(ApiError::new(ErrorCode::TooLarge, message));
     }
-    done(transaction).await
+    commit(transaction).await
 }
 
 /// Deletes an action.
@@ -96,5 +85,5 @@ pub async fn delete_action(state: State, caller: Caller, id: Path<Uuid>) -> ApiR
     sqlx::query!("DELETE FROM org_actions WHERE org_id = $1 AND id = $2", org_id, *id)
         .execute(&mut *transaction)
         .await?;
-    done(transaction).await
+    commit(transaction).await
 }

@@ -1,22 +1,7 @@
 //! Adding and removing admins. They can see each other, and no other member.
 
-use actix_web::{
-    HttpResponse,
-    web::{Json, Path},
-};
-use serde::Serialize;
-use utoipa::ToSchema;
-use uuid::Uuid;
-
-use super::{Membership, codes, done, done_for_good};
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    secret::Sealer,
-    state::{AppState, State},
-    timestamp::Stamp,
-};
+use super::{Membership, codes};
+use crate::{prelude::*, restore::commit_revoking, secret::Sealer, timestamp::Stamp};
 
 const ADMIN_CODE_DAYS: i32 = 7;
 
@@ -99,7 +84,7 @@ pub async fn make_admin_code(state: State, caller: Caller) -> ApiResult<Json<Adm
 pub async fn cancel_admin_code(state: State, caller: Caller) -> ApiResult<HttpResponse> {
     let (mut transaction, _) = Membership::begin_as_admin(&state, caller).await?;
     end_code(&mut transaction).await?;
-    done(transaction).await
+    commit(transaction).await
 }
 
 /// Makes an admin an ordinary member. With their own id the caller steps down; 409 if they are the last.
@@ -117,5 +102,5 @@ pub async fn remove_admin(state: State, caller: Caller, user_id: Path<Uuid>) -> 
     if demoted == Some(true) && !steps_down {
         end_code(&mut transaction).await?;
     }
-    done_for_good(&state, transaction).await
+    commit_revoking(&state, transaction).await
 }

@@ -1,16 +1,16 @@
 //! Codes that people read out and type.
 
-use crate::{secret::random_number, state::AppState};
+use crate::state::AppState;
 
-/// Nothing that looks like anything else: no 0, 1, I, L or O, and no B, G, S, U, W or Z beside 8,
-/// 6, 5, V, VV and 2.
+/// Leaves out characters that are easily confused: 0, 1, I, L and O, and B, G, S, U, W and Z, which
+/// look like 8, 6, 5, V, VV and 2.
 const ALPHABET: &[u8] = b"23456789ACDEFHJKMNPQRTVXY";
 const INVITE_CODE_LENGTH: usize = 8;
-/// Longer, since it gives more. That also keeps it from ever equalling an invite code.
+/// Longer, since it grants more. That also keeps it from ever equalling an invite code.
 const ADMIN_CODE_LENGTH: usize = 12;
 
 fn random_code(length: usize) -> String {
-    (0..length).map(|_| char::from(ALPHABET[(random_number() % ALPHABET.len() as u64) as usize])).collect()
+    (0..length).map(|_| char::from(ALPHABET[rand::random_range(0..ALPHABET.len())])).collect()
 }
 
 pub fn new_invite_code() -> String {
@@ -26,6 +26,6 @@ pub fn admin_code_digest(state: &AppState, code: &str) -> Vec<u8> {
 }
 
 /// A code as it was typed or pasted, without its spaces and dashes, in capitals.
-pub fn tidy(typed: &str) -> String {
+pub fn normalised(typed: &str) -> String {
     typed.chars().filter(|character| character.is_alphanumeric()).flat_map(char::to_uppercase).collect()
 }

@@ -1,21 +1,12 @@
 //! A member's figure for a week. Only its secret, which the server does not keep, leads back to it.
 
-use actix_web::HttpResponse;
 use chrono::{Datelike, NaiveDate, Weekday};
-use garde::Validate;
-use serde::Deserialize;
-use sha2::{Digest, Sha256};
-use utoipa::ToSchema;
-use uuid::Uuid;
 
 use super::{Membership, closing::NO_TEAM};
 use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
-    secret::{Sealer, ServerSecret},
-    state::State,
+    prelude::*,
+    restore::commit_revoking,
+    secret::{Sealer, ServerSecret, hashed_id},
 };
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -68,8 +59,7 @@ pub fn team_sealer(secret: &ServerSecret) -> Sealer {
 
 /// The account is part of it, so that one member's secret is of no use to another.
 fn figure_id(caller: Caller, week: NaiveDate, secret: &str) -> Uuid {
-    let digest = Sha256::digest(format!("{} {week} {secret}", caller.user_id));
-    Uuid::from_slice(&digest[..16]).expect("a UUID has 16 bytes")
+    hashed_id(&format!("{} {week} {secret}", caller.user_id))
 }
 
 /// A secret that leads to no figure is passed over: nothing may keep a person from leaving.
@@ -79,18 +69,17 @@ pub async fn withdraw(
     secrets: &[WeekSecret],
 ) -> ApiResult<()> {
     for WeekSecret { week_start, secret } in secrets {
-        sqlx::query!(
-            "SELECT contribute($1, $2, NULL, NULL)",
-            week_start,
-            figure_id(caller, *week_start, secret)
-        )
-        .fetch_one(&mut **transaction)
-        .await?;
+        let id = figure_id(caller, *week_start, secret);
+        sqlx::query!("SELECT contribute($1, $2, NULL, NULL)", week_start, id)
+            .fetch_one(&mut **transaction)
+            .await?;
     }
     Ok(())
 }
 
 /// Sets, replaces or withdraws the caller's figure for an open week; 409 for a second secret in one week.
+///
+/// While the caller has yet to rejoin, a figure for a week that closes after the deadline is not kept.
 #[utoipa::path(put, path = "/org/contribution", security(("bearer" = [])), request_body = Contribution,
     responses((status = 204, description = "Stored.")))]
 pub async fn contribute(
@@ -115,10 +104,8 @@ pub async fn contribute(
     .await?;
     transaction.commit().await?;
     match outcome.as_str() {
-        "stored" => Ok(HttpResponse::NoContent().finish()),
-        "not_open" => {
-            Err(ApiError::new(ErrorCode::InvalidRequest, "That week is not in progress.").on("weekStart"))
-        }
+        "stored" => no_content(),
+        "not_open" => Err(ApiError::invalid("weekStart", "That week is not in progress.")),
         _ => Err(ApiError::new(
             ErrorCode::AlreadyContributed,
             "You have a figure for that week under another secret. It stands until the week closes.",
@@ -137,5 +124,5 @@ pub async fn pause(state: State, caller: Caller, Body(body): Body<Pause>) -> Api
     sqlx::query!("UPDATE members SET paused = $1 WHERE user_id = current_user_id()", body.paused)
         .execute(&mut *transaction)
         .await?;
-    super::done_for_good(&state, transaction).await
+    commit_revoking(&state, transaction).await
 }

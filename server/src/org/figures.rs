@@ -1,22 +1,14 @@
 //! What an organisation sees of its people. `closing` decides that for a closed week, and the
 //! `own_team_weeks` SQL function for a week in progress.
 
-use actix_web::web::{Json, Query};
 use chrono::{DateTime, NaiveDate, Utc};
-use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
-use utoipa::{IntoParams, ToSchema};
-use uuid::Uuid;
 
 use super::{
     actions::{self, Action},
     closing::{BandPct, Group, TeamGroup},
     membership::{admins_only, not_a_member},
 };
-use crate::{auth::Caller, error::ApiResult, state::State};
-
-/// Stored as it is sent, so a hundred teams are not parsed on the way.
-type Stored = sqlx::types::Json<Box<RawValue>>;
+use crate::{database::StoredJson, prelude::*};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -44,7 +36,7 @@ struct TeamWeek {
     median_score: Option<i16>,
     /// Null until the week closes, and below 10 contributors.
     #[schema(required, value_type = Option<BandPct>)]
-    band_pct: Option<Stored>,
+    band_pct: Option<StoredJson>,
     /// 5 more than the contributors behind the median: a new one comes by then. Null once the week has closed.
     #[schema(required)]
     next_median_at: Option<i32>,
@@ -53,10 +45,10 @@ struct TeamWeek {
     median_taken_at: Option<DateTime<Utc>>,
     /// In a closed week, the teams that have figures of their own.
     #[schema(value_type = Vec<TeamGroup>)]
-    teams: Stored,
+    teams: StoredJson,
     /// The other teams and the members of none, together. Null if they hold nobody.
     #[schema(required, value_type = Option<Group>)]
-    pool: Option<Stored>,
+    pool: Option<StoredJson>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -90,8 +82,8 @@ async fn figures(state: State, caller: Caller, span: &Span, as_admin: bool) -> A
     let mut weeks = sqlx::query_as!(
         TeamWeek,
         r#"SELECT $1::uuid AS "org_id!", week_start AS "week_start!", closed AS "closed!",
-             contributors AS "contributors!", median_score, band_pct AS "band_pct: Stored", next_median_at,
-             median_taken_at, teams AS "teams!: Stored", pool AS "pool: Stored"
+             contributors AS "contributors!", median_score, band_pct AS "band_pct: StoredJson", next_median_at,
+             median_taken_at, teams AS "teams!: StoredJson", pool AS "pool: StoredJson"
            FROM own_team_weeks(CASE WHEN $2 THEN date '-infinity' END)"#,
         org.id,
         span.all,

@@ -1,9 +1,8 @@
 //! The weekly job. It asks what is due instead of waiting for a set time, so it catches up after
 //! any downtime.
 
-use std::{collections::BTreeMap, time::Duration};
+use std::collections::BTreeMap;
 
-use actix_web::rt;
 use chrono::NaiveDate;
 use serde::Serialize;
 use sqlx::PgPool;
@@ -13,9 +12,8 @@ use super::{
     closing::{self, NO_TEAM, Published, Sent},
     contribution::team_sealer,
 };
-use crate::secret::{Sealer, ServerSecret, random_numbers};
+use crate::secret::{Sealer, ServerSecret};
 
-const CHECK_INTERVAL: Duration = Duration::from_secs(60);
 /// Bounds a transaction's memory, and how long a member's request can wait on its locks.
 const ORGS_PER_TRANSACTION: i32 = 500;
 
@@ -66,10 +64,9 @@ async fn close_some(pool: &PgPool, sealer: &Sealer) -> sqlx::Result<usize> {
     .fetch_all(&mut *transaction)
     .await?;
     lists.sort_by_key(|list| list.org_id);
-    let mut random = random_numbers();
     let weeks: Vec<_> = lists
         .chunk_by_mut(|a, b| a.org_id == b.org_id)
-        .map(|lists| close(lists, sealer, &mut random))
+        .map(|lists| close(lists, sealer, &mut rand::random))
         .collect();
     let json = serde_json::to_string(&weeks).expect("figures can be written as JSON");
     sqlx::query!("SELECT FROM store_closed_weeks($1::text::json)", json).execute(&mut *transaction).await?;
@@ -79,25 +76,14 @@ async fn close_some(pool: &PgPool, sealer: &Sealer) -> sqlx::Result<usize> {
 
 /// Drops the members who did not rejoin in time, and closes every week that is due, oldest first.
 /// Returns how many weeks that made.
-pub async fn close_weeks(pool: &PgPool, token_secret: &str) -> sqlx::Result<usize> {
+pub async fn close_weeks(pool: &PgPool, secret: &ServerSecret) -> sqlx::Result<usize> {
     sqlx::query!("SELECT FROM drop_lapsed_members()").execute(pool).await?;
-    let sealer = team_sealer(&ServerSecret::new(token_secret));
+    let sealer = team_sealer(secret);
     let mut total = 0;
     loop {
         match close_some(pool, &sealer).await? {
             0 => return Ok(total),
             closed => total += closed,
         }
-    }
-}
-
-pub(crate) async fn run_on_schedule(pool: PgPool, token_secret: String) {
-    loop {
-        match close_weeks(&pool, &token_secret).await {
-            Ok(0) => {}
-            Ok(closed) => tracing::info!(closed, "closed team weeks"),
-            Err(cause) => tracing::warn!(%cause, "could not close team weeks"),
-        }
-        rt::time::sleep(CHECK_INTERVAL).await;
     }
 }

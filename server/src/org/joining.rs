@@ -1,22 +1,12 @@
 //! Joining with a code.
 
-use actix_web::web::Json;
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
-
 use super::{
     Membership, Role, admins, codes,
     teams::{self, TeamName},
 };
 use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::{Body, ClientAddress},
+    prelude::*,
     rate_limit::{Attempt, Limit},
-    state::{AppState, State},
 };
 
 const GUESSES_BY_ACCOUNT: Limit = Limit { name: "invite/account", max: 10, minutes: 15 };
@@ -69,7 +59,7 @@ async fn find_within_limits(
     let mut transaction = caller.begin(state).await?;
     let found = find(state, &mut transaction, code).await?;
     transaction.commit().await?;
-    attempt.forgive().await?;
+    attempt.refund().await?;
     Ok(found)
 }
 
@@ -82,7 +72,7 @@ pub async fn look_up_code(
     address: ClientAddress,
     Body(body): Body<TypedCode>,
 ) -> ApiResult<Json<Invitation>> {
-    Ok(Json(find_within_limits(&state, caller, &address, &codes::tidy(&body.invite_code)).await?))
+    Ok(Json(find_within_limits(&state, caller, &address, &codes::normalised(&body.invite_code)).await?))
 }
 
 /// Joins the organisation of a code, or answers its call to rejoin; 404 if the code is unknown.
@@ -94,7 +84,7 @@ pub async fn join_org(
     address: ClientAddress,
     Body(body): Body<TypedCode>,
 ) -> ApiResult<Json<Invitation>> {
-    let code = codes::tidy(&body.invite_code);
+    let code = codes::normalised(&body.invite_code);
     find_within_limits(&state, caller, &address, &code).await?;
 
     // Found again under a lock, since the code may have been replaced or the organisation ended.

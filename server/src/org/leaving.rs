@@ -1,22 +1,10 @@
 //! Leaving, which deleting an account also does.
 
-use actix_web::HttpResponse;
-use garde::Validate;
-use serde::Deserialize;
-use utoipa::ToSchema;
-
 use super::{
     Membership, Role, admins,
     contribution::{self, WeekSecret},
-    done, done_for_good,
 };
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
-    state::State,
-};
+use crate::{prelude::*, restore::commit_revoking};
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -51,7 +39,7 @@ pub async fn depart(transaction: &mut Transaction, caller: Caller, departure: &D
 pub async fn leave_org(state: State, caller: Caller, Body(body): Body<Departure>) -> ApiResult<HttpResponse> {
     let mut transaction = caller.begin(&state).await?;
     depart(&mut transaction, caller, &body).await?;
-    done_for_good(&state, transaction).await
+    commit_revoking(&state, transaction).await
 }
 
 /// Records that the caller has been told that their organisation ended, or their membership lapsed.
@@ -60,5 +48,5 @@ pub async fn leave_org(state: State, caller: Caller, Body(body): Body<Departure>
 pub async fn forget_ended_org(state: State, caller: Caller) -> ApiResult<HttpResponse> {
     let mut transaction = caller.begin(&state).await?;
     Membership::forget_ended(&mut transaction).await?;
-    done(transaction).await
+    commit(transaction).await
 }

@@ -1,16 +1,8 @@
 //! The caller's own place in an organisation.
 
 use chrono::{DateTime, NaiveDate, Utc};
-use serde::Serialize;
-use utoipa::ToSchema;
-use uuid::Uuid;
 
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    state::AppState,
-};
+use crate::prelude::*;
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -82,7 +74,7 @@ impl Membership {
         Ok((transaction, own.ok_or_else(admins_only)?.org.id))
     }
 
-    /// Joining again answers a call to rejoin and can make a member an admin. It keeps their team.
+    /// For someone who is already a member, this counts as rejoining and can make them an admin. It keeps their team.
     pub async fn add(
         transaction: &mut Transaction,
         org_id: Uuid,

@@ -1,5 +1,15 @@
 //! The short lines of text that admins write and members read.
 
+use crate::prelude::*;
+
+/// The name of an organisation or a team.
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct NewName {
+    #[garde(custom(self::name))]
+    #[schema(min_length = 1, max_length = 80)]
+    pub name: String,
+}
+
 /// Characters that draw nothing: joiners, direction marks, fillers, selectors and tags.
 fn is_invisible(character: char) -> bool {
     character.is_whitespace()
@@ -25,9 +35,7 @@ pub fn one_line(text: &str, noun: &str, max_chars: usize) -> garde::Result {
         format!("The {noun} cannot be empty.")
     } else if text.chars().count() > max_chars {
         format!("The {noun} can have at most {max_chars} characters.")
-    } else if text
-        .contains(|character: char| character.is_control() || "\u{2028}\u{2029}".contains(character))
-    {
+    } else if text.contains(char::is_control) || text.contains(['\u{2028}', '\u{2029}']) {
         format!("The {noun} must be one line of text.")
     } else {
         return Ok(());

@@ -1,34 +1,17 @@
 //! Creating an organisation, its details and its invite code.
 
-use actix_web::{HttpResponse, web::Json};
 use chrono::{DateTime, NaiveDate, Utc};
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
 
 use super::{
     Membership, Role,
     admins::{self, Admin, AdminCode},
-    codes, done, names,
+    codes,
+    names::{self, NewName},
     teams::{self, TeamName},
 };
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
-    state::{AppState, State},
-};
+use crate::prelude::*;
 
 const REJOIN_DAYS: i32 = 14;
-
-#[derive(Deserialize, Validate, ToSchema)]
-pub struct NewOrg {
-    #[garde(custom(names::name))]
-    #[schema(min_length = 1, max_length = 80)]
-    name: String,
-}
 
 /// A field that is left out stays as it is.
 #[derive(Deserialize, Validate, ToSchema)]
@@ -120,9 +103,9 @@ async fn answer_with_org(state: &AppState, mut transaction: Transaction) -> ApiR
 }
 
 /// Creates an organisation, with the caller as its admin.
-#[utoipa::path(post, path = "/org", security(("bearer" = [])), request_body = NewOrg,
+#[utoipa::path(post, path = "/org", security(("bearer" = [])), request_body = NewName,
     responses((status = 200, description = "Created.", body = Org)))]
-pub async fn create_org(state: State, caller: Caller, Body(body): Body<NewOrg>) -> ApiResult<Json<Org>> {
+pub async fn create_org(state: State, caller: Caller, Body(body): Body<NewName>) -> ApiResult<Json<Org>> {
     let id = Uuid::new_v4();
     let mut transaction = caller.begin(&state).await?;
     sqlx::query!(
@@ -162,7 +145,7 @@ pub async fn change_org(
     )
     .execute(&mut *transaction)
     .await?;
-    done(transaction).await
+    commit(transaction).await
 }
 
 async fn answer_with_new_code(mut transaction: Transaction) -> ApiResult<Json<InviteCode>> {

@@ -1,21 +1,10 @@
 //! An organisation's teams, and a member's choice among them. Nobody is told who is in one.
 
-use actix_web::{
-    HttpResponse,
-    web::{Json, Path},
+use super::{
+    Membership,
+    names::{self, NewName},
 };
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-
-use super::{Membership, done, names};
-use crate::{
-    auth::Caller,
-    database::Transaction,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
-    state::State,
-};
+use crate::prelude::*;
 
 /// Retired ones included, since their figures are kept.
 const MAX_TEAMS: i16 = 1_000;
@@ -24,13 +13,6 @@ const MAX_TEAMS: i16 = 1_000;
 pub struct TeamName {
     /// From 1 in each organisation.
     pub id: i16,
-    name: String,
-}
-
-#[derive(Deserialize, Validate, ToSchema)]
-pub struct NewTeamName {
-    #[garde(custom(names::name))]
-    #[schema(min_length = 1, max_length = 80)]
     name: String,
 }
 
@@ -65,20 +47,18 @@ async fn require_current(transaction: &mut Transaction, id: i16) -> ApiResult<()
 async fn require_free(transaction: &mut Transaction, name: &str, renamed: Option<i16>) -> ApiResult<()> {
     let (wanted, teams) = (names::folded(name), current(transaction).await?);
     if teams.iter().any(|team| Some(team.id) != renamed && names::folded(&team.name) == wanted) {
-        return Err(
-            ApiError::new(ErrorCode::InvalidRequest, "There is already a team of that name.").on("name")
-        );
+        return Err(ApiError::invalid("name", "There is already a team of that name."));
     }
     Ok(())
 }
 
 /// Adds a team.
-#[utoipa::path(post, path = "/org/teams", security(("bearer" = [])), request_body = NewTeamName,
+#[utoipa::path(post, path = "/org/teams", security(("bearer" = [])), request_body = NewName,
     responses((status = 200, description = "Added.", body = TeamName)))]
 pub async fn create_team(
     state: State,
     caller: Caller,
-    Body(body): Body<NewTeamName>,
+    Body(body): Body<NewName>,
 ) -> ApiResult<Json<TeamName>> {
     let (mut transaction, org_id) = Membership::begin_as_admin(&state, caller).await?;
     require_free(&mut transaction, &body.name, None).await?;
@@ -100,13 +80,13 @@ pub async fn create_team(
 }
 
 /// Renames a team, in its past weeks too.
-#[utoipa::path(patch, path = "/org/teams/{teamId}", security(("bearer" = [])), request_body = NewTeamName,
+#[utoipa::path(patch, path = "/org/teams/{teamId}", security(("bearer" = [])), request_body = NewName,
     params(("teamId" = i16, Path)), responses((status = 204, description = "Renamed.")))]
 pub async fn rename_team(
     state: State,
     caller: Caller,
     id: Path<i16>,
-    Body(body): Body<NewTeamName>,
+    Body(body): Body<NewName>,
 ) -> ApiResult<HttpResponse> {
     let (mut transaction, org_id) = Membership::begin_as_admin(&state, caller).await?;
     require_current(&mut transaction, *id).await?;
@@ -114,7 +94,7 @@ pub async fn rename_team(
     sqlx::query!("UPDATE teams SET name = $3 WHERE org_id = $1 AND id = $2", org_id, *id, body.name.trim())
         .execute(&mut *transaction)
         .await?;
-    done(transaction).await
+    commit(transaction).await
 }
 
 /// Retires a team. This week is its last, after which its members are in none. Its figures stay.
@@ -129,7 +109,7 @@ pub async fn retire_team(state: State, caller: Caller, id: Path<i16>) -> ApiResu
     )
     .execute(&mut *transaction)
     .await?;
-    done(transaction).await
+    commit(transaction).await
 }
 
 /// Moves the caller to a team, from next week.
@@ -149,5 +129,5 @@ pub async fn move_to_team(state: State, caller: Caller, Body(body): Body<Move>) 
     )
     .execute(&mut *transaction)
     .await?;
-    done(transaction).await
+    commit(transaction).await
 }

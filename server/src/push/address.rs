@@ -1,11 +1,8 @@
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
-use garde::Validate;
 use p256::PublicKey;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
 use web_push_native::Auth;
 
-use crate::secret::ServerSecret;
+use crate::{prelude::*, secret::ServerSecret};
 
 const SEALED_AS: &str = "push address";
 

@@ -5,27 +5,7 @@ mod address;
 pub mod ringing;
 mod sender;
 mod services;
-mod subscription;
+pub mod subscription;
 mod times;
 
-use actix_web::web;
-use utoipa::OpenApi;
-
-pub use sender::Sender;
-pub use services::PushServices;
-pub use times::RingTimes;
-
-#[derive(OpenApi)]
-#[openapi(paths(subscription::show, subscription::subscribe, subscription::unsubscribe, subscription::test))]
-pub struct Api;
-
-pub fn routes(config: &mut web::ServiceConfig) {
-    config
-        .service(
-            web::resource("/account/push")
-                .get(subscription::show)
-                .put(subscription::subscribe)
-                .delete(subscription::unsubscribe),
-        )
-        .service(web::resource("/account/push/test").post(subscription::test));
-}
+pub use {sender::Sender, services::PushServices, times::RingTimes};

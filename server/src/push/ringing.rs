@@ -1,9 +1,6 @@
 //! Rings the reminders whose time has come. Each is taken off its list before it is sent, so it
 //! rings once however many servers run.
 
-use std::time::Duration;
-
-use actix_web::rt;
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
@@ -14,8 +11,7 @@ use super::{
 };
 use crate::{database::begin_as, state::AppState};
 
-const INTERVAL: Duration = Duration::from_secs(3);
-/// So many are sent at the same time.
+/// How many are sent at the same time.
 const BATCH: i64 = 64;
 
 /// The subscription that a message was for. Its browser may since have replaced it.
@@ -25,15 +21,9 @@ pub(super) struct Recipient {
     pub sealed_address: Vec<u8>,
 }
 
-pub async fn run_on_schedule(state: AppState) {
-    loop {
-        match ring_batch(&state).await {
-            Ok(taken) if taken == BATCH as usize => continue,
-            Ok(_) => {}
-            Err(cause) => tracing::warn!(%cause, "ringing reminders failed"),
-        }
-        rt::time::sleep(INTERVAL).await;
-    }
+pub async fn ring_due(state: &AppState) -> anyhow::Result<()> {
+    while ring_batch(state).await? == BATCH as usize {}
+    Ok(())
 }
 
 async fn ring_batch(state: &AppState) -> anyhow::Result<usize> {

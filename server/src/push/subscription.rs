@@ -1,10 +1,6 @@
 //! Turning a browser's reminders on and off. A session has at most one subscription.
 
-use actix_web::{HttpResponse, web::Json};
 use chrono::Utc;
-use garde::Validate;
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
 
 use super::{
     RingTimes,
@@ -13,15 +9,12 @@ use super::{
     sender::{Message, Outcome, Ring},
 };
 use crate::{
-    auth::Caller,
-    error::{ApiError, ApiResult, ErrorCode},
-    http::Body,
+    prelude::*,
     rate_limit::{Attempt, Limit},
-    state::{AppState, State},
 };
 
 const TESTS: Limit = Limit { name: "push/test", max: 10, minutes: 15 };
-/// Past this, those of the sessions that were used longest ago go.
+/// Past this, the least recently used sessions lose theirs.
 const MAX_SUBSCRIPTIONS: i64 = 10;
 
 #[derive(Serialize, ToSchema)]
@@ -46,15 +39,13 @@ pub struct Subscription {
 
 async fn own(state: &AppState, caller: Caller) -> ApiResult<Option<(Recipient, PushAddress)>> {
     let Caller { user_id, session_id } = caller;
-    let mut transaction = caller.begin(state).await?;
     let sealed = sqlx::query_scalar!(
         "SELECT address FROM push_subscriptions WHERE user_id = $1 AND session_id = $2",
         user_id,
         session_id
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&mut *caller.begin(state).await?)
     .await?;
-    transaction.commit().await?;
     Ok(sealed.and_then(|sealed_address| {
         let address = PushAddress::open(&state.secret, sealed_address.clone())?;
         Some((Recipient { user_id, session_id, sealed_address }, address))
@@ -62,9 +53,9 @@ async fn own(state: &AppState, caller: Caller) -> ApiResult<Option<(Recipient, P
 }
 
 /// Whether this session's browser rings reminders, and the key that it needs to.
-#[utoipa::path(get, path = "/account/push", operation_id = "push_status", security(("bearer" = [])),
+#[utoipa::path(get, path = "/account/push", security(("bearer" = [])),
     responses((status = 200, description = "Its state.", body = PushStatus)))]
-pub async fn show(state: State, caller: Caller) -> ApiResult<Json<PushStatus>> {
+pub async fn push_status(state: State, caller: Caller) -> ApiResult<Json<PushStatus>> {
     Ok(Json(PushStatus {
         public_key: (!state.push.services.are_off()).then(|| state.push.public_key.clone()),
         endpoint: own(&state, caller).await?.map(|(_, address)| address.endpoint),
@@ -78,7 +69,7 @@ pub async fn subscribe(state: State, caller: Caller, body: Body<Subscription>) -
     let Subscription { address, ring_times } = body.0;
     if state.push.services.allowed(&address.endpoint).is_none() {
         let message = "This server doesn’t send to this browser’s push service.";
-        return Err(ApiError::new(ErrorCode::InvalidRequest, message).on("address.endpoint"));
+        return Err(ApiError::invalid("address.endpoint", message));
     }
     let times = ring_times.still_to_come();
     let sealed_times = times.sealed(&state.secret);
@@ -111,8 +102,7 @@ pub async fn subscribe(state: State, caller: Caller, body: Body<Subscription>) -
     sqlx::query!("SELECT exchange_ring_times($1, $2, $3)", caller.user_id, sealed_times, times.first())
         .fetch_one(&mut *transaction)
         .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit(transaction).await
 }
 
 /// Forgets this session's push address and ring times.
@@ -122,19 +112,19 @@ pub async fn unsubscribe(state: State, caller: Caller) -> ApiResult<HttpResponse
     if let Some((recipient, _)) = own(&state, caller).await? {
         recipient.forget(&state).await?;
     }
-    Ok(HttpResponse::NoContent().finish())
+    no_content()
 }
 
 /// Sends this session's browser a test message now.
-#[utoipa::path(post, path = "/account/push/test", operation_id = "test_push", security(("bearer" = [])),
+#[utoipa::path(post, path = "/account/push/test", security(("bearer" = [])),
     responses((status = 204, description = "Its push service took the message.")))]
-pub async fn test(state: State, caller: Caller) -> ApiResult<HttpResponse> {
+pub async fn test_push(state: State, caller: Caller) -> ApiResult<HttpResponse> {
     let lapsed = || ApiError::not_found().saying("This browser’s reminders have lapsed. Turn them on again.");
     let (recipient, address) = own(&state, caller).await?.ok_or_else(lapsed)?;
     Attempt::new(&state).count(&TESTS, &caller.user_id.to_string()).await?;
     let message = Message { ring: Ring::Test, at: Utc::now() };
     match state.push.send(address, message).await.map_err(ApiError::internal)? {
-        Outcome::Sent => Ok(HttpResponse::NoContent().finish()),
+        Outcome::Sent => no_content(),
         Outcome::Gone => {
             recipient.forget(&state).await?;
             Err(lapsed())

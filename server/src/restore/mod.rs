@@ -4,14 +4,14 @@ mod id_list;
 
 use std::path::Path;
 
-use sqlx::{Connection, PgConnection};
+use sqlx::Connection;
+
+use crate::{database::Database, org::codes::new_invite_code, prelude::*};
 
 pub(crate) use id_list::IdList;
 
-use crate::{database::Database, error::ApiResult, org, state::AppState};
-
-/// Made in the same transaction as the restore, so that no kill can leave the one without the other.
-/// It is no part of the schema, since a backup may be of any release.
+/// This empty table marks a restore that `finish` has yet to follow up. The launcher makes it in the
+/// restore's own transaction. It is no part of the schema, since a backup may be of any release.
 const MARK: &str = "CREATE TABLE IF NOT EXISTS just_restored ()";
 
 pub(crate) fn revoked_grants(data_dir: &Path) -> anyhow::Result<IdList> {
@@ -27,6 +27,14 @@ pub(crate) async fn list_revoked(state: &AppState) -> ApiResult<()> {
     Ok(transaction.commit().await?)
 }
 
+/// Commits a change that takes something from a member, so that no restore undoes it, and answers 204.
+pub(crate) async fn commit_revoking(state: &AppState, transaction: Transaction) -> ApiResult<HttpResponse> {
+    transaction.commit().await?;
+    // The change stands either way. A failure has been logged, and the hourly job tries again.
+    drop(list_revoked(state).await);
+    no_content()
+}
+
 /// For a restore that was made with Postgres's own tools.
 pub async fn mark(database: &Database) -> anyhow::Result<()> {
     let mut owner = database.connect_as_owner().await?;
@@ -38,37 +46,23 @@ pub async fn mark(database: &Database) -> anyhow::Result<()> {
 pub async fn finish(database: &Database, data_dir: &Path) -> anyhow::Result<Vec<String>> {
     let mut owner = database.connect_as_owner().await?;
     let mut transaction = owner.begin().await?;
-    let mut stranded = Vec::new();
-    if take_mark(&mut transaction).await? {
-        let orgs = sqlx::query_scalar!("SELECT id FROM orgs").fetch_all(&mut *transaction).await?;
-        let codes: Vec<_> = orgs.iter().map(|_| org::new_invite_code()).collect();
-        let revoked = revoked_grants(data_dir)?.all()?;
-        stranded = sqlx::query_scalar!(
-            r#"SELECT undo_restored_access($1, $2, $3) AS "names!""#,
-            &revoked,
-            &orgs,
-            &codes
-        )
-        .fetch_one(&mut *transaction)
+    // Servers that start together take turns.
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext('finish restore'))")
+        .execute(&mut *transaction)
         .await?;
+    let marked = sqlx::query_scalar!("SELECT to_regclass('just_restored') IS NOT NULL");
+    let mut left_without_admins = Vec::new();
+    if marked.fetch_one(&mut *transaction).await? == Some(true) {
+        sqlx::raw_sql("DROP TABLE just_restored").execute(&mut *transaction).await?;
+        let orgs = sqlx::query_scalar!("SELECT id FROM orgs").fetch_all(&mut *transaction).await?;
+        let codes: Vec<_> = orgs.iter().map(|_| new_invite_code()).collect();
+        let revoked = revoked_grants(data_dir)?.all()?;
+        let undo = sqlx::query_scalar!("SELECT undo_restored_access($1, $2, $3)", &revoked, &orgs, &codes);
+        left_without_admins = undo.fetch_one(&mut *transaction).await?.unwrap_or_default();
     }
     transaction.commit().await?;
     owner.close().await?;
     let advice =
         |name| format!("{name:?} has its earlier admins again, and they must appoint the present ones.");
-    Ok(stranded.into_iter().map(advice).collect())
-}
-
-async fn take_mark(connection: &mut PgConnection) -> sqlx::Result<bool> {
-    // Servers that start together take turns.
-    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext('finish restore'))")
-        .execute(&mut *connection)
-        .await?;
-    let marked = sqlx::query_scalar!(r#"SELECT to_regclass('just_restored') IS NOT NULL AS "marked!""#)
-        .fetch_one(&mut *connection)
-        .await?;
-    if marked {
-        sqlx::raw_sql("DROP TABLE just_restored").execute(connection).await?;
-    }
-    Ok(marked)
+    Ok(left_without_admins.into_iter().map(advice).collect())
 }

@@ -28,8 +28,8 @@ impl Cursor {
         let (reached, head) = (reached.parse().ok()?, head.parse().ok()?);
         let run = u64::from_str_radix(run, 16).ok()?.cast_signed();
         let before_key = (!key.is_empty()).then(|| key.to_owned());
-        let sound = (0..=head).contains(&reached) && key.bytes().all(|byte| byte.is_ascii_graphic());
-        sound.then_some(Self { reached: Some(reached), before_key, head, run })
+        let valid = (0..=head).contains(&reached) && key.bytes().all(|byte| byte.is_ascii_graphic());
+        valid.then_some(Self { reached: Some(reached), before_key, head, run })
     }
 }
 

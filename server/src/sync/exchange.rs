@@ -2,24 +2,21 @@
 
 use actix_web::{
     HttpRequest,
-    web::{Json, Payload},
+    web::{Data, Payload},
 };
 use chrono::Utc;
-use serde::Serialize;
-use utoipa::ToSchema;
 
 use super::{
     MAX_ACCOUNT_BYTES, MAX_JOURNALS, MAX_REQUEST_BYTES, MAX_REQUEST_RECORDS, PAGE_BYTES, PAGE_RECORDS,
+    SaveQueue,
     cursor::Cursor,
     record::StoredRecord,
     request::{Batch, Rejection, RejectionCode, SyncRequest},
 };
 use crate::{
-    auth::Caller,
-    error::{ApiError, ApiResult, ErrorCode},
     http::{parse, read_body},
+    prelude::*,
     push::RingTimes,
-    state::State,
     timestamp::Stamp,
 };
 
@@ -52,6 +49,7 @@ pub struct SyncResponse {
     responses((status = 200, description = "Stored, but for `conflicts` and `rejected`.", body = SyncResponse)))]
 pub async fn sync(
     state: State,
+    queue: Data<SaveQueue>,
     caller: Caller,
     request: HttpRequest,
     payload: Payload,
@@ -70,8 +68,22 @@ pub async fn sync(
     let batch = Batch::read(records);
     drop(body);
     let cursor = cursor.as_deref().map(Cursor::read).unwrap_or_default();
-    let ring_times = ring_times.map(RingTimes::still_to_come);
+    let journal = journal.unwrap_or_default().0;
+    if ring_times.is_none() && queue.save(caller, journal, &cursor, &batch).await {
+        let head = cursor.head + 1;
+        return Ok(Json(SyncResponse {
+            cursor: Cursor { reached: Some(head), head, ..cursor }.to_string(),
+            more: false,
+            records: vec![StoredRecord::new(batch.keys[0].clone(), head, &batch.sealed[0])],
+            conflicts: Vec::new(),
+            rejected: batch.rejected,
+            reset: false,
+            server_time: Utc::now().into(),
+            ring_times: None,
+        }));
+    }
 
+    let ring_times = ring_times.map(RingTimes::still_to_come);
     // `fetch_all` reads to the end of the answer, which comes after the commit.
     let mut outcomes = sqlx::query!(
         r#"SELECT reset AS "reset!", conflicts AS "conflicts!", no_room AS "no_room!", new_head AS "head!",
@@ -81,7 +93,7 @@ pub async fn sync(
            FROM sync_records($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)"#,
         caller.user_id,
         caller.session_id,
-        journal.unwrap_or_default().0,
+        journal,
         cursor.reached,
         cursor.before_key,
         cursor.head,

@@ -2,15 +2,15 @@
 //! (`sync_records`, in migrations/0007_sealed_records.sql).
 
 mod cursor;
-mod exchange;
-mod listing;
+pub mod exchange;
 mod record;
 mod request;
+mod save_queue;
 
-use actix_web::web;
-use utoipa::OpenApi;
-
-pub use record::JournalId;
+pub use {
+    record::{JournalId, StoredRecord},
+    save_queue::SaveQueue,
+};
 
 const MIB: usize = 1024 * 1024;
 const MAX_REQUEST_BYTES: usize = 8 * MIB;
@@ -22,13 +22,3 @@ pub const PAGE_BYTES: i32 = 2 * MIB as i32;
 const MAX_JOURNALS: i32 = 20;
 /// Fifty years of ordinary days come to 35 MB, and with a page of writing on each to 110 MB.
 const MAX_ACCOUNT_BYTES: i64 = 512 * MIB as i64;
-
-#[derive(OpenApi)]
-#[openapi(paths(exchange::sync, listing::list_records))]
-pub struct Api;
-
-pub fn routes(config: &mut web::ServiceConfig) {
-    config
-        .service(web::resource("/sync").post(exchange::sync))
-        .service(web::resource("/users/{userId}/{rest:.*}").get(listing::list_records));
-}

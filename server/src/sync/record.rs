@@ -1,9 +1,8 @@
 //! A sealed record, and the names of records and journals.
 
 use base64::{Engine, prelude::BASE64_STANDARD};
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
-use uuid::Uuid;
+
+use crate::prelude::*;
 
 const MAX_KEY_BYTES: usize = 64;
 
@@ -11,6 +10,12 @@ const MAX_KEY_BYTES: usize = 64;
 #[derive(Clone, Copy, Default, Deserialize, Serialize, ToSchema)]
 #[schema(value_type = String, pattern = "^[0-9a-f]{32}$")]
 pub struct JournalId(#[serde(with = "uuid::serde::simple")] pub Uuid);
+
+impl From<Uuid> for JournalId {
+    fn from(id: Uuid) -> Self {
+        Self(id)
+    }
+}
 
 #[derive(Serialize, ToSchema)]
 pub struct StoredRecord {

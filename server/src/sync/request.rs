@@ -25,7 +25,7 @@ pub struct SyncRequest<'a> {
     pub limit: Option<NonZeroU64>,
     #[serde(borrow)]
     #[schema(value_type = Option<Vec<SentRecord>>)]
-    pub records: Option<Unread<'a>>,
+    pub records: Option<RawRecords<'a>>,
     /// Replaces the times at which the account's browsers ring. Not kept unless one is subscribed.
     pub ring_times: Option<RingTimes>,
     /// What 0.1.0 sends.
@@ -61,7 +61,7 @@ pub enum RejectionCode {
     Invalid,
 }
 
-/// The sound records of a request, as the parallel arrays that Postgres takes, and the rest.
+/// The valid records of a request, as the parallel arrays that Postgres takes, and the rest.
 #[derive(Default)]
 pub struct Batch {
     pub indexes: Vec<usize>,
@@ -72,7 +72,7 @@ pub struct Batch {
 }
 
 impl Batch {
-    pub fn read(records: Unread) -> Self {
+    pub fn read(records: RawRecords) -> Self {
         let mut batch = Self::default();
         for (index, json) in records.0.into_iter().enumerate() {
             if let Err((code, reason)) = batch.add(index, json) {
@@ -108,21 +108,21 @@ impl Batch {
 
 /// Collects one record past the limit and no more, so that megabytes of tiny items take no memory.
 #[derive(Default)]
-pub struct Unread<'a>(Vec<&'a RawValue>);
+pub struct RawRecords<'a>(Vec<&'a RawValue>);
 
-impl Unread<'_> {
+impl RawRecords<'_> {
     pub fn is_too_long(&self) -> bool {
         self.0.len() > MAX_REQUEST_RECORDS
     }
 }
 
-impl<'de: 'a, 'a> Deserialize<'de> for Unread<'a> {
+impl<'de: 'a, 'a> Deserialize<'de> for RawRecords<'a> {
     fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        deserializer.deserialize_seq(Unread::default())
+        deserializer.deserialize_seq(RawRecords::default())
     }
 }
 
-impl<'de: 'a, 'a> Visitor<'de> for Unread<'a> {
+impl<'de: 'a, 'a> Visitor<'de> for RawRecords<'a> {
     type Value = Self;
 
     fn expecting(&self, formatter: &mut fmt::Formatter) -> fmt::Result {

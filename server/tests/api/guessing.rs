@@ -86,12 +86,39 @@ fn someone_elses_guesses_do_not_stop_a_signed_in_owner() {
 }
 
 #[test]
+fn a_colleagues_guesses_do_not_hold_up_a_device_whose_session_has_ended() {
+    let server = TestServer::start();
+    let (person, colleague, office) = (server.register(), server.register(), server.client());
+    let body = json!({ "email": person.email, "password": PASSWORD, "cookie": true });
+    let signed_in = office.post("/auth/login", body);
+    let browser = office.with_header("cookie", signed_in.header("set-cookie").split(';').next().unwrap());
+    person.post("/auth/logout-all", json!({})).ok();
+    let with_token = |token: &str, password| {
+        office.post(
+            "/auth/login",
+            json!({ "email": person.email, "password": password, "refreshToken": token }),
+        )
+    };
+    (0..10).for_each(|_| drop(office.login(&person.email, "a wrong guess")));
+
+    assert_eq!(with_token(&colleague.refresh_token, PASSWORD).status, 429);
+    browser.login(&person.email, PASSWORD).ok();
+    with_token(&person.refresh_token, PASSWORD).ok();
+    let guesses: Vec<_> =
+        (0..11).map(|_| with_token(&person.refresh_token, "a wrong guess").status).collect();
+    assert_eq!(guesses[9..], [401, 429]);
+}
+
+#[test]
 fn an_office_of_500_can_sign_up_from_one_address_but_not_without_end() {
     // The second is behind a proxy that nobody has declared.
     for server in [behind_proxy(), TestServer::start()] {
         let office = from(&server, "192.0.2.1");
-        let join =
-            |email| office.post("/auth/register", json!({ "email": email, "password": PASSWORD })).status;
+        let invitation = server.run(&["invitation-link"]);
+        let join = |email| {
+            let body = json!({ "email": email, "password": PASSWORD, "invitation": invitation });
+            office.post("/auth/register", body).status
+        };
         assert_eq!(join("first@example.com"), 200);
         // As if 500 people had each needed three tries.
         server.database.execute("UPDATE rate_limits SET used = used * 1500");

@@ -33,7 +33,7 @@ fn a_bad_setting_or_taken_port_is_explained_in_one_line() {
 #[test]
 fn the_committed_description_is_current() {
     let committed = include_str!("../../openapi.json").trim_end();
-    assert!(committed == burnout_server::openapi::document(), "run: cargo run -- openapi > openapi.json");
+    assert!(committed == burnout_server::routes::description(), "run: cargo run -- openapi > openapi.json");
 }
 
 #[test]

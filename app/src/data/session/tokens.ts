@@ -16,6 +16,8 @@ export interface Issued {
 interface Delivery {
   cookie: boolean;
   key?: string;
+  /** The last session's, so that other people's wrong guesses cannot hold this sign-in up. */
+  refreshToken?: string;
 }
 
 export type SignInRequest = (api: Api, delivery: Delivery) => Promise<Issued | null>;
@@ -37,6 +39,9 @@ const accountReplaced = () =>
     'account_replaced',
     'This address now has a new account, and the journal on this device is from the earlier one. To keep it, export it first. Then sign out, sign in and import it.',
   );
+
+/** An entry that the keychain can no longer decrypt is as good as none. */
+const keptToken = async () => (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
 
 /** Holds the access token in memory, and the refresh token in the keychain or a cookie. */
 export class Tokens {
@@ -70,7 +75,8 @@ export class Tokens {
     return this.lock(async () => {
       await this.revokeIfDue();
       const cookieKey = secrets.inCookie ? newId() : undefined;
-      const issued = await request(this.publicApi(), { cookie: secrets.inCookie, key: cookieKey });
+      const delivery = { cookie: secrets.inCookie, key: cookieKey, refreshToken: await keptToken() };
+      const issued = await request(this.publicApi(), delivery);
       if (!issued) return false;
       const { userId } = issued;
       const { journalKey, ...journal } = await this.admit(email, issued, openJournal).catch(async (error) => {
@@ -161,8 +167,7 @@ export class Tokens {
     const { user, cookieKey } = await this.store.read();
     if (user?.userId !== userId) throw sessionEnded();
     try {
-      // An entry that the keychain can no longer decrypt is as good as none.
-      const refreshToken = (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
+      const refreshToken = await keptToken();
       if (!refreshToken && !secrets.inCookie) throw sessionEnded();
       const issued = await answerOf(
         this.publicApi().POST('/auth/refresh', { body: { refreshToken, key: cookieKey } }),
@@ -186,7 +191,7 @@ export class Tokens {
     const { toRevoke, user } = await this.store.read();
     if (!user) this.access = undefined;
     if (!toRevoke) return;
-    const refreshToken = (await secrets.refreshToken.read().catch(() => null)) ?? undefined;
+    const refreshToken = await keptToken();
     await secrets.refreshToken.clear();
     const told = (!!refreshToken || secrets.inCookie) && (await this.logOut(refreshToken));
     // Only the server can clear its cookie. A phone's token is gone either way.

@@ -1,8 +1,6 @@
 //! What is published of a week when it closes. docs/privacy.md gives the reason for each rule.
 
-mod shares;
-#[cfg(test)]
-mod simulation;
+pub mod shares;
 
 use std::collections::BTreeMap;
 
@@ -19,7 +17,7 @@ const CONTRIBUTORS_FOR_SHARES: usize = 10;
 #[derive(Default)]
 pub struct Sent {
     pub figures: Vec<i16>,
-    /// How many of those people have since left without withdrawing theirs.
+    /// How many of those people have since left or paused without withdrawing theirs.
     pub uncounted: usize,
 }
 
@@ -49,27 +47,27 @@ impl Sent {
 #[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Group {
-    contributors: usize,
+    pub contributors: usize,
     #[schema(required)]
-    median_score: Option<i16>,
+    pub median_score: Option<i16>,
     /// Null below 10 contributors.
     #[schema(required)]
-    band_pct: Option<BandPct>,
+    pub band_pct: Option<BandPct>,
 }
 
 #[derive(Serialize, ToSchema)]
 pub struct TeamGroup {
-    id: i16,
+    pub id: i16,
     #[serde(flatten)]
-    group: Group,
+    pub group: Group,
 }
 
 #[derive(Serialize)]
 pub struct Published {
     #[serde(flatten)]
-    everyone: Group,
-    teams: Vec<TeamGroup>,
-    pool: Option<Group>,
+    pub everyone: Group,
+    pub teams: Vec<TeamGroup>,
+    pub pool: Option<Group>,
 }
 
 /// Takes the small teams and the members of none out of `teams`, with the smallest other team if they

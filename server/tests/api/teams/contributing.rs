@@ -99,6 +99,26 @@ fn a_leaver_without_their_secret_stops_counting_and_cannot_come_back_with_a_seco
 }
 
 #[test]
+fn a_member_who_is_dropped_leaves_no_figure_and_one_who_rejoins_in_time_counts() {
+    const LAST_WEEK: &str = "2026-03-16";
+    let team = Team::found();
+    let people = team.contributors(&[10, 20, 30, 40, 50, 100]);
+    let code = team.admin.post("/org/rejoin", json!({})).ok()["inviteCode"].as_str().unwrap().to_owned();
+    team.close_weeks_at("2026-03-17 12:00Z");
+    assert_eq!(team.seen(WEEK), (6, Some(35)));
+
+    people.iter().for_each(|person| contribute(person, LAST_WEEK, 100));
+    assert_eq!((stored_figures(&team), counted_weeks(&people[0])), (json!([]), json!([])));
+    for (person, value) in people.iter().zip([10, 20, 30, 40, 50]) {
+        join(person, &code).ok();
+        contribute(person, LAST_WEEK, value);
+    }
+    team.close_weeks_at("2026-03-23 16:00Z");
+    assert_eq!(people[5].get("/account").ok()["membershipLapsed"], true);
+    assert_eq!(team.seen(LAST_WEEK), (5, Some(30)));
+}
+
+#[test]
 fn nothing_stored_ties_a_figure_to_its_sender() {
     let team = Team::found();
     team.admin.post("/org/teams", json!({ "name": "Alone" })).ok();

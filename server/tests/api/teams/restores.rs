@@ -75,6 +75,16 @@ fn whoever_has_left_paused_or_stopped_being_an_admin_does_so_again() {
 }
 
 #[test]
+fn a_deleted_accounts_figure_does_not_come_back() {
+    let team = Team::found();
+    let people = team.contributors(&[10, 20]);
+    let restore = back_up(&team);
+    super::delete_account(&people[0]);
+    restore();
+    assert!(team.server.database.query("SELECT unnest(figures) FROM figure_lists").is_empty());
+}
+
+#[test]
 fn an_organisation_that_was_handed_over_survives_and_one_that_ended_stays_ended() {
     let team = Team::found();
     let (member, other_admin) = (team.member(), team.server.register());

@@ -6,7 +6,7 @@
 
 use std::collections::{BTreeMap, HashMap};
 
-use super::{
+use burnout_server::org::closing::{
     Group, Published, Sent, publish,
     shares::{BandPct, band_of},
 };
