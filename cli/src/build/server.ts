@@ -7,7 +7,7 @@ import { isProgram } from '../system/programs';
 import { findCargo } from '../system/rust';
 import { buildIfStale } from './staleness';
 
-const SOURCES = ['Cargo.toml', 'Cargo.lock', 'build.rs', '.sqlx', 'src', 'migrations'];
+export const SERVER_SOURCES = ['Cargo.toml', 'Cargo.lock', 'build.rs', '.sqlx', 'src', 'migrations'];
 
 /** An installed package's own folder may be read-only, and npm replaces it at will. */
 function targetFolder(): string {
@@ -26,7 +26,7 @@ export async function ensureServer(): Promise<string> {
   const product = join(targetFolder(), 'release/burnout-server');
   await buildIfStale({
     root,
-    sources: SOURCES,
+    sources: SERVER_SOURCES,
     product,
     async build() {
       const cargo = findCargo();

@@ -1,6 +1,8 @@
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { SERVER_SOURCES } from '../build/server';
+import { buildIfStale } from '../build/staleness';
 import { ensurePostgres } from '../postgres/programs';
 import { withScratchCluster } from '../postgres/scratch';
 import { inProject } from '../project';
@@ -32,15 +34,28 @@ export function describeQueries(): Promise<Map<string, string>> {
     mkdirSync(described);
     const env = { ...process.env, DATABASE_URL: url, SQLX_OFFLINE_DIR: described };
     await succeed(
-      start(findCargo(), ['check', '--release', '--lib', '--quiet'], { cwd: inProject('server'), env }),
+      start(findCargo(), ['check', '--release', '--lib', '--quiet', '--features=describe-queries'], {
+        cwd: inProject('server'),
+        env,
+      }),
       'The server does not compile against its migrations.',
     );
     return filesIn(described);
   });
 }
 
+/** Done again only once the server has changed. */
 export async function checkSqlData(): Promise<string> {
-  if (!isDeepStrictEqual(await describeQueries(), filesIn(SQL_DATA)))
-    throw new Problem('server/.sqlx is out of date. Run `npm run sql-data`, and commit what it writes.');
+  const product = inProject('server/target/sql-data/checked');
+  await buildIfStale({
+    root: inProject('server'),
+    sources: SERVER_SOURCES,
+    product,
+    async build() {
+      if (!isDeepStrictEqual(await describeQueries(), filesIn(SQL_DATA)))
+        throw new Problem('server/.sqlx is out of date. Run `npm run sql-data`, and commit what it writes.');
+      mkdirSync(product, { recursive: true });
+    },
+  });
   return SQL_DATA;
 }

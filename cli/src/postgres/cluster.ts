@@ -34,7 +34,10 @@ export class Cluster {
   private readonly sockets: ReturnType<typeof socketFolder>;
   private postmaster?: Running;
 
-  constructor(dataDir: string) {
+  constructor(
+    dataDir: string,
+    private readonly overrides: Partial<typeof SETTINGS> = {},
+  ) {
     this.folder = join(dataDir, 'postgres', 'cluster');
     this.sockets = socketFolder(this.folder);
   }
@@ -62,7 +65,10 @@ export class Cluster {
   async start(): Promise<Running> {
     if (!this.exists) await createCluster(this.folder);
     const programs = await this.programs();
-    const settings = Object.entries(SETTINGS).flatMap(([name, value]) => ['-c', `${name}=${value}`]);
+    const settings = Object.entries({ ...SETTINGS, ...this.overrides }).flatMap(([name, value]) => [
+      '-c',
+      `${name}=${value}`,
+    ]);
     const deadline = performance.now() + LEFTOVER_LIMIT_MS;
     for (;;) {
       await this.clearLeftovers();

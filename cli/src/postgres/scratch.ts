@@ -8,7 +8,8 @@ export async function withScratchCluster<T>(
   work: (cluster: Cluster, folder: string) => Promise<T>,
 ): Promise<T> {
   const folder = mkdtempSync(join(tmpdir(), 'burnout-test-'));
-  const cluster = new Cluster(folder);
+  // Nothing here has to outlast a power cut, and dropping a database would otherwise wait a second for the disk.
+  const cluster = new Cluster(folder, { fsync: 'off' });
   try {
     await cluster.start();
     return await work(cluster, folder);
