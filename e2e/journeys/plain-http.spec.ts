@@ -18,7 +18,8 @@ test('a person signs up and checks in on a plain-HTTP origin', async ({ page, co
   await context.route(`${ORIGIN}/**`, async (route) => {
     const request = route.request();
     const url = request.url().replace(ORIGIN, api.url);
-    const headers = await request.allHeaders();
+    // Or the server would take this for a visitor from elsewhere, and ask for an invitation.
+    const headers = { ...(await request.allHeaders()), origin: api.url };
     await route.fulfill({ response: await route.fetch({ url, headers, maxRedirects: 0 }) });
   });
   const person = { email: newEmail(), password: PASSWORD };
