@@ -147,3 +147,13 @@ test('another server is never shown this one’s token, and its address is remem
   expect(relaunched.app.current.auth.serverAddress).toBe('https://checkin.example.com');
   expect(relaunched.app.current.session).toMatchObject({ expired: true });
 });
+
+test('a colleague’s wrong guesses do not keep out a phone whose session has ended', async () => {
+  const { app, person } = await startSignedIn();
+  await person.api.post('/auth/logout-all');
+  const guess = { email: person.email, password: 'a wrong guess' };
+  while ((await serverApi().request('POST', '/auth/login', guess, network.address)).status === 401);
+  const ended = refreshToken();
+  await act(() => app.current.auth.signIn(person.email, person.password));
+  expect(refreshToken()).not.toBe(ended);
+});
