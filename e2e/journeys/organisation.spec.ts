@@ -22,7 +22,7 @@ test('a member sees who is asking before joining, then what the employer sees, a
 }) => {
   const { inviteCode } = await teams.found('<b>Ward 7</b>');
   await teams.contributors(inviteCode, [10, 20, 30, 40, 50]);
-  const person = await teams.stack.api.register();
+  const person = await teams.stack.api.registerWithoutPassword({ onboarded: true });
   await signIn(page, person);
   await goTo(page, 'Settings', 'Organisation');
 
@@ -55,7 +55,7 @@ test('a member sees who is asking before joining, then what the employer sees, a
 });
 
 test("a team's link survives sign-up, and still asks before joining", async ({ page, api, newDevice }) => {
-  const admin = await api.register();
+  const admin = await api.registerWithoutPassword({ onboarded: true });
   await admin.api.post('/org', { name: 'Ward 7' });
   for (const name of ['Days', 'Nights']) await admin.api.post('/org/teams', { name });
   await admin.api.request('PATCH', '/org', { supportContact: 'Staff line 0100' });
@@ -105,7 +105,7 @@ test("a member's figure follows their journal from any device, and goes when the
   newDevice,
 }) => {
   const { inviteCode } = await teams.found();
-  const person = await teams.stack.api.register();
+  const person = await teams.stack.api.registerWithoutPassword({ onboarded: true });
   await person.api.push(entriesFrom(run('2026-03-01', [all(3), all(3), all(3)])));
   await person.api.post('/org/join', { inviteCode });
   const stored = (...figures: number[]) => expect.poll(() => teams.storedFigures()).toEqual(figures);
@@ -178,7 +178,7 @@ test('an admin replaces the code, brings in a second admin, and the last one is 
   newDevice,
 }) => {
   const { inviteCode } = await account.api.post('/org', { name: 'Ward 7' });
-  const second = await api.register();
+  const second = await api.registerWithoutPassword({ onboarded: true });
   await second.api.post('/org/join', { inviteCode });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
@@ -235,7 +235,7 @@ test('a member is told once, on one device, that the organisation has ended', as
   account,
   newDevice,
 }) => {
-  const admin = await api.register();
+  const admin = await api.registerWithoutPassword({ onboarded: true });
   const { inviteCode } = await admin.api.post('/org', { name: 'Ward 7' });
   await account.api.post('/org/join', { inviteCode });
   await signIn(page, account);
@@ -262,7 +262,7 @@ test('a member joins, reads what is shared and kept, and leaves by keyboard', as
   await teams.contributors(inviteCode, [10, 20, 30, 40, 50]);
   const enter = (name: string | RegExp) => press(page, button(page, name), 'Enter');
   await page.setViewportSize({ width: 320, height: 640 });
-  await signIn(page, await teams.stack.api.register());
+  await signIn(page, await teams.stack.api.registerWithoutPassword({ onboarded: true }));
 
   await enter('Settings');
   await enter('Privacy');

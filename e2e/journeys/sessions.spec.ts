@@ -102,7 +102,7 @@ test('a device whose session had already ended is wiped when it next connects', 
   await account.api.post('/auth/logout-all');
   await page.reload();
   await expect(page.getByText('Sign in again to save to your account.')).toBeVisible();
-  const again = await api.signIn(account);
+  const again = await api.newSession(account);
   await context.setOffline(true);
   await again.api.delete('/account');
   await context.setOffline(false);
@@ -133,7 +133,7 @@ test('after an expiry, someone else neither sees nor sends the unsent entries, a
 
   await signInAgain(account);
   await expect(dial(page)).toHaveAccessibleName(/^Burnout score/);
-  const again = await api.signIn(account);
+  const again = await api.newSession(account);
   await expect.poll(() => again.api.rows('checkins')).toHaveLength(5);
 });
 

@@ -14,8 +14,6 @@ import {
 } from '../support';
 import { daysUpTo, followedBy, IRREGULAR, newTag } from '../support/history';
 
-test.use({ withPassword: true });
-
 test.use({ viewport: { width: 320, height: 568 } });
 
 test.beforeEach(async ({ page }) => {
@@ -53,7 +51,7 @@ function spoiltWords(main: Element) {
 }
 
 test.describe('at 320 px and 200% text, a new account', () => {
-  test.use({ onboarded: false });
+  test.use({ onboarded: false, withPassword: true });
 
   test('can use onboarding and an empty Today', async ({ page, account }) => {
     await page.goto('/');

@@ -10,8 +10,6 @@ import {
   test,
 } from '../support';
 
-test.use({ withPassword: true });
-
 test.describe('in Toronto, with a device that speaks US English', () => {
   test.use({ timezoneId: 'America/Toronto', locale: 'en-US' });
 
@@ -53,7 +51,7 @@ test.describe('in a country with no line listed', () => {
 });
 
 test.describe('for someone new, on a computer', () => {
-  test.use({ onboarded: false, permissions: ['clipboard-read', 'clipboard-write'] });
+  test.use({ onboarded: false, withPassword: true, permissions: ['clipboard-read', 'clipboard-write'] });
 
   test('a country chosen while signed out is kept, and onboarding leads to its number to copy', async ({
     page,

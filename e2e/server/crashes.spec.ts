@@ -99,7 +99,12 @@ test('kill -9 of the server and of Postgres under load loses no acknowledged rec
 
 test('the server answers 503 while Postgres is away, then carries on as before', async ({ startStack }) => {
   const stack = await startStack();
-  const { api, email, signInSecret: password, refreshToken } = await stack.api.register();
+  const {
+    api,
+    email,
+    signInSecret: password,
+    refreshToken,
+  } = await stack.api.registerWithoutPassword({ onboarded: true });
   const journal = api.newDevice().cipher.journalId;
   const { cursor } = await api.post('/sync', { journal });
 
@@ -126,7 +131,7 @@ test('the server answers 503 while Postgres is away, then carries on as before',
 for (const signal of ['SIGTERM', 'SIGINT']) {
   test(`${signal} lets a request in progress finish`, async ({ startStack }) => {
     const stack = await startStack();
-    const { api } = await stack.api.register();
+    const { api } = await stack.api.registerWithoutPassword({ onboarded: true });
     const blocker = new pg.Client(stack.postgres.adminUrl);
     await blocker.connect();
     await blocker.query('BEGIN; SELECT FROM journals FOR UPDATE');

@@ -21,7 +21,7 @@ test('each time rings once from two servers, the last says so, and an outage lea
 }) => {
   const stack = await startStack(pushService.env);
   const second = await stack.addServer();
-  const [ada, ben] = [await stack.api.register(), await stack.api.register()];
+  const [ada, ben] = [await stack.api.registerWithoutPassword(), await stack.api.registerWithoutPassword()];
   const keyOf = async (url) => (await ada.api.at(url).get('/account/push')).publicKey;
   expect(await keyOf(second.url)).toBe(await keyOf(stack.url));
 
@@ -60,7 +60,7 @@ test('a push service is obeyed, and a subscription ends with its session, accoun
   pushService,
 }) => {
   const stack = await startStack(pushService.env);
-  const person = await stack.api.register();
+  const person = await stack.api.registerWithoutPassword();
   const stored = () => stack.sql('SELECT * FROM push_subscriptions');
 
   await test.step('times are not kept for someone with no subscription', async () => {
@@ -71,7 +71,7 @@ test('a push service is obeyed, and a subscription ends with its session, accoun
   await test.step('404 and 410 end it, 429 puts the ring off, and a redirect is not followed', async () => {
     const channels = [];
     for (const status of [404, 410, 429, 307]) {
-      const { channel } = await subscribe(pushService, await stack.api.signIn(person), []);
+      const { channel } = await subscribe(pushService, await stack.api.newSession(person), []);
       const headers = { 'retry-after': '120', location: `${pushService.url}/elsewhere` };
       pushService.answers.set(channel, { status, headers });
       channels.push(channel);
@@ -92,8 +92,8 @@ test('a push service is obeyed, and a subscription ends with its session, accoun
   });
 
   await test.step('a browser that signs in again has one subscription, which a dump does not show', async () => {
-    const { address } = await subscribe(pushService, await stack.api.signIn(person), inMs(HOUR));
-    await (await stack.api.signIn(person)).api.put('/account/push', { address, ringTimes: inMs(HOUR) });
+    const { address } = await subscribe(pushService, await stack.api.newSession(person), inMs(HOUR));
+    await (await stack.api.newSession(person)).api.put('/account/push', { address, ringTimes: inMs(HOUR) });
     expect((await stored()).map((row) => row.address.includes('http'))).toEqual([false]);
   });
 
@@ -103,7 +103,7 @@ test('a push service is obeyed, and a subscription ends with its session, accoun
   });
 
   await test.step('deletion', async () => {
-    const again = await stack.api.signIn(person);
+    const again = await stack.api.newSession(person);
     await subscribe(pushService, again, inMs(HOUR));
     await again.api.delete('/account');
     expect(await stored()).toEqual([]);
@@ -114,7 +114,7 @@ test('by default a server refuses an address on its own machine, and bad input n
   startStack,
   pushService,
 }) => {
-  const { api } = await (await startStack({ BURNOUT_PUSH_SERVICES: '' })).api.register();
+  const { api } = await (await startStack({ BURNOUT_PUSH_SERVICES: '' })).api.registerWithoutPassword();
   const { address } = newSubscriber(pushService.url);
   const refusalOf = async (body) => {
     const { status, body: answer } = await api.request('PUT', '/account/push', {

@@ -13,7 +13,10 @@ const refusalOf = async (api: Api) => (await api.request('POST', '/sync', {})).b
 
 test('after a restore, devices are told what to do and deleted accounts go again', async ({ startStack }) => {
   const stack = await startStack();
-  const [person, leaver] = [await stack.api.register(), await stack.api.register()];
+  const [person, leaver] = [
+    await stack.api.registerWithoutPassword({ onboarded: true }),
+    await stack.api.registerWithoutPassword({ onboarded: true }),
+  ];
   const refresh = async (refreshToken: string) =>
     (await stack.api.post('/auth/refresh', { refreshToken })).refreshToken;
   await person.api.push(days('2026-03-02', 1));
@@ -25,7 +28,7 @@ test('after a restore, devices are told what to do and deleted accounts go again
   const afterBackup = await cursorOf(person.api);
   const rotated = await refresh(await refresh(await refresh(person.refreshToken)));
   await leaver.api.delete('/account');
-  const newcomer = await stack.api.register();
+  const newcomer = await stack.api.registerWithoutPassword({ onboarded: true });
   await stack.restore(backup);
 
   await test.step('the deleted account is gone before any request', async () => {
@@ -60,7 +63,7 @@ async function ownersBackup(stack: Stack) {
 
 test('the owner can restore in place, and the same backup twice is noticed twice', async ({ startStack }) => {
   const stack = await startStack();
-  const { api } = await stack.api.register();
+  const { api } = await stack.api.registerWithoutPassword({ onboarded: true });
   const restore = await ownersBackup(stack);
 
   for (let round = 0; round < 2; round++) {
@@ -77,7 +80,7 @@ test('the owner can restore in place, and the same backup twice is noticed twice
 
 test('putting back a copy of the files of Postgres is noticed too', async ({ startStack }) => {
   const stack = await startStack();
-  const { api } = await stack.api.register();
+  const { api } = await stack.api.registerWithoutPassword({ onboarded: true });
   const [files, copy] = ['postgres', 'copy'].map((name) => join(stack.dataDir, name));
   async function whileStopped(work: () => unknown) {
     await stack.server.stop();

@@ -11,7 +11,7 @@ const portOf = (api: Api) => new URL(api.url).port;
 const modeOf = (path: string) => (statSync(path).mode & 0o777).toString(8);
 
 async function checkIn(api: Api) {
-  const account = await api.register();
+  const account = await api.registerWithoutPassword({ onboarded: true });
   await account.api.push(entriesFrom(run('2026-03-02', [all(4)])));
   return account;
 }
@@ -116,7 +116,9 @@ test('uses DATABASE_URL when it is set, but never for the demo', async ({
 }) => {
   const stack = await startStack();
   const env = { DATABASE_URL: stack.postgres.url };
-  const { email, signInSecret } = await (await npmStart(env).ready()).register();
+  const { email, signInSecret } = await (
+    await npmStart(env).ready()
+  ).registerWithoutPassword({ onboarded: true });
   const credentials = { email, password: signInSecret };
   expect((await stack.api.request('POST', '/auth/login', credentials)).status).toBe(200);
   expect(existsSync(join(dataDir, 'postgres'))).toBe(false);
@@ -128,7 +130,7 @@ test('uses DATABASE_URL when it is set, but never for the demo', async ({
 test('prints a reset link whether or not the server is running', async ({ npmStart }) => {
   const launch = npmStart();
   const api = await launch.ready();
-  const { email } = await api.register();
+  const { email } = await api.registerWithoutPassword({ onboarded: true });
   const resetLink = async () => (await npmStart({ PORT: '8123' }, 'reset-link', email).ended()).output;
 
   expect(await resetLink()).toContain(`${api.url}/app/reset-password#token=`);

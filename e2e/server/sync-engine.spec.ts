@@ -68,7 +68,7 @@ test('a record that the server refuses stays on the device and holds up no other
 
 test('after a restore from an older backup, devices send back what it lacks', async ({ startStack }) => {
   const stack = await startStack();
-  const { api } = await stack.api.register();
+  const { api } = await stack.api.registerWithoutPassword({ onboarded: true });
   const [phone, laptop] = [await signedIn(serverBehind(api)), await signedIn(serverBehind(api))];
   await phone.save([reflect('2026-03-08', 'Deleted since the backup')]);
   await syncAll(phone, laptop);

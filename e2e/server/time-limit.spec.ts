@@ -22,7 +22,9 @@ test('a request that Postgres leaves waiting gets 503, and a slow upload does no
   startStack,
 }) => {
   const stack = await startStack();
-  const [frozen, locked, slow] = await Promise.all([1, 2, 3].map(() => stack.api.register()));
+  const [frozen, locked, slow] = await Promise.all(
+    [1, 2, 3].map(() => stack.api.registerWithoutPassword({ onboarded: true })),
+  );
   const blocker = new pg.Client(stack.postgres.adminUrl);
   await blocker.connect();
   await blocker.query('BEGIN; SELECT FROM journals FOR UPDATE');

@@ -6,7 +6,7 @@ test('two servers share entries, sessions, limits and deletions', async ({ start
   // With a data folder of its own, so that only the database connects the two.
   const second = await stack.addServer({ BURNOUT_DATA_DIR: join(stack.dataDir, 'second') });
   const servers = [stack.api, second.api];
-  const { api: here, email, refreshToken } = await stack.api.register();
+  const { api: here, email, refreshToken } = await stack.api.registerWithoutPassword({ onboarded: true });
   const there = here.at(second.url);
 
   await test.step('a cursor from one works on the other', async () => {
@@ -47,6 +47,6 @@ test('servers that start together on an empty database all come up', async ({ st
   await stack.sql('DROP SCHEMA public CASCADE; CREATE SCHEMA public AUTHORIZATION pg_database_owner');
 
   const [first, ...others] = await Promise.all([1, 2, 3].map(() => stack.addServer()));
-  const { api } = await first.api.register();
+  const { api } = await first.api.registerWithoutPassword({ onboarded: true });
   for (const server of others) expect(await api.at(server.url).rows('settings')).toHaveLength(1);
 });

@@ -87,6 +87,12 @@ export class Api {
 
   registerWithoutPassword = ({ onboarded = false } = {}) => this.register({ password: '', onboarded });
 
+  /** A further session for an account, with no password to stretch. */
+  async newSession(account: Account): Promise<Account> {
+    const tokens = await this.post('/auth/login', { email: account.email, password: account.signInSecret });
+    return { ...account, ...tokens, api: this.withToken(tokens.accessToken, account.journalKey) };
+  }
+
   /** Signs in as a device does. */
   async signIn({ email, password }: { email: string; password: string }): Promise<Account> {
     const { signInSecret, passwordKey } = await passwordKeysOf(email, password, wasmArgon2id);
