@@ -14,6 +14,7 @@ import {
   signIn,
   submitWelcome,
 } from '../support';
+import { storedValues } from '../support/device-storage';
 import { contribute, figure, NOW, test } from '../support/team';
 
 test('a member sees who is asking before joining, then what the employer sees, and can leave', async ({
@@ -114,6 +115,7 @@ test("a member's figure follows their journal from any device, and goes when the
   await setClock(page, NOW);
   await signIn(page, person);
   await stored(50);
+  await expect.poll(() => storedValues(page, person.userId)).toHaveProperty(['value/weekly-figures']);
   await page.reload();
   await checkIn(page, 'Evening check-in', { day: 1, recovery: 1 });
   await stored(55);
