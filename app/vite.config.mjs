@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     // Argon2id is 4 kB of WebAssembly, and a sign-in should not wait for a request of its own.
     assetsInlineLimit: (file) => file.endsWith('.wasm'),
+    // The lists of what to preload would be part of the first download, and the service worker has the files.
+    modulePreload: false,
     chunkSizeWarningLimit: 1000,
     rolldownOptions: {
       moduleTypes,
