@@ -32,6 +32,48 @@ input {
 #not-loaded {
   display: none;
 }
+/* The elements of ui/elements.web.ts start as React Native's do. `:where` lets any of the app's styles win. */
+:where(.view, .text) {
+  position: relative;
+  flex-shrink: 0;
+  box-sizing: border-box;
+  min-width: 0;
+  min-height: 0;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background: none;
+  list-style: none;
+}
+:where(.view) {
+  display: flex;
+  flex-direction: column;
+  align-items: stretch;
+  align-content: flex-start;
+  z-index: 0;
+}
+:where(.text) {
+  display: inline;
+  font:
+    14px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+/* A paragraph runs in the direction of its own script. */
+.text:not(.text *) {
+  unicode-bidi: plaintext;
+}
+.pressable:not([aria-disabled='true']) {
+  cursor: pointer;
+  touch-action: manipulation;
+}
 /* A covered screen is neither drawn nor reachable, and is laid out already when the person comes back to it. */
 main {
   contain: strict;
@@ -47,11 +89,11 @@ body :focus-visible {
   outline: none;
 }
 @media (hover: hover) {
-  [data-touchable]:not([aria-disabled='true']):hover {
+  .pressable:not([aria-disabled='true']):hover {
     opacity: 0.92;
   }
 }
-[data-touchable]:not([aria-disabled='true']):active {
+.pressable:not([aria-disabled='true']):active {
   opacity: 0.6;
 }
 /* On paper the open screen runs on over the pages, where on a display it scrolls beside the navigation. */

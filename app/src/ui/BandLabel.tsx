@@ -1,6 +1,7 @@
 import { BANDS, type Band } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
-import { View, type TextStyle } from 'react-native';
+import { type TextStyle } from 'react-native';
+import { View } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';

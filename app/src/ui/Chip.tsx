@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { View } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { RADIUS, space, themedStyles } from './theme';

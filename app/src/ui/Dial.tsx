@@ -1,7 +1,8 @@
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS, bandOf } from '@burnout/core/scoring';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Text, View } from './elements';
 import { Circle, Path, Svg } from './svg';
 import { serif, useTheme } from './theme';
 

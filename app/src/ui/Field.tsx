@@ -1,6 +1,7 @@
 import { characterCount } from '@burnout/core/journal';
 import { useId, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
+import { View } from './elements';
 import { Inline, Stack } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, textWidth, TOUCH_TARGET, typeScale, useTheme } from './theme';

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { space, textWidth, themedStyles } from './theme';

@@ -6,11 +6,11 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  View,
   type Text as NativeText,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { space, textWidth, useTheme, useWide } from './theme';

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from './elements';
 import { Text } from './Text';
 import { RADIUS, space, useTheme } from './theme';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { memo, type ComponentProps } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText } from './elements';
 import { cappedSize, themedStyles, typeScale } from './theme';
 
 export type Tone = 'ink' | 'soft' | 'accent' | 'onAccent' | 'error';

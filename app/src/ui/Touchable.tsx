@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
-import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from './elements';
 import { TOUCH_TARGET } from './theme';
 import { useSingleTap } from './use-single-tap';
 
@@ -10,14 +11,12 @@ interface Props extends Omit<ComponentProps<typeof Pressable>, 'style' | 'onPres
   style?: StyleProp<ViewStyle>;
 }
 
-const MARK = { dataSet: { touchable: true } };
-
 /** Anything that can be pressed: large enough for a thumb, it shows the press, and a double tap is one press. */
 export function Touchable({ style, role = 'button', onPress, repeats, ...props }: Props) {
   const rest = { ...props, ...useSingleTap(onPress, repeats) };
   const still = [styles.target, style, rest.disabled && styles.disabled];
   // In a browser the page's style sheet shows hover and press, with no render.
-  if (Platform.OS === 'web') return <Pressable role={role} {...MARK} {...rest} style={still} />;
+  if (Platform.OS === 'web') return <Pressable role={role} {...rest} style={still} />;
   return <Pressable role={role} {...rest} style={({ pressed }) => [still, pressed && styles.pressed]} />;
 }
 

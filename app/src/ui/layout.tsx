@@ -1,5 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View, type ViewProps } from './elements';
 import { Text } from './Text';
 import { space, themedStyles, useWide, type Space } from './theme';
 

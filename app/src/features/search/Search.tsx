@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { Text as Span, View } from 'react-native';
+import { View } from 'react-native';
 import { useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
 import { useFirstPull } from '../../data/sync';
@@ -88,16 +88,16 @@ interface ResultProps {
 const Result = memo(function Result({ reflection: { localDate, text }, words, today }: ResultProps) {
   const navigation = useNavigation();
   const theme = useTheme();
-  const marked = { color: theme.ink, backgroundColor: theme.accentWash, fontWeight: '600' } as const;
+  const marked = { backgroundColor: theme.accentWash, fontWeight: '600' } as const;
   return (
     <View role="listitem">
       <Row title={longDate(localDate, today)} onPress={() => navigation.navigate('Day', { localDate })}>
         <Text variant="small" tone="soft">
           {snippetOf(text, words).map((part, at) =>
             part.match ? (
-              <Span key={at} style={marked}>
+              <Text key={at} variant="small" style={marked}>
                 {part.text}
-              </Span>
+              </Text>
             ) : (
               part.text
             ),

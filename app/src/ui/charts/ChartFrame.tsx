@@ -1,9 +1,10 @@
 import { markAt, SHADE_OPACITY } from '@burnout/core/charts';
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../Button';
+import { View } from '../elements';
 import { Inline, Stack } from '../layout';
 import { Text } from '../Text';
 import { space, useTheme } from '../theme';

@@ -1,8 +1,9 @@
 import { MARGIN, markAt, SHADE_OPACITY, shadeOver, xOf, yOf, type Geometry } from '@burnout/core/charts';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
+import { View } from '../elements';
 import { useTheme } from '../theme';
 import { brokenStretches, CARRIED_STROKE, type ChartPoint } from './points';
 

@@ -1,6 +1,7 @@
 import { bandOf } from '@burnout/core/scoring';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BandLabel } from '../BandLabel';
+import { View } from '../elements';
 import { Inline } from '../layout';
 import { Text } from '../Text';
 import type { ChartPoint } from './points';

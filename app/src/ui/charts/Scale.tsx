@@ -2,8 +2,8 @@ import { BAND_EDGES, MARGIN, ticksOf, yOf, type Geometry } from '@burnout/core/c
 import { BANDS } from '@burnout/core/journal';
 import { BAND_DETAILS } from '@burnout/core/scoring';
 import { Fragment, memo } from 'react';
-import { Text, View } from 'react-native';
 import { useBandInks } from '../BandLabel';
+import { Text, View } from '../elements';
 import { themedStyles, useTheme } from '../theme';
 import type { ChartPoint, Levels } from './points';
 
