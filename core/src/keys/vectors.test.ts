@@ -1,7 +1,15 @@
 // These were worked out apart from this code, with libsodium, Python and the reference Argon2. docs/keys.md has the formats.
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { wasmArgon2id } from '../argon2';
-import { byPassword, byRecoveryKey, formatRecoveryKey, journalIdOf, passwordKeysOf, rowsMacOf } from '.';
+import {
+  byPassword,
+  byRecoveryKey,
+  formatRecoveryKey,
+  journalIdOf,
+  oldPasswordMacOf,
+  passwordKeysOf,
+  rowsMacOf,
+} from '.';
 import { fetchReadableRows } from '../sync';
 import { wrap } from './wrappings';
 
@@ -39,5 +47,11 @@ test('readable rows, as the server lists them, give the known MAC', async () => 
   ];
   expect(rowsMacOf(counting(32), await fetchReadableRows(async () => ({ rows })))).toBe(
     '2b7c293cb747ad2b7f526196145b302c853fb7db5ee2a359086b4b6c1469e17f',
+  );
+});
+
+test('a replaced password gives the known MAC', () => {
+  expect(oldPasswordMacOf(counting(32), hexToBytes(PASSWORD_KEY))).toBe(
+    'dcdf0d08553457d8bfcb4e317477c979f49502d4205fe0cbcf1add6c934a8df1',
   );
 });
