@@ -44,7 +44,7 @@ export function describeQueries(): Promise<Map<string, string>> {
   });
 }
 
-/** Done again only once the server has changed. */
+/** Skipped while the server is unchanged since the last check. */
 export async function checkSqlData(): Promise<string> {
   const product = inProject('server/target/sql-data/checked');
   await buildIfStale({

@@ -49,7 +49,7 @@ export class Device {
 
   /** Fetches the journal and changes nothing on the server. Resolves with how many records did not open. */
   async read(): Promise<number> {
-    // These first: if another device erases them meanwhile, it has sealed them by then.
+    // The readable rows are fetched first: if another device erases them meanwhile, it has sealed them by then.
     if (this.check) await takeReadableRows(this.replica, this.server, this.check).catch(rethrowCause);
     return takeJournal(this.replica, this.server, this.cipher).catch(rethrowCause);
   }

@@ -8,7 +8,7 @@ import { derive } from './derive';
 const macOf = (journalKey: Uint8Array, purpose: string, message: Uint8Array) =>
   bytesToHex(hmac(sha256, derive(journalKey, purpose), message));
 
-/** Of the readable rows, in any order. */
+/** The MAC of the readable rows, whatever their order. */
 export function rowsMacOf(journalKey: Uint8Array, rows: readonly unknown[]): string | undefined {
   if (rows.length === 0) return undefined;
   const lines = rows.map((row) => JSON.stringify(row)).sort();
@@ -20,7 +20,7 @@ export function rowsCheck(journalKey: Uint8Array, mac: string | undefined) {
   return mac ? (rows: readonly unknown[]) => rowsMacOf(journalKey, rows) === mac : undefined;
 }
 
-/** Of the password that 0.1.0 sent as typed, so that a device can tell when it is typed again. */
+/** The MAC of the password that 0.1.0 sent as typed, so that a device can tell when it is typed again. */
 export function oldPasswordMacOf(journalKey: Uint8Array, passwordKey: Uint8Array): string {
   return macOf(journalKey, 'old-password', passwordKey);
 }

@@ -64,7 +64,7 @@ export class RecordStore {
     return [...this.damagedKeys].filter((key) => !this.state.repaired.includes(key));
   }
 
-  /** The loaded records that the server may not have as they are. It costs nothing for the rest. */
+  /** The loaded records that the server may not have as they are. Synced records are not looked at. */
   unsynced(): [name: string, record: JournalRecord][] {
     const { epoch } = this.state;
     if (this.toCheck.epoch !== epoch) this.toCheck = { epoch, names: new Set(this.records.keys()) };

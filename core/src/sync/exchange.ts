@@ -31,7 +31,7 @@ function clockOffsetOf(serverTime: number, sentAt: number, answeredAt: number): 
 const recordsOf = (page: Page, cipher: RecordCipher, texts?: (string | null)[]) =>
   (page.opened ??= openAnswer(page.answer, page.pushed, cipher, texts));
 
-/** A failure is met again when the page's turn comes. */
+/** Ignores a failure for now. It is thrown when the page is awaited in its turn. */
 const ignore = () => undefined;
 
 async function openAhead(page: Page, cipher: RecordCipher): Promise<void> {

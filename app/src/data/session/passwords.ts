@@ -77,7 +77,7 @@ export function createPasswords(store: SessionStore, tokens: Tokens) {
     );
   }
 
-  /** A new password ends every session, so one from 0.1.0 that still works shows that none has been chosen. */
+  /** Choosing a new password ends every session. So if a session from 0.1.0 still works, none has been chosen. */
   async function isUpgradeDue(): Promise<boolean> {
     const session = store.session.get();
     if (session.status !== 'signedIn' || session.access !== 'upgradeDue') return false;

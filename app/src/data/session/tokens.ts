@@ -16,7 +16,10 @@ export interface Issued {
 interface Delivery {
   cookie: boolean;
   key?: string;
-  /** The last session's, so that other people's wrong guesses cannot hold this sign-in up. */
+  /**
+   * The last session's refresh token. It gives this sign-in tries of its own, which other people's wrong guesses
+   * cannot use up.
+   */
   refreshToken?: string;
 }
 

@@ -1,4 +1,4 @@
-import { BACKFILL_DAYS, isSameSlot, onDate, openSlots, type Slot } from '@burnout/core/calendar';
+import { BACKFILL_DAYS, isSlotOpen, onDate, type Slot } from '@burnout/core/calendar';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ function IfOpen({ slot }: { slot: Slot }) {
   // Decided once: a form that was open, or has a draft, can be finished whatever the clock says by then.
   const [reach] = useState(() => {
     const rated = day?.[slot.kind] || Object.keys(draft?.ratings ?? {}).length > 0;
-    if (rated || openSlots(now).some((other) => isSameSlot(other, slot))) return 'all';
+    if (rated || isSlotOpen(slot, now)) return 'all';
     // A goal or reflection can be corrected at any age, but an old day cannot get new ratings.
     return draft || storedText(slot.kind, day) ? 'text' : 'none';
   });

@@ -3,7 +3,7 @@ import {
   between,
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
-  isSameSlot,
+  isSlotOpen,
   longDate,
   onDate,
   openSlots,
@@ -42,7 +42,7 @@ export function CheckIns({ now }: { now: Slot }) {
       {CHECK_IN_KINDS.map((kind) => {
         const slot = { localDate: now.localDate, kind };
         const row = { icon: CHECK_IN_GLYPHS[kind], title: CHECK_IN_NAMES[kind] };
-        if (!slots.some((other) => isSameSlot(other, slot))) {
+        if (!isSlotOpen(slot, now)) {
           return (
             <Row key={kind} {...row} detail={`Opens at ${timeInWords(windowOn(slot, schedule).opens)}`} />
           );

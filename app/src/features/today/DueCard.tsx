@@ -1,4 +1,5 @@
-import { CHECK_IN_NAMES, nextSlot, onDate, timeInWords, windowOn, type Slot } from '@burnout/core/calendar';
+import { CHECK_IN_NAMES, nextSlot, timeInWords, windowOn, type Slot } from '@burnout/core/calendar';
+import { isCheckedIn } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
@@ -9,7 +10,7 @@ import { useFromJournal } from '../../data/journal';
 import { CHECK_IN_GLYPHS, Icon, Inline, RADIUS, Text, Touchable, useTheme } from '../../ui';
 
 export function Due({ slot }: { slot: Slot }) {
-  const done = useFromJournal(({ days }) => !!onDate(days, slot.localDate)?.[slot.kind]);
+  const done = useFromJournal(({ days }) => isCheckedIn(days, slot));
   return done ? <NothingDue slot={slot} /> : <DueCard slot={slot} />;
 }
 

@@ -1,4 +1,5 @@
-import { onDate, openSlots } from '@burnout/core/calendar';
+import { openSlots } from '@burnout/core/calendar';
+import { isCheckedIn } from '@burnout/core/journal';
 import { useNavigation } from '@react-navigation/native';
 import { useNearDayName, useNow } from '../../data/clock';
 import { useJournal } from '../../data/journal';
@@ -10,7 +11,7 @@ export function ScoreNow({ begun }: { begun: boolean }) {
   const { days } = useJournal();
   const nameOf = useNearDayName();
   const [, ...earlier] = openSlots(useNow());
-  const slot = earlier.find(({ localDate, kind }) => !onDate(days, localDate)?.[kind]);
+  const slot = earlier.find((each) => !isCheckedIn(days, each));
   if (!slot) return null;
   const day = nameOf(slot.localDate).replace(/^(Today|Yesterday)$/, (word) => word.toLowerCase());
   return (

@@ -2,10 +2,9 @@ import {
   CHECK_IN_KINDS,
   CHECK_IN_NAMES,
   figure,
-  isSameSlot,
+  isSlotOpen,
   longDate,
   onDate,
-  openSlots,
   type LocalDate,
   type Slot,
 } from '@burnout/core/calendar';
@@ -84,7 +83,7 @@ function CheckIns({ day, now }: { day: Day; now: Slot }) {
       {CHECK_IN_KINDS.map((kind) => {
         const slot = { localDate: day.localDate, kind };
         const checkIn = day[kind];
-        const open = openSlots(now).some((other) => isSameSlot(other, slot));
+        const open = isSlotOpen(slot, now);
         const missing = open || day.localDate < now.localDate ? 'Not entered' : 'Not open yet';
         return (
           <Row

@@ -2,5 +2,5 @@ import { createZip, type ExportFile } from '@burnout/core/transfer';
 
 const zip = createZip();
 
-/** Null follows the last file. */
+/** The files arrive one to a message, and then null. */
 onmessage = ({ data }: MessageEvent<ExportFile | null>) => (data ? zip.add(data) : postMessage(zip.finish()));
