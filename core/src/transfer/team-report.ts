@@ -82,7 +82,7 @@ function shares({ weeks }: TeamFigures): string {
     'Contributors',
     weeks.map(({ contributors }) => cell(contributors)),
   );
-  return `<section><h2>Who took part, and the share in each band</h2>
+  return `<section><h2>How many took part, and the share in each band</h2>
 ${grid(weeks, weeks.some(({ bandPct }) => bandPct) ? [counts, ...bands, margins] : [counts])}</section>`;
 }
 

@@ -75,12 +75,6 @@ export function Summary() {
     }
   }
 
-  const period = (
-    <Stack gap="s">
-      <Segmented label="Period" options={LENGTHS} value={length} onChange={setLength} />
-      <Text variant="small" tone="soft">{`${fullDate(summary.period.first)} to ${fullDate(today)}`}</Text>
-    </Stack>
-  );
   return (
     <Screen
       full
@@ -103,20 +97,21 @@ export function Summary() {
         )
       }
     >
+      <Stack gap="s" style={wide && styles.overLeftColumn}>
+        <Segmented label="Period" options={LENGTHS} value={length} onChange={setLength} />
+        <Text variant="small" tone="soft">{`${fullDate(summary.period.first)} to ${fullDate(today)}`}</Text>
+      </Stack>
       {hasEntries ? (
         <Columns
           left={
-            <>
-              {period}
-              <Section title="The page opens with" rows>
-                {glanceOf(summary).map(({ name, text }) => (
-                  <Row key={name} title={name} detail={text} />
-                ))}
-                <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
-                  {`It also has the chart of your score, and your average ratings and sleep.${tagNames && ` It names these tags: ${tagNames}.`}`}
-                </Text>
-              </Section>
-            </>
+            <Section title="The page opens with" rows>
+              {glanceOf(summary).map(({ name, text }) => (
+                <Row key={name} title={name} detail={text} />
+              ))}
+              <Text variant="small" tone="soft" style={{ paddingTop: space.s }}>
+                {`It also has the chart of your score, and your average ratings and sleep.${tagNames && ` It names these tags: ${tagNames}.`}`}
+              </Text>
+            </Section>
           }
           right={
             <>
@@ -142,17 +137,17 @@ export function Summary() {
           }
         />
       ) : (
-        <>
-          {period}
-          <Empty
-            icon={FileText}
-            title={`No check-ins in the last ${length} days`}
-            text="Check in for a few days and the summary will be here. You do not need one to talk to a doctor."
-          />
-        </>
+        <Empty
+          icon={FileText}
+          title={`No check-ins in the last ${length} days`}
+          text="Check in for a few days and the summary will be here. You do not need one to talk to a doctor."
+        />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ underRightColumn: { marginStart: '50%', paddingStart: space.xxl / 2 } });
+const styles = StyleSheet.create({
+  overLeftColumn: { marginEnd: '50%', paddingEnd: space.xxl / 2 },
+  underRightColumn: { marginStart: '50%', paddingStart: space.xxl / 2 },
+});

@@ -36,7 +36,7 @@ function Readout({ week }: { week: GroupWeek }) {
           {sharesNote(week)}
         </Text>
       </View>
-      <Inline wrap gap="xs">
+      <Inline wrap gap="xs" style={styles.shares}>
         {BANDS.map((band) => (
           <View key={band} style={styles.share}>
             <Text variant="small" tone="soft">
@@ -134,6 +134,7 @@ export function BandShares({ weeks }: { weeks: readonly GroupWeek[] }) {
 }
 
 const useStyles = themedStyles((theme) => ({
+  shares: { rowGap: space.m, marginBottom: space.xs },
   share: { flexGrow: 1, flexBasis: textWidth(128), maxWidth: textWidth(200) },
   plot: { marginLeft: GUTTER, paddingBottom: TICK_ROW + space.xs },
   columns: { flexDirection: 'row', pointerEvents: 'none' },

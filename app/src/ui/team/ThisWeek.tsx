@@ -55,7 +55,7 @@ export function ThisWeek({
         />
       ) : (
         <Text variant="small" tone="soft">
-          {`${medianNote(week)}. It updates once ${CONTRIBUTORS_FOR_A_MEDIAN} people have added or changed their figure.`}
+          {`${medianNote(week)}. The median updates once ${CONTRIBUTORS_FOR_A_MEDIAN} people have added or changed their figure.`}
         </Text>
       )}
     </Section>
