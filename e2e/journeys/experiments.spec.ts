@@ -63,7 +63,7 @@ test('a card gets advice that fits, and leads to an experiment that runs to a ve
   await page.reload();
   await goTo(page, 'Today', 'The result is ready');
   await expect(page.getByText(/^It helped: .* about 15 points easier/)).toBeVisible();
-  await expect(page.getByText('done on 1 of 1 “do it” day')).toBeVisible();
+  await expect(page.getByText('did it on 1 of 1 “do it” day')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Keep the habit').click();
   await button(page, 'Back').click();
