@@ -1,5 +1,6 @@
 import { minutesOf, parseClockTime, slotAt, steadySchedule } from '../../calendar';
 import type { CheckInKind, LocalDate, Slot } from '../../calendar';
+import { blankSummary } from '../../health';
 import { foldName, LIMITS, shorten, RATINGS } from '../../journal';
 import type { HealthDay, Rating, RatingKey } from '../../journal';
 import { cutToLimit, plainName, TagCollector, type Note } from './collect';
@@ -89,14 +90,7 @@ export class Diary {
   measure(date: LocalDate, key: 'sleepMinutes' | 'steps', value: number | null): boolean {
     if (!value) return false;
     const localDate = this.upToToday(date);
-    const day: HealthDay = this.health.get(localDate) ?? {
-      localDate,
-      sleepMinutes: null,
-      steps: null,
-      exerciseMinutes: null,
-      hrvMs: null,
-      hrvMethod: 'rmssd',
-    };
+    const day = this.health.get(localDate) ?? blankSummary(localDate);
     this.health.set(localDate, { ...day, [key]: Math.max(day[key] ?? 0, value) });
     return true;
   }
