@@ -27,7 +27,7 @@ enum Command {
     Openapi,
     /// Print a link with which this person can choose a new password
     ResetLink { email: String },
-    /// Print the link with which people sign up, from other machines, on a server that has no mail
+    /// Print the link with which people on other machines sign up, on a server that has no mail
     InvitationLink {
         /// Stop every earlier link from working
         #[arg(long)]

@@ -61,7 +61,7 @@ pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     let server = HttpServer::new(move || {
         let pool = for_requests.pool(connections);
         App::new()
-            .app_data(web::Data::new(sync::SaveQueue::start(pool.clone(), workers)))
+            .app_data(web::Data::new(sync::SaveQueue::start(pool.clone())))
             .app_data(web::Data::new(AppState { pool, ..state.clone() }))
             .wrap(from_fn(http::limit_time))
             .wrap(from_fn(http::finish_response))

@@ -1,4 +1,5 @@
-//! `POST /sync`: one round trip to Postgres pushes a batch and pulls a page.
+//! `POST /sync`: one round trip to Postgres pushes a batch and pulls a page. A plain save takes a
+//! shorter way, through `save_queue`.
 
 use actix_web::{
     HttpRequest,

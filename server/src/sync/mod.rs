@@ -1,5 +1,5 @@
 //! Storing and handing back a person's sealed records. Their versions are compared in Postgres
-//! (`sync_records`, in migrations/0007_sealed_records.sql).
+//! (`sync_records` and `save_records`, in migrations/0007_sealed_records.sql).
 
 mod cursor;
 pub mod exchange;

@@ -1,5 +1,5 @@
-//! Most syncs save one record from a device that is up to date. Those that arrive while Postgres is
-//! busy with earlier ones go to it together, and share one round trip and one commit.
+//! Most syncs save one record from a device that is up to date. Those that are waiting at the same
+//! moment go to Postgres together, and share one round trip and one commit. A lone one goes at once.
 
 use std::sync::Arc;
 
@@ -11,8 +11,8 @@ use uuid::Uuid;
 use super::{MAX_ACCOUNT_BYTES, cursor::Cursor, request::Batch};
 use crate::{auth::Caller, http::TIME_LIMIT};
 
-/// In the whole server. With fewer, saves wait for the disk while Postgres idles. With more, they share less.
-const CALLS_AT_ONCE: usize = 4;
+/// For each worker thread. While one call waits for the disk, the other can use the processor.
+const CALLS_AT_ONCE: usize = 2;
 const MAX_WAITING: usize = 1_024;
 const MAX_TOGETHER: usize = 64;
 const MAX_RECORD_BYTES: usize = 32 * 1024;
@@ -31,11 +31,10 @@ struct Save {
 pub struct SaveQueue(mpsc::Sender<Save>);
 
 impl SaveQueue {
-    /// Each of the `workers` has a queue of its own.
-    pub fn start(pool: PgPool, workers: usize) -> Self {
+    pub fn start(pool: PgPool) -> Self {
         let (sender, mut waiting) = mpsc::channel::<Save>(MAX_WAITING);
         rt::spawn(async move {
-            let turns = Arc::new(Semaphore::new(CALLS_AT_ONCE.div_ceil(workers)));
+            let turns = Arc::new(Semaphore::new(CALLS_AT_ONCE));
             while let Ok(turn) = turns.clone().acquire_owned().await {
                 let (mut saves, pool) = (Vec::new(), pool.clone());
                 if waiting.recv_many(&mut saves, MAX_TOGETHER).await == 0 {
@@ -45,9 +44,8 @@ impl SaveQueue {
                 rt::spawn(async move {
                     // After a failure each request tries again by itself, and reports its own error.
                     let outcome = rt::time::timeout(TIME_LIMIT, store(&pool, &saves)).await;
-                    for (save, stored) in
-                        saves.into_iter().zip(outcome.ok().and_then(Result::ok).unwrap_or_default())
-                    {
+                    let stored = outcome.ok().and_then(Result::ok).unwrap_or_default();
+                    for (save, stored) in saves.into_iter().zip(stored) {
                         let _ = save.stored.send(stored);
                     }
                     drop(turn);
