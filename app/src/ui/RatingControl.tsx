@@ -1,11 +1,11 @@
 import { RATINGS, RATING_NAMES, ratingWord, type Rating, type RatingKey } from '@burnout/core/journal';
-import { memo, useRef, type ComponentProps, type ComponentRef } from 'react';
-import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { memo, useRef, type ComponentRef } from 'react';
+import { Platform, StyleSheet, View as GestureView, type GestureResponderEvent } from 'react-native';
+import { View } from './elements';
 import { Inline } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, TOUCH_TARGET, useTheme, useWide } from './theme';
 import { Touchable } from './Touchable';
-import { useSingleTap } from './use-single-tap';
 
 interface Props {
   rates: RatingKey;
@@ -22,7 +22,7 @@ export const RatingControl = memo(function RatingControl({ rates, hint, value, o
   const theme = useTheme();
   const wide = useWide();
   const name = RATING_NAMES[rates];
-  const track = useRef<ComponentRef<typeof View>>(null);
+  const track = useRef<ComponentRef<typeof GestureView>>(null);
   const touchedAt = useRef({ x: 0, y: 0 });
   const onChange = (rating: Rating | null) => onRate(rates, rating);
   const step = (by: number) => onChange(nearest((value ?? 0) + by));
@@ -70,7 +70,7 @@ export const RatingControl = memo(function RatingControl({ rates, hint, value, o
           {hint}
         </Text>
       ) : null}
-      <View
+      <GestureView
         ref={track}
         accessible
         role="slider"
@@ -100,44 +100,41 @@ export const RatingControl = memo(function RatingControl({ rates, hint, value, o
         {RATINGS.map((stop) => {
           const chosen = stop === value;
           return (
-            <Stop key={stop} testID={`${rates}-${stop}`} onPress={() => onChange(stop)}>
-              {({ pressed }) => (
-                <>
-                  <View
-                    style={[
-                      styles.dot,
-                      { borderColor: chosen ? theme.accent : theme.edge },
-                      { backgroundColor: chosen ? theme.accent : pressed ? theme.accentWash : theme.paper },
-                    ]}
-                  >
-                    <Text tone={chosen ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.5}>
-                      {stop}
-                    </Text>
-                  </View>
-                  <Text
-                    variant="label"
-                    tone={chosen ? 'ink' : 'soft'}
-                    center
-                    maxFontSizeMultiplier={wide ? 2 : 1.15}
-                    style={[styles.word, !chosen && styles.unchosen]}
-                  >
-                    {ratingWord(rates, stop)}
-                  </Text>
-                </>
-              )}
-            </Stop>
+            <Touchable
+              key={stop}
+              accessible={false}
+              role="none"
+              testID={`${rates}-${stop}`}
+              onPress={() => onChange(stop)}
+              style={styles.stop}
+            >
+              <View
+                style={[
+                  styles.dot,
+                  { borderColor: chosen ? theme.accent : theme.edge },
+                  { backgroundColor: chosen ? theme.accent : theme.paper },
+                ]}
+              >
+                <Text tone={chosen ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.5}>
+                  {stop}
+                </Text>
+              </View>
+              <Text
+                variant="label"
+                tone={chosen ? 'ink' : 'soft'}
+                center
+                maxFontSizeMultiplier={wide ? 2 : 1.15}
+                style={[styles.word, !chosen && styles.unchosen]}
+              >
+                {ratingWord(rates, stop)}
+              </Text>
+            </Touchable>
           );
         })}
-      </View>
+      </GestureView>
     </View>
   );
 });
-
-function Stop({ onPress, ...rest }: ComponentProps<typeof Pressable> & { onPress: () => void }) {
-  return (
-    <Pressable accessible={false} tabIndex={-1} style={styles.stop} {...rest} {...useSingleTap(onPress)} />
-  );
-}
 
 const styles = StyleSheet.create({
   clear: { justifyContent: 'center', alignItems: 'flex-end', marginVertical: -space.s },
@@ -149,7 +146,7 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   line: { position: 'absolute', left: '10%', right: '10%', top: TOUCH_TARGET / 2 + 2, height: 1 },
-  stop: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: 2, outlineWidth: 0 },
+  stop: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: 2 },
   dot: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -29,17 +29,17 @@ export function Text(all: TextProps) {
 }
 
 /** A disabled one stays focusable, so that the keyboard keeps its place when a press disables it. */
-export function Pressable({ style, disabled, onPress, tabIndex, accessible: _, ...props }: PressableProps) {
+export function Pressable({ style, disabled, onPress, accessible = true, ...props }: PressableProps) {
   const onClick = (event: GestureResponderEvent) => {
     // React passes a click in a dialog on to whatever the dialog is rendered in.
     event.stopPropagation();
     if (!disabled) onPress?.(event);
   };
-  return element('button', {
+  return element(accessible ? 'button' : 'div', {
+    tabIndex: !accessible ? undefined : disabled ? -1 : 0,
     ...props,
     onClick,
     'aria-disabled': disabled,
-    tabIndex: tabIndex ?? (disabled ? -1 : 0),
     style: [VIEW, PRESSABLE, style],
   });
 }

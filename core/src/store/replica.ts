@@ -207,6 +207,8 @@ export class Replica {
     const older = await this.store.locked(() => this.loadNewest());
     if (older.length === 0) return;
     for (const names of chunk(older, READ_SLICE)) await this.store.locked(() => this.loadDays(names));
+    // A turn of its own, since scoring ten years follows in the next.
+    await this.store.locked(async () => this.view.current());
     await this.locked(async () => {
       this.store.complete = true;
     });

@@ -21,10 +21,13 @@ export function useAccountPrompt(): 'recoveryKey' | 'passwordCheck' | null {
   const { status } = useKeyStatus();
   const { value, loaded } = usePutOff();
   const unsaved = status?.recoveryKeySaved === false && loaded;
-  const recoveryKeyDue = useFromJournal(
-    ({ days }) =>
-      unsaved && days.filter((day) => day.localDate > (value ?? '') && hasCheckIn(day)).length >= ENTRY_DAYS,
-  );
+  const recoveryKeyDue = useFromJournal(({ days }) => {
+    let entryDays = 0;
+    return (
+      unsaved &&
+      days.some((day) => day.localDate > (value ?? '') && hasCheckIn(day) && ++entryDays >= ENTRY_DAYS)
+    );
+  });
   if (!session) return null;
   if (recoveryKeyDue) return 'recoveryKey';
   const wait = DAY_MS * (DAYS_BETWEEN_CHECKS[session.passwordChecks] ?? QUARTER_DAYS);
