@@ -1,6 +1,8 @@
+import { isSameSlot, type Slot } from '@burnout/core/calendar';
 import { whyNoExperiment } from '@burnout/core/experiments';
 import { cardsOnShow, type Card } from '@burnout/core/insights';
-import { dateForGoal } from '@burnout/core/journal';
+import { dateForGoal, type Journal } from '@burnout/core/journal';
+import type { History } from '@burnout/core/scoring';
 import { tagEffects, type TagEffect } from '@burnout/core/tags';
 import { useDeferredValue, useMemo } from 'react';
 import { useNow } from './clock';
@@ -9,6 +11,17 @@ import { useHistory, useJournal } from './journal';
 // What the rules and their statistics find in the journal. They are large, so the first screen imports this lazily.
 
 export { nextInsight } from '@burnout/core/insights';
+
+const known = new WeakMap<Journal, { now: Slot; cards: Card[] }>();
+
+/** Today and Insights show the same cards, so the rules run once for each journal and check-in. */
+function cardsOf(journal: Journal, history: History, now: Slot): Card[] {
+  const last = known.get(journal);
+  if (last && isSameSlot(last.now, now)) return last.cards;
+  const cards = cardsOnShow(journal, history, now.localDate, dateForGoal(now));
+  known.set(journal, { now, cards });
+  return cards;
+}
 
 /**
  * The insight cards on show, the most pressing first.
@@ -19,10 +32,7 @@ export function useCards({ later = false } = {}): Card[] {
   const latest = useMemo(() => ({ journal, history }), [journal, history]);
   const deferred = useDeferredValue(latest);
   const from = later ? deferred : latest;
-  const now = useNow();
-  const today = now.localDate;
-  const adviceDate = dateForGoal(now);
-  return useMemo(() => cardsOnShow(from.journal, from.history, today, adviceDate), [from, today, adviceDate]);
+  return cardsOf(from.journal, from.history, useNow());
 }
 
 export function useTagEffects(): TagEffect[] {
