@@ -90,7 +90,7 @@ export class Exchange {
       }
       wasStored = await this.store(this.unstored, cipher);
       if (!wasStored) next = undefined;
-    } while (!wasStored || !this.replica.store.state.caughtUp || this.outbox.waiting().length > 0);
+    } while (!wasStored || !this.replica.store.state.caughtUp || this.outbox.hasWaiting());
   }
 
   /** With another journal, or with damage on this device, every record is compared with the server's afresh. */
@@ -108,7 +108,7 @@ export class Exchange {
   /** In a long pull with nothing to push, the next two pages are fetched and opened while storage takes this one. */
   private fetchAhead(page: Page, cipher: RecordCipher): Promise<Page> | undefined {
     const { from, answer } = page;
-    if (page.next || !answer.more || answer.reset || this.outbox.waiting().length > 0) return page.next;
+    if (page.next || !answer.more || answer.reset || this.outbox.hasWaiting()) return page.next;
     page.next = this.fetch(cipher, { epoch: from.epoch, cursor: answer.cursor }, []);
     page.next.then((next) => void (next.opening = openAhead(next, cipher).catch(ignore)), ignore);
     return page.next;

@@ -1,5 +1,5 @@
 import type { RecordCipher } from '../keys/record-cipher';
-import { baseOf, needsSending, type Rows } from '../store/record';
+import { baseOf, needsSending, type JournalRecord, type Rows } from '../store/record';
 import type { RecordStore } from '../store/record-store';
 import { sealRows } from './sealed-rows';
 
@@ -43,11 +43,18 @@ export class Outbox {
     return [...this.refused.keys()].some(this.refusalOf);
   }
 
+  private isWaiting = ([key, record]: [string, JournalRecord]) =>
+    needsSending(record, this.store.state.epoch) && !this.refusalOf(key);
+
   waiting(): string[] {
     return this.store
       .unsynced()
-      .filter(([key, record]) => needsSending(record, this.store.state.epoch) && !this.refusalOf(key))
+      .filter(this.isWaiting)
       .map(([key]) => key);
+  }
+
+  hasWaiting(): boolean {
+    return this.store.unsynced().some(this.isWaiting);
   }
 
   /** Tags and settings sort after days, so they go first, and then the newest days. */

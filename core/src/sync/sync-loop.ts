@@ -168,7 +168,7 @@ export class SyncLoop {
   }
 
   private hasWaiting(): boolean {
-    return this.exchange.outbox.waiting().length > 0;
+    return this.exchange.outbox.hasWaiting();
   }
 
   private publish(): void {

@@ -1,4 +1,4 @@
-import { countBy, groupBy, sortBy } from 'es-toolkit/array';
+import { countBy, sortBy } from 'es-toolkit/array';
 import type { LocalDate } from '../calendar';
 import { foldName } from '../journal';
 import type { Change, Entries, Entry, Key, Table, Tag, TagKind, TagLog } from '../journal';
@@ -71,19 +71,23 @@ function matchTags(incoming: Entries, existing: Entries, history: EntryHistory) 
 /** An entry names a tag by its id, which an insight has at the end of its topic. */
 function withJournalsTags(entry: Entry<Table>, idInJournal: ReadonlyMap<string, string>): Entry<Table> {
   const inJournal = (id: string) => idInJournal.get(id) ?? id;
-  if ('tagId' in entry && entry.tagId) return { ...entry, tagId: inJournal(entry.tagId) };
+  if ('tagId' in entry && entry.tagId) {
+    const tagId = inJournal(entry.tagId);
+    return tagId === entry.tagId ? entry : { ...entry, tagId };
+  }
   return 'topic' in entry && entry.topic
     ? { ...entry, topic: entry.topic.replace(/[^:]{36}$/, inJournal) }
     : entry;
 }
 
-const dailyEntries = (entries: Additions) =>
-  RESTORED_TABLES.filter(isDaily).flatMap((table) =>
-    (entries[table] as { localDate: LocalDate }[]).map((put) => ({ table, put })),
-  );
+type Dated = { localDate: LocalDate };
+const DAILY_TABLES = RESTORED_TABLES.filter(isDaily);
 
 function spanOf(entries: Additions): ImportPlan['span'] {
-  const sorted = [...new Set(dailyEntries(entries).map(({ put }) => put.localDate))].sort();
+  const dates = new Set<LocalDate>();
+  for (const table of DAILY_TABLES)
+    for (const { localDate } of entries[table] as Dated[]) dates.add(localDate);
+  const sorted = [...dates].sort();
   return sorted[0] ? { days: sorted.length, first: sorted[0], last: sorted[sorted.length - 1]! } : null;
 }
 
@@ -145,9 +149,13 @@ export function changesOf(additions: Additions): Change[] {
   const undated = RESTORED_TABLES.filter((table) => !isDaily(table)).flatMap((table) =>
     additions[table].map((put) => ({ table, put })),
   );
-  const byDate = groupBy(dailyEntries(additions), ({ put }) => put.localDate);
-  const oldestFirst = Object.keys(byDate)
-    .sort()
-    .flatMap((date) => byDate[date]!);
+  const byDate = new Map<LocalDate, object[]>();
+  for (const table of DAILY_TABLES) {
+    for (const put of additions[table] as Dated[]) {
+      if (!byDate.has(put.localDate)) byDate.set(put.localDate, []);
+      byDate.get(put.localDate)!.push({ table, put });
+    }
+  }
+  const oldestFirst = [...byDate.keys()].sort().flatMap((date) => byDate.get(date)!);
   return [...undated, ...oldestFirst] as Change[];
 }

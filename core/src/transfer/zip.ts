@@ -11,7 +11,8 @@ export function createZip() {
   });
   return {
     add({ name, text }: ExportFile): void {
-      const entry = new ZipDeflate(name, { level: 3 });
+      // Level 3 takes a quarter longer, for a file that is a twelfth smaller.
+      const entry = new ZipDeflate(name, { level: 1 });
       zip.add(entry);
       entry.push(strToU8(text), true);
     },
