@@ -18,7 +18,7 @@ type Environment = Record<string, string>;
 const NO_REAL_PUSH = { BURNOUT_PUSH_SERVICES: 'none' };
 
 /** One server process. It keeps its address across restarts. */
-export class Server {
+class Server {
   /** Every line that it has written, over all its starts. */
   readonly log: string[] = [];
   private running?: Awaited<ReturnType<typeof startServer>>;

@@ -6,7 +6,7 @@ import type { Stack } from './stack';
 
 /** A Wednesday evening, and the Monday of its week. */
 export const NOW = '2026-03-04T20:00:00Z';
-export const WEEK = '2026-03-02';
+const WEEK = '2026-03-02';
 
 /** One of the three figures at the top of the dashboard. */
 export const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
