@@ -56,6 +56,8 @@ for (const [engine, launch] of Object.entries(ENGINES)) {
         await press('Save');
         await see("Today's strain is 75");
         await saved();
+        // A page that loads just as the service worker takes over can be left without it.
+        await expect.poll(() => tab.evaluate('!!navigator.serviceWorker.controller')).toBe(true);
         await tab.goto(first);
         await see("Today's strain is 75");
       });
